@@ -1,0 +1,46 @@
+import { defineConfig, globalIgnores } from "eslint/config";
+import expoConfig from "eslint-config-expo/flat.js";
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "e2e/**"];
+
+/** The directories that each directory may import, besides itself. */
+const ALLOWED_IMPORTS = {
+  app: ["components", "hooks", "lib", "constants", "shared"],
+  components: ["hooks", "lib", "constants", "shared"],
+  hooks: ["lib", "constants", "shared"],
+  lib: ["constants", "shared"],
+  constants: ["shared"],
+  shared: [],
+  server: ["drizzle", "shared"],
+  drizzle: ["shared"],
+};
+const SOURCE_DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), "dev", "e2e", "bench"];
+
+const importZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowed]) => ({
+  target,
+  from: SOURCE_DIRECTORIES.filter((directory) => directory !== target && !allowed.includes(directory)),
+}));
+
+export default defineConfig([
+  globalIgnores(["dist", ".cache", "**/.expo", "android", "ios", "screenshots", "test-results"]),
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The type checker reports the same faults without parsing every dependency again.
+      "import/namespace": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "import/no-restricted-paths": ["error", { zones: [...importZones, { target: "index.ts", from: "dev" }] }],
+    },
+  },
+]);
