@@ -1,0 +1,55 @@
+/** A half-open range of time in epoch milliseconds: `startMs` is included, `endMs` is not. */
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
+
+export function hasOverlap(first: Interval, second: Interval): boolean {
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
+export function containsInterval(outer: Interval, inner: Interval): boolean {
+  return outer.startMs <= inner.startMs && inner.endMs <= outer.endMs;
+}
+
+export function sortIntervals<T extends Interval>(intervals: readonly T[]): T[] {
+  return [...intervals].sort((first, second) => first.startMs - second.startMs);
+}
+
+/** Returns the union of `intervals` in ascending order. Intervals that touch become one. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const { startMs, endMs } of sortIntervals(intervals)) {
+    const previous = merged.at(-1);
+    if (previous && startMs <= previous.endMs) {
+      previous.endMs = Math.max(previous.endMs, endMs);
+    } else {
+      merged.push({ startMs, endMs });
+    }
+  }
+  return merged;
+}
+
+/** Returns the parts of `intervals` that no interval in `exclusions` covers. */
+export function subtractIntervals(intervals: readonly Interval[], exclusions: readonly Interval[]): Interval[] {
+  const mergedExclusions = mergeIntervals(exclusions);
+  const remainder: Interval[] = [];
+  for (const interval of intervals) {
+    let startMs = interval.startMs;
+    for (const exclusion of mergedExclusions.filter((candidate) => hasOverlap(candidate, interval))) {
+      if (exclusion.startMs > startMs) remainder.push({ startMs, endMs: exclusion.startMs });
+      startMs = exclusion.endMs;
+    }
+    if (startMs < interval.endMs) remainder.push({ startMs, endMs: interval.endMs });
+  }
+  return remainder;
+}
+
+/** Converts a range of ISO 8601 instants, as the API sends it. */
+export function parseInterval(range: { startAt: string; endAt: string }): Interval {
+  return { startMs: Date.parse(range.startAt), endMs: Date.parse(range.endAt) };
+}
+
+export function serializeInterval({ startMs, endMs }: Interval): { startAt: string; endAt: string } {
+  return { startAt: new Date(startMs).toISOString(), endAt: new Date(endMs).toISOString() };
+}

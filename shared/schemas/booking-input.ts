@@ -1,0 +1,64 @@
+import { z } from "zod";
+import { bookingSourceSchema, bookingStatusSchema } from "./booking";
+import {
+  allowBlank,
+  buildLineSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  noteSchema,
+  phoneTextSchema,
+  priceMinorSchema,
+} from "./common";
+import { durationMinSchema } from "./service";
+import { staffSelectionSchema } from "./staff";
+
+export const MAX_UPCOMING_CLIENT_BOOKING_COUNT = 20;
+
+export const contactSchema = z.object({ name: nameSchema, phone: allowBlank(phoneTextSchema).optional() });
+export const newClientSchema = contactSchema.extend({ email: allowBlank(emailSchema).optional() });
+
+/** The fields that only the owner and staff may send. */
+export const staffBookingOptionsSchema = z
+  .object({
+    clientId: idSchema,
+    client: newClientSchema,
+    staffNote: noteSchema,
+    allowOutsideHours: z.boolean(),
+    notifyClient: z.boolean(),
+    durationMin: durationMinSchema,
+    priceMinor: priceMinorSchema,
+  })
+  .partial();
+
+export const createBookingSchema = staffBookingOptionsSchema.extend({
+  /** Defaults to `client`. */
+  source: bookingSourceSchema.optional(),
+  serviceId: idSchema,
+  staffId: staffSelectionSchema,
+  startAt: instantSchema,
+  note: noteSchema.optional(),
+  contact: contactSchema.optional(),
+});
+
+export const idempotencyHeadersSchema = z.object({ "idempotency-key": buildLineSchema(200).min(1).optional() });
+
+const versionSchema = z.int32().min(0);
+
+export const updateBookingSchema = staffBookingOptionsSchema.extend({
+  version: versionSchema,
+  startAt: instantSchema.optional(),
+  staffId: staffSelectionSchema.optional(),
+  note: noteSchema.optional(),
+  status: bookingStatusSchema.exclude(["cancelled"]).optional(),
+});
+
+export const cancelBookingSchema = z.object({ version: versionSchema, notifyClient: z.boolean().optional() });
+
+export type Contact = z.infer<typeof contactSchema>;
+export type NewClient = z.infer<typeof newClientSchema>;
+export type StaffBookingOptions = z.infer<typeof staffBookingOptionsSchema>;
+export type CreateBookingInput = z.infer<typeof createBookingSchema>;
+export type UpdateBookingInput = z.infer<typeof updateBookingSchema>;
+export type CancelBookingInput = z.infer<typeof cancelBookingSchema>;
