@@ -1,0 +1,52 @@
+import { sql } from "drizzle-orm";
+import { bigint, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { ReminderChannel, ReminderStatus } from "@/shared/schemas/reminder";
+import { users } from "./accounts";
+import { bookingEvents, bookings } from "./bookings";
+import { businesses } from "./businesses";
+import { timestamptz } from "./column-types";
+
+export const reminders = pgTable(
+  "reminders",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id),
+    offsetMin: integer().notNull(),
+    sendAt: timestamptz().notNull(),
+    channel: text().$type<ReminderChannel>().notNull(),
+    status: text().$type<ReminderStatus>().notNull(),
+  },
+  (table) => [
+    index().on(table.bookingId),
+    index()
+      .on(table.sendAt)
+      .where(sql`status = 'pending'`),
+  ],
+);
+
+export const inboxItems = pgTable(
+  "inbox_items",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Rises in the order in which items were created. */
+    sequenceNumber: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
+    eventId: uuid()
+      .notNull()
+      .references(() => bookingEvents.id),
+    readAt: timestamptz(),
+  },
+  (table) => [
+    index().on(table.userId, table.sequenceNumber),
+    index()
+      .on(table.userId, table.businessId)
+      .where(sql`read_at is null`),
+  ],
+);
