@@ -1,0 +1,38 @@
+import type { Database } from "@/server/db/database";
+import type { PushGateway } from "@/server/push/push-gateway";
+import { listPushTokens, storePushToken } from "@/server/push/push-tokens";
+
+export interface RecordedPush {
+  userId: string;
+  title: string;
+  body: string;
+  data: Record<string, unknown>;
+}
+
+export interface FakePushGateway extends PushGateway {
+  /** Returns the sent messages, oldest first: all of them, or those sent to `userId`. */
+  listPushes(userId?: string): RecordedPush[];
+  setFailing(isFailing: boolean): void;
+}
+
+/** Stores tokens as the production gateway does, and records messages in memory instead of sending them. */
+export function createFakePushGateway(db: Database): FakePushGateway {
+  const pushes: RecordedPush[] = [];
+  let shouldFail = false;
+
+  return {
+    register: (userId, token) => storePushToken(db, userId, token),
+
+    async send(userId, title, body, data) {
+      if (shouldFail) throw new Error("fake push gateway is set to fail");
+      if ((await listPushTokens(db, userId)).length === 0) throw new Error(`user ${userId} has no push token`);
+      pushes.push({ userId, title, body, data });
+    },
+
+    listPushes: (userId) => pushes.filter((push) => userId === undefined || push.userId === userId),
+
+    setFailing(isFailing) {
+      shouldFail = isFailing;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import type { RequestHandler } from "express";
+import { sessions, users, type UserRow } from "@/drizzle/schema";
+import type { ServerContext } from "@/server/context";
+import type { Database } from "@/server/db/database";
+import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { UnauthorizedError } from "@/server/http/errors";
+import { importSigningKey, verifySessionToken } from "./session-token";
+
+const getSessionUserQuery = definePreparedQuery((db) =>
+  db
+    .select(getTableColumns(users))
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder("sessionId")))
+    .prepare("session_user"),
+);
+
+export async function getSessionUser(db: Database, sessionId: string): Promise<UserRow> {
+  const [user] = await getSessionUserQuery(db).execute({ sessionId });
+  if (!user) throw new UnauthorizedError(`session ${sessionId} has ended`);
+  return user;
+}
+
+/** Sets `request.user` and `request.sessionId` from the bearer token, or responds with 401. */
+export function requireSession(context: ServerContext): RequestHandler {
+  const signingKey = importSigningKey(context.config.authSecret);
+  return async (request, _response, next) => {
+    const token = /^Bearer (.+)$/i.exec(request.get("Authorization") ?? "")?.[1];
+    if (!token) throw new UnauthorizedError("Authorization header has no bearer token");
+    request.sessionId = await verifySessionToken(token, await signingKey, context.clock.getNow());
+    request.user = await getSessionUser(context.db, request.sessionId);
+    next();
+  };
+}

@@ -1,0 +1,76 @@
+import type { UserRow } from "@/drizzle/schema";
+import { findMember, type Member } from "@/server/access/membership";
+import type { ServerContext } from "@/server/context";
+import { ForbiddenError, NotFoundError } from "@/server/http/errors";
+import { insertSavedBusiness } from "@/server/saved-businesses/saved-businesses";
+import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import { getServiceOffer } from "@/server/services/queries";
+import type { Booking } from "@/shared/schemas/booking";
+import type { CreateBookingInput } from "@/shared/schemas/booking-input";
+import { loadVisibleBooking, rejectStaffOnlyFields } from "./booking-access";
+import { buildBookingTimes } from "./booking-times";
+import { createBookingOnce } from "./idempotency";
+import { listCandidateStaffIds } from "./list-candidate-staff-ids";
+import { recordBookingChanges } from "./record-booking-changes";
+import { resolveChosenClientId, resolveOwnClientId } from "./resolve-client";
+import { selectFreeStaffMember } from "./select-free-staff-member";
+import { insertBookingRow } from "./write-booking-row";
+
+/** Returns the membership of `user` if they book as staff, or undefined if they book as a client. */
+async function authorizeSource(
+  { db, business }: ScheduleTransaction,
+  user: UserRow,
+  input: CreateBookingInput,
+): Promise<Member | undefined> {
+  if (input.source !== "staff") {
+    rejectStaffOnlyFields(input);
+    return undefined;
+  }
+  const member = await findMember(db, user, business.id);
+  if (!member) throw new ForbiddenError(`source "staff" requires membership of business ${business.id}`);
+  return member;
+}
+
+async function bookSlot(transaction: ScheduleTransaction, user: UserRow, input: CreateBookingInput): Promise<Booking> {
+  const { db, business } = transaction;
+  const { note, staffNote, priceMinor, allowOutsideHours, notifyClient } = input;
+  const member = await authorizeSource(transaction, user, input);
+  const { service } = await getServiceOffer(db, input.serviceId);
+  if (service.archived) throw new NotFoundError("service", service.id);
+
+  const durationMin = input.durationMin ?? service.durationMin;
+  const times = buildBookingTimes(new Date(input.startAt), { durationMin, bufferMin: service.bufferMin });
+  const staffIds = await listCandidateStaffIds(db, service, input.staffId, member);
+  const staffId = await selectFreeStaffMember(transaction, { staffIds, times, member, allowOutsideHours });
+
+  const clientId = member
+    ? await resolveChosenClientId(transaction, input)
+    : await resolveOwnClientId(transaction, user, input.contact);
+  if (!member) await insertSavedBusiness(transaction, user);
+
+  const source = member ? "staff" : "client";
+  const booking = await insertBookingRow(transaction, service, {
+    ...times,
+    staffId,
+    clientId,
+    source,
+    note,
+    staffNote,
+    priceMinor,
+  });
+  const changes = [{ before: null, after: booking }];
+  await recordBookingChanges(transaction, { type: "created", changes, actorId: user.id, notifyClient });
+  return loadVisibleBooking(db, { booking, business, member });
+}
+
+export async function createBooking(
+  context: ServerContext,
+  user: UserRow,
+  input: CreateBookingInput,
+  idempotencyKey?: string,
+): Promise<Booking> {
+  const { service } = await getServiceOffer(context.db, input.serviceId);
+  return runScheduleTransaction(context, service.businessId, (transaction) =>
+    createBookingOnce(transaction.db, { user, idempotencyKey, input }, () => bookSlot(transaction, user, input)),
+  );
+}

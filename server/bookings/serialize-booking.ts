@@ -1,0 +1,47 @@
+import type { BookingRow } from "@/drizzle/schema";
+import type { Database } from "@/server/db/database";
+import { loadWorkSchedules } from "@/server/schedule/load-schedules";
+import type { WorkSchedule } from "@/shared/scheduling/schedule";
+import { getIntervalDateRange } from "@/shared/scheduling/time-zone";
+import { isOutsideHours } from "@/shared/scheduling/working-time";
+import type { Booking } from "@/shared/schemas/booking";
+import { toOccupiedInterval } from "./booking-times";
+
+/** A booking row with the current names of its staff member and client. */
+export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffColour" | "clientName">;
+
+/** Returns the booking as the team sees it. `schedules` must cover its dates if it is confirmed. */
+export function serializeBooking(row: NamedBookingRow, schedules: WorkSchedule[]): Booking {
+  const { occupiedUntil, ...fields } = row;
+  const schedule = schedules.find(({ staffId }) => staffId === row.staffId);
+  return {
+    ...fields,
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    isOutsideHours:
+      row.status === "confirmed" && schedule !== undefined && isOutsideHours(schedule, toOccupiedInterval(row)),
+  };
+}
+
+/** Loads the working time that `serializeBooking` needs for `rows`, which belong to one business. */
+export async function loadBookingSchedules(
+  db: Database,
+  rows: BookingRow[],
+  timeZone: string,
+): Promise<WorkSchedule[]> {
+  const confirmedRows = rows.filter(({ status }) => status === "confirmed");
+  if (confirmedRows.length === 0) return [];
+  const span = confirmedRows.map(toOccupiedInterval).reduce((first, second) => ({
+    startMs: Math.min(first.startMs, second.startMs),
+    endMs: Math.max(first.endMs, second.endMs),
+  }));
+  const staffIds = [...new Set(confirmedRows.map(({ staffId }) => staffId))];
+  return loadWorkSchedules(db, { staffIds, timeZone, dateRange: getIntervalDateRange(span, timeZone) });
+}
+
+/** Returns the booking as its client sees it. */
+export function omitStaffNote({ staffNote, ...booking }: Booking): Booking {
+  return booking;
+}

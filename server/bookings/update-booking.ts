@@ -1,0 +1,109 @@
+import { eq, inArray, sql } from "drizzle-orm";
+import { bookings, clients, type BookingRow, type UserRow } from "@/drizzle/schema";
+import type { ServerContext } from "@/server/context";
+import type { Database } from "@/server/db/database";
+import { ConflictError } from "@/server/http/errors";
+import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import { getServiceOffer } from "@/server/services/queries";
+import type { Booking } from "@/shared/schemas/booking";
+import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
+import { rejectStaffOnlyFields, type BookingAccess } from "./booking-access";
+import { buildBookingTimes, getBookingLength } from "./booking-times";
+import { listCandidateStaffIds } from "./list-candidate-staff-ids";
+import { recordBookingChanges } from "./record-booking-changes";
+import { rejectBlockedClient, resolveChosenClientId } from "./resolve-client";
+import { enforceCancelCutoff, runBookingTransaction } from "./run-booking-transaction";
+import { selectFreeStaffMember } from "./select-free-staff-member";
+import { updateBookingRow } from "./write-booking-row";
+
+/** Checks the time, length and staff member that `input` asks for, and returns the columns to change. */
+async function resolveMove(
+  transaction: ScheduleTransaction,
+  access: BookingAccess,
+  input: UpdateBookingInput,
+): Promise<Partial<BookingRow>> {
+  const { booking, member } = access;
+  const { durationMin, bufferMin } = getBookingLength(booking);
+  const times = buildBookingTimes(new Date(input.startAt ?? booking.startAt), {
+    durationMin: input.durationMin ?? durationMin,
+    bufferMin,
+  });
+  const staffSelection = input.staffId ?? booking.staffId;
+  const isUnchanged =
+    staffSelection === booking.staffId &&
+    times.startAt.getTime() === booking.startAt.getTime() &&
+    times.endAt.getTime() === booking.endAt.getTime();
+  if (isUnchanged) return {};
+
+  const status = input.status ?? booking.status;
+  if (status !== "confirmed") throw new ConflictError("invalid_status", `cannot move a booking with status ${status}`);
+  enforceCancelCutoff(access, transaction.now);
+  if (!member) rejectBlockedClient(access.client);
+
+  const { service } = await getServiceOffer(transaction.db, booking.serviceId);
+  const staffId = await selectFreeStaffMember(transaction, {
+    staffIds: await listCandidateStaffIds(transaction.db, service, staffSelection, member),
+    times,
+    member,
+    allowOutsideHours: input.allowOutsideHours,
+    excludeBookingId: booking.id,
+  });
+  return { ...times, staffId };
+}
+
+async function validateStatusChange(
+  transaction: ScheduleTransaction,
+  { booking, member }: BookingAccess,
+  { status }: UpdateBookingInput,
+): Promise<void> {
+  if (status === undefined || status === booking.status) return;
+  if (status === "confirmed") {
+    // Another booking can have taken the time while this one was completed or a no-show.
+    const request = { staffIds: [booking.staffId], times: booking, member, excludeBookingId: booking.id };
+    await selectFreeStaffMember(transaction, { ...request, allowOutsideHours: true });
+  } else if (transaction.now < booking.startAt) {
+    throw new ConflictError("invalid_status", `cannot set status ${status} before booking ${booking.id} starts`);
+  }
+}
+
+async function recountNoShows(db: Database, changedRows: BookingRow[]): Promise<void> {
+  const clientIds = changedRows.flatMap(({ status, clientId }) => (status === "no_show" && clientId ? [clientId] : []));
+  if (clientIds.length === 0) return;
+  const noShowCount = db.$count(
+    bookings,
+    sql`${eq(bookings.clientId, clients.id)} and ${eq(bookings.status, "no_show")}`,
+  );
+  await db.update(clients).set({ noShowCount }).where(inArray(clients.id, clientIds));
+}
+
+export function updateBooking(
+  context: ServerContext,
+  user: UserRow,
+  bookingId: string,
+  input: UpdateBookingInput,
+): Promise<Booking> {
+  const { version, status, note, staffNote, priceMinor, notifyClient } = input;
+  return runBookingTransaction(context, user, { bookingId, version }, async (transaction, access) => {
+    const before = access.booking;
+    if (!access.member) rejectStaffOnlyFields(input);
+    const move = await resolveMove(transaction, access, input);
+    await validateStatusChange(transaction, { ...access, booking: { ...before, ...move } }, input);
+    const clientId = (await resolveChosenClientId(transaction, input)) ?? before.clientId;
+
+    const after = await updateBookingRow(transaction, before, {
+      ...move,
+      clientId,
+      status,
+      note,
+      staffNote,
+      priceMinor,
+    });
+    await recountNoShows(transaction.db, [before, after]);
+    await recordBookingChanges(transaction, {
+      type: "changed",
+      changes: [{ before, after }],
+      actorId: user.id,
+      notifyClient,
+    });
+  });
+}

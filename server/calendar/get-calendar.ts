@@ -1,0 +1,89 @@
+import type { TimeOffRow, UserRow } from "@/drizzle/schema";
+import { canManageStaffMember, requireMember, type Member } from "@/server/access/membership";
+import { toOccupiedInterval } from "@/server/bookings/booking-times";
+import { serializeBooking, type NamedBookingRow } from "@/server/bookings/serialize-booking";
+import type { ServerContext } from "@/server/context";
+import type { Database } from "@/server/db/database";
+import { ForbiddenError, NotFoundError } from "@/server/http/errors";
+import { loadStaffSchedules } from "@/server/schedule/load-schedules";
+import { listStaffMemberRows } from "@/server/staff/queries";
+import { listAutoBreaks } from "@/shared/scheduling/auto-break";
+import { hasOverlap, serializeInterval, sortIntervals } from "@/shared/scheduling/interval";
+import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
+import type { StaffSchedule } from "@/shared/scheduling/schedule";
+import { getDateRangeInterval, getDayInterval } from "@/shared/scheduling/time-zone";
+import { getWorkDay } from "@/shared/scheduling/working-time";
+import type { Calendar, CalendarColumn, CalendarQuery } from "@/shared/schemas/calendar";
+import { listOverlappingBookings, listOverlappingTimeOff } from "./queries";
+
+async function listVisibleStaffIds(db: Database, member: Member, staffId: string | undefined): Promise<string[]> {
+  const teamIds = (await listStaffMemberRows(db, member.business.id)).map(({ id }) => id);
+  if (!staffId) return teamIds.filter((id) => canManageStaffMember(member, id));
+  if (!teamIds.includes(staffId)) throw new NotFoundError("staff member", staffId);
+  if (!canManageStaffMember(member, staffId)) {
+    throw new ForbiddenError(`staff member ${member.staffId} cannot read the calendar of staff member ${staffId}`);
+  }
+  return [staffId];
+}
+
+function buildColumn(
+  schedule: StaffSchedule,
+  date: LocalDate,
+  bookingRows: NamedBookingRow[],
+  timeOffRows: TimeOffRow[],
+): CalendarColumn {
+  const { staffId } = schedule;
+  const day = getDayInterval(date, schedule.timeZone);
+  const workDay = getWorkDay(schedule, date);
+  const autoBreaks = listAutoBreaks(schedule.bookings, schedule.autoBreakRule).filter((range) =>
+    hasOverlap(range, day),
+  );
+  return {
+    staffId,
+    date,
+    isClosed: schedule.closedDates.includes(date),
+    shifts: sortIntervals(workDay.shifts).map(serializeInterval),
+    breaks: sortIntervals([...workDay.breaks, ...autoBreaks]).map((range) => ({
+      ...serializeInterval(range),
+      isAutomatic: autoBreaks.includes(range),
+    })),
+    timeOff: timeOffRows
+      .filter(
+        (row) =>
+          row.staffId === staffId && hasOverlap({ startMs: row.startAt.getTime(), endMs: row.endAt.getTime() }, day),
+      )
+      .map(({ id, startAt, endAt, reason }) => ({
+        id,
+        startAt: startAt.toISOString(),
+        endAt: endAt.toISOString(),
+        reason,
+      })),
+    bookings: bookingRows
+      .filter((row) => row.staffId === staffId && hasOverlap(toOccupiedInterval(row), day))
+      .map((row) => serializeBooking(row, [schedule])),
+  };
+}
+
+/** Returns one column per date and visible staff member, ordered by date and then by when the person was added. */
+export async function getCalendar(
+  { db }: ServerContext,
+  user: UserRow,
+  businessId: string,
+  query: CalendarQuery,
+): Promise<Calendar> {
+  const member = await requireMember(db, user, businessId);
+  const { timeZone } = member.business;
+  const staffIds = await listVisibleStaffIds(db, member, query.staffId);
+  const dateRange = buildDateRange(query.date, query.dayCount);
+  const interval = getDateRangeInterval(dateRange, timeZone);
+
+  const [schedules, bookingRows, timeOffRows] = await Promise.all([
+    loadStaffSchedules(db, { staffIds, timeZone, dateRange }),
+    listOverlappingBookings(db, staffIds, interval),
+    listOverlappingTimeOff(db, staffIds, interval),
+  ]);
+  const columns = listDates(dateRange).flatMap((date) =>
+    schedules.map((schedule) => buildColumn(schedule, date, bookingRows, timeOffRows)),
+  );
+  return { columns };
+}

@@ -1,0 +1,27 @@
+import { and, eq, isNull } from "drizzle-orm";
+import { clients, type ClientRow, type UserRow } from "@/drizzle/schema";
+import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import { normalizeSearchText } from "@/shared/input/search-text";
+import { updateClientRow } from "./queries";
+
+/**
+ * Links `user` to an unlinked client record if exactly one has their verified email and their name.
+ * The name is required because family members often share an email address.
+ */
+export async function linkMatchingClient(
+  { db, business }: ScheduleTransaction,
+  user: UserRow,
+): Promise<ClientRow | undefined> {
+  const [match, secondMatch] = await db
+    .select()
+    .from(clients)
+    .where(
+      and(
+        eq(clients.businessId, business.id),
+        eq(clients.email, user.email),
+        eq(clients.searchName, normalizeSearchText(user.name)),
+        isNull(clients.userId),
+      ),
+    );
+  return match && !secondMatch ? updateClientRow(db, match, { userId: user.id }) : undefined;
+}

@@ -1,0 +1,34 @@
+import type { Transporter } from "nodemailer";
+import type { Logger } from "pino";
+import type { Database, DatabasePools } from "./db/database";
+import type { RateLimits } from "./http/rate-limits";
+import type { PushGateway } from "./push/push-gateway";
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export interface ServerConfig {
+  /** The origin of links and passkeys, without a trailing slash. */
+  publicUrl: string;
+  authSecret: string;
+  mailFrom: string;
+  /** The number of reverse proxies in front of the server. */
+  trustedProxyCount: number;
+}
+
+/** Everything that an entry point chooses for the server. */
+export interface ServerDependencies {
+  config: ServerConfig;
+  pools: DatabasePools;
+  mailTransport: Transporter;
+  pushGateway: PushGateway;
+  clock: Clock;
+  rateLimits: RateLimits;
+  logger: Logger;
+}
+
+export interface ServerContext extends ServerDependencies {
+  /** Runs each query on any free connection. Inside a transaction, query through the transaction instead. */
+  db: Database;
+}

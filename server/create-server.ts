@@ -1,0 +1,34 @@
+import { once } from "node:events";
+import { createServer as createHttpServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import type { RequestHandler } from "express";
+import type { ServerContext, ServerDependencies } from "./context";
+import { createDatabase } from "./db/database";
+import { createApp } from "./http/create-app";
+
+export interface Server {
+  context: ServerContext;
+  /** Starts serving and returns the bound port, which the system chooses if `port` is 0. */
+  start(port: number, host?: string): Promise<number>;
+  /** Finishes the work in progress. The caller closes the dependencies that it passed in. */
+  stop(): Promise<void>;
+}
+
+/** `extraMiddleware` runs before the server's own middleware and routes. */
+export function createServer(dependencies: ServerDependencies, extraMiddleware: RequestHandler[] = []): Server {
+  const context: ServerContext = { ...dependencies, db: createDatabase(dependencies.pools.general) };
+  const httpServer = createHttpServer(createApp(context, extraMiddleware));
+
+  return {
+    context,
+
+    async start(port, host) {
+      await once(httpServer.listen(port, host), "listening");
+      return (httpServer.address() as AddressInfo).port;
+    },
+
+    async stop() {
+      await once(httpServer.close(), "close");
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { DatabaseError } from "pg";
+
+/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+const SOCKET_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+
+/** `pg` reports these failures without an error code. */
+const CONNECTION_FAILURE_MESSAGE_PATTERN =
+  /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+
+function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError && cause.constraint === constraintName;
+}
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  if (cause instanceof DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(cause.code ?? "");
+  if (!(cause instanceof Error)) return false;
+  if ("code" in cause) return SOCKET_ERROR_CODE_PATTERN.test(String(cause.code));
+  return CONNECTION_FAILURE_MESSAGE_PATTERN.test(cause.message);
+}

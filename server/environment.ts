@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { DEFAULT_RATE_LIMITS } from "./http/rate-limits";
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: "must be an http:// or https:// URL" });
+const countSchema = z.string("is required").regex(/^\d+$/, "must be a non-negative integer").transform(Number);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// URL" }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// URL" }),
+  MAIL_FROM: z.string("is required").includes("@", "must contain an email address"),
+  PUBLIC_URL: httpUrlSchema
+    .transform((url) => new URL(url))
+    .refine((url) => url.pathname === "/", "must be an origin without a path")
+    .transform((url) => url.origin),
+  AUTH_SECRET: z.string("is required").min(32, "must have at least 32 characters"),
+  HOST: z.string().optional(),
+  PORT: countSchema.pipe(z.number().max(65_535, "must be at most 65535")).default(3000),
+  PUSH_RELAY_URL: httpUrlSchema.optional(),
+  TRUST_PROXY: countSchema,
+  RATE_LIMIT_PER_MIN: countSchema
+    .pipe(z.number().min(1, "must be at least 1"))
+    .default(DEFAULT_RATE_LIMITS.requestsPerMin),
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** Validates `variables`, treating an empty value as unset. The thrown error names each invalid variable. */
+export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
+  const result = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join(".")} ${issue.message}`);
+  throw new Error(`invalid environment: ${problems.join("; ")}`);
+}

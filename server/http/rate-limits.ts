@@ -1,0 +1,63 @@
+import { secondsInHour, secondsInMinute } from "date-fns/constants";
+import { getTableName } from "drizzle-orm";
+import type { Request, RequestHandler } from "express";
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from "rate-limiter-flexible";
+import { rateLimitCounters } from "@/drizzle/schema";
+import { computeKeyedHash } from "@/server/auth/compute-keyed-hash";
+import type { ServerContext } from "@/server/context";
+import { RateLimitError } from "./errors";
+
+export const DEFAULT_RATE_LIMITS = {
+  /** Per user, or per IP address before sign-in. */
+  requestsPerMin: 600,
+  hourly: {
+    signInCodesPerEmail: 5,
+    signInCodesPerIp: 60,
+  },
+};
+
+export type RateLimits = typeof DEFAULT_RATE_LIMITS;
+
+async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    throw error instanceof RateLimiterRes ? new RateLimitError(Math.ceil(error.msBeforeNext / 1000)) : error;
+  }
+}
+
+/** Limits requests per key. The count is in this process's memory, so it costs no query. */
+export function limitRequestRate(rateLimits: RateLimits, getKey: (request: Request) => string): RequestHandler {
+  const limiter = new RateLimiterMemory({ points: rateLimits.requestsPerMin, duration: secondsInMinute });
+  return async (request, _response, next) => {
+    await consumePoint(limiter, getKey(request));
+    next();
+  };
+}
+
+/**
+ * Counts one use of an hourly limit, or throws `RateLimitError`. The count is in PostgreSQL, shared by all processes,
+ * under a hash of `key`. It uses the general pool, so call it outside transactions.
+ */
+export async function consumeHourlyLimit(
+  context: ServerContext,
+  limitName: keyof RateLimits["hourly"],
+  key: string,
+): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: context.pools.general,
+    storeType: "pool",
+    tableName: getTableName(rateLimitCounters),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limitName,
+    points: context.rateLimits.hourly[limitName],
+    duration: secondsInHour,
+  });
+  await consumePoint(limiter, computeKeyedHash(context.config.authSecret, key));
+}

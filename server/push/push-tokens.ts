@@ -1,0 +1,23 @@
+import { and, eq, ne } from "drizzle-orm";
+import { sessions } from "@/drizzle/schema";
+import type { Database } from "@/server/db/database";
+import type { PushToken } from "./push-gateway";
+
+/** Stores `token` on its session and removes it from any other, since a device serves one account at a time. */
+export async function storePushToken(db: Database, userId: string, token: PushToken): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ pushToken: null })
+    .where(and(eq(sessions.pushToken, token.value), ne(sessions.id, token.sessionId)));
+  await db
+    .update(sessions)
+    .set({ pushToken: token.value, pushPlatform: token.platform })
+    .where(and(eq(sessions.id, token.sessionId), eq(sessions.userId, userId)));
+}
+
+export async function listPushTokens(db: Database, userId: string): Promise<PushToken[]> {
+  const rows = await db.select().from(sessions).where(eq(sessions.userId, userId));
+  return rows.flatMap(({ id, pushToken, pushPlatform }) =>
+    pushToken && pushPlatform ? [{ value: pushToken, platform: pushPlatform, sessionId: id }] : [],
+  );
+}

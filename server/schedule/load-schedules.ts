@@ -1,0 +1,108 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { sql } from "drizzle-orm";
+import { staffMembers } from "@/drizzle/schema";
+import type { Database } from "@/server/db/database";
+import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import type { Interval } from "@/shared/scheduling/interval";
+import { addDaysToDate, type DateRange, type LocalDate } from "@/shared/scheduling/local-date";
+import type { ScheduledBooking, StaffSchedule, WorkSchedule } from "@/shared/scheduling/schedule";
+import { getDateRangeInterval } from "@/shared/scheduling/time-zone";
+import type { AutoBreakRule, Shift, ShiftOverride } from "@/shared/schemas/hours";
+
+/** Bookings that cross midnight and auto-break sequences make a date depend on the time around it. */
+const MARGIN_MS = millisecondsInDay;
+
+export interface ScheduleQuery {
+  staffIds: string[];
+  timeZone: string;
+  dateRange: DateRange;
+}
+
+const workScheduleColumns = {
+  staffId: staffMembers.id,
+  shifts: sql<Shift[]>`array_to_json(array(
+    select shift from (
+      select weekday, start_time as start, end_time as end, array(
+        select json_build_object('start', breaks.start_time, 'end', breaks.end_time)
+        from breaks where shift_id = shifts.id
+      ) as breaks
+      from shifts where staff_id = staff_members.id
+    ) shift
+  ))`,
+  shiftOverrides: sql<ShiftOverride[]>`array_to_json(array(
+    select json_build_object('date', date, 'shifts', shifts) from shift_overrides
+    where staff_id = staff_members.id and date between ${sql.placeholder("firstDate")} and ${sql.placeholder("lastDate")}
+  ))`,
+  closedDates: sql<LocalDate[]>`array_to_json(array(
+    select date from closed_dates
+    where business_id = staff_members.business_id
+      and date between ${sql.placeholder("firstDate")} and ${sql.placeholder("lastDate")}
+  ))`,
+  timeOff: sql<Interval[]>`array_to_json(array(
+    select json_build_object('startMs', to_epoch_ms(start_at), 'endMs', to_epoch_ms(end_at)) from time_off
+    where staff_id = staff_members.id and end_at > ${sql.placeholder("from")} and start_at < ${sql.placeholder("until")}
+  ))`,
+};
+
+const staffScheduleColumns = {
+  ...workScheduleColumns,
+  autoBreakRule: sql<AutoBreakRule | null>`(
+    select json_build_object('afterMin', after_min, 'breakMin', break_min) from auto_break_rules
+    where staff_id = staff_members.id
+  )`,
+  bookings: sql<ScheduledBooking[]>`array_to_json(array(
+    select booking from (
+      select to_epoch_ms(start_at) as "startMs", to_epoch_ms(occupied_until) as "endMs", status from bookings
+      where staff_id = staff_members.id and status <> 'cancelled'
+        and start_at >= ${sql.placeholder("from")} and start_at < ${sql.placeholder("until")}
+        and id is distinct from ${sql.placeholder("excludeBookingId")}
+    ) booking
+  ))`,
+};
+
+const hasRequestedId = sql`${staffMembers.id} = any(${sql.placeholder("staffIds")})`;
+
+const getWorkSchedulesQuery = definePreparedQuery((db) =>
+  db
+    .select(workScheduleColumns)
+    .from(staffMembers)
+    .where(hasRequestedId)
+    .orderBy(staffMembers.sequenceNumber)
+    .prepare("work_schedules"),
+);
+
+const getStaffSchedulesQuery = definePreparedQuery((db) =>
+  db
+    .select(staffScheduleColumns)
+    .from(staffMembers)
+    .where(hasRequestedId)
+    .orderBy(staffMembers.sequenceNumber)
+    .prepare("staff_schedules"),
+);
+
+function buildQueryParameters({ staffIds, timeZone, dateRange }: ScheduleQuery): Record<string, unknown> {
+  const { startMs, endMs } = getDateRangeInterval(dateRange, timeZone);
+  return {
+    staffIds,
+    firstDate: addDaysToDate(dateRange.firstDate, -1),
+    lastDate: addDaysToDate(dateRange.lastDate, 1),
+    from: new Date(startMs - MARGIN_MS),
+    until: new Date(endMs + MARGIN_MS),
+  };
+}
+
+/** Loads working time without bookings, in the order in which the staff members were added. */
+export async function loadWorkSchedules(db: Database, query: ScheduleQuery): Promise<WorkSchedule[]> {
+  const rows = await getWorkSchedulesQuery(db).execute(buildQueryParameters(query));
+  return rows.map((row) => ({ ...row, timeZone: query.timeZone }));
+}
+
+/** Loads working time and bookings with one query, in the order in which the staff members were added. */
+export async function loadStaffSchedules(
+  db: Database,
+  query: ScheduleQuery & { excludeBookingId?: string },
+): Promise<StaffSchedule[]> {
+  const excludeBookingId = query.excludeBookingId ?? null;
+  const rows = await getStaffSchedulesQuery(db).execute({ ...buildQueryParameters(query), excludeBookingId });
+  return rows.map((row) => ({ ...row, timeZone: query.timeZone }));
+}

@@ -1,0 +1,46 @@
+import { and, eq, sql } from "drizzle-orm";
+import { businesses, type BusinessRow } from "@/drizzle/schema";
+import type { ServerContext } from "@/server/context";
+import type { Database } from "@/server/db/database";
+import { isConstraintViolation } from "@/server/db/database-errors";
+import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { runTransaction } from "@/server/db/run-transaction";
+import { ConflictError, NotFoundError } from "@/server/http/errors";
+
+/** A transaction that holds the lock of `business`. No other write to its schedule runs until it ends. */
+export interface ScheduleTransaction {
+  db: Database;
+  business: BusinessRow;
+  /** The time at which the lock was acquired. */
+  now: Date;
+}
+
+const getBusinessLockQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(businesses)
+    .where(and(eq(businesses.id, sql.placeholder("businessId")), eq(businesses.active, true)))
+    .for("no key update")
+    .prepare("lock_business"),
+);
+
+/**
+ * Runs a write to bookings, hours, staff or services. `operation` must read what it checks through the transaction,
+ * since anything read before the lock can be out of date. The exclusion constraint is the second guard.
+ */
+export async function runScheduleTransaction<Result>(
+  context: ServerContext,
+  businessId: string,
+  operation: (transaction: ScheduleTransaction) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await runTransaction(context.pools.schedule, async (db) => {
+      const [business] = await getBusinessLockQuery(db).execute({ businessId });
+      if (!business) throw new NotFoundError("business", businessId);
+      return operation({ db, business, now: context.clock.getNow() });
+    });
+  } catch (error) {
+    if (!isConstraintViolation(error, "bookings_no_overlap")) throw error;
+    throw new ConflictError("slot_taken", "booking overlaps a confirmed booking of the same staff member");
+  }
+}
