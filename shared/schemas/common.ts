@@ -69,7 +69,7 @@ export interface List<Item> {
   nextCursor: string | null;
 }
 
-export function buildListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<List<Item>> {
+export function buildListSchema<Item>(itemSchema: z.ZodType<Item, Item>): z.ZodType<List<Item>, List<Item>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 

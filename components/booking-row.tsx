@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
+import { RADII, SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { useToday } from "@/hooks/use-now";
+import { formatRelativeDate } from "@/lib/format/date";
+import { formatTime } from "@/lib/format/time";
+import { getShortName } from "@/shared/format/text";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Booking } from "@/shared/schemas/booking";
+import { Badge } from "./ui/badge";
+import { ListRow } from "./ui/list-row";
+import { Text } from "./ui/text";
+
+interface BookingRowProps {
+  booking: Booking;
+  /** The two lines before the stripe. Defaults to the date and the time. */
+  timeLabels?: [string, string];
+  /** Defaults to the client's name. */
+  title?: string;
+  /** Defaults to the service and the staff member. */
+  subtitle?: string;
+  /** Defaults to the status of a booking that is not confirmed. */
+  badge?: Parameters<typeof Badge>[0];
+  onPress?: () => void;
+}
+
+/** One booking in a list that the team sees. */
+export function BookingRow({ booking, onPress, ...overrides }: BookingRowProps): ReactNode {
+  const { timeZone } = useMembership().business;
+  const today = useToday(timeZone);
+  const date = toLocalDate(Date.parse(booking.startAt), timeZone);
+  const {
+    timeLabels = [formatRelativeDate(date, today, "monthDay"), formatTime(booking.startAt, timeZone)],
+    title = booking.clientName ?? WALK_IN_LABEL,
+    subtitle = `${booking.serviceName} · ${getShortName(booking.staffName)}`,
+    badge = booking.status === "confirmed" ? undefined : BOOKING_STATUSES[booking.status],
+  } = overrides;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={[title, subtitle, ...timeLabels, badge?.label].filter(Boolean).join(", ")}
+      onPress={onPress}
+      leading={
+        <View style={styles.leading}>
+          <View style={styles.time}>
+            <Text variant="label">{timeLabels[0]}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {timeLabels[1]}
+            </Text>
+          </View>
+          <View style={[styles.stripe, { backgroundColor: booking.staffColour }]} />
+        </View>
+      }
+    >
+      {badge && (
+        <View style={styles.badge}>
+          <Badge {...badge} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { flexDirection: "row", alignSelf: "stretch", gap: SPACING.smallGap },
+  time: { minWidth: 66, justifyContent: "center", gap: 2 },
+  stripe: { width: 4, borderRadius: RADII.pill },
+  badge: { alignSelf: "flex-start", marginTop: 3 },
+});

@@ -1,0 +1,47 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "./icon";
+import { getRowLabel, RowContent, type RowContentProps } from "./list-row";
+import { Touchable } from "./touchable";
+
+interface ChoiceRowProps extends RowContentProps {
+  role: "checkbox" | "radio";
+  isChecked: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function ChoiceRow({ role, isChecked, isDisabled, onPress, trailing, ...content }: ChoiceRowProps): ReactNode {
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      label={getRowLabel(content)}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={isDisabled && styles.disabled}
+    >
+      <RowContent
+        {...content}
+        trailing={
+          <>
+            {trailing}
+            <Icon
+              name={isChecked ? "check-circle" : "radio-button-unchecked"}
+              size={24}
+              color={isChecked ? "primary" : "inputBorder"}
+            />
+          </>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.55 } });

@@ -1,0 +1,89 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SIZES, SPACING } from "@/constants/theme";
+import { defineStyles } from "@/hooks/use-theme";
+import { FLOATING_BUTTON_CLEARANCE } from "./floating-add-button";
+import { OfflineBanner } from "./offline-banner";
+import { PullToRefresh } from "./pull-to-refresh";
+
+/** Keeps the error text under a focused field above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The main action. It stays visible, above the keyboard too. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+  /**
+   * `scroll` pads, spaces and scrolls the children. `fixed` leaves that to them, for a virtualized list.
+   * `fullWidth` is `fixed` without the width limit for tablets.
+   */
+  layout?: "scroll" | "fixed" | "fullWidth";
+  /** Enables pull to refresh in the `scroll` layout. */
+  onRefresh?: () => unknown;
+  /** Follows "You're offline." in the banner. */
+  offlineMessage?: string;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the offline banner, keyboard avoidance and a width limit for tablets. */
+export function Screen({
+  header,
+  footer,
+  floatingButton,
+  layout = "scroll",
+  onRefresh,
+  offlineMessage,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const paddingBottom = (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.page) + (footer ? 0 : bottomInset);
+  const widthLimit = layout !== "fullWidth" && styles.widthLimit;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <OfflineBanner message={offlineMessage} />
+      <View style={widthLimit}>{header}</View>
+      {layout === "scroll" ? (
+        <KeyboardAwareScrollView
+          style={styles.body}
+          contentContainerStyle={[styles.content, widthLimit, { paddingBottom }]}
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.body, widthLimit]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <View
+            style={[styles.footerContent, widthLimit]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+      {floatingButton}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  widthLimit: { alignSelf: "center", width: "100%", maxWidth: SIZES.maxContentWidth },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingTop: 4 },
+  footer: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  footerContent: { gap: SPACING.smallGap, paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
+}));

@@ -1,0 +1,67 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { defineStyles } from "@/hooks/use-theme";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+const INSET = 3;
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+
+  function handlePress(nextValue: Value): void {
+    void selectionAsync();
+    onChange(nextValue);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => handlePress(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text variant="label" color={isSelected ? "onPrimary" : "textSecondary"} maxFontSizeMultiplier={1.4}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  control: { flexDirection: "row", paddingHorizontal: INSET, borderRadius: RADII.input, backgroundColor: colors.fill },
+  target: { flexGrow: 1, minHeight: SIZES.touchTarget, paddingVertical: INSET },
+  segment: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADII.input - INSET,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

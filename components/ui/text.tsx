@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { TYPOGRAPHY, type ColorName } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+export const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  align?: "center" | "right";
+}
+
+export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

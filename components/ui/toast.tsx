@@ -1,0 +1,67 @@
+import { toast, ToastPosition, Toasts } from "@backpackapp-io/react-native-toast";
+import type { ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { FLOATING_SHADOW, RADII, SPACING } from "@/constants/theme";
+import { defineStyles } from "@/hooks/use-theme";
+import { getErrorMessage } from "@/lib/api/api-error";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+/** Lifts toasts above a tab bar or a footer button. */
+const BOTTOM_INSET = 16;
+
+interface ToastContent {
+  message: string;
+  title?: string;
+  isError?: boolean;
+}
+
+function ToastCard({ message, title, isError, width }: ToastContent & { width?: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible role="alert" style={[styles.toast, { width }]}>
+      <Icon name={isError ? "error-outline" : "check-circle-outline"} color="background" />
+      <View style={styles.text}>
+        {title ? (
+          <Text variant="bodyStrong" color="background">
+            {title}
+          </Text>
+        ) : null}
+        <Text color="background">{message}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function showToast(content: ToastContent): void {
+  AccessibilityInfo.announceForAccessibility(content.message);
+  toast.remove();
+  toast(content.message, {
+    position: ToastPosition.BOTTOM,
+    duration: content.isError ? 6000 : 3000,
+    disableShadow: true,
+    onPress: ({ id }) => toast.dismiss(id),
+    customToast: ({ width }) => <ToastCard {...content} width={width} />,
+  });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error), isError: true });
+}
+
+export function ToastHost(): ReactNode {
+  return <Toasts preventScreenReaderFromHiding extraInsets={{ bottom: BOTTOM_INSET }} />;
+}
+
+const useStyles = defineStyles((colors) => ({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: SPACING.card,
+    borderRadius: RADII.button,
+    backgroundColor: colors.text,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,27 @@
+import { openURL } from "expo-linking";
+import { useDeviceAdapters } from "@/hooks/use-app-environment";
+import type { SmsResult } from "@/lib/device/sms-composer";
+import { showToast } from "./ui/toast";
+
+interface ContactActions {
+  callPhone: (phone: string) => Promise<void>;
+  textPhone: (phone: string, message?: string) => Promise<SmsResult>;
+}
+
+/** Opens the dialer or the SMS composer. On a device without them, such as a tablet, it shows the number instead. */
+export function useContactActions(): ContactActions {
+  const { smsComposer } = useDeviceAdapters();
+  return {
+    async callPhone(phone) {
+      await openURL(`tel:${phone}`).catch(() =>
+        showToast({ message: `The call didn’t start. The number is ${phone}.`, isError: true }),
+      );
+    },
+    async textPhone(phone, message = "") {
+      const result = await smsComposer.composeMessage(phone, message);
+      if (result === "unavailable")
+        showToast({ message: `This device can’t send texts. The number is ${phone}.`, isError: true });
+      return result;
+    },
+  };
+}

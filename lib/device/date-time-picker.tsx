@@ -1,0 +1,48 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import type { ComponentType, ReactNode } from "react";
+import { Platform } from "react-native";
+import { DEVICE_LOCALE } from "./device-locale";
+
+export interface PickerProps {
+  mode: "date" | "time";
+  /** A `LocalDate` or a `LocalTime`, according to `mode`. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+type InlinePickerProps = PickerProps & { themeName: "light" | "dark" };
+
+/** Android shows its pickers as dialogs. On iOS the app shows the picker in a sheet. */
+export type DateTimePickerAdapter =
+  | { presentation: "dialog"; openDialog: (props: PickerProps) => void }
+  | { presentation: "inline"; InlinePicker: ComponentType<InlinePickerProps> };
+
+/** Runs the picker in UTC, so that neither the phone's zone nor a clock change can shift the wall-clock value. */
+function toNativeProps({ mode, value, onChange }: PickerProps): {
+  mode: PickerProps["mode"];
+  value: Date;
+  timeZoneName: string;
+  onValueChange: (event: unknown, date: Date) => void;
+} {
+  return {
+    mode,
+    value: new Date(mode === "date" ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
+    timeZoneName: "UTC",
+    onValueChange: (_event, date) =>
+      onChange(mode === "date" ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16)),
+  };
+}
+
+function IosPicker({ themeName, ...props }: InlinePickerProps): ReactNode {
+  const display = props.mode === "date" ? "inline" : "spinner";
+  return <DateTimePicker {...toNativeProps(props)} display={display} minuteInterval={5} themeVariant={themeName} />;
+}
+
+function openAndroidDialog(props: PickerProps): void {
+  DateTimePickerAndroid.open({ ...toNativeProps(props), is24Hour: DEVICE_LOCALE.is24HourClock });
+}
+
+export const nativeDateTimePicker: DateTimePickerAdapter =
+  Platform.OS === "android"
+    ? { presentation: "dialog", openDialog: openAndroidDialog }
+    : { presentation: "inline", InlinePicker: IosPicker };

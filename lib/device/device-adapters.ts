@@ -1,0 +1,12 @@
+import type { DateTimePickerAdapter } from "./date-time-picker";
+import type { SecureStorageAdapter } from "./secure-storage";
+import type { ShareAdapter } from "./share";
+import type { SmsComposerAdapter } from "./sms-composer";
+
+/** The phone capabilities that a browser or a test cannot provide. The entry point passes them to `App`. */
+export interface DeviceAdapters {
+  dateTimePicker: DateTimePickerAdapter;
+  secureStorage: SecureStorageAdapter;
+  share: ShareAdapter;
+  smsComposer: SmsComposerAdapter;
+}
