@@ -22,7 +22,7 @@ const importZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowed]) => (
 }));
 
 export default defineConfig([
-  globalIgnores(["dist", ".cache", "**/.expo", "android", "ios", "screenshots", "test-results"]),
+  globalIgnores(["**/dist", ".cache", "**/.expo", "android", "ios", "screenshots", "test-results"]),
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
@@ -42,5 +42,10 @@ export default defineConfig([
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "import/no-restricted-paths": ["error", { zones: [...importZones, { target: "index.ts", from: "dev" }] }],
     },
+  },
+  {
+    files: ["e2e/**"],
+    // Playwright requires a destructuring pattern as the first parameter of a fixture.
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
 ]);

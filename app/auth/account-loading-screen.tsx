@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Logo } from "@/components/ui/logo";
+import { useAppDispatch } from "@/hooks/use-store";
+import { useTheme } from "@/hooks/use-theme";
+import { useGetAccountQuery } from "@/lib/api/account";
+import { getErrorMessage } from "@/lib/api/api-error";
+import { signOut } from "@/lib/store/session-thunks";
+import { OnboardingBackground, OnboardingStep } from "./onboarding-layout";
+
+/** Shown between sign-in and the first response of `GET /me`. */
+export function AccountLoadingScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const { error, isFetching, refetch } = useGetAccountQuery();
+
+  if (error) {
+    return (
+      <OnboardingStep title="Your account didn’t load" description={getErrorMessage(error)}>
+        <Button label="Retry" isPending={isFetching} onPress={refetch} />
+        <Button label="Sign out" variant="text" size="compact" onPress={() => dispatch(signOut())} />
+      </OnboardingStep>
+    );
+  }
+  return (
+    <OnboardingBackground>
+      <View style={styles.content}>
+        <Logo size={72} />
+        <ActivityIndicator color={colors.onForest} aria-label="Signing in" />
+      </View>
+    </OnboardingBackground>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, alignItems: "center", justifyContent: "center", gap: 32 } });

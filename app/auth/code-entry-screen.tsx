@@ -1,0 +1,91 @@
+import { useEffect, useState, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { Button } from "@/components/ui/button";
+import { CodeInput } from "@/components/ui/code-input";
+import { FieldError } from "@/components/ui/field";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { useAppDispatch } from "@/hooks/use-store";
+import { getErrorMessage } from "@/lib/api/api-error";
+import { useRequestCodeMutation, useVerifyCodeMutation } from "@/lib/api/auth";
+import { startSession } from "@/lib/store/session-thunks";
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from "@/shared/schemas/auth";
+import { OnboardingStep } from "./onboarding-layout";
+
+const RESEND_DELAY_SEC = 30;
+
+/** Counts down against the clock, because timers pause while the user is in their mail app. */
+function useResendCountdown(): { remainingSec: number; restart: () => void } {
+  const [startMs, setStartMs] = useState(() => Date.now());
+  const [nowMs, setNowMs] = useState(startMs);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  const elapsedSec = Math.max(0, Math.round((nowMs - startMs) / 1000));
+  return { remainingSec: RESEND_DELAY_SEC - elapsedSec, restart: () => setStartMs(Date.now()) };
+}
+
+export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode {
+  const { email } = route.params;
+  const dispatch = useAppDispatch();
+  const [verifyCode, verification] = useVerifyCodeMutation();
+  const [requestCode, resending] = useRequestCodeMutation();
+  const { remainingSec, restart } = useResendCountdown();
+  const [code, setCode] = useState("");
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function handleChange(text: string): Promise<void> {
+    if (verification.isLoading) return;
+    const digits = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+    setCode(digits);
+    setErrorMessage(undefined);
+    if (digits.length < SIGN_IN_CODE_LENGTH) return;
+
+    const { data, error } = await verifyCode({ email, code: digits });
+    if (data) return dispatch(startSession(data));
+    setErrorMessage(getErrorMessage(error));
+    setCode("");
+  }
+
+  async function resendCode(): Promise<void> {
+    const { error } = await requestCode({ email });
+    setErrorMessage(error && getErrorMessage(error));
+    if (error) return;
+    restart();
+    showToast({ message: "A new code is on its way." });
+  }
+
+  return (
+    <OnboardingStep
+      title="Check your email"
+      hasBackButton
+      description={
+        <>
+          We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text variant="bodyStrong">{email}</Text>. It works for{" "}
+          {SIGN_IN_CODE_LIFETIME_MIN} minutes.
+        </>
+      }
+    >
+      <CodeInput
+        label="Sign-in code"
+        length={SIGN_IN_CODE_LENGTH}
+        value={code}
+        onChangeText={handleChange}
+        isInvalid={errorMessage !== undefined}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <FieldError message={errorMessage} />
+      <Button
+        variant="text"
+        size="compact"
+        label={remainingSec > 0 ? `Send a new code in 0:${String(remainingSec).padStart(2, "0")}` : "Send a new code"}
+        isDisabled={remainingSec > 0}
+        isPending={verification.isLoading || resending.isLoading}
+        onPress={resendCode}
+      />
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,38 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { createSubmitHandler } from "@/components/form/create-submit-handler";
+import { TextField } from "@/components/form/text-field";
+import { Button } from "@/components/ui/button";
+import { useAppDispatch } from "@/hooks/use-store";
+import { useUpdateUserMutation } from "@/lib/api/account";
+import { signOut } from "@/lib/store/session-thunks";
+import { nameSchema } from "@/shared/schemas/common";
+import { OnboardingStep } from "./onboarding-layout";
+
+const nameFormSchema = z.object({ name: nameSchema });
+
+export function NameEntryScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [updateUser] = useUpdateUserMutation();
+  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: "" } });
+  const submit = createSubmitHandler(form, (values) => updateUser(values).unwrap());
+
+  return (
+    <OnboardingStep title="What’s your name?" description="It appears on your bookings, so people know who to expect.">
+      <TextField
+        control={form.control}
+        name="name"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <Button label="Continue" isPending={form.formState.isSubmitting} onPress={submit} />
+      <Button label="Use another email" variant="text" size="compact" onPress={() => dispatch(signOut())} />
+    </OnboardingStep>
+  );
+}

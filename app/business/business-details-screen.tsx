@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { FormHeader } from "@/components/form/form-header";
+import { Screen } from "@/components/ui/screen";
+import { useMembership } from "@/hooks/use-account";
+import { useGetBusinessQuery } from "@/lib/api/businesses";
+import { useEditBusinessForm } from "./business-form";
+import { BusinessIdentityFields } from "./business-identity-fields";
+import { RegionFields } from "./region-fields";
+
+export function BusinessDetailsScreen(): ReactNode {
+  const { businessId } = useMembership();
+  const { data: detail } = useGetBusinessQuery(businessId);
+  const { form, submit } = useEditBusinessForm();
+  return (
+    <Screen header={<FormHeader title="Business details" formState={form.formState} onSave={submit} />}>
+      <BusinessIdentityFields form={form} />
+      <RegionFields
+        form={form}
+        isCurrencyLocked={detail?.isCurrencyLocked}
+        isTimeZoneLocked={detail?.isTimeZoneLocked}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { ServicesMenuRow } from "@/app/services/services-menu-row";
+import { TabHeader } from "@/components/ui/header";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { useMembership } from "@/hooks/use-account";
+import { formatDuration } from "@/shared/format/duration";
+import type { Business } from "@/shared/schemas/business";
+import { BookingCodeBanner } from "./booking-code-banner";
+
+function summarizeRules({ slotStepMin, cancelCutoffMin }: Business): string {
+  const cancellation =
+    cancelCutoffMin === 0 ? "cancel any time" : `cancel up to ${formatDuration(cancelCutoffMin)} before`;
+  return `Every ${slotStepMin} min · ${cancellation}`;
+}
+
+export function BusinessScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { business } = useMembership();
+  return (
+    <Screen
+      header={
+        <TabHeader title="Business">
+          <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate("Settings")} />
+        </TabHeader>
+      }
+    >
+      <BookingCodeBanner />
+      <ListGroup>
+        <ServicesMenuRow />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="storefront"
+          title="Business details"
+          subtitle="Name, address, time zone"
+          onPress={() => navigation.navigate("BusinessDetails")}
+        />
+        <ListRow
+          icon="tune"
+          title="Booking rules"
+          subtitle={summarizeRules(business)}
+          onPress={() => navigation.navigate("BookingRules")}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { SelectField, type SelectOption } from "@/components/form/select-field";
+import { QueryContent } from "@/components/query-content";
+import { Card } from "@/components/ui/card";
+import { SectionLabel } from "@/components/ui/section-title";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useGetRegionOptionsQuery } from "@/lib/api/businesses";
+import { formatTimeZoneCity } from "@/lib/format/time";
+import type { BusinessForm } from "./business-form";
+
+interface RegionFieldsProps {
+  form: BusinessForm;
+  isCurrencyLocked?: boolean;
+  isTimeZoneLocked?: boolean;
+}
+
+/** Lists `currentTimeZone` first. A phone can report it under an alias that `timeZones` lacks. */
+function listTimeZoneOptions(timeZones: string[], currentTimeZone: string): SelectOption[] {
+  return [...new Set([currentTimeZone, ...timeZones])].map((timeZone) => ({
+    value: timeZone,
+    label: formatTimeZoneCity(timeZone),
+    description: timeZone.replaceAll("_", " "),
+  }));
+}
+
+export function RegionFields({ form: { control }, isCurrencyLocked, isTimeZoneLocked }: RegionFieldsProps): ReactNode {
+  const regionOptionsQuery = useGetRegionOptionsQuery(undefined, { refetchOnFocus: false });
+  const timeZone = useWatch({ control, name: "timeZone" });
+  return (
+    <>
+      <SectionLabel label="Region" />
+      <QueryContent query={regionOptionsQuery} skeleton={<SkeletonRows rowCount={3} />}>
+        {({ countries, currencies, timeZones }) => (
+          <Card>
+            <SelectField
+              control={control}
+              name="country"
+              label="Country"
+              options={countries.map(({ code, name }) => ({ value: code, label: name }))}
+            />
+            <SelectField
+              control={control}
+              name="timeZone"
+              label="Time zone"
+              options={listTimeZoneOptions(timeZones, timeZone)}
+              isLocked={isTimeZoneLocked}
+              hint={
+                isTimeZoneLocked
+                  ? "Fixed while you have upcoming bookings, so that their times don’t shift."
+                  : undefined
+              }
+            />
+            <SelectField
+              control={control}
+              name="currency"
+              label="Currency"
+              options={currencies.map(({ code, name }) => ({ value: code, label: name, description: code }))}
+              isLocked={isCurrencyLocked}
+              hint={
+                isCurrencyLocked ? "Fixed once you have a service, so that your prices keep their value." : undefined
+              }
+            />
+          </Card>
+        )}
+      </QueryContent>
+    </>
+  );
+}

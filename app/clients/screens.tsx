@@ -1,0 +1,5 @@
+export type ClientsParamList = {
+  ClientProfile: { clientId: string };
+};
+
+export const CLIENTS_SCREENS = <></>;

@@ -1,0 +1,5 @@
+export type HomeParamList = {
+  BookingsNeedingAttention: { reason: "outside_hours" | "unmarked" };
+};
+
+export const HOME_SCREENS = <></>;

@@ -1,0 +1,5 @@
+export type InboxParamList = {
+  TextsToSend: undefined;
+};
+
+export const INBOX_SCREENS = <></>;

@@ -1,0 +1,5 @@
+export type InvitationsParamList = {
+  Invitations: undefined;
+};
+
+export const INVITATIONS_SCREENS = <></>;

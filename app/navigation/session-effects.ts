@@ -1,0 +1,11 @@
+import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
+import { useGetAccountQuery } from "@/lib/api/account";
+import { usePendingLink } from "./use-links";
+
+/** Runs the background work of a signed-in user. It is mounted once per session, when navigation is ready. */
+export function SessionEffects(): null {
+  useGetAccountQuery();
+  useSetupPrompt();
+  usePendingLink();
+  return null;
+}

@@ -1,0 +1,5 @@
+export type ReportsParamList = {
+  Reports: undefined;
+};
+
+export const REPORTS_SCREENS = <></>;

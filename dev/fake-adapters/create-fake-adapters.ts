@@ -1,0 +1,20 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { DeviceAdapters } from "@/lib/device/device-adapters";
+import { fakeDateTimePicker } from "./fake-date-time-picker";
+import { createFakeShare, type FakeShare } from "./fake-share";
+import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer";
+
+/** The fakes that record calls or have a result to set expose that state as plain properties. */
+export interface FakeAdapters extends DeviceAdapters {
+  share: FakeShare;
+  smsComposer: FakeSmsComposer;
+}
+
+export function createFakeAdapters(): FakeAdapters {
+  return {
+    dateTimePicker: fakeDateTimePicker,
+    secureStorage: AsyncStorage,
+    share: createFakeShare(),
+    smsComposer: createFakeSmsComposer(),
+  };
+}

@@ -1,0 +1,12 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromium(): string {
+  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = directories.flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath) throw new Error(`none of ${EXECUTABLE_NAMES.join(", ")} is on PATH; set CHROMIUM_PATH`);
+  return executablePath;
+}

@@ -1,0 +1,26 @@
+import { beforeEach, jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+import "@/lib/intl-polyfills";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// The test phone is in Berlin, with US English settings and weeks that start on Monday.
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-US", regionCode: "US", currencyCode: "USD" }],
+  getCalendars: () => [{ timeZone: "Europe/Berlin", uses24hourClock: false, firstWeekday: 2 }],
+}));
+
+setUpTests();
+configure({ asyncUtilTimeout: 20_000 });
+beforeEach(async () => {
+  // Responses of the real server arrive outside `act`, so tests wait for the result with `findBy` queries.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await AsyncStorage.clear();
+});

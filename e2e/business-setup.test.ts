@@ -1,0 +1,21 @@
+import { buildEmail } from "@/dev/testing/fixtures";
+import { expect, getButton, getTextbox, signInWithCode, test } from "./support/test";
+
+test("a new owner completes setup, sees a booking code and an empty service list", async ({ page, server }) => {
+  await page.goto("/");
+  await getButton(page, /I run a business/).tap();
+  await signInWithCode(page, server, buildEmail());
+  await getTextbox(page, "Full name").fill("Ana Silva");
+  await getButton(page, "Continue").tap();
+
+  await getTextbox(page, "Business name").fill("Willow Studio");
+  await getButton(page, /^Category/).tap();
+  await page.getByRole("radio", { name: "Hair salon" }).tap();
+  await getTextbox(page, "Phone").fill("5035550142");
+  await getButton(page, "Create business").tap();
+
+  await expect(page.getByRole("heading", { name: "Willow Studio is ready" })).toBeVisible();
+  await expect(page.getByLabel(/^Booking code:( [2-9A-Z]){6}$/)).toBeVisible();
+  await getButton(page, "Add your services").tap();
+  await expect(page.getByRole("heading", { name: "Add your first service" })).toBeVisible();
+});

@@ -1,0 +1,18 @@
+import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { expect, getButton, openApp, openTab, test } from "./support/test";
+
+test("deleting a service with future bookings is blocked and archiving is offered", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-09 09:00");
+  await openApp(page, salon.owner);
+  await openTab(page, "Business");
+  await getButton(page, /^Services/).tap();
+  await getButton(page, /^Cut/).tap();
+
+  await getButton(page, "Delete service").tap();
+  await getButton(page, "Delete").tap();
+
+  await expect(page.getByRole("alertdialog", { name: "Cut can’t be deleted yet" })).toContainText("1 upcoming booking");
+  await getButton(page, "Archive service").tap();
+  await expect(page.getByRole("heading", { name: "Archived" })).toBeVisible();
+});

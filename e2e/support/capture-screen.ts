@@ -1,0 +1,60 @@
+import { mkdir } from "node:fs/promises";
+import { dirname } from "node:path";
+import type { Page } from "@playwright/test";
+import sharp from "sharp";
+
+const PANEL_GAP = 16;
+const SETTLE_DELAY_MS = 450;
+
+const PHONE = { width: 390, height: 844 };
+const VARIANTS = [
+  { colorScheme: "light", ...PHONE },
+  { colorScheme: "dark", ...PHONE },
+  { colorScheme: "light", width: 320, height: 640 },
+  { colorScheme: "dark", width: 768, height: 844 },
+] as const;
+
+/** Saves `screenshots/<name>.png`: the current screen in light and dark, on a small phone and on a tablet. */
+export async function captureScreen(page: Page, name: string) {
+  const panels = [];
+  let left = 0;
+  for (const { colorScheme, width, height } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    panels.push({ input: await page.screenshot(), left, top: 0 });
+    left += width + PANEL_GAP;
+  }
+  await page.emulateMedia({ colorScheme: "light" });
+  await page.setViewportSize(PHONE);
+
+  const path = `screenshots/${name}.png`;
+  await mkdir(dirname(path), { recursive: true });
+  await sharp({ create: { width: left - PANEL_GAP, height: PHONE.height, channels: 3, background: "gray" } })
+    .composite(panels)
+    .toFile(path);
+}
+
+/** Captures the loading and error states of the screen that `openScreen` opens, then lets it load. */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  urlPattern: string | RegExp,
+  openScreen: () => Promise<void>,
+) {
+  let releaseRequest;
+  const released = new Promise((resolve) => (releaseRequest = resolve));
+  await page.route(urlPattern, async (route) => {
+    await released;
+    await route.fulfill({
+      status: 503,
+      json: { error: { code: "unavailable", message: "simulated failure", details: {} } },
+    });
+  });
+  await openScreen();
+  await captureScreen(page, `${name}-loading`);
+  releaseRequest();
+  await captureScreen(page, `${name}-error`);
+  await page.unroute(urlPattern);
+  await page.getByRole("button", { name: "Retry" }).first().tap();
+}

@@ -1,0 +1,23 @@
+import "@/lib/intl-polyfills";
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { createElement } from "react";
+import { App } from "@/app/app";
+import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
+import type { DeviceAdapters } from "@/lib/device/device-adapters";
+import { nativeSecureStorage } from "@/lib/device/secure-storage";
+import { nativeShare } from "@/lib/device/share";
+import { nativeSmsComposer } from "@/lib/device/sms-composer";
+
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiBaseUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is bundled");
+
+const adapters: DeviceAdapters = {
+  dateTimePicker: nativeDateTimePicker,
+  secureStorage: nativeSecureStorage,
+  share: nativeShare,
+  smsComposer: nativeSmsComposer,
+};
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { apiBaseUrl, adapters }));
