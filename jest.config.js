@@ -23,7 +23,6 @@ function buildProject(platform) {
       "^@/(.*)$": "<rootDir>/$1",
       // Screen tests call the real API, and Jest has no XMLHttpRequest.
       "^axios$": "axios/dist/node/axios.cjs",
-      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
     },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES.join("|")}|`),

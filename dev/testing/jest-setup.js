@@ -7,9 +7,13 @@ import "@/lib/intl-polyfills";
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("@gorhom/bottom-sheet", () => require("./bottom-sheet-mock"));
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// FlashList renders no rows until it has measured itself. The library's own Jest setup is broken in version 2.0.
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 
 // The test phone is in Berlin, with US English settings and weeks that start on Monday.
 jest.mock("expo-localization", () => ({
