@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { MonthGrid } from "@/components/ui/month-grid";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
+import { formatDate } from "@/lib/format/date";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import type { SlotSearch } from "./use-availability";
+
+interface MonthTitleProps {
+  search: SlotSearch;
+  selectedDate: LocalDate;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** Names the month of the selected date, and opens a month grid for dates that are far along the strip. */
+export function MonthTitle({ search: { today, lastDate }, selectedDate, onSelect }: MonthTitleProps): ReactNode {
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  const isCurrentYear = selectedDate.slice(0, 4) === today.slice(0, 4);
+
+  function handleSelect(date: LocalDate): void {
+    setIsGridOpen(false);
+    onSelect(date);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text variant="heading" role="heading" style={styles.title}>
+        {formatDate(selectedDate, isCurrentYear ? "month" : "monthYear")}
+      </Text>
+      <IconButton icon="calendar-month" label="Choose a date" variant="text" onPress={() => setIsGridOpen(true)} />
+      <Sheet title="Choose a date" isOpen={isGridOpen} onClose={() => setIsGridOpen(false)}>
+        <MonthGrid
+          selectedDate={selectedDate}
+          today={today}
+          minDate={today}
+          maxDate={lastDate}
+          onSelect={handleSelect}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", marginTop: -4, marginBottom: -SPACING.smallGap, marginRight: -10 },
+  title: { flex: 1 },
+});

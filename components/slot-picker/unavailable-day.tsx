@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { QueryContent } from "@/components/query-content";
+import type { ButtonProps } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { formatDate } from "@/lib/format/date";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import { SlotGridSkeleton } from "./slot-grid";
+import { useFirstFreeDate, type DayAvailability, type SlotSearch } from "./use-availability";
+
+interface UnavailableDayProps {
+  search: SlotSearch;
+  day: DayAvailability;
+  /** Offered if no later date is free. */
+  fallbackAction?: ButtonProps;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+/** Explains a date without slots and offers the next date that has some. */
+export function UnavailableDay({ search, day, fallbackAction, onSelectDate }: UnavailableDayProps): ReactNode {
+  return (
+    <QueryContent query={useFirstFreeDate(search, day.date)} skeleton={<SlotGridSkeleton />}>
+      {(nextFreeDate) =>
+        nextFreeDate ? (
+          <EmptyState
+            shape="calendar"
+            icon="event-busy"
+            title={day.isOpen ? "No times left on this day" : "No appointments on this day"}
+            message={`The next free date is ${formatDate(nextFreeDate, "long")}.`}
+            action={{
+              label: `Go to ${formatDate(nextFreeDate, "short")}`,
+              variant: "secondary",
+              onPress: () => onSelectDate(nextFreeDate),
+            }}
+          />
+        ) : (
+          <EmptyState
+            shape="calendar"
+            icon="event-busy"
+            title="No free times"
+            message={`Nothing is free from this day until ${formatDate(search.lastDate, "monthDayYear")}, the last date that can be booked.`}
+            action={fallbackAction}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}
