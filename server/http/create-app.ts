@@ -8,6 +8,7 @@ import { createAvailabilityRouter } from "@/server/availability/routes";
 import { createBookingsRouter } from "@/server/bookings/routes";
 import { createBusinessesRouter } from "@/server/businesses/routes";
 import { createCalendarRouter } from "@/server/calendar/routes";
+import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
 import { createHoursRouter } from "@/server/hours/routes";
 import { createSavedBusinessesRouter } from "@/server/saved-businesses/routes";
@@ -51,6 +52,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createBookingsRouter(context));
   app.use(createBusinessesRouter(context));
   app.use(createCalendarRouter(context));
+  app.use(createClientsRouter(context));
   app.use(createHoursRouter(context));
   app.use(createSavedBusinessesRouter(context));
   app.use(createServicesRouter(context));

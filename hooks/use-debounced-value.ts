@@ -1,0 +1,13 @@
+import { useEffect, useState } from "react";
+
+const DEBOUNCE_DELAY_MS = 200;
+
+/** Returns the last `value` that stayed unchanged for `DEBOUNCE_DELAY_MS`. Values are compared by identity. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
