@@ -1,7 +1,12 @@
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import { Stack } from "@/app/navigation/stack";
 import type { LocalDate } from "@/shared/scheduling/local-date";
+import type { Booking } from "@/shared/schemas/booking";
+import { BookingDetailScreen } from "./detail/booking-detail-screen";
 
 export type BookingsParamList = {
   BookingDetail: { bookingId: string };
+  /** Without `startAt`, the form proposes the next free time from `date` on. */
   NewBooking: {
     date?: LocalDate;
     startAt?: string;
@@ -9,6 +14,19 @@ export type BookingsParamList = {
     serviceId?: string;
     client?: { id: string; name: string };
   };
+  MoveBooking: { booking: Booking };
+  EditBooking: { booking: Booking };
 };
 
-export const BOOKINGS_SCREENS = <></>;
+/** The screen is invisible: its sheet animates itself over the previous screen. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: "transparentModal",
+  animation: "fade",
+  animationDuration: 150,
+};
+
+export const BOOKINGS_SCREENS = (
+  <>
+    <Stack.Screen name="BookingDetail" component={BookingDetailScreen} options={SHEET_OPTIONS} />
+  </>
+);

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { Notice } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
+import { Skeleton, SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
+import { RADII, SIZES } from "@/constants/theme";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { isApiError } from "@/lib/api/api-error";
+import { useGetBookingQuery } from "@/lib/api/bookings";
+import type { Booking } from "@/shared/schemas/booking";
+import { BookingActions } from "./booking-actions";
+import { BookingHistory } from "./booking-history";
+import { BookingSummary } from "./booking-summary";
+import { CancelBookingPanel } from "./cancel-booking-panel";
+import { ClientHeader } from "./client-header";
+
+function BookingDetailSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="60%" height={SIZES.touchTarget} radius={RADII.input} />
+      <SkeletonRows rowCount={2} />
+      <SkeletonBlock height={SIZES.touchTarget} radius={RADII.input} />
+      <SkeletonBlock height={SIZES.button} radius={RADII.button} />
+    </Skeleton>
+  );
+}
+
+export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingDetail">): ReactNode {
+  const { bookingId } = route.params;
+  const isOnline = useIsOnline();
+  const query = useGetBookingQuery(bookingId, { refetchOnMountOrArgChange: true });
+  const detail = query.currentData;
+  const booking = detail;
+  // A copy, so that the cancellation carries the version that the user saw.
+  const [bookingToCancel, setBookingToCancel] = useState<Booking | null>(null);
+
+  function renderContent(): ReactNode {
+    if (bookingToCancel)
+      return <CancelBookingPanel booking={bookingToCancel} onClose={() => setBookingToCancel(null)} />;
+    if (isApiError(query.error, "not_found")) {
+      return (
+        <EmptyState
+          shape="list"
+          icon="event-busy"
+          title="This booking isn’t available"
+          message="It may have been moved to someone else on the team."
+          action={{ label: "Close", variant: "secondary", onPress: navigation.goBack }}
+        />
+      );
+    }
+    if (!booking && query.error) {
+      return <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />;
+    }
+    if (!booking) return <BookingDetailSkeleton />;
+    return (
+      <>
+        <ClientHeader booking={booking} client={detail?.client} />
+        {!isOnline && (
+          <Notice tone="warning" icon="cloud-off" title="You’re offline." message="Reconnect to change this booking." />
+        )}
+        <BookingSummary booking={booking} clientNote={detail?.client?.note} />
+        {detail && <BookingHistory booking={detail} />}
+        <BookingActions booking={booking} onCancel={() => setBookingToCancel(booking)} />
+      </>
+    );
+  }
+
+  return (
+    <Sheet isOpen title="Booking" hasCustomHeader onClose={navigation.goBack}>
+      {renderContent()}
+    </Sheet>
+  );
+}
