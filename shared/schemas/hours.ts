@@ -1,10 +1,8 @@
 import { z } from "zod";
-import { findShiftError } from "@/shared/scheduling/shift-validation";
-import { idSchema, localDateSchema, localTimeSchema } from "./common";
+import { findShiftError, MAX_BREAKS_PER_SHIFT, MAX_SHIFTS_PER_DAY } from "@/shared/scheduling/shift-validation";
+import { idParamsSchema, idSchema, localDateSchema, localTimeSchema } from "./common";
 
 export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"] as const;
-export const MAX_SHIFTS_PER_DAY = 8;
-export const MAX_BREAKS_PER_SHIFT = 8;
 
 export const timeRangeSchema = z.object({ start: localTimeSchema, end: localTimeSchema });
 export const dayShiftSchema = timeRangeSchema.extend({ breaks: z.array(timeRangeSchema).max(MAX_BREAKS_PER_SHIFT) });
@@ -13,7 +11,13 @@ export const shiftSchema = dayShiftSchema.extend({ weekday: z.int().min(0).max(6
 /** Replaces one staff member's weekly shifts on `date`. No shifts means a day off. */
 export const shiftOverrideSchema = z.object({
   date: localDateSchema,
-  shifts: z.array(dayShiftSchema).max(MAX_SHIFTS_PER_DAY),
+  shifts: z
+    .array(dayShiftSchema)
+    .max(MAX_SHIFTS_PER_DAY)
+    .superRefine((shifts, context) => {
+      const shiftError = findShiftError(shifts);
+      if (shiftError) context.addIssue({ code: "custom", message: `On this date, ${shiftError}` });
+    }),
 });
 
 export const autoBreakRuleSchema = z.object({
@@ -38,6 +42,8 @@ export const hoursSchema = z.object({
 });
 
 export const updateHoursSchema = hoursSchema.extend(acknowledgementSchema.shape);
+export const shiftOverrideParamsSchema = idParamsSchema.extend({ date: localDateSchema });
+export const saveShiftOverrideSchema = shiftOverrideSchema.pick({ shifts: true }).extend(acknowledgementSchema.shape);
 
 export type TimeRange = z.infer<typeof timeRangeSchema>;
 export type DayShift = z.infer<typeof dayShiftSchema>;
@@ -46,3 +52,4 @@ export type ShiftOverride = z.infer<typeof shiftOverrideSchema>;
 export type AutoBreakRule = z.infer<typeof autoBreakRuleSchema>;
 export type Hours = z.infer<typeof hoursSchema>;
 export type UpdateHoursInput = z.infer<typeof updateHoursSchema>;
+export type Acknowledgement = z.infer<typeof acknowledgementSchema>;

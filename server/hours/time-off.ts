@@ -1,0 +1,105 @@
+import { and, eq, gt, type SQL } from "drizzle-orm";
+import { timeOff, type TimeOffRow, type UserRow } from "@/drizzle/schema";
+import { canManageStaffMember, findMember, type Member } from "@/server/access/membership";
+import { requireStaffAccess } from "@/server/access/require-staff-access";
+import type { ServerContext } from "@/server/context";
+import type { Database } from "@/server/db/database";
+import { getFirstRow } from "@/server/db/get-first-row";
+import { NotFoundError, ValidationError } from "@/server/http/errors";
+import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import { getStaffMemberRow } from "@/server/staff/queries";
+import { getDayInterval, toLocalDate } from "@/shared/scheduling/time-zone";
+import { MAX_UPCOMING_TIME_OFF_COUNT, type SaveTimeOffInput, type TimeOff } from "@/shared/schemas/time-off";
+import { changeWorkingTime } from "./change-working-time";
+
+function serializeTimeOff({ id, staffId, startAt, endAt, reason }: TimeOffRow): TimeOff {
+  return { id, staffId, startAt: startAt.toISOString(), endAt: endAt.toISOString(), reason };
+}
+
+function toColumnValues({ startAt, endAt, reason }: SaveTimeOffInput): Omit<TimeOffRow, "id" | "staffId"> {
+  return { startAt: new Date(startAt), endAt: new Date(endAt), reason };
+}
+
+/** Matches the time off of `staffId` that overlaps the local date of `now` or a later one. */
+function isUpcomingTimeOff(staffId: string, now: Date, timeZone: string): SQL | undefined {
+  const today = getDayInterval(toLocalDate(now.getTime(), timeZone), timeZone);
+  return and(eq(timeOff.staffId, staffId), gt(timeOff.endAt, new Date(today.startMs)));
+}
+
+async function assertTimeOffLimit({ db, business, now }: ScheduleTransaction, staffId: string): Promise<void> {
+  const entryCount = await db.$count(timeOff, isUpcomingTimeOff(staffId, now, business.timeZone));
+  if (entryCount > MAX_UPCOMING_TIME_OFF_COUNT) {
+    throw new ValidationError({ startAt: `Plan at most ${MAX_UPCOMING_TIME_OFF_COUNT} periods of time off ahead` });
+  }
+}
+
+/** Throws `NotFoundError` unless `user` is the staff member who takes the time off, or the owner. */
+async function requireTimeOffAccess(
+  db: Database,
+  user: UserRow,
+  timeOffId: string,
+): Promise<{ member: Member; row: TimeOffRow }> {
+  const [row] = await db.select().from(timeOff).where(eq(timeOff.id, timeOffId));
+  if (!row) throw new NotFoundError("time off", timeOffId);
+  const { businessId } = await getStaffMemberRow(db, row.staffId);
+  const member = await findMember(db, user, businessId);
+  if (!member || !canManageStaffMember(member, row.staffId)) throw new NotFoundError("time off", timeOffId);
+  return { member, row };
+}
+
+export async function listTimeOff({ db, clock }: ServerContext, user: UserRow, staffId: string): Promise<TimeOff[]> {
+  const { business } = await requireStaffAccess(db, user, staffId);
+  const rows = await db
+    .select()
+    .from(timeOff)
+    .where(isUpcomingTimeOff(staffId, clock.getNow(), business.timeZone))
+    .orderBy(timeOff.startAt, timeOff.endAt);
+  return rows.map(serializeTimeOff);
+}
+
+export async function createTimeOff(
+  context: ServerContext,
+  user: UserRow,
+  staffId: string,
+  { acknowledgedBookingIds, ...input }: SaveTimeOffInput,
+): Promise<TimeOff> {
+  const { business } = await requireStaffAccess(context.db, user, staffId);
+  return runScheduleTransaction(context, business.id, (transaction) =>
+    changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, async () => {
+      const values = { ...toColumnValues(input), staffId };
+      const row = getFirstRow(await transaction.db.insert(timeOff).values(values).returning());
+      await assertTimeOffLimit(transaction, staffId);
+      return serializeTimeOff(row);
+    }),
+  );
+}
+
+export async function updateTimeOff(
+  context: ServerContext,
+  user: UserRow,
+  timeOffId: string,
+  { acknowledgedBookingIds, ...input }: SaveTimeOffInput,
+): Promise<TimeOff> {
+  const { member, row } = await requireTimeOffAccess(context.db, user, timeOffId);
+  return runScheduleTransaction(context, member.business.id, (transaction) =>
+    changeWorkingTime(transaction, { staffId: row.staffId, acknowledgedBookingIds }, async () => {
+      const values = toColumnValues(input);
+      const [updatedRow] = await transaction.db
+        .update(timeOff)
+        .set(values)
+        .where(eq(timeOff.id, timeOffId))
+        .returning();
+      if (!updatedRow) throw new NotFoundError("time off", timeOffId);
+      await assertTimeOffLimit(transaction, row.staffId);
+      return serializeTimeOff(updatedRow);
+    }),
+  );
+}
+
+/** Only adds working time, so no booking can be affected. */
+export async function deleteTimeOff(context: ServerContext, user: UserRow, timeOffId: string): Promise<void> {
+  const { member } = await requireTimeOffAccess(context.db, user, timeOffId);
+  await runScheduleTransaction(context, member.business.id, async ({ db }) => {
+    await db.delete(timeOff).where(eq(timeOff.id, timeOffId));
+  });
+}
