@@ -1,5 +1,6 @@
 import type { UserRow } from "@/drizzle/schema";
-import { requireBookingAccess } from "@/server/bookings/booking-access";
+import { requireMember } from "@/server/access/membership";
+import { rejectStaffOnlyFields, requireBookingAccess } from "@/server/bookings/booking-access";
 import { getBookingLength } from "@/server/bookings/booking-times";
 import { listCandidateStaffIds } from "@/server/bookings/list-candidate-staff-ids";
 import type { ServerContext } from "@/server/context";
@@ -21,15 +22,21 @@ export async function getAvailability(
   const access = excludeBookingId ? await requireBookingAccess(db, user, excludeBookingId) : undefined;
   const isServiceVisible = access ? access.booking.serviceId === service.id : !service.archived;
   if (!isServiceVisible) throw new NotFoundError("service", service.id);
+  const member = query.source === "staff" ? await requireMember(db, user, service.businessId) : undefined;
+  if (!member) rejectStaffOnlyFields(query);
 
   const { timeZone, slotStepMin } = business;
   const dateRange = buildDateRange(query.date, query.dayCount);
-  const staffIds = await listCandidateStaffIds(db, service, query.staffId, access?.member);
+  const staffIds = await listCandidateStaffIds(db, service, query.staffId, member ?? access?.member);
   const schedules = await loadStaffSchedules(db, { staffIds, timeZone, dateRange, excludeBookingId });
 
   const { durationMin, bufferMin } = access ? getBookingLength(access.booking) : service;
-  const bookingWindow = getBookingWindow(business, clock.getNow());
-  const days = listAvailability(schedules, dateRange, { durationMin, bufferMin, slotStepMin, bookingWindow });
+  const now = clock.getNow();
+  const bookingWindow = member
+    ? { earliestStartMs: now.getTime(), lastDate: dateRange.lastDate }
+    : getBookingWindow(business, now);
+  const options = { durationMin: query.durationMin ?? durationMin, bufferMin, slotStepMin, bookingWindow };
+  const days = listAvailability(schedules, dateRange, options);
   return {
     timeZone,
     days: days.map((day) => ({ ...day, slots: day.slots.map((startMs) => new Date(startMs).toISOString()) })),
