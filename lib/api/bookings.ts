@@ -24,6 +24,16 @@ export const bookingsApi = api.injectEndpoints({
       query: ({ bookingId, ...data }) => ({ method: "PATCH", url: `/bookings/${bookingId}`, data }),
       responseSchema: bookingSchema,
       invalidatesTags: ["Schedule", "Client", "Inbox"],
+      // Until the refetch arrives, the open detail would otherwise send the next change with the old `version`.
+      async onQueryStarted({ bookingId }, { dispatch, queryFulfilled }) {
+        const [result] = await Promise.allSettled([queryFulfilled]);
+        if (result.status === "rejected") return;
+        dispatch(
+          bookingsApi.util.updateQueryData("getBooking", bookingId, (detail) =>
+            Object.assign(detail, result.value.data),
+          ),
+        );
+      },
     }),
     cancelBooking: build.mutation<Booking, CancelBookingInput & { bookingId: string }>({
       query: ({ bookingId, ...data }) => ({ method: "POST", url: `/bookings/${bookingId}/cancel`, data }),

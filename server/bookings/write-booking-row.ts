@@ -1,21 +1,23 @@
-import { eq } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import { getFirstRow } from "@/server/db/get-first-row";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import type { BookingStatus } from "@/shared/schemas/booking";
 import type { Service } from "@/shared/schemas/service";
 import type { BookingTimes } from "./booking-times";
+import type { BookingChange } from "./record-booking-changes";
 
 type NewBookingValues = BookingTimes &
   Pick<BookingRow, "staffId" | "clientId" | "source"> &
   Partial<Pick<BookingRow, "note" | "staffNote" | "priceMinor" | "seriesId">>;
 
-/** Stores a booking with a copy of the name, price and currency of `service`, which later edits do not change. */
-export async function insertBookingRow(
+/** Stores bookings with a copy of the name, price and currency of `service`, which later edits do not change. */
+export async function insertBookingRows(
   { db, now }: ScheduleTransaction,
   service: Service,
-  values: NewBookingValues,
-): Promise<BookingRow> {
-  const row = {
+  newBookings: NewBookingValues[],
+): Promise<BookingRow[]> {
+  const rows = newBookings.map((values) => ({
     ...values,
     businessId: service.businessId,
     serviceId: service.id,
@@ -24,8 +26,16 @@ export async function insertBookingRow(
     currency: service.currency,
     createdAt: now,
     updatedAt: now,
-  };
-  return getFirstRow(await db.insert(bookings).values(row).returning());
+  }));
+  return db.insert(bookings).values(rows).returning();
+}
+
+export async function insertBookingRow(
+  transaction: ScheduleTransaction,
+  service: Service,
+  values: NewBookingValues,
+): Promise<BookingRow> {
+  return getFirstRow(await insertBookingRows(transaction, service, [values]));
 }
 
 /** Applies `changes` and increments the booking's `version`. */
@@ -36,4 +46,18 @@ export async function updateBookingRow(
 ): Promise<BookingRow> {
   const values = { ...changes, version: booking.version + 1, updatedAt: now };
   return getFirstRow(await db.update(bookings).set(values).where(eq(bookings.id, booking.id)).returning());
+}
+
+/** Sets the `status` of `rows`, which were read in this transaction, and increments their versions in one statement. */
+export async function updateBookingStatuses(
+  { db, now }: ScheduleTransaction,
+  rows: BookingRow[],
+  status: BookingStatus,
+): Promise<BookingChange[]> {
+  const bookingIds = rows.map(({ id }) => id);
+  await db
+    .update(bookings)
+    .set({ status, version: sql`${bookings.version} + 1`, updatedAt: now })
+    .where(inArray(bookings.id, bookingIds));
+  return rows.map((before) => ({ before, after: { ...before, status, version: before.version + 1, updatedAt: now } }));
 }

@@ -12,6 +12,7 @@ import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
 import { createHoursRouter } from "@/server/hours/routes";
 import { createSavedBusinessesRouter } from "@/server/saved-businesses/routes";
+import { createSeriesRouter } from "@/server/series/routes";
 import { createServicesRouter } from "@/server/services/routes";
 import { createStaffRouter } from "@/server/staff/routes";
 import { createErrorHandler } from "./create-error-handler";
@@ -55,6 +56,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createClientsRouter(context));
   app.use(createHoursRouter(context));
   app.use(createSavedBusinessesRouter(context));
+  app.use(createSeriesRouter(context));
   app.use(createServicesRouter(context));
   app.use(createSessionRouter(context));
   app.use(createStaffRouter(context));

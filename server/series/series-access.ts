@@ -1,0 +1,20 @@
+import { and, eq, type SQL } from "drizzle-orm";
+import { bookings } from "@/drizzle/schema";
+import type { Member } from "@/server/access/membership";
+import type { BookingAccess } from "@/server/bookings/booking-access";
+import { ForbiddenError } from "@/server/http/errors";
+import type { Booking } from "@/shared/schemas/booking";
+
+/** Throws `ForbiddenError` for the booking's client, who manages one visit at a time. */
+export function requireTeamAccess({ booking, member }: BookingAccess): Member {
+  if (!member) throw new ForbiddenError(`a client cannot access the series of booking ${booking.id}`);
+  return member;
+}
+
+/** Matches the bookings of the series of `booking` that `member` may see. Without a `seriesId`, that is `booking`. */
+export function isVisibleInSeries(booking: Pick<Booking, "id" | "seriesId">, member: Member): SQL | undefined {
+  return and(
+    booking.seriesId ? eq(bookings.seriesId, booking.seriesId) : eq(bookings.id, booking.id),
+    member.role === "owner" ? undefined : eq(bookings.staffId, member.staffId),
+  );
+}
