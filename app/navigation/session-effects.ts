@@ -1,3 +1,4 @@
+import { useCalendarPrefetch } from "@/app/calendar/use-calendar-prefetch";
 import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
 import { useGetAccountQuery } from "@/lib/api/account";
 import { usePendingLink } from "./use-links";
@@ -7,5 +8,6 @@ export function SessionEffects(): null {
   useGetAccountQuery();
   useSetupPrompt();
   usePendingLink();
+  useCalendarPrefetch();
   return null;
 }

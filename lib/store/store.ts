@@ -11,8 +11,10 @@ import {
 import { create as createHttpClient } from "axios";
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from "redux-remember";
 import { api } from "@/lib/api/api";
+import { persistCalendar } from "@/lib/calendar-cache/persist-calendar";
 import type { SecureStorageAdapter } from "@/lib/device/secure-storage";
 import { accountSlice } from "./account-slice";
+import { calendarSlice } from "./calendar-slice";
 import { clockSlice, connectionSlice } from "./connection-slice";
 import { pendingLinkSlice } from "./pending-link-slice";
 import { preferencesSlice } from "./preferences-slice";
@@ -23,7 +25,7 @@ const REQUEST_TIMEOUT_MS = 8000;
 
 const PERSISTED_SLICES = [accountSlice, clockSlice, pendingLinkSlice, preferencesSlice, sessionSlice] as const;
 
-const rootReducer = combineSlices(api, connectionSlice, ...PERSISTED_SLICES, {
+const rootReducer = combineSlices(api, calendarSlice, connectionSlice, ...PERSISTED_SLICES, {
   isRehydrated: createReducer(false, (builder) => builder.addCase(REMEMBER_REHYDRATED, () => true)),
 });
 
@@ -35,7 +37,7 @@ export function createStore(apiBaseUrl: string, secureStorage: SecureStorageAdap
   const httpClient = createHttpClient({ baseURL: apiBaseUrl, timeout: REQUEST_TIMEOUT_MS });
   const extraArgument: StoreDependencies = { httpClient, secureStorage };
   const persistedKeys = PERSISTED_SLICES.map(({ name }) => name);
-  return configureStore({
+  const store = configureStore({
     reducer: rememberReducer(rootReducer),
     // The two development checks traverse every cached calendar on each action.
     middleware: (getDefault) =>
@@ -43,4 +45,6 @@ export function createStore(apiBaseUrl: string, secureStorage: SecureStorageAdap
     enhancers: (getDefault) =>
       getDefault().concat(rememberEnhancer(AsyncStorage, persistedKeys, { prefix: PERSISTED_STATE_PREFIX })),
   });
+  void persistCalendar(store);
+  return store;
 }

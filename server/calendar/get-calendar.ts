@@ -1,4 +1,4 @@
-import type { TimeOffRow, UserRow } from "@/drizzle/schema";
+import type { StaffMemberRow, TimeOffRow, UserRow } from "@/drizzle/schema";
 import { canManageStaffMember, requireMember, type Member } from "@/server/access/membership";
 import { toOccupiedInterval } from "@/server/bookings/booking-times";
 import { serializeBooking, type NamedBookingRow } from "@/server/bookings/serialize-booking";
@@ -7,6 +7,7 @@ import type { Database } from "@/server/db/database";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import { loadStaffSchedules } from "@/server/schedule/load-schedules";
 import { listStaffMemberRows } from "@/server/staff/queries";
+import { serializePublicStaffMember } from "@/server/staff/serialize-staff-member";
 import { listAutoBreaks } from "@/shared/scheduling/auto-break";
 import { hasOverlap, serializeInterval, sortIntervals } from "@/shared/scheduling/interval";
 import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
@@ -16,14 +17,15 @@ import { getWorkDay } from "@/shared/scheduling/working-time";
 import type { Calendar, CalendarColumn, CalendarQuery } from "@/shared/schemas/calendar";
 import { listOverlappingBookings, listOverlappingTimeOff } from "./queries";
 
-async function listVisibleStaffIds(db: Database, member: Member, staffId: string | undefined): Promise<string[]> {
-  const teamIds = (await listStaffMemberRows(db, member.business.id)).map(({ id }) => id);
-  if (!staffId) return teamIds.filter((id) => canManageStaffMember(member, id));
-  if (!teamIds.includes(staffId)) throw new NotFoundError("staff member", staffId);
+async function listVisibleStaff(db: Database, member: Member, staffId: string | undefined): Promise<StaffMemberRow[]> {
+  const staffRows = await listStaffMemberRows(db, member.business.id);
+  if (!staffId) return staffRows.filter(({ id }) => canManageStaffMember(member, id));
+  const staffRow = staffRows.find(({ id }) => id === staffId);
+  if (!staffRow) throw new NotFoundError("staff member", staffId);
   if (!canManageStaffMember(member, staffId)) {
     throw new ForbiddenError(`staff member ${member.staffId} cannot read the calendar of staff member ${staffId}`);
   }
-  return [staffId];
+  return [staffRow];
 }
 
 function buildColumn(
@@ -73,7 +75,8 @@ export async function getCalendar(
 ): Promise<Calendar> {
   const member = await requireMember(db, user, businessId);
   const { timeZone } = member.business;
-  const staffIds = await listVisibleStaffIds(db, member, query.staffId);
+  const staffRows = await listVisibleStaff(db, member, query.staffId);
+  const staffIds = staffRows.map(({ id }) => id);
   const dateRange = buildDateRange(query.date, query.dayCount);
   const interval = getDateRangeInterval(dateRange, timeZone);
 
@@ -85,5 +88,6 @@ export async function getCalendar(
   const columns = listDates(dateRange).flatMap((date) =>
     schedules.map((schedule) => buildColumn(schedule, date, bookingRows, timeOffRows)),
   );
-  return { columns };
+  const staff = staffRows.map((row) => ({ ...serializePublicStaffMember(row), bookable: row.bookable }));
+  return { timeZone, staff, columns };
 }

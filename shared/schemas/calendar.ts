@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { bookingSchema } from "./booking";
 import { dayCountSchema, idSchema, instantRangeSchema, localDateSchema } from "./common";
+import { publicStaffMemberSchema } from "./staff";
 
 export const calendarQuerySchema = z.object({
   date: localDateSchema,
@@ -20,8 +21,16 @@ export const calendarColumnSchema = z.object({
   bookings: z.array(bookingSchema),
 });
 
-export const calendarSchema = z.object({ columns: z.array(calendarColumnSchema) });
+export const calendarStaffMemberSchema = publicStaffMemberSchema.extend({ bookable: z.boolean() });
+
+export const calendarSchema = z.object({
+  timeZone: z.string(),
+  /** The staff members that `columns` belong to, so that a stored calendar can be drawn without another request. */
+  staff: z.array(calendarStaffMemberSchema),
+  columns: z.array(calendarColumnSchema),
+});
 
 export type CalendarQuery = z.infer<typeof calendarQuerySchema>;
 export type CalendarColumn = z.infer<typeof calendarColumnSchema>;
+export type CalendarStaffMember = z.infer<typeof calendarStaffMemberSchema>;
 export type Calendar = z.infer<typeof calendarSchema>;

@@ -1,0 +1,36 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { selectCachedDays } from "@/lib/store/calendar-slice";
+import type { RootState } from "@/lib/store/store";
+import type { Booking } from "@/shared/schemas/booking";
+import type { CalendarStaffMember } from "@/shared/schemas/calendar";
+import { useMembership } from "./use-account";
+import { useAppSelector } from "./use-store";
+
+const selectDaysNewestFirst = createSelector([selectCachedDays], (days) =>
+  Object.values(days).sort((first, second) => second.fetchedAtMs - first.fetchedAtMs),
+);
+
+const selectCachedBooking = createSelector(
+  [selectDaysNewestFirst, (_state: RootState, bookingId: string) => bookingId],
+  (days, bookingId) =>
+    days
+      .flatMap(({ columns }) => columns)
+      .flatMap(({ bookings }) => bookings)
+      .find(({ id }) => id === bookingId),
+);
+
+const selectCachedStaff = createSelector(
+  [selectDaysNewestFirst, (_state: RootState, businessId: string) => businessId],
+  (days, businessId) => days.find((day) => day.businessId === businessId)?.staff ?? [],
+);
+
+/** Returns the booking from the offline calendar, without a request. */
+export function useCachedBooking(bookingId: string): Booking | undefined {
+  return useAppSelector((state) => selectCachedBooking(state, bookingId));
+}
+
+/** Returns the staff members whose calendar the user can see, without a request. It is empty before the first one. */
+export function useCachedStaff(): CalendarStaffMember[] {
+  const { businessId } = useMembership();
+  return useAppSelector((state) => selectCachedStaff(state, businessId));
+}

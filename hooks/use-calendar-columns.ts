@@ -1,0 +1,70 @@
+import { useMemo } from "react";
+import { shallowEqual } from "react-redux";
+import { useGetCalendarQuery } from "@/lib/api/calendar";
+import { getDayKey } from "@/lib/calendar-cache/cached-day";
+import { selectCachedDays } from "@/lib/store/calendar-slice";
+import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
+import type { CalendarColumn, CalendarStaffMember } from "@/shared/schemas/calendar";
+import { useMembership } from "./use-account";
+import { useIsOnline } from "./use-is-online";
+import { useAppSelector } from "./use-store";
+
+const NO_STAFF: CalendarStaffMember[] = [];
+
+export interface CalendarColumnsResult {
+  /** `ready` if every date has data, even old data. Otherwise it tells why some dates have none. */
+  status: "ready" | "loading" | "error" | "notCached";
+  /** The columns of the dates that have data, ordered by date and then by staff member. */
+  columns: CalendarColumn[];
+  staff: CalendarStaffMember[];
+  /** When the oldest of `columns` was fetched, by the server's clock. */
+  fetchedAtMs: number | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** Returns the current business's calendar from the offline cache at once, and keeps it up to date from the server. */
+export function useCalendarColumns(firstDate: LocalDate, dayCount = 1, staffId?: string): CalendarColumnsResult {
+  const { businessId } = useMembership();
+  const isOnline = useIsOnline();
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
+  const { currentData, fulfilledTimeStamp, error, isFetching, refetch } = useGetCalendarQuery(
+    { businessId, date: firstDate, dayCount, staffId },
+    { refetchOnMountOrArgChange: true },
+  );
+  const dates = useMemo(() => listDates(buildDateRange(firstDate, dayCount)), [firstDate, dayCount]);
+  const cachedDays = useAppSelector(
+    (state) => dates.map((date) => selectCachedDays(state)[getDayKey(businessId, date)]),
+    shallowEqual,
+  );
+
+  const columns = useMemo(
+    () =>
+      dates.flatMap((date, index) =>
+        ((cachedDays[index] ?? currentData)?.columns ?? []).filter(
+          (column) => column.date === date && (staffId === undefined || column.staffId === staffId),
+        ),
+      ),
+    [dates, cachedDays, currentData, staffId],
+  );
+  const queryFetchedAtMs = currentData && fulfilledTimeStamp && fulfilledTimeStamp + clockOffsetMs;
+  const fetchTimesMs = cachedDays.flatMap((day) => day?.fetchedAtMs ?? queryFetchedAtMs ?? []);
+
+  function getStatus(): CalendarColumnsResult["status"] {
+    if (fetchTimesMs.length === dayCount) return "ready";
+    if (!isOnline) return "notCached";
+    return error && !isFetching ? "error" : "loading";
+  }
+
+  return {
+    status: getStatus(),
+    columns,
+    staff: (cachedDays.find(Boolean) ?? currentData)?.staff ?? NO_STAFF,
+    fetchedAtMs: fetchTimesMs.length > 0 ? Math.min(...fetchTimesMs) : undefined,
+    error,
+    isFetching,
+    refetch,
+  };
+}
