@@ -282,7 +282,8 @@ CREATE INDEX "bookings_client_id_start_at_index" ON "bookings" USING btree ("cli
 CREATE INDEX "bookings_series_id_index" ON "bookings" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "businesses_owner_id_index" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_user_id_business_id_index" ON "clients" USING btree ("user_id","business_id");--> statement-breakpoint
-CREATE INDEX "clients_business_id_search_name_id_index" ON "clients" USING btree ("business_id","search_name","id");--> statement-breakpoint
+CREATE INDEX "clients_name_order_index" ON "clients" USING btree ("business_id","search_name","id","email","phone");--> statement-breakpoint
+CREATE INDEX "clients_trigram_index" ON "clients" USING gin ("search_name" gin_trgm_ops,"email" gin_trgm_ops,"phone" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "clients_email_business_id_index" ON "clients" USING btree ("email","business_id");--> statement-breakpoint
 CREATE INDEX "breaks_shift_id_index" ON "breaks" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "shifts_staff_id_index" ON "shifts" USING btree ("staff_id");--> statement-breakpoint

@@ -25,7 +25,12 @@ export const clients = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.userId, table.businessId),
-    index().on(table.businessId, table.searchName, table.id),
+    // Holds every searched column, so that a common or very short term is matched in an index-only scan.
+    index("clients_name_order_index").on(table.businessId, table.searchName, table.id, table.email, table.phone),
+    // Finds a rare term without a scan. Each search reads the whole pending list, so that is limited to 256 kB.
+    index("clients_trigram_index")
+      .using("gin", table.searchName.op("gin_trgm_ops"), table.email.op("gin_trgm_ops"), table.phone.op("gin_trgm_ops"))
+      .with({ gin_pending_list_limit: 256 }),
     index().on(table.email, table.businessId),
   ],
 );
