@@ -5,6 +5,7 @@ import type { RequestHandler } from "express";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDatabase } from "./db/database";
 import { createApp } from "./http/create-app";
+import { createLiveUpdates } from "./live/create-live-updates";
 
 export interface Server {
   context: ServerContext;
@@ -18,16 +19,19 @@ export interface Server {
 export function createServer(dependencies: ServerDependencies, extraMiddleware: RequestHandler[] = []): Server {
   const context: ServerContext = { ...dependencies, db: createDatabase(dependencies.pools.general) };
   const httpServer = createHttpServer(createApp(context, extraMiddleware));
+  const liveUpdates = createLiveUpdates(context, httpServer);
 
   return {
     context,
 
     async start(port, host) {
+      await liveUpdates.start();
       await once(httpServer.listen(port, host), "listening");
       return (httpServer.address() as AddressInfo).port;
     },
 
     async stop() {
+      await liveUpdates.stop();
       await once(httpServer.close(), "close");
     },
   };

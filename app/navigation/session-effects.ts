@@ -1,5 +1,6 @@
 import { useCalendarPrefetch } from "@/app/calendar/use-calendar-prefetch";
 import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
+import { useLiveUpdates } from "@/app/use-live-updates";
 import { useGetAccountQuery } from "@/lib/api/account";
 import { usePendingLink } from "./use-links";
 
@@ -9,5 +10,6 @@ export function SessionEffects(): null {
   useSetupPrompt();
   usePendingLink();
   useCalendarPrefetch();
+  useLiveUpdates();
   return null;
 }

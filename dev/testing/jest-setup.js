@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 import "@/lib/intl-polyfills";
+import { disableLiveUpdates } from "./live-updates";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -26,5 +27,6 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(async () => {
   // Responses of the real server arrive outside `act`, so tests wait for the result with `findBy` queries.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  disableLiveUpdates();
   await AsyncStorage.clear();
 });

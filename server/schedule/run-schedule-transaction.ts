@@ -6,6 +6,7 @@ import { isConstraintViolation } from "@/server/db/database-errors";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { runTransaction } from "@/server/db/run-transaction";
 import { ConflictError, NotFoundError } from "@/server/http/errors";
+import { buildNotifyCall, serializeChange, type BusinessScope } from "@/server/live/changes";
 
 /** A transaction that holds the lock of `business`. No other write to its schedule runs until it ends. */
 export interface ScheduleTransaction {
@@ -15,9 +16,10 @@ export interface ScheduleTransaction {
   now: Date;
 }
 
+/** The same statement queues the live update, which saves a round trip while the lock is held. */
 const getBusinessLockQuery = definePreparedQuery((db) =>
   db
-    .select()
+    .select({ business: businesses, notification: buildNotifyCall(sql.placeholder("change")) })
     .from(businesses)
     .where(and(eq(businesses.id, sql.placeholder("businessId")), eq(businesses.active, true)))
     .for("no key update")
@@ -27,17 +29,20 @@ const getBusinessLockQuery = definePreparedQuery((db) =>
 /**
  * Runs a write to bookings, hours, staff or services. `operation` must read what it checks through the transaction,
  * since anything read before the lock can be out of date. The exclusion constraint is the second guard.
+ * On commit, open apps refetch what `changeScope` covers.
  */
 export async function runScheduleTransaction<Result>(
   context: ServerContext,
   businessId: string,
   operation: (transaction: ScheduleTransaction) => Promise<Result>,
+  changeScope: BusinessScope = "business",
 ): Promise<Result> {
+  const change = serializeChange({ scope: changeScope, businessId });
   try {
     return await runTransaction(context.pools.schedule, async (db) => {
-      const [business] = await getBusinessLockQuery(db).execute({ businessId });
-      if (!business) throw new NotFoundError("business", businessId);
-      return operation({ db, business, now: context.clock.getNow() });
+      const [row] = await getBusinessLockQuery(db).execute({ businessId, change });
+      if (!row) throw new NotFoundError("business", businessId);
+      return operation({ db, business: row.business, now: context.clock.getNow() });
     });
   } catch (error) {
     if (!isConstraintViolation(error, "bookings_no_overlap")) throw error;

@@ -1,0 +1,29 @@
+import type { LiveResource } from "@/shared/schemas/live";
+import type { BusinessScope, Change } from "./changes";
+import type { Subscription } from "./subscriptions";
+
+const MEMBER_RESOURCES: Record<BusinessScope, LiveResource[]> = {
+  bookings: ["Client", "Inbox", "Schedule"],
+  business: ["Account", "Business", "Client", "Hours", "Inbox", "Schedule", "Service", "Staff"],
+};
+
+const CLIENT_RESOURCES: Record<BusinessScope, LiveResource[]> = {
+  bookings: ["Schedule"],
+  business: ["Business", "SavedBusiness", "Schedule", "Service", "Staff"],
+};
+
+function listChangedResources(change: Change, subscription: Subscription): LiveResource[] {
+  if (change.scope === "inbox") return change.userId === subscription.userId ? ["Inbox"] : [];
+  return [
+    ...(subscription.memberBusinessIds.includes(change.businessId) ? MEMBER_RESOURCES[change.scope] : []),
+    ...(subscription.clientBusinessIds.includes(change.businessId) ? CLIENT_RESOURCES[change.scope] : []),
+  ];
+}
+
+/** Returns what a session must refetch, given its subscription before and after `changes`. */
+export function listStaleResources(changes: Change[], before: Subscription, after: Subscription): LiveResource[] {
+  const resources = new Set(changes.flatMap((change) => listChangedResources(change, after)));
+  const hasLostMembership = before.memberBusinessIds.some((id) => !after.memberBusinessIds.includes(id));
+  if (hasLostMembership) resources.add("Account");
+  return [...resources];
+}
