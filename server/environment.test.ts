@@ -1,0 +1,36 @@
+import { expect, it } from "vitest";
+import { parseEnvironment } from "./environment";
+
+const VALID_VARIABLES = {
+  DATABASE_URL: "postgres://dayleaf@localhost/dayleaf",
+  SMTP_URL: "smtp://localhost:2525",
+  MAIL_FROM: "Dayleaf <hello@dayleaf.example>",
+  PUBLIC_URL: "https://dayleaf.example/",
+  AUTH_SECRET: "s".repeat(32),
+  TRUST_PROXY: "0",
+};
+
+it("uses the defaults for empty optional variables", () => {
+  expect(parseEnvironment({ ...VALID_VARIABLES, PORT: "", PUSH_RELAY_URL: "" })).toMatchObject({
+    PORT: 3000,
+    RATE_LIMIT_PER_MIN: 600,
+  });
+});
+
+it("removes the trailing slash of PUBLIC_URL", () => {
+  expect(parseEnvironment(VALID_VARIABLES).PUBLIC_URL).toBe("https://dayleaf.example");
+});
+
+it.each(Object.keys(VALID_VARIABLES))("names %s when it is missing", (name) => {
+  expect(() => parseEnvironment({ ...VALID_VARIABLES, [name]: undefined })).toThrow(`invalid environment: ${name} `);
+});
+
+it.each([
+  ["AUTH_SECRET", "short", "AUTH_SECRET must have at least 32 characters"],
+  ["TRUST_PROXY", "true", "TRUST_PROXY must be a non-negative integer"],
+  ["DATABASE_URL", "mysql://localhost/dayleaf", "DATABASE_URL must be a postgres:// URL"],
+  ["PUBLIC_URL", "dayleaf.example", "PUBLIC_URL must be an http:// or https:// URL"],
+  ["PUBLIC_URL", "https://dayleaf.example/app", "PUBLIC_URL must be an origin without a path"],
+])("rejects %s=%s", (name, value, expectedMessage) => {
+  expect(() => parseEnvironment({ ...VALID_VARIABLES, [name]: value })).toThrow(expectedMessage);
+});
