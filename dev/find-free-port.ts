@@ -1,9 +1,15 @@
 import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
+/** Returns `preferredPort` if it is free, else a port that the system chooses. */
+export async function findFreePort(preferredPort = 0): Promise<number> {
+  const server = createServer().listen(preferredPort);
+  try {
+    await once(server, "listening");
+  } catch (error) {
+    if (preferredPort === 0) throw error;
+    return findFreePort();
+  }
   const { port } = server.address() as AddressInfo;
   await once(server.close(), "close");
   return port;

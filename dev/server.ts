@@ -31,6 +31,8 @@ export interface DevServerOptions {
   clock: Clock;
   /** Defaults to a free port. */
   port?: number;
+  /** Defaults to a free port. */
+  toolsPort?: number;
   /** Defaults to loopback. */
   host?: string;
   config?: Partial<ServerConfig>;
@@ -66,7 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     [allowPreview, ...(options.extraMiddleware ?? [])],
   );
   const boundPort = await server.start(port, host);
-  const toolsServer = await startToolsServer(server.context, mailbox, pushGateway);
+  const toolsServer = await startToolsServer(server.context, mailbox, pushGateway, options.toolsPort);
 
   return {
     url: `http://127.0.0.1:${boundPort}`,

@@ -35,6 +35,7 @@ export async function startToolsServer(
   context: ServerContext,
   mailbox: Mailbox,
   pushGateway: FakePushGateway,
+  port = 0,
 ): Promise<ToolsServer> {
   const app = express();
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }), json());
@@ -49,7 +50,7 @@ export async function startToolsServer(
     response.json(pushGateway.listPushes(filterSchema.parse(request.query).userId));
   });
 
-  const httpServer = app.listen(0, "127.0.0.1");
+  const httpServer = app.listen(port, "127.0.0.1");
   await once(httpServer, "listening");
   return {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
