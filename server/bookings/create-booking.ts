@@ -70,7 +70,11 @@ export async function createBooking(
   idempotencyKey?: string,
 ): Promise<Booking> {
   const { service } = await getServiceOffer(context.db, input.serviceId);
-  return runScheduleTransaction(context, service.businessId, (transaction) =>
-    createBookingOnce(transaction.db, { user, idempotencyKey, input }, () => bookSlot(transaction, user, input)),
+  return runScheduleTransaction(
+    context,
+    service.businessId,
+    (transaction) =>
+      createBookingOnce(transaction.db, { user, idempotencyKey, input }, () => bookSlot(transaction, user, input)),
+    "bookings",
   );
 }

@@ -27,15 +27,21 @@ export async function runBookingTransaction(
   changeBooking: (transaction: ScheduleTransaction, access: BookingAccess) => Promise<void>,
 ): Promise<Booking> {
   const { business } = await requireBookingAccess(context.db, user, bookingId);
-  return runScheduleTransaction(context, business.id, async (transaction) => {
-    const access = await requireBookingAccess(transaction.db, user, bookingId);
-    const { booking } = access;
-    if (booking.version !== version) {
-      throw new ConflictError("stale", `booking ${bookingId} has version ${booking.version}, received ${version}`);
-    }
-    if (booking.status === "cancelled") throw new ConflictError("invalid_status", `booking ${bookingId} is cancelled`);
+  return runScheduleTransaction(
+    context,
+    business.id,
+    async (transaction) => {
+      const access = await requireBookingAccess(transaction.db, user, bookingId);
+      const { booking } = access;
+      if (booking.version !== version) {
+        throw new ConflictError("stale", `booking ${bookingId} has version ${booking.version}, received ${version}`);
+      }
+      if (booking.status === "cancelled")
+        throw new ConflictError("invalid_status", `booking ${bookingId} is cancelled`);
 
-    await changeBooking(transaction, access);
-    return loadVisibleBooking(transaction.db, access);
-  });
+      await changeBooking(transaction, access);
+      return loadVisibleBooking(transaction.db, access);
+    },
+    "bookings",
+  );
 }
