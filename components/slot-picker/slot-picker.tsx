@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { QueryContent } from "@/components/query-content";
 import type { ButtonProps } from "@/components/ui/button";
 import { useToday } from "@/hooks/use-now";
+import type { SlotFilter } from "@/lib/api/availability";
 import { addDaysToDate, type LocalDate } from "@/shared/scheduling/local-date";
 import type { Business } from "@/shared/schemas/business";
 import type { PublicStaffMember } from "@/shared/schemas/staff";
@@ -18,15 +19,14 @@ export interface SlotSelection {
   staffId: string;
 }
 
-interface SlotPickerProps {
+interface SlotPickerProps extends Omit<SlotFilter, "staffId"> {
   business: Pick<Business, "timeZone" | "maxAdvanceDays">;
-  serviceId: string;
   /** The people to choose from. A single person is chosen without asking. */
   staffMembers: PublicStaffMember[];
   /** Preselects one of `staffMembers` instead of "Any available". */
   initialStaffId?: string;
-  /** The booking being moved: it blocks no slot, and its length replaces the service's. */
-  excludeBookingId?: string;
+  /** Opens on this date instead of the first one with slots. A past date is ignored. */
+  initialDate?: LocalDate;
   /** The slot that the booking being moved already has. */
   currentSlot?: SlotSelection;
   /** Offered if no date is free, such as calling the business. */
@@ -42,20 +42,20 @@ function resolveStaffId(staffMembers: PublicStaffMember[], chosenStaffId: string
 /** Picks a person, a date and a free time. It opens on the first date with slots. Render it in a scrolling `Screen`. */
 export function SlotPicker({
   business: { timeZone, maxAdvanceDays },
-  serviceId,
   staffMembers,
   initialStaffId,
-  excludeBookingId,
+  initialDate,
   currentSlot,
   fallbackAction,
   onSelect,
+  ...filter
 }: SlotPickerProps): ReactNode {
   const today = useToday(timeZone);
   const [chosenStaffId, setChosenStaffId] = useState(initialStaffId);
-  const [chosenDate, setChosenDate] = useState<LocalDate>();
+  const [chosenDate, setChosenDate] = useState(initialDate);
   const staffId = resolveStaffId(staffMembers, chosenStaffId);
   const search = {
-    filter: { serviceId, staffId, excludeBookingId },
+    filter: { ...filter, staffId },
     today,
     lastDate: addDaysToDate(today, maxAdvanceDays),
   };
