@@ -5,6 +5,8 @@ import { createElement } from "react";
 import { App } from "@/app/app";
 import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
+import { nativeDeviceCalendar } from "@/lib/device/device-calendar";
+import { nativeQrScanner } from "@/lib/device/qr-scanner";
 import { nativeSecureStorage } from "@/lib/device/secure-storage";
 import { nativeShare } from "@/lib/device/share";
 import { nativeSmsComposer } from "@/lib/device/sms-composer";
@@ -14,6 +16,8 @@ if (!apiBaseUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app i
 
 const adapters: DeviceAdapters = {
   dateTimePicker: nativeDateTimePicker,
+  deviceCalendar: nativeDeviceCalendar,
+  qrScanner: nativeQrScanner,
   secureStorage: nativeSecureStorage,
   share: nativeShare,
   smsComposer: nativeSmsComposer,

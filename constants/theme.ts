@@ -1,29 +1,7 @@
-import { LIGHT_COLORS } from "@/shared/brand";
+import { DARK_COLORS, LIGHT_COLORS } from "@/shared/brand";
 
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
-
-const DARK_COLORS: Colors = {
-  ...LIGHT_COLORS,
-  primary: "#6AAF80",
-  onPrimary: "#0D1B2A",
-  primaryText: "#6AAF80",
-  highlight: "#A8D485",
-  background: "#0D1B2A",
-  card: "#152233",
-  fill: "#1C2E42",
-  text: "#EEF2F0",
-  textSecondary: "#8FA3A0",
-  divider: "#243547",
-  inputBorder: "#64788C",
-  neutralFill: "#243547",
-  success: "#4ADE80",
-  warning: "#FBBF24",
-  warningFill: "#3A3020",
-  danger: "#F87171",
-  dangerFill: "#3B2430",
-  backdrop: "#000000A6",
-};
 
 export interface Theme {
   name: "light" | "dark";

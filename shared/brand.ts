@@ -28,6 +28,28 @@ export const LIGHT_COLORS = {
   leaf: "#A8D485",
 };
 
+export const DARK_COLORS: typeof LIGHT_COLORS = {
+  ...LIGHT_COLORS,
+  primary: "#6AAF80",
+  onPrimary: "#0D1B2A",
+  primaryText: "#6AAF80",
+  highlight: "#A8D485",
+  background: "#0D1B2A",
+  card: "#152233",
+  fill: "#1C2E42",
+  text: "#EEF2F0",
+  textSecondary: "#8FA3A0",
+  divider: "#243547",
+  inputBorder: "#64788C",
+  neutralFill: "#243547",
+  success: "#4ADE80",
+  warning: "#FBBF24",
+  warningFill: "#3A3020",
+  danger: "#F87171",
+  dangerFill: "#3B2430",
+  backdrop: "#000000A6",
+};
+
 export const FOREST_GRADIENT = ["#1A3A28", "#2D5A3D", "#3D6B4A"] as const;
 
 /** The two paths of the logo, in a 64 by 64 view box. */

@@ -1,11 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { fakeDateTimePicker } from "./fake-date-time-picker";
+import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
+import { createFakeQrScanner, type FakeQrScanner } from "./fake-qr-scanner";
 import { createFakeShare, type FakeShare } from "./fake-share";
 import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer";
 
 /** The fakes that record calls or have a result to set expose that state as plain properties. */
 export interface FakeAdapters extends DeviceAdapters {
+  deviceCalendar: FakeDeviceCalendar;
+  qrScanner: FakeQrScanner;
   share: FakeShare;
   smsComposer: FakeSmsComposer;
 }
@@ -13,6 +17,8 @@ export interface FakeAdapters extends DeviceAdapters {
 export function createFakeAdapters(): FakeAdapters {
   return {
     dateTimePicker: fakeDateTimePicker,
+    deviceCalendar: createFakeDeviceCalendar(),
+    qrScanner: createFakeQrScanner(),
     secureStorage: AsyncStorage,
     share: createFakeShare(),
     smsComposer: createFakeSmsComposer(),

@@ -1,4 +1,6 @@
 import type { DateTimePickerAdapter } from "./date-time-picker";
+import type { DeviceCalendarAdapter } from "./device-calendar";
+import type { QrScannerAdapter } from "./qr-scanner";
 import type { SecureStorageAdapter } from "./secure-storage";
 import type { ShareAdapter } from "./share";
 import type { SmsComposerAdapter } from "./sms-composer";
@@ -6,6 +8,8 @@ import type { SmsComposerAdapter } from "./sms-composer";
 /** The phone capabilities that a browser or a test cannot provide. The entry point passes them to `App`. */
 export interface DeviceAdapters {
   dateTimePicker: DateTimePickerAdapter;
+  deviceCalendar: DeviceCalendarAdapter;
+  qrScanner: QrScannerAdapter;
   secureStorage: SecureStorageAdapter;
   share: ShareAdapter;
   smsComposer: SmsComposerAdapter;

@@ -14,7 +14,9 @@ import { api } from "@/lib/api/api";
 import { persistCalendar } from "@/lib/calendar-cache/persist-calendar";
 import type { SecureStorageAdapter } from "@/lib/device/secure-storage";
 import { accountSlice } from "./account-slice";
+import { bookingDraftSlice } from "./booking-draft-slice";
 import { calendarSlice } from "./calendar-slice";
+import { clientCacheSlice } from "./client-cache-slice";
 import { clockSlice, connectionSlice } from "./connection-slice";
 import { pendingLinkSlice } from "./pending-link-slice";
 import { preferencesSlice } from "./preferences-slice";
@@ -23,9 +25,16 @@ import { PERSISTED_STATE_PREFIX, type StoreDependencies } from "./store-dependen
 
 const REQUEST_TIMEOUT_MS = 8000;
 
-const PERSISTED_SLICES = [accountSlice, clockSlice, pendingLinkSlice, preferencesSlice, sessionSlice] as const;
+const PERSISTED_SLICES = [
+  accountSlice,
+  clientCacheSlice,
+  clockSlice,
+  pendingLinkSlice,
+  preferencesSlice,
+  sessionSlice,
+] as const;
 
-const rootReducer = combineSlices(api, calendarSlice, connectionSlice, ...PERSISTED_SLICES, {
+const rootReducer = combineSlices(api, bookingDraftSlice, calendarSlice, connectionSlice, ...PERSISTED_SLICES, {
   isRehydrated: createReducer(false, (builder) => builder.addCase(REMEMBER_REHYDRATED, () => true)),
 });
 

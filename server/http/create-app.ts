@@ -11,6 +11,7 @@ import { createCalendarRouter } from "@/server/calendar/routes";
 import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
 import { createHoursRouter } from "@/server/hours/routes";
+import { createLinkPagesRouter } from "@/server/link-pages/routes";
 import { createSavedBusinessesRouter } from "@/server/saved-businesses/routes";
 import { createSeriesRouter } from "@/server/series/routes";
 import { createServicesRouter } from "@/server/services/routes";
@@ -45,6 +46,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
     limitRequestRate(context.rateLimits, (request) => request.ip ?? ""),
   );
   app.use(createSignInRouter(context));
+  app.use(createLinkPagesRouter(context));
 
   app.use(requireSession(context));
   app.use(limitRequestRate(context.rateLimits, (request) => request.user.id));
