@@ -1,9 +1,30 @@
+import { MODAL_OPTIONS, Stack } from "@/app/navigation/stack";
+import type { ClosedPeriod } from "@/shared/schemas/closed-period";
+import type { Shift, ShiftOverride } from "@/shared/schemas/hours";
 import type { TimeOff } from "@/shared/schemas/time-off";
+import { ClosedDatesScreen } from "./closed-dates-screen";
+import { ClosedPeriodFormScreen } from "./closed-period-form-screen";
+import { ShiftOverrideFormScreen } from "./shift-override-form-screen";
+import { TimeOffFormScreen } from "./time-off-form-screen";
+import { WorkingHoursScreen } from "./working-hours-screen";
 
 export type HoursParamList = {
   WorkingHours: { staffId: string };
+  /** Edits `timeOff`, or else creates time off: one hour from `startAt`, or without it the whole of tomorrow. */
   TimeOffForm: { staffId: string; startAt?: string; timeOff?: Omit<TimeOff, "staffId"> };
+  /** Without `shiftOverride`, the form creates one. */
+  ShiftOverrideForm: { staffId: string; weeklyShifts: Shift[]; shiftOverride?: ShiftOverride };
   ClosedDates: undefined;
+  /** Without `closedPeriod`, the form creates one. */
+  ClosedPeriodForm: { closedPeriod?: ClosedPeriod };
 };
 
-export const HOURS_SCREENS = <></>;
+export const HOURS_SCREENS = (
+  <>
+    <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
+    <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="ShiftOverrideForm" component={ShiftOverrideFormScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="ClosedDates" component={ClosedDatesScreen} />
+    <Stack.Screen name="ClosedPeriodForm" component={ClosedPeriodFormScreen} options={MODAL_OPTIONS} />
+  </>
+);

@@ -41,7 +41,7 @@ export function DateTimePicker({ title, mode, value, onChange, children }: DateT
       {children(openSheet)}
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} isContentDraggable={false}>
         <View style={styles.picker}>
-          <dateTimePicker.InlinePicker mode={mode} value={draftValue} onChange={setDraftValue} themeName={theme.name} />
+          <dateTimePicker.InlinePicker mode={mode} value={draftValue} onChange={setDraftValue} theme={theme} />
         </View>
         <Button label="Done" onPress={handleDone} />
       </Sheet>

@@ -1,16 +1,17 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import type { ComponentType, ReactNode } from "react";
 import { Platform } from "react-native";
+import type { Theme } from "@/constants/theme";
 import { DEVICE_LOCALE } from "./device-locale";
 
 export interface PickerProps {
   mode: "date" | "time";
-  /** A `LocalDate` or a `LocalTime`, according to `mode`. */
+  /** A `LocalDate`, or a `LocalTime` before 24:00, according to `mode`. */
   value: string;
   onChange: (value: string) => void;
 }
 
-type InlinePickerProps = PickerProps & { themeName: "light" | "dark" };
+type InlinePickerProps = PickerProps & { theme: Theme };
 
 /** Android shows its pickers as dialogs. On iOS the app shows the picker in a sheet. */
 export type DateTimePickerAdapter =
@@ -33,9 +34,18 @@ function toNativeProps({ mode, value, onChange }: PickerProps): {
   };
 }
 
-function IosPicker({ themeName, ...props }: InlinePickerProps): ReactNode {
-  const display = props.mode === "date" ? "inline" : "spinner";
-  return <DateTimePicker {...toNativeProps(props)} display={display} minuteInterval={5} themeVariant={themeName} />;
+function IosPicker({ theme, ...props }: InlinePickerProps): ReactNode {
+  const nativeProps = toNativeProps(props);
+  return (
+    <DateTimePicker
+      {...nativeProps}
+      display={props.mode === "date" ? "inline" : "spinner"}
+      // A wheel with 5-minute steps would show 10:22 as 10:20 without reporting a change.
+      minuteInterval={nativeProps.value.getUTCMinutes() % 5 === 0 ? 5 : 1}
+      themeVariant={theme.name}
+      accentColor={theme.colors.primary}
+    />
+  );
 }
 
 function openAndroidDialog(props: PickerProps): void {

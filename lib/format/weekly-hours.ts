@@ -1,5 +1,6 @@
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
-import { WEEKDAY_NAMES, type Shift } from "@/shared/schemas/hours";
+import type { LocalTime } from "@/shared/scheduling/local-time";
+import { WEEKDAY_NAMES, type DayShift, type Shift, type TimeRange } from "@/shared/schemas/hours";
 import { formatLocalTime, joinTimeRange } from "./time";
 
 /** The weekday numbers in the order of the phone's week. */
@@ -9,16 +10,43 @@ export function getWeekdayName(weekday: number): string {
   return WEEKDAY_NAMES[weekday] ?? "";
 }
 
-/** Returns `Mon–Fri, 9:00 AM – 5:00 PM`. The time is left out if the shifts differ. */
+export function getShortWeekdayName(weekday: number): string {
+  return getWeekdayName(weekday).slice(0, 3);
+}
+
+/** On a 12-hour clock, returns `9 AM` for 09:00 and `midnight` for 24:00. */
+export function formatShortTime(time: LocalTime): string {
+  if (time === "24:00" && !DEVICE_LOCALE.is24HourClock) return "midnight";
+  return formatLocalTime(time).replace(":00 ", " ");
+}
+
+/** Returns `9 AM – 5 PM` or `2 – 8:30 PM`. */
+export function formatShortTimeRange({ start, end }: TimeRange): string {
+  return joinTimeRange(formatShortTime(start), formatShortTime(end));
+}
+
+/** Returns `9 AM – 12 PM, 2 – 8 PM`, or `Day off`. */
+export function formatDayShifts(shifts: DayShift[]): string {
+  return shifts.length === 0 ? "Day off" : shifts.map(formatShortTimeRange).join(", ");
+}
+
+/** Returns `break at 12:30` or `2 breaks`, or null if `shifts` have none. */
+export function formatDayBreaks(shifts: DayShift[]): string | null {
+  const breaks = shifts.flatMap((shift) => shift.breaks);
+  const [firstBreak] = breaks;
+  if (!firstBreak) return null;
+  if (breaks.length > 1) return `${breaks.length} breaks`;
+  return `break at ${formatLocalTime(firstBreak.start).replace(/ [AP]M$/, "")}`;
+}
+
+/** Returns `Mon–Fri, 9 AM – 5 PM`. The time is left out if the shifts differ. */
 export function summarizeWeeklyHours(shifts: Shift[]): string {
   const weekdays = ORDERED_WEEKDAYS.filter((weekday) => shifts.some((shift) => shift.weekday === weekday));
   if (weekdays.length === 0) return "No working days yet";
 
-  const names = weekdays.map((weekday) => getWeekdayName(weekday).slice(0, 3));
+  const names = weekdays.map(getShortWeekdayName);
   const isRange = weekdays.length > 2 && ORDERED_WEEKDAYS.join().includes(weekdays.join());
   const dayLabel = isRange ? `${names[0]}–${names.at(-1)}` : names.join(", ");
-  const timeLabels = [
-    ...new Set(shifts.map(({ start, end }) => joinTimeRange(formatLocalTime(start), formatLocalTime(end)))),
-  ];
+  const timeLabels = [...new Set(shifts.map(formatShortTimeRange))];
   return timeLabels.length === 1 ? `${dayLabel}, ${timeLabels[0]}` : dayLabel;
 }

@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useState } from "react";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { useConfirm, type ConfirmOptions } from "@/hooks/use-confirm";
+import { isApiError } from "@/lib/api/api-error";
+import type { Booking } from "@/shared/schemas/booking";
+import type { Acknowledgement } from "@/shared/schemas/hours";
+
+interface ChangeRequest {
+  /** Starts the mutation. It is called again, with the affected bookings acknowledged, after "Save anyway". */
+  sendRequest: (acknowledgement: Acknowledgement) => { unwrap: () => Promise<unknown> };
+  successMessage: string;
+}
+
+interface Warning {
+  request: ChangeRequest;
+  bookings: Booking[];
+}
+
+export interface WorkingTimeChange {
+  /** True from the request until it fails or the screen has closed. */
+  isPending: boolean;
+  isWarningOpen: boolean;
+  affectedBookings: Booking[];
+  /** Closes the screen on success, opens the warning on `bookings_affected`, and rejects with any other error. */
+  submitChange: (request: ChangeRequest) => Promise<void>;
+  /** As `submitChange`, but asks first and shows an error as a toast. */
+  submitRemoval: (confirmation: ConfirmOptions, request: ChangeRequest) => Promise<void>;
+  acceptWarning: () => Promise<void>;
+  closeWarning: () => void;
+}
+
+/** Sends a change of working time from an editor screen. `WorkingTimeEditor` renders the result. */
+export function useWorkingTimeChange(): WorkingTimeChange {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [isPending, setIsPending] = useState(false);
+  const [warning, setWarning] = useState<Warning | null>(null);
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
+
+  async function submitChange(request: ChangeRequest, acknowledgement: Acknowledgement = {}): Promise<void> {
+    setIsPending(true);
+    try {
+      await request.sendRequest(acknowledgement).unwrap();
+    } catch (error) {
+      setIsPending(false);
+      if (!isApiError(error, "bookings_affected")) throw error;
+      void notificationAsync(NotificationFeedbackType.Warning);
+      setWarning({ request, bookings: error.details.bookings ?? [] });
+      setIsWarningOpen(true);
+      return;
+    }
+    void notificationAsync(NotificationFeedbackType.Success);
+    navigation.goBack();
+    showToast({ message: request.successMessage });
+  }
+
+  async function submitRemoval(confirmation: ConfirmOptions, request: ChangeRequest): Promise<void> {
+    const isConfirmed = await confirm({ ...confirmation, isDestructive: true });
+    if (isConfirmed) await submitChange(request).catch(showErrorToast);
+  }
+
+  async function acceptWarning(): Promise<void> {
+    if (!warning) return;
+    const acknowledgedBookingIds = warning.bookings.map(({ id }) => id);
+    await submitChange(warning.request, { acknowledgedBookingIds }).catch(showErrorToast);
+  }
+
+  return {
+    isPending,
+    isWarningOpen,
+    affectedBookings: warning?.bookings ?? [],
+    submitChange,
+    submitRemoval,
+    acceptWarning,
+    closeWarning: () => setIsWarningOpen(false),
+  };
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import { getShortWeekdayName, getWeekdayName, ORDERED_WEEKDAYS } from "@/lib/format/weekly-hours";
+import { formatCount } from "@/shared/format/text";
+import { findShiftError } from "@/shared/scheduling/shift-validation";
+import type { Shift } from "@/shared/schemas/hours";
+import { DayShiftsEditor } from "./day-shifts-editor";
+import { getWeekdayShifts, replaceWeekdayShifts } from "./shift-editing";
+
+interface WeekdaySheetProps {
+  isOpen: boolean;
+  weekday: number;
+  weeklyShifts: Shift[];
+  /** Called for each edit, so dismissing the sheet loses nothing. */
+  onChange: (weeklyShifts: Shift[]) => void;
+  onClose: () => void;
+}
+
+export function WeekdaySheet({ isOpen, weekday, weeklyShifts, onChange, onClose }: WeekdaySheetProps): ReactNode {
+  const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
+  const dayName = getWeekdayName(weekday);
+  const shifts = getWeekdayShifts(weeklyShifts, weekday);
+
+  function toggleTarget(target: number): void {
+    const otherTargets = targetWeekdays.filter((other) => other !== target);
+    setTargetWeekdays(targetWeekdays.includes(target) ? otherTargets : [...otherTargets, target]);
+  }
+
+  function handleClose(): void {
+    setTargetWeekdays([]);
+    onClose();
+  }
+
+  function handleDone(): void {
+    if (targetWeekdays.length > 0) onChange(replaceWeekdayShifts(weeklyShifts, targetWeekdays, shifts));
+    handleClose();
+  }
+
+  return (
+    <Sheet title={dayName} isOpen={isOpen} onClose={handleClose} isContentDraggable={false}>
+      <DayShiftsEditor
+        dayName={dayName}
+        shifts={shifts}
+        onChange={(dayShifts) => onChange(replaceWeekdayShifts(weeklyShifts, [weekday], dayShifts))}
+      />
+      <Field label="Copy these hours to">
+        <ChipGroup>
+          {ORDERED_WEEKDAYS.filter((target) => target !== weekday).map((target) => (
+            <Chip
+              key={target}
+              role="checkbox"
+              label={getShortWeekdayName(target).slice(0, 2)}
+              accessibilityLabel={`Copy to ${getWeekdayName(target)}`}
+              isSelected={targetWeekdays.includes(target)}
+              onPress={() => toggleTarget(target)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <Button
+        label={targetWeekdays.length > 0 ? `Copy to ${formatCount(targetWeekdays.length, "day")}` : "Done"}
+        isDisabled={findShiftError(shifts) !== null}
+        onPress={handleDone}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { QueryContent } from "@/components/query-content";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { useGetHoursQuery, useListShiftOverridesQuery, useUpdateHoursMutation } from "@/lib/api/hours";
+import { useListTimeOffQuery } from "@/lib/api/time-off";
+import { formatDuration } from "@/shared/format/duration";
+import { hoursSchema, type Hours } from "@/shared/schemas/hours";
+import { AutoBreakCard } from "./auto-break-card";
+import { sumWorkingMin } from "./shift-editing";
+import { ShiftOverrideSection } from "./shift-override-section";
+import { TimeOffSection } from "./time-off-section";
+import { useStaffTitle } from "./use-staff-title";
+import { useWorkingTimeChange } from "./use-working-time-change";
+import { WeeklyGrid } from "./weekly-grid";
+import { WorkingTimeEditor } from "./working-time-editor";
+
+export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): ReactNode {
+  const { staffId } = route.params;
+  const title = useStaffTitle(staffId, "hours") ?? "Working hours";
+  const hoursQuery = useGetHoursQuery(staffId);
+  const timeOffQuery = useListTimeOffQuery(staffId);
+  const shiftOverridesQuery = useListShiftOverridesQuery(staffId);
+  const [updateHours] = useUpdateHoursMutation();
+  const change = useWorkingTimeChange();
+  // The screen follows the server until the first edit. After that, a refetch leaves the draft alone.
+  const [draft, setDraft] = useState<Hours | null>(null);
+  const hours = draft ?? hoursQuery.currentData;
+
+  async function saveHours(): Promise<void> {
+    const { data, error } = hoursSchema.safeParse(hours);
+    if (error) return showToast({ message: error.issues.map(({ message }) => message).join("\n"), isError: true });
+    await change
+      .submitChange({
+        sendRequest: (acknowledgement) => updateHours({ ...data, ...acknowledgement, staffId }),
+        successMessage: "The hours are saved.",
+      })
+      .catch(showErrorToast);
+  }
+
+  if (!hours) {
+    return (
+      <Screen header={<Header title={title} />}>
+        <QueryContent query={hoursQuery} skeleton={<SkeletonRows rowCount={7} />}>
+          {() => null}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <WorkingTimeEditor
+      title={title}
+      navigationButton="back"
+      change={change}
+      conflictLabel="outside these hours"
+      isDirty={JSON.stringify(hours) !== JSON.stringify(hoursQuery.currentData)}
+      onSave={saveHours}
+      onRefresh={() => Promise.all([hoursQuery.refetch(), timeOffQuery.refetch(), shiftOverridesQuery.refetch()])}
+    >
+      <WeeklyGrid weeklyShifts={hours.shifts} onChange={(shifts) => setDraft({ ...hours, shifts })} />
+      <Text variant="secondary" color="textSecondary" align="center">
+        {hours.shifts.length > 0
+          ? `${formatDuration(sumWorkingMin(hours.shifts))} a week · Tap a day to change it`
+          : "No weekly hours. Switch a day on to take bookings."}
+      </Text>
+      <AutoBreakCard rule={hours.autoBreakRule} onChange={(autoBreakRule) => setDraft({ ...hours, autoBreakRule })} />
+      <TimeOffSection staffId={staffId} />
+      <ShiftOverrideSection staffId={staffId} weeklyShifts={hours.shifts} />
+    </WorkingTimeEditor>
+  );
+}
