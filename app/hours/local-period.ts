@@ -47,6 +47,7 @@ export function changeFirstDate(range: DateRange, firstDate: LocalDate): DateRan
 export function changeStartTime(range: InstantRange, start: LocalTime, timeZone: string): InstantRange {
   const previous = parseInterval(range);
   const startMs = toInstantMs(toLocalPeriod(range, timeZone).firstDate, start, timeZone);
-  const endMs = startMs < previous.endMs ? previous.endMs : startMs + previous.endMs - previous.startMs;
-  return serializeInterval({ startMs, endMs });
+  const durationMs = previous.endMs - previous.startMs;
+  const shouldMoveEnd = durationMs > 0 && startMs >= previous.endMs;
+  return serializeInterval({ startMs, endMs: shouldMoveEnd ? startMs + durationMs : previous.endMs });
 }
