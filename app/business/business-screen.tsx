@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { ClosedDatesMenuRow } from "@/app/hours/closed-dates-menu-row";
+import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { ServicesMenuRow } from "@/app/services/services-menu-row";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
@@ -19,7 +21,7 @@ function summarizeRules({ slotStepMin, cancelCutoffMin }: Business): string {
 
 export function BusinessScreen(): ReactNode {
   const navigation = useNavigation();
-  const { business } = useMembership();
+  const { business, staffId } = useMembership();
   return (
     <Screen
       header={
@@ -31,6 +33,8 @@ export function BusinessScreen(): ReactNode {
       <BookingCodeBanner />
       <ListGroup>
         <ServicesMenuRow />
+        <WorkingHoursMenuRow staffId={staffId} title="Your hours" />
+        <ClosedDatesMenuRow />
       </ListGroup>
       <ListGroup>
         <ListRow
