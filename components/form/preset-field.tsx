@@ -10,7 +10,7 @@ interface PresetFieldProps<Values extends FieldValues, Output> extends FormField
   presets: readonly number[];
   formatPreset: (value: number) => string;
   /** Adds an "Other" chip that reveals a number input in this unit. */
-  customUnit?: "minutes" | "days";
+  customUnit?: "minutes" | "days" | "weeks" | "visits";
 }
 
 /** A whole number chosen from chips. */

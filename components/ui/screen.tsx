@@ -26,6 +26,8 @@ interface ScreenProps {
   onRefresh?: () => unknown;
   /** Follows "You're offline." in the banner. */
   offlineMessage?: string;
+  /** The space kept visible under a focused field. Raise it for a field with suggestions under it. */
+  focusedFieldMargin?: number;
   children: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function Screen({
   layout = "scroll",
   onRefresh,
   offlineMessage,
+  focusedFieldMargin = FOCUSED_FIELD_MARGIN,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -55,7 +58,7 @@ export function Screen({
         <KeyboardAwareScrollView
           style={styles.body}
           contentContainerStyle={[styles.content, widthLimit, { paddingBottom }]}
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={footerHeight + focusedFieldMargin}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         >
