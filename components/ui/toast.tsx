@@ -6,6 +6,7 @@ import { defineStyles } from "@/hooks/use-theme";
 import { getErrorMessage } from "@/lib/api/api-error";
 import { Icon } from "./icon";
 import { Text } from "./text";
+import { Touchable } from "./touchable";
 
 /** Lifts toasts above a tab bar or a footer button. */
 const BOTTOM_INSET = 16;
@@ -14,10 +15,17 @@ interface ToastContent {
   message: string;
   title?: string;
   isError?: boolean;
+  action?: { label: string; onPress: () => void };
 }
 
-function ToastCard({ message, title, isError, width }: ToastContent & { width?: number }): ReactNode {
+function ToastCard({ message, title, isError, action, width }: ToastContent & { width?: number }): ReactNode {
   const styles = useStyles();
+
+  function handleActionPress(): void {
+    toast.remove();
+    action?.onPress();
+  }
+
   return (
     <View accessible role="alert" style={[styles.toast, { width }]}>
       <Icon name={isError ? "error-outline" : "check-circle-outline"} color="background" />
@@ -29,6 +37,13 @@ function ToastCard({ message, title, isError, width }: ToastContent & { width?: 
         ) : null}
         <Text color="background">{message}</Text>
       </View>
+      {action && (
+        <Touchable label={action.label} hitSlop={SPACING.card} onPress={handleActionPress}>
+          <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -38,7 +53,7 @@ export function showToast(content: ToastContent): void {
   toast.remove();
   toast(content.message, {
     position: ToastPosition.BOTTOM,
-    duration: content.isError ? 6000 : 3000,
+    duration: content.isError || content.action ? 6000 : 3000,
     disableShadow: true,
     onPress: ({ id }) => toast.dismiss(id),
     customToast: ({ width }) => <ToastCard {...content} width={width} />,
@@ -64,4 +79,5 @@ const useStyles = defineStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   text: { flex: 1 },
+  actionLabel: { textDecorationLine: "underline" },
 }));
