@@ -1,12 +1,9 @@
 import type { Database } from "@/server/db/database";
-import type { PushGateway } from "@/server/push/push-gateway";
+import { PushUnavailableError, type PushGateway, type PushMessage } from "@/server/push/push-gateway";
 import { listPushTokens, storePushToken } from "@/server/push/push-tokens";
 
-export interface RecordedPush {
+export interface RecordedPush extends PushMessage {
   userId: string;
-  title: string;
-  body: string;
-  data: Record<string, unknown>;
 }
 
 export interface FakePushGateway extends PushGateway {
@@ -25,7 +22,8 @@ export function createFakePushGateway(db: Database): FakePushGateway {
 
     async send(userId, title, body, data) {
       if (shouldFail) throw new Error("fake push gateway is set to fail");
-      if ((await listPushTokens(db, userId)).length === 0) throw new Error(`user ${userId} has no push token`);
+      if ((await listPushTokens(db, userId)).length === 0)
+        throw new PushUnavailableError(`user ${userId} has no push token`);
       pushes.push({ userId, title, body, data });
     },
 

@@ -1,11 +1,13 @@
 import cors from "cors";
 import type { RequestHandler } from "express";
+import type { CronItem } from "graphile-worker";
 import { pino, stdSerializers, type Logger } from "pino";
 import type { Clock, ServerConfig, ServerContext } from "@/server/context";
 import { createServer } from "@/server/create-server";
 import { closePools, createDatabase, createPools } from "@/server/db/database";
 import { runMigrations } from "@/server/db/run-migrations";
 import type { RateLimits } from "@/server/http/rate-limits";
+import { CRON_ITEMS } from "@/server/jobs/cron-items";
 import { createMailTransport } from "@/server/mail/create-mail-transport";
 import { createFakePushGateway, type FakePushGateway } from "./fake-push-gateway";
 import { startMailbox, type Mailbox, type ReceivedEmail } from "./mailbox";
@@ -16,6 +18,7 @@ const DEV_RATE_LIMITS: RateLimits = {
   hourly: {
     signInCodesPerEmail: 100_000,
     signInCodesPerIp: 100_000,
+    emailsPerUser: 100_000,
   },
 };
 
@@ -36,6 +39,7 @@ export interface DevServerOptions {
   /** Defaults to loopback. */
   host?: string;
   config?: Partial<ServerConfig>;
+  cronItems?: CronItem[];
   rateLimits?: RateLimits;
   logger?: Logger;
   extraMiddleware?: RequestHandler[];
@@ -53,7 +57,14 @@ export interface DevServer {
 
 /** Starts the real server with a fake push gateway, a local SMTP server, high limits and CORS for the preview. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, clock, port = 0, host = "127.0.0.1", rateLimits = DEV_RATE_LIMITS } = options;
+  const {
+    databaseUrl,
+    clock,
+    port = 0,
+    host = "127.0.0.1",
+    cronItems = CRON_ITEMS,
+    rateLimits = DEV_RATE_LIMITS,
+  } = options;
   await runMigrations(databaseUrl);
 
   const logger = options.logger ?? pino({ level: "error", serializers: { error: stdSerializers.err } });
@@ -64,7 +75,16 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const allowPreview = cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: "*", maxAge: 600 });
 
   const server = createServer(
-    { config: { ...DEV_CONFIG, ...options.config }, pools, mailTransport, pushGateway, clock, rateLimits, logger },
+    {
+      config: { ...DEV_CONFIG, ...options.config },
+      pools,
+      mailTransport,
+      pushGateway,
+      clock,
+      cronItems,
+      rateLimits,
+      logger,
+    },
     [allowPreview, ...(options.extraMiddleware ?? [])],
   );
   const boundPort = await server.start(port, host);

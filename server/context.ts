@@ -1,3 +1,4 @@
+import type { CronItem } from "graphile-worker";
 import type { Transporter } from "nodemailer";
 import type { Logger } from "pino";
 import type { Database, DatabasePools } from "./db/database";
@@ -24,6 +25,7 @@ export interface ServerDependencies {
   mailTransport: Transporter;
   pushGateway: PushGateway;
   clock: Clock;
+  cronItems: CronItem[];
   rateLimits: RateLimits;
   logger: Logger;
 }

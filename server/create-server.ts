@@ -5,6 +5,8 @@ import type { RequestHandler } from "express";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDatabase } from "./db/database";
 import { createApp } from "./http/create-app";
+import { startJobRunners } from "./jobs/start-job-runners";
+import type { JobRunner } from "./jobs/start-runner";
 import { createLiveUpdates } from "./live/create-live-updates";
 
 export interface Server {
@@ -20,11 +22,13 @@ export function createServer(dependencies: ServerDependencies, extraMiddleware: 
   const context: ServerContext = { ...dependencies, db: createDatabase(dependencies.pools.general) };
   const httpServer = createHttpServer(createApp(context, extraMiddleware));
   const liveUpdates = createLiveUpdates(context, httpServer);
+  let jobRunners: JobRunner | undefined;
 
   return {
     context,
 
     async start(port, host) {
+      jobRunners = await startJobRunners(context);
       await liveUpdates.start();
       await once(httpServer.listen(port, host), "listening");
       return (httpServer.address() as AddressInfo).port;
@@ -33,6 +37,7 @@ export function createServer(dependencies: ServerDependencies, extraMiddleware: 
     async stop() {
       await liveUpdates.stop();
       await once(httpServer.close(), "close");
+      await jobRunners?.stop();
     },
   };
 }

@@ -16,6 +16,11 @@ const environmentSchema = z.object({
   HOST: z.string().optional(),
   PORT: countSchema.pipe(z.number().max(65_535, "must be at most 65535")).default(3000),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
+  /** The iOS bundle identifier and the Android package name. */
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, "must be a reverse-DNS identifier")
+    .default("app.dayleaf"),
   TRUST_PROXY: countSchema,
   RATE_LIMIT_PER_MIN: countSchema
     .pipe(z.number().min(1, "must be at least 1"))

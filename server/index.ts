@@ -4,6 +4,7 @@ import { closePools, createDatabase, createPools } from "./db/database";
 import { runMigrations } from "./db/run-migrations";
 import { parseEnvironment } from "./environment";
 import { DEFAULT_RATE_LIMITS } from "./http/rate-limits";
+import { CRON_ITEMS } from "./jobs/cron-items";
 import { createMailTransport } from "./mail/create-mail-transport";
 import { createRelayPushGateway } from "./push/relay-push-gateway";
 import { serializeError } from "./serialize-error";
@@ -23,8 +24,12 @@ async function main(): Promise<void> {
     },
     pools,
     mailTransport: createMailTransport(environment.SMTP_URL),
-    pushGateway: createRelayPushGateway(createDatabase(pools.general), environment.PUSH_RELAY_URL),
+    pushGateway: createRelayPushGateway(createDatabase(pools.general), {
+      relayUrl: environment.PUSH_RELAY_URL,
+      appId: environment.APP_ID,
+    }),
     clock: { getNow: () => new Date() },
+    cronItems: CRON_ITEMS,
     rateLimits: { ...DEFAULT_RATE_LIMITS, requestsPerMin: environment.RATE_LIMIT_PER_MIN },
     logger,
   });

@@ -8,7 +8,7 @@ export interface TestServer extends DevServer {
   setNow(instant: string): void;
 }
 
-export interface TestServerOptions extends Omit<DevServerOptions, "databaseUrl" | "clock"> {
+export interface TestServerOptions extends Omit<DevServerOptions, "databaseUrl" | "clock" | "cronItems"> {
   /** A migrated database to copy, which is faster than migrating an empty one. */
   templateUrl?: string;
 }
@@ -21,6 +21,8 @@ export async function startTestServer({ templateUrl, ...options }: TestServerOpt
     ...options,
     databaseUrl: database.url,
     clock: { getNow: () => new Date(now) },
+    // Cron follows system time and would run at an arbitrary point of a test. Tests call `runMinuteCron` instead.
+    cronItems: [],
   });
 
   return {

@@ -186,6 +186,7 @@ CREATE TABLE "inbox_items" (
 	"user_id" uuid NOT NULL,
 	"business_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
+	"booking_count" integer DEFAULT 1 NOT NULL,
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -195,7 +196,8 @@ CREATE TABLE "reminders" (
 	"offset_min" integer NOT NULL,
 	"send_at" timestamp (3) with time zone NOT NULL,
 	"channel" text NOT NULL,
-	"status" text NOT NULL
+	"status" text NOT NULL,
+	"enqueued_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "service_assignments" (
@@ -274,6 +276,7 @@ ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" F
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "booking_events_booking_id_booking_version_index" ON "booking_events" USING btree ("booking_id","booking_version");--> statement-breakpoint
 CREATE INDEX "booking_events_actor_id_index" ON "booking_events" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "bookings_staff_id_start_at_index" ON "bookings" USING btree ("staff_id","start_at");--> statement-breakpoint

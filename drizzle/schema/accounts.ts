@@ -26,7 +26,7 @@ export const sessions = pgTable(
     pushPlatform: text().$type<"ios" | "android">(),
     expiresAt: timestamptz().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
 export const signInCodes = pgTable("sign_in_codes", {

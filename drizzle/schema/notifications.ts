@@ -17,6 +17,8 @@ export const reminders = pgTable(
     sendAt: timestamptz().notNull(),
     channel: text().$type<ReminderChannel>().notNull(),
     status: text().$type<ReminderStatus>().notNull(),
+    /** Set when the scan enqueues the row's job. The row stays pending until that job ends. */
+    enqueuedAt: timestamptz(),
   },
   (table) => [
     index().on(table.bookingId),
@@ -41,6 +43,8 @@ export const inboxItems = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => bookingEvents.id),
+    /** One item stands for all bookings of a series that changed together. `eventId` is the earliest one's event. */
+    bookingCount: integer().notNull().default(1),
     readAt: timestamptz(),
   },
   (table) => [

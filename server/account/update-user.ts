@@ -3,15 +3,18 @@ import { users, type UserRow } from "@/drizzle/schema";
 import type { ServerContext } from "@/server/context";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { parseOptionalPhoneField } from "@/server/http/parse-phone-field";
+import { replaceUserReminders } from "@/server/reminders/replace-reminders";
 import type { UpdateUserInput, User } from "@/shared/schemas/user";
 import { serializeUser } from "./serialize-user";
 
-export async function updateUser({ db }: ServerContext, user: UserRow, input: UpdateUserInput): Promise<User> {
+export async function updateUser(context: ServerContext, user: UserRow, input: UpdateUserInput): Promise<User> {
   const changes = {
     name: input.name ?? user.name,
     phone: parseOptionalPhoneField("phone", input.phone, input.phoneCountry),
     reminderOffsetsMin: input.reminderOffsetsMin,
     reminderChannels: input.reminderChannels,
   };
-  return serializeUser(getFirstRow(await db.update(users).set(changes).where(eq(users.id, user.id)).returning()));
+  const updated = getFirstRow(await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning());
+  if (input.reminderOffsetsMin !== undefined || input.reminderChannels) await replaceUserReminders(context, user.id);
+  return serializeUser(updated);
 }

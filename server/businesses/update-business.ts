@@ -5,6 +5,7 @@ import type { ServerContext } from "@/server/context";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { ValidationError } from "@/server/http/errors";
 import { parsePhoneField } from "@/server/http/parse-phone-field";
+import { replacePendingReminders } from "@/server/reminders/replace-reminders";
 import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BusinessDetail, UpdateBusinessInput } from "@/shared/schemas/business";
 import { getLockedFields } from "./get-locked-fields";
@@ -34,6 +35,7 @@ export function updateBusiness(
     const updated = getFirstRow(
       await db.update(businesses).set(changes).where(eq(businesses.id, businessId)).returning(),
     );
+    if (input.reminderOffsetsMin) await replacePendingReminders({ db, business: updated, now });
     return { ...serializeBusiness(updated, context.config.publicUrl), ...lockedFields };
   });
 }

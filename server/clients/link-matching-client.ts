@@ -1,5 +1,6 @@
 import { and, eq, isNull } from "drizzle-orm";
 import { clients, type ClientRow, type UserRow } from "@/drizzle/schema";
+import { replacePendingReminders } from "@/server/reminders/replace-reminders";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { normalizeSearchText } from "@/shared/input/search-text";
 import { updateClientRow } from "./queries";
@@ -9,9 +10,10 @@ import { updateClientRow } from "./queries";
  * The name is required because family members often share an email address.
  */
 export async function linkMatchingClient(
-  { db, business }: ScheduleTransaction,
+  transaction: ScheduleTransaction,
   user: UserRow,
 ): Promise<ClientRow | undefined> {
+  const { db, business } = transaction;
   const [match, secondMatch] = await db
     .select()
     .from(clients)
@@ -23,5 +25,9 @@ export async function linkMatchingClient(
         isNull(clients.userId),
       ),
     );
-  return match && !secondMatch ? updateClientRow(db, match, { userId: user.id }) : undefined;
+  if (!match || secondMatch) return undefined;
+
+  const client = await updateClientRow(db, match, { userId: user.id });
+  await replacePendingReminders(transaction, client.id);
+  return client;
 }

@@ -3,23 +3,26 @@ import { Pool, type Client, type PoolClient } from "pg";
 import type { Logger } from "pino";
 
 const POOL_SIZE = 10;
+const JOB_POOL_SIZE = 5;
 
 /** Shorter than the app's 8 s request timeout, so that the app receives a 503 instead of no response. */
 const CONNECTION_TIMEOUT_MS = 5000;
 
 /** Runs queries on a pool or inside a transaction. */
-export type Database = NodePgDatabase;
+export type Database = NodePgDatabase & { $client: Pool | PoolClient | Client };
 
 export interface DatabasePools {
   general: Pool;
   /** Reserved for transactions that wait for a business's lock, so that they cannot exhaust `general`. */
   schedule: Pool;
+  /** Reserved for the job queue's own queries. Each runner holds one connection to listen for new jobs. */
+  jobs: Pool;
 }
 
-function createPool(databaseUrl: string, logger: Logger): Pool {
+function createPool(databaseUrl: string, size: number, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without listeners, a dropped connection is an uncaught exception. The pool replaces it on the next query.
@@ -29,11 +32,15 @@ function createPool(databaseUrl: string, logger: Logger): Pool {
 }
 
 export function createPools(databaseUrl: string, logger: Logger): DatabasePools {
-  return { general: createPool(databaseUrl, logger), schedule: createPool(databaseUrl, logger) };
+  return {
+    general: createPool(databaseUrl, POOL_SIZE, logger),
+    schedule: createPool(databaseUrl, POOL_SIZE, logger),
+    jobs: createPool(databaseUrl, JOB_POOL_SIZE, logger),
+  };
 }
 
 export async function closePools(pools: DatabasePools): Promise<void> {
-  await Promise.all([pools.general.end(), pools.schedule.end()]);
+  await Promise.all([pools.general.end(), pools.schedule.end(), pools.jobs.end()]);
 }
 
 export function createDatabase(client: Pool | PoolClient | Client): Database {

@@ -1,4 +1,5 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { runMigrations as runJobQueueMigrations } from "graphile-worker";
 import { Client } from "pg";
 import { createDatabase } from "./database";
 
@@ -12,6 +13,7 @@ export async function runMigrations(databaseUrl: string): Promise<void> {
   try {
     await client.query("select pg_advisory_lock(hashtext('dayleaf_migrations'))");
     await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runJobQueueMigrations({ connectionString: databaseUrl });
   } finally {
     await client.end();
   }

@@ -12,6 +12,7 @@ import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
 import { createHoursRouter } from "@/server/hours/routes";
 import { createLinkPagesRouter } from "@/server/link-pages/routes";
+import { createPushRouter } from "@/server/push/routes";
 import { createSavedBusinessesRouter } from "@/server/saved-businesses/routes";
 import { createSeriesRouter } from "@/server/series/routes";
 import { createServicesRouter } from "@/server/services/routes";
@@ -57,6 +58,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createCalendarRouter(context));
   app.use(createClientsRouter(context));
   app.use(createHoursRouter(context));
+  app.use(createPushRouter(context));
   app.use(createSavedBusinessesRouter(context));
   app.use(createSeriesRouter(context));
   app.use(createServicesRouter(context));

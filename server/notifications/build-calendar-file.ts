@@ -1,0 +1,35 @@
+import ical, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from "ical-generator";
+import type { CalendarFile } from "@/server/mail/email-content";
+import { describeService } from "./build-visit-card";
+import type { Notice } from "./load-notice";
+
+/** RFC 5546 allows only one UID in a REQUEST or a CANCEL, so several visits are published, each with its status. */
+function selectMethod({ type, visits }: Notice): ICalCalendarMethod {
+  if (visits.length > 1) return ICalCalendarMethod.PUBLISH;
+  return type === "cancelled" ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
+}
+
+/** The UID is the booking's id and the SEQUENCE follows its version, so a calendar updates its entry. */
+export function buildCalendarFile(notice: Notice, clientEmail: string): CalendarFile {
+  const { business } = notice;
+  const method = selectMethod(notice);
+  const attendee = { email: clientEmail, status: ICalAttendeeStatus.ACCEPTED, rsvp: false };
+  const calendar = ical({
+    prodId: { company: "Dayleaf", product: "Dayleaf", language: "EN" },
+    method,
+    events: notice.visits.map((visit) => ({
+      id: visit.bookingId,
+      sequence: visit.version - 1,
+      stamp: notice.at,
+      start: new Date(visit.startAt),
+      end: new Date(visit.endAt),
+      status: notice.type === "cancelled" ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+      summary: `${visit.serviceName} at ${business.name}`,
+      description: describeService(visit),
+      location: business.address,
+      organizer: { name: business.name, email: business.email },
+      attendees: method === ICalCalendarMethod.PUBLISH ? [] : [attendee],
+    })),
+  });
+  return { method, content: calendar.toString() };
+}

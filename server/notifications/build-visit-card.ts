@@ -1,0 +1,53 @@
+import type { BusinessRow } from "@/drizzle/schema";
+import type { EmailCard, EmailDetail } from "@/server/mail/email-content";
+import { formatCount } from "@/shared/format/text";
+import { formatDateTime, formatLongDate, formatTime, formatTimeZone } from "./format-business-time";
+import type { ChangedVisit, Notice, Visit } from "./load-notice";
+
+/** Covers a weekly series of one year, and keeps a bulk cancellation below the size at which mail apps truncate. */
+const MAX_LISTED_VISIT_COUNT = 60;
+
+/** Returns the value that all `values` share, or undefined if they differ. */
+export function getCommonValue<Value>(values: Value[]): Value | undefined {
+  return new Set(values).size === 1 ? values[0] : undefined;
+}
+
+export function describeService({ serviceName, staffName }: Visit): string {
+  return `${serviceName} with ${staffName}`;
+}
+
+export function buildVisitCard({ startAt, endAt }: Visit, business: BusinessRow): EmailCard {
+  return {
+    title: formatLongDate(startAt, business),
+    subtitle: `${formatTime(startAt, business)} – ${formatTime(endAt, business)} (${formatTimeZone(business)})`,
+  };
+}
+
+/** Shows one visit in full, or lists several. A line has the result of `describeVisit` unless all are the same. */
+export function buildNoticeCard(notice: Notice, describeVisit: (visit: ChangedVisit) => string): EmailCard {
+  const { type, visits, business } = notice;
+  const isCancelled = type === "cancelled";
+  if (visits.length === 1) return { ...buildVisitCard(visits[0], business), isCancelled };
+
+  const hasCommonDescription = getCommonValue(visits.map(describeVisit)) !== undefined;
+  const lines = visits.slice(0, MAX_LISTED_VISIT_COUNT).map((visit) => {
+    const dateTime = formatDateTime(visit.startAt, business);
+    return hasCommonDescription ? dateTime : `${dateTime} · ${describeVisit(visit)}`;
+  });
+  if (visits.length > lines.length) lines.push(`and ${visits.length - lines.length} more`);
+  return { title: formatCount(visits.length, "visit"), subtitle: formatTimeZone(business), lines, isCancelled };
+}
+
+/** Lists the service and the staff member that the visits share, and what a single moved visit was before. */
+export function listNoticeDetails({ type, visits, business }: Notice): EmailDetail[] {
+  const details = [
+    { label: "Service", value: getCommonValue(visits.map(({ serviceName }) => serviceName)) },
+    { label: "With", value: getCommonValue(visits.map(({ staffName }) => staffName)) },
+  ];
+  const [{ before, staffId }] = visits;
+  if (type !== "changed" || visits.length > 1 || !before) return details;
+
+  const previousTime = `${formatDateTime(before.startAt, business)} – ${formatTime(before.endAt, business)}`;
+  const value = before.staffId === staffId ? previousTime : `${previousTime}, with ${before.staffName}`;
+  return [{ label: "Was", value }, ...details];
+}
