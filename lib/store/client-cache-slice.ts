@@ -1,4 +1,6 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice } from "@reduxjs/toolkit";
+import { appointmentsApi } from "@/lib/api/appointments";
+import { savedBusinessesApi } from "@/lib/api/saved-businesses";
 import type { Appointment } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
 import { clearSession } from "./session-slice";
@@ -18,20 +20,23 @@ const initialState: ClientCacheState = {};
 export const clientCacheSlice = createSlice({
   name: "clientCache",
   initialState,
-  reducers: {
-    cacheUpcomingAppointments(state, action: PayloadAction<Appointment[]>) {
-      state.upcomingAppointments = action.payload.slice(0, MAX_CACHED_ITEM_COUNT);
-    },
-    cacheSavedBusinesses(state, action: PayloadAction<Business[]>) {
-      state.savedBusinesses = action.payload.slice(0, MAX_CACHED_ITEM_COUNT);
-    },
+  reducers: {},
+  extraReducers: (builder) => {
+    builder
+      .addCase(clearSession, () => initialState)
+      .addMatcher(appointmentsApi.endpoints.listAppointments.matchFulfilled, (state, { payload, meta }) => {
+        const { period, businessId } = meta.arg.originalArgs;
+        if (period !== "upcoming" || businessId) return;
+        state.upcomingAppointments = payload.pages.flatMap(({ items }) => items).slice(0, MAX_CACHED_ITEM_COUNT);
+      })
+      .addMatcher(savedBusinessesApi.endpoints.listSavedBusinesses.matchFulfilled, (state, { payload }) => {
+        state.savedBusinesses = payload.items.slice(0, MAX_CACHED_ITEM_COUNT);
+      });
   },
-  extraReducers: (builder) => builder.addCase(clearSession, () => initialState),
   selectors: {
     selectCachedAppointments: (state) => state.upcomingAppointments,
     selectCachedBusinesses: (state) => state.savedBusinesses,
   },
 });
 
-export const { cacheUpcomingAppointments, cacheSavedBusinesses } = clientCacheSlice.actions;
 export const { selectCachedAppointments, selectCachedBusinesses } = clientCacheSlice.selectors;

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "@/components/ui/badge";
+import { ListRow } from "@/components/ui/list-row";
+import { formatDate, formatRelativeDate } from "@/lib/format/date";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Appointment } from "@/shared/schemas/booking";
+import { getAppointmentPhase, PHASE_BADGES } from "./appointment-phase";
+import { formatStart, formatZonedTime, getStartDate } from "./appointment-text";
+import { DateTile } from "./date-tile";
+
+export function AppointmentRow({ appointment, nowMs }: { appointment: Appointment; nowMs: number }): ReactNode {
+  const { id, serviceName, startAt, business } = appointment;
+  const navigation = useNavigation();
+  const date = getStartDate(appointment);
+  const dayName = formatRelativeDate(date, toLocalDate(nowMs, business.timeZone), "shortWeekday");
+  const phase = getAppointmentPhase(appointment, nowMs);
+  const badge = phase === "cancelled" || phase === "missed" ? PHASE_BADGES[phase] : undefined;
+
+  return (
+    <ListRow
+      leading={
+        <View aria-hidden>
+          <DateTile date={date} />
+        </View>
+      }
+      title={serviceName}
+      subtitle={`${dayName}, ${formatZonedTime(startAt, business.timeZone)} · ${business.name}`}
+      accessibilityLabel={[serviceName, formatStart(appointment), business.name, badge?.label]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={() => navigation.navigate("Appointment", { bookingId: id })}
+    >
+      {badge && (
+        <View style={styles.badge}>
+          <Badge {...badge} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { alignSelf: "flex-start", marginTop: 3 } });

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { Icon } from "@/components/ui/icon";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import { useNowMs } from "@/hooks/use-now";
+import { formatDate } from "@/lib/format/date";
+import { formatPrice } from "@/lib/format/price";
+import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
+import { getShortName } from "@/shared/format/text";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Appointment } from "@/shared/schemas/booking";
+import { formatCountdown, getStartDate } from "./appointment-text";
+import { DateTile } from "./date-tile";
+
+/** The part of an appointment that is known before it is booked. */
+export interface AppointmentPreview extends Pick<
+  Appointment,
+  "business" | "serviceName" | "startAt" | "endAt" | "priceMinor" | "currency"
+> {
+  /** Undefined while the server has yet to assign whoever is available. */
+  staffName: string | undefined;
+}
+
+interface AppointmentSummaryProps {
+  appointment: AppointmentPreview;
+  /** Set to false to show the full date instead of a countdown. */
+  isUpcoming?: boolean;
+}
+
+export function AppointmentSummary({ appointment, isUpcoming = true }: AppointmentSummaryProps): ReactNode {
+  const { business, serviceName, staffName, startAt, endAt, priceMinor, currency } = appointment;
+  const { timeZone } = business;
+  const nowMs = useNowMs();
+  const date = getStartDate(appointment);
+  const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, "weekday");
+  const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<DateTile date={date} />}
+        title={`${dayName}, ${formatTimeRange(startAt, endAt, timeZone)}`}
+        subtitle={[dateLabel, getTimeZoneLabel(startAt, timeZone)].filter(Boolean).join(" · ")}
+      />
+      <ListRow
+        leading={<Icon name="spa" />}
+        title={serviceName}
+        subtitle={`with ${staffName ? getShortName(staffName) : "anyone available"}`}
+        trailing={<Text variant="bodyStrong">{formatPrice(priceMinor, currency)}</Text>}
+      />
+      <ListRow leading={<Icon name="place" />} title={business.name} subtitle={business.address} />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,94 @@
+import { openSettings } from "expo-linking";
+import { useEffect, useState, type ReactNode } from "react";
+import { AppState, View } from "react-native";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { RADII } from "@/constants/theme";
+import { useDeviceAdapters } from "@/hooks/use-app-environment";
+import { defineStyles } from "@/hooks/use-theme";
+import { parseBookingCode } from "@/shared/input/booking-code";
+
+/** Asks for the camera, and checks again when the user returns from Settings. Undefined until they answer. */
+function useHasCameraPermission(): boolean | undefined {
+  const { qrScanner } = useDeviceAdapters();
+  const [hasPermission, setHasPermission] = useState<boolean>();
+
+  useEffect(() => {
+    void qrScanner.requestPermission().then(setHasPermission);
+    const subscription = AppState.addEventListener("change", (status) => {
+      if (status === "active") void qrScanner.hasPermission().then(setHasPermission);
+    });
+    return () => subscription.remove();
+  }, [qrScanner]);
+  return hasPermission;
+}
+
+export function BookingCodeScanner({ onCode }: { onCode: (bookingCode: string) => void }): ReactNode {
+  const styles = useStyles();
+  const { qrScanner } = useDeviceAdapters();
+  const hasPermission = useHasCameraPermission();
+  const [hasScannedOtherCode, setHasScannedOtherCode] = useState(false);
+
+  function handleScan(text: string): void {
+    const bookingCode = parseBookingCode(text);
+    if (bookingCode) onCode(bookingCode);
+    else setHasScannedOtherCode(true);
+  }
+
+  if (hasPermission === false) {
+    return (
+      <EmptyState
+        shape="list"
+        icon="no-photography"
+        title="Camera access is off"
+        message="Dayleaf needs the camera to read a QR code. Allow it in Settings, or enter the code instead."
+        action={{ label: "Open Settings", onPress: openSettings }}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.viewfinder}>
+        {hasPermission && <qrScanner.ScannerView onScan={handleScan} />}
+        <View style={styles.target} />
+      </View>
+      {hasScannedOtherCode ? (
+        <View accessible role="alert" aria-live="polite">
+          <Notice
+            tone="warning"
+            icon="qr-code"
+            title="That isn’t a Dayleaf code."
+            message="Try another, or enter the code instead."
+          />
+        </View>
+      ) : (
+        <Text color="textSecondary" align="center">
+          Point the camera at the business’s QR code.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  viewfinder: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 420,
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: RADII.hero,
+    backgroundColor: colors.forest,
+  },
+  target: {
+    width: "62%",
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderRadius: RADII.hero,
+    borderColor: colors.leaf,
+    pointerEvents: "none",
+  },
+}));

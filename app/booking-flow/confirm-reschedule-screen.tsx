@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { AppointmentSummary } from "@/app/appointments/appointment-summary";
+import { describeChangeDeadline, formatStart } from "@/app/appointments/appointment-text";
+import { useReloadPrompt } from "@/app/appointments/use-reload-prompt";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { SectionLabel } from "@/components/ui/section-title";
+import { showErrorToast } from "@/components/ui/toast";
+import { useNowMs } from "@/hooks/use-now";
+import { useUpdateBookingMutation } from "@/lib/api/bookings";
+import { getShortName } from "@/shared/format/text";
+import { ConfirmFooter, describeRefusal } from "./confirm-footer";
+import { StepHeader } from "./step-header";
+import { useConfirmStepNavigation } from "./use-confirm-step-navigation";
+
+export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"ConfirmReschedule">): ReactNode {
+  const { appointment, slot } = route.params;
+  const { id: bookingId, version, business } = appointment;
+  const nowMs = useNowMs();
+  const promptReload = useReloadPrompt();
+  const { showSuccess, showSlotTaken } = useConfirmStepNavigation(business);
+  const [updateBooking, update] = useUpdateBookingMutation();
+
+  const durationMs = Date.parse(appointment.endAt) - Date.parse(appointment.startAt);
+  const preview = { ...appointment, ...slot, endAt: new Date(Date.parse(slot.startAt) + durationMs).toISOString() };
+
+  async function offerReload(): Promise<void> {
+    if (!(await promptReload())) return;
+    navigation.popToTop();
+    navigation.navigate("Appointment", { bookingId });
+  }
+
+  async function moveAppointment(): Promise<void> {
+    const { startAt, staffId } = slot;
+    const { data: booking, error } = await updateBooking({ bookingId, version, startAt, staffId });
+    if (booking) return showSuccess(booking, "rescheduled");
+    if (error.code === "slot_taken") return showSlotTaken(startAt);
+    if (error.code === "stale") return offerReload();
+    if (!describeRefusal(error, business)) showErrorToast(error);
+  }
+
+  return (
+    <Screen
+      header={<StepHeader title="Confirm" flow="reschedule" stepNumber={2} />}
+      footer={
+        <ConfirmFooter
+          label="Confirm new time"
+          business={business}
+          error={update.error}
+          isPending={update.isLoading}
+          onPress={moveAppointment}
+        />
+      }
+    >
+      <SectionLabel label="From" />
+      <ListGroup>
+        <ListRow
+          icon="event-busy"
+          tone="neutral"
+          title={formatStart(appointment)}
+          subtitle={`with ${getShortName(appointment.staffName)}`}
+        />
+      </ListGroup>
+      <SectionLabel label="To" />
+      <AppointmentSummary appointment={preview} />
+      <Notice message={describeChangeDeadline(preview, nowMs)} />
+    </Screen>
+  );
+}

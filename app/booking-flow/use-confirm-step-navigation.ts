@@ -1,0 +1,31 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { showToast } from "@/components/ui/toast";
+import { formatTime } from "@/lib/format/time";
+import type { Booking } from "@/shared/schemas/booking";
+import type { Business } from "@/shared/schemas/business";
+import type { BookingOutcome } from "./booking-success-screen";
+
+interface ConfirmStepNavigation {
+  /** Removes the steps from the stack, so that going back from the success screen cannot repeat them. */
+  showSuccess: (booking: Booking, outcome: BookingOutcome) => void;
+  /** Returns to the slots, which the rejected mutation has already invalidated. */
+  showSlotTaken: (startAt: string) => void;
+}
+
+export function useConfirmStepNavigation(business: Business): ConfirmStepNavigation {
+  const navigation = useNavigation();
+  return {
+    showSuccess(booking, outcome) {
+      void notificationAsync(NotificationFeedbackType.Success);
+      if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
+      navigation.navigate("BookingSuccess", { appointment: { ...booking, business }, outcome });
+    },
+    showSlotTaken(startAt) {
+      // The user can have gone back while the request was pending.
+      if (navigation.isFocused()) navigation.goBack();
+      const message = `Someone just booked ${formatTime(startAt, business.timeZone)}. Please choose another time.`;
+      showToast({ title: "Slot taken", message, isError: true });
+    },
+  };
+}
