@@ -2,8 +2,15 @@ import type { ReactNode } from "react";
 import { ErrorState } from "./ui/error-state";
 import { Skeleton, SkeletonRows } from "./ui/skeleton";
 
+export interface QueryState<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryContentProps<Data> {
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: QueryState<Data>;
   /** `SkeletonBlock`s in the shape of the content. Defaults to a list. */
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;

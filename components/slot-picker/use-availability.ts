@@ -1,3 +1,4 @@
+import type { QueryState } from "@/components/query-content";
 import { useFindFirstFreeDateQuery, useGetAvailabilityQuery, type SlotFilter } from "@/lib/api/availability";
 import { addDaysToDate, countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
 import type { Availability, AvailabilityQuery } from "@/shared/schemas/availability";
@@ -11,13 +12,6 @@ export interface SlotSearch {
   today: LocalDate;
   /** The last date that can be booked. */
   lastDate: LocalDate;
-}
-
-export interface QueryState<Data> {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
 }
 
 /** Pages are counted from today, so that all dates of one page share a request. */
