@@ -1,8 +1,11 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import { Stack } from "@/app/navigation/stack";
+import { MODAL_OPTIONS, Stack } from "@/app/navigation/stack";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { Booking } from "@/shared/schemas/booking";
 import { BookingDetailScreen } from "./detail/booking-detail-screen";
+import { EditBookingScreen } from "./edit-booking-screen";
+import { MoveBookingScreen } from "./move-booking-screen";
+import { NewBookingScreen } from "./new/new-booking-screen";
 
 export type BookingsParamList = {
   BookingDetail: { bookingId: string };
@@ -28,5 +31,8 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 export const BOOKINGS_SCREENS = (
   <>
     <Stack.Screen name="BookingDetail" component={BookingDetailScreen} options={SHEET_OPTIONS} />
+    <Stack.Screen name="NewBooking" component={NewBookingScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="MoveBooking" component={MoveBookingScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="EditBooking" component={EditBookingScreen} options={MODAL_OPTIONS} />
   </>
 );

@@ -6,6 +6,7 @@ import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton, SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
 import { RADII, SIZES } from "@/constants/theme";
+import { useCachedBooking } from "@/hooks/use-calendar-cache";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { isApiError } from "@/lib/api/api-error";
 import { useGetBookingQuery } from "@/lib/api/bookings";
@@ -15,6 +16,11 @@ import { BookingHistory } from "./booking-history";
 import { BookingSummary } from "./booking-summary";
 import { CancelBookingPanel } from "./cancel-booking-panel";
 import { ClientHeader } from "./client-header";
+
+function selectLatestVersion(detail: Booking | undefined, cachedBooking: Booking | undefined): Booking | undefined {
+  if (!detail || !cachedBooking) return detail ?? cachedBooking;
+  return cachedBooking.version > detail.version ? cachedBooking : detail;
+}
 
 function BookingDetailSkeleton(): ReactNode {
   return (
@@ -32,7 +38,8 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   const isOnline = useIsOnline();
   const query = useGetBookingQuery(bookingId, { refetchOnMountOrArgChange: true });
   const detail = query.currentData;
-  const booking = detail;
+  const cachedBooking = useCachedBooking(bookingId);
+  const booking = selectLatestVersion(detail, cachedBooking);
   // A copy, so that the cancellation carries the version that the user saw.
   const [bookingToCancel, setBookingToCancel] = useState<Booking | null>(null);
 
@@ -62,6 +69,18 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
         )}
         <BookingSummary booking={booking} clientNote={detail?.client?.note} />
         {detail && <BookingHistory booking={detail} />}
+        {!detail && !query.error && (
+          <Skeleton>
+            <SkeletonBlock height={SIZES.button} radius={RADII.input} />
+          </Skeleton>
+        )}
+        {!detail && query.error && isOnline && (
+          <Notice
+            tone="neutral"
+            message="The history and contact details didn’t load."
+            action={{ label: "Retry", onPress: query.refetch }}
+          />
+        )}
         <BookingActions booking={booking} onCancel={() => setBookingToCancel(booking)} />
       </>
     );

@@ -17,6 +17,7 @@ import { formatDuration } from "@/shared/format/duration";
 import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
+import { useSeriesVisits } from "./use-series-visits";
 
 interface BookingSummaryProps {
   booking: Booking;
@@ -42,13 +43,18 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
   const { timeZone } = useMembership().business;
   const today = useToday(timeZone);
   const { startAt, endAt, bufferMin, note, staffNote } = booking;
+  const visits = useSeriesVisits(booking);
+  const visitIndex = visits.findIndex(({ id }) => id === booking.id);
   const clientName = booking.clientName ? getShortName(booking.clientName) : "the client";
   const timeDetails = [
     formatRelativeDate(toLocalDate(Date.parse(startAt), timeZone), today),
     getTimeZoneLabel(startAt, timeZone),
     bufferMin > 0 && `then ${formatDuration(bufferMin)} buffer`,
   ];
-  const serviceDetails = [`with ${getShortName(booking.staffName)}`, booking.seriesId && "repeat booking"];
+  const serviceDetails = [
+    `with ${getShortName(booking.staffName)}`,
+    visitIndex >= 0 && `visit ${visitIndex + 1} of ${visits.length}`,
+  ];
 
   return (
     <ListGroup>

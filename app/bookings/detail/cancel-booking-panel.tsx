@@ -1,16 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
+import { ChoiceRow } from "@/components/ui/choice-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { isApiError } from "@/lib/api/api-error";
 import { useCancelBookingMutation } from "@/lib/api/bookings";
+import { useCancelFollowingBookingsMutation } from "@/lib/api/series";
+import { formatDate } from "@/lib/format/date";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { formatStart } from "../format-start";
 import { NotifyClientSwitch } from "../notify-client-switch";
 import { useStaleBookingPrompt } from "../use-stale-booking-prompt";
+import { useSeriesVisits } from "./use-series-visits";
 
 interface CancelBookingPanelProps {
   booking: Booking;
@@ -22,19 +27,28 @@ export function CancelBookingPanel({ booking, onClose }: CancelBookingPanelProps
   const navigation = useNavigation();
   const { timeZone } = useMembership().business;
   const promptReload = useStaleBookingPrompt();
-  const [cancelBooking, { isLoading }] = useCancelBookingMutation();
+  const singleCancellation = useCancelBookingMutation();
+  const seriesCancellation = useCancelFollowingBookingsMutation();
+  const [includesFollowing, setIncludesFollowing] = useState(false);
   const [notifyClient, setNotifyClient] = useState(true);
-  const { id: bookingId, version, serviceName, clientName } = booking;
+
+  const { id: bookingId, version, startAt, serviceName, clientName } = booking;
+  const [sendCancellation, { isLoading }] = includesFollowing ? seriesCancellation : singleCancellation;
+  const followingVisits = useSeriesVisits(booking).filter(
+    (visit) => visit.status === "confirmed" && visit.startAt > startAt,
+  );
+  const lastVisit = followingVisits.at(-1);
+  const visitsLabel = `${followingVisits.length + 1} visits`;
 
   async function submitCancellation(): Promise<void> {
-    const { error } = await cancelBooking({ bookingId, version, notifyClient });
+    const { error } = await sendCancellation({ bookingId, version, notifyClient });
     if (isApiError(error, "stale")) {
       onClose();
       return promptReload(bookingId);
     }
     if (error) return showErrorToast(error);
     navigation.goBack();
-    showToast({ message: "The booking is cancelled." });
+    showToast({ message: includesFollowing ? `${visitsLabel} are cancelled.` : "The booking is cancelled." });
   }
 
   return (
@@ -43,15 +57,32 @@ export function CancelBookingPanel({ booking, onClose }: CancelBookingPanelProps
         Cancel this booking?
       </Text>
       <Text color="textSecondary">
-        {`${serviceName} for ${clientName ?? "a walk-in"} on ${formatStart(booking.startAt, timeZone)} comes off the calendar, and the time can be booked again. This can’t be undone.`}
+        {`${serviceName} for ${clientName ?? "a walk-in"} on ${formatStart(startAt, timeZone)} comes off the calendar, and the time can be booked again. This can’t be undone.`}
       </Text>
+      {lastVisit && (
+        <ListGroup>
+          <ChoiceRow
+            role="radio"
+            title="Only this visit"
+            isChecked={!includesFollowing}
+            onPress={() => setIncludesFollowing(false)}
+          />
+          <ChoiceRow
+            role="radio"
+            title="This and all that follow"
+            subtitle={`${visitsLabel}, until ${formatDate(toLocalDate(Date.parse(lastVisit.startAt), timeZone), "short")}`}
+            isChecked={includesFollowing}
+            onPress={() => setIncludesFollowing(true)}
+          />
+        </ListGroup>
+      )}
       {clientName ? (
         <ListGroup>
           <NotifyClientSwitch clientName={clientName} isOn={notifyClient} onChange={setNotifyClient} />
         </ListGroup>
       ) : null}
       <Button
-        label="Yes, cancel it"
+        label={includesFollowing ? `Yes, cancel ${visitsLabel}` : "Yes, cancel it"}
         variant="danger"
         requiresNetwork
         isPending={isLoading}

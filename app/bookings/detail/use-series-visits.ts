@@ -1,0 +1,8 @@
+import { useListSeriesBookingsQuery } from "@/lib/api/series";
+import type { Booking } from "@/shared/schemas/booking";
+
+/** Returns the bookings in the series of `booking` that are not cancelled. Empty without a series, and while loading. */
+export function useSeriesVisits(booking: Booking): Booking[] {
+  const { currentData } = useListSeriesBookingsQuery(booking.id, { skip: booking.seriesId === null });
+  return currentData?.items.filter(({ status }) => status !== "cancelled") ?? [];
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import type { ReactNode } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { createSubmitHandler } from "@/components/form/create-submit-handler";
+import { FormHeader } from "@/components/form/form-header";
+import { BookingRow } from "@/components/booking-row";
+import { Card } from "@/components/ui/card";
+import { ListGroup } from "@/components/ui/list-group";
+import { Screen } from "@/components/ui/screen";
+import { SectionLabel } from "@/components/ui/section-title";
+import { isApiError } from "@/lib/api/api-error";
+import { formatPriceInput } from "@/lib/format/price";
+import { BookingDetailsFields } from "./form/booking-details-fields";
+import { buildBookingFormSchema, buildClientValues } from "./form/booking-form-schema";
+import { ClientField } from "./form/client-field";
+import { SEARCH_RESULTS_MARGIN } from "./form/client-search";
+import { useBookingUpdate } from "./use-booking-update";
+
+export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBooking">): ReactNode {
+  const { booking } = route.params;
+  const { currency } = booking;
+  const { saveChanges } = useBookingUpdate(booking);
+  const durationMin = differenceInMinutes(booking.endAt, booking.startAt);
+
+  const form = useForm({
+    resolver: zodResolver(buildBookingFormSchema(currency)),
+    defaultValues: {
+      client: buildClientValues(),
+      durationMin,
+      priceMinor: formatPriceInput(booking.priceMinor, currency),
+      staffNote: booking.staffNote ?? "",
+    },
+  });
+
+  const submit = createSubmitHandler(form, async ({ client, ...details }) => {
+    try {
+      const savedBooking = await saveChanges({ ...client, ...details });
+      if (savedBooking) navigation.goBack();
+    } catch (error) {
+      if (!isApiError(error, "slot_taken")) throw error;
+      form.setError("durationMin", { message: "That runs into the next booking. Choose a shorter duration." });
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<FormHeader title="Edit booking" formState={form.formState} onSave={submit} />}
+        focusedFieldMargin={SEARCH_RESULTS_MARGIN}
+      >
+        <ListGroup>
+          <BookingRow booking={booking} />
+        </ListGroup>
+        {booking.clientId === null && (
+          <>
+            <SectionLabel label="Client" />
+            <ClientField />
+          </>
+        )}
+        <SectionLabel label={booking.seriesId ? "This visit only" : "This booking"} />
+        <Card>
+          <BookingDetailsFields
+            initialDurationMin={booking.status === "confirmed" ? durationMin : null}
+            currency={currency}
+          />
+        </Card>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { buildPriceTextSchema } from "@/lib/forms/price-text-schema";
+import { newClientSchema, type StaffBookingOptions } from "@/shared/schemas/booking-input";
+import { noteSchema } from "@/shared/schemas/common";
+import { durationMinSchema } from "@/shared/schemas/service";
+
+/** `kind` selects the fields that apply. The others keep their text, so that changing `kind` loses no input. */
+export interface ClientValues {
+  kind: "walkIn" | "existing" | "new";
+  existing: { id: string; name: string };
+  name: string;
+  phone: string;
+  email: string;
+}
+
+/** The fields that the forms for a new and an existing booking share. */
+export interface BookingFormValues {
+  client: ClientValues;
+  durationMin: number;
+  priceMinor: string;
+  staffNote: string | null;
+}
+
+export interface BookingFormOutput {
+  client: Pick<StaffBookingOptions, "clientId" | "client">;
+  durationMin: number;
+  priceMinor: number;
+  staffNote: string | null;
+}
+
+const clientChoiceSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("walkIn") }).transform(() => ({})),
+  z
+    .object({ kind: z.literal("existing"), existing: z.object({ id: z.string() }) })
+    .transform(({ existing }) => ({ clientId: existing.id })),
+  newClientSchema.extend({ kind: z.literal("new") }).transform(({ kind, ...client }) => ({ client })),
+]);
+
+export function buildBookingFormSchema(currency: string): z.ZodType<BookingFormOutput, BookingFormValues> {
+  return z.object({
+    client: z.preprocess((values: ClientValues) => values, clientChoiceSchema),
+    durationMin: durationMinSchema,
+    priceMinor: buildPriceTextSchema(currency),
+    staffNote: noteSchema,
+  });
+}
+
+export function buildClientValues(existing?: ClientValues["existing"]): ClientValues {
+  const kind = existing ? "existing" : "walkIn";
+  return { kind, existing: existing ?? { id: "", name: "" }, name: "", phone: "", email: "" };
+}

@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SlotPicker, type SlotSelection } from "@/components/slot-picker/slot-picker";
+import { Button } from "@/components/ui/button";
+import { Chip, ChipScroller } from "@/components/ui/chip";
+import { Notice } from "@/components/ui/notice";
+import { SectionLabel } from "@/components/ui/section-title";
+import { Sheet } from "@/components/ui/sheet";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { useGetAvailabilityQuery } from "@/lib/api/availability";
+import { formatTime } from "@/lib/format/time";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Service } from "@/shared/schemas/service";
+import type { PublicStaffMember } from "@/shared/schemas/staff";
+
+const NEARBY_SLOT_COUNT = 12;
+
+interface FreeTimesProps {
+  service: Service;
+  slot: SlotSelection;
+  staffMembers: PublicStaffMember[];
+  onSelect: (slot: SlotSelection) => void;
+}
+
+/** Starts one slot before `startAt`, so that the chosen time is in view without scrolling. */
+function listNearbySlots(slots: string[], startAt: string): string[] {
+  const firstIndex = Math.max(0, slots.filter((slot) => slot < startAt).length - 1);
+  return slots.slice(firstIndex, firstIndex + NEARBY_SLOT_COUNT);
+}
+
+/** Offers the free times around `slot` as chips, and those of every date in a sheet. */
+export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesProps): ReactNode {
+  const { business } = useMembership();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { staffId } = slot;
+  const date = toLocalDate(Date.parse(slot.startAt), business.timeZone);
+  const filter = { source: "staff", serviceId: service.id, durationMin: service.durationMin } as const;
+  const query = useGetAvailabilityQuery({ ...filter, staffId, date, dayCount: 1 });
+  const slots = query.currentData?.days[0]?.slots;
+
+  function selectFromSheet(selection: SlotSelection): void {
+    setIsSheetOpen(false);
+    onSelect(selection);
+  }
+
+  function renderSlots(): ReactNode {
+    if (!slots && query.error) {
+      return (
+        <Notice tone="neutral" message="Free times didn’t load." action={{ label: "Retry", onPress: query.refetch }} />
+      );
+    }
+    if (!slots) {
+      return (
+        <Skeleton>
+          <SkeletonBlock height={SIZES.touchTarget} radius={RADII.pill} />
+        </Skeleton>
+      );
+    }
+    if (slots.length === 0) return <Notice tone="neutral" icon="event-busy" message="No free times on this day." />;
+    return (
+      <ChipScroller key={slot.startAt}>
+        {listNearbySlots(slots, slot.startAt).map((startAt) => (
+          <Chip
+            key={startAt}
+            label={formatTime(startAt, business.timeZone)}
+            isSelected={startAt === slot.startAt}
+            onPress={() => onSelect({ startAt, staffId })}
+          />
+        ))}
+      </ChipScroller>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <SectionLabel label="Free times" />
+        <Button
+          label="See all"
+          accessibilityLabel="See all free times"
+          variant="text"
+          size="inline"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.button}
+        />
+      </View>
+      {renderSlots()}
+      <Sheet title="Free times" isOpen={isSheetOpen} isContentDraggable={false} onClose={() => setIsSheetOpen(false)}>
+        <SlotPicker
+          {...filter}
+          business={business}
+          staffMembers={staffMembers.filter(({ id }) => id === staffId)}
+          initialDate={date}
+          onSelect={selectFromSheet}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginVertical: -SPACING.card,
+  },
+  button: { marginTop: SPACING.smallGap },
+});

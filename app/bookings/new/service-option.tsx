@@ -1,0 +1,85 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { formatPrice } from "@/lib/format/price";
+import { formatTime } from "@/lib/format/time";
+import { formatDuration } from "@/shared/format/duration";
+import { getOccupiedInterval } from "@/shared/scheduling/schedule";
+import type { CalendarColumn } from "@/shared/schemas/calendar";
+import type { Service } from "@/shared/schemas/service";
+import { describeSlotConflict } from "./describe-slot-conflict";
+
+interface ServiceOptionProps {
+  service: Service;
+  startAt: string;
+  /** The staff member's calendar from the date of `startAt` on. Undefined while it loads. */
+  columns: CalendarColumn[] | undefined;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** A service that does not fit stays selectable, since the user can then shorten it or choose another time. */
+export function ServiceOption({ service, startAt, columns, isSelected, onPress }: ServiceOptionProps): ReactNode {
+  const { timeZone } = useMembership().business;
+  const conflict =
+    columns && describeSlotConflict(columns, getOccupiedInterval(Date.parse(startAt), service), timeZone);
+  const isTaken = conflict?.code === "slot_taken";
+  const isDimmed = isTaken && !isSelected;
+  const textColor = isDimmed ? "textSecondary" : "text";
+  const conflictColor = isTaken ? "danger" : "warning";
+  const unselectedIcon = isTaken ? "block" : "radio-button-unchecked";
+
+  const endLabel = formatTime(addMinutes(startAt, service.durationMin).getTime(), timeZone);
+  const lengthLabel = `${formatDuration(service.durationMin)} · ends ${endLabel}`;
+  const priceLabel = formatPrice(service.priceMinor, service.currency);
+
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      label={[service.name, lengthLabel, conflict?.reason, priceLabel].filter(Boolean).join(", ")}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={styles.row}
+    >
+      <Icon
+        name={isSelected ? "check-circle" : unselectedIcon}
+        size={24}
+        color={isSelected ? "primary" : "inputBorder"}
+      />
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={textColor}>
+          {service.name}
+        </Text>
+        {!isDimmed && (
+          <Text variant="secondary" color="textSecondary">
+            {lengthLabel}
+          </Text>
+        )}
+        {conflict && (
+          <Text variant="secondary" color={isDimmed ? "textSecondary" : conflictColor}>
+            {conflict.reason}
+          </Text>
+        )}
+      </View>
+      <Text variant="bodyStrong" color={textColor}>
+        {priceLabel}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingVertical: 11 },
+  text: { flex: 1, gap: 1 },
+});
