@@ -1,0 +1,45 @@
+import { describe, expect, it } from "vitest";
+import { createAccessScenario } from "@/dev/testing/create-access-scenario";
+import { buildSeriesInput } from "@/dev/testing/series-fixtures";
+import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+
+const server = await setUpTestServer();
+
+describe.each([
+  { caller: "no token", preview: 401, create: 401, list: 401, cancel: 401 },
+  { caller: "another client", preview: 404, create: 404, list: 404, cancel: 404 },
+  { caller: "the booking's client", preview: 404, create: 404, list: 403, cancel: 403 },
+  { caller: "a colleague", preview: 403, create: 403, list: 404, cancel: 404 },
+  { caller: "the assigned staff member", preview: 200, create: 201, list: 200, cancel: 200 },
+  { caller: "a removed staff member", preview: 404, create: 404, list: 404, cancel: 404 },
+  { caller: "the owner", preview: 200, create: 201, list: 200, cancel: 200 },
+  { caller: "another business's owner", preview: 404, create: 404, list: 404, cancel: 404 },
+] as const)("series routes called by $caller", ({ caller, preview, create, list, cancel }) => {
+  it.each([
+    ["/series/preview", preview],
+    ["/series", create],
+  ])("POST %s returns %i", async (path, expectedStatus) => {
+    const { api, salon, assignedStaffMember } = await createAccessScenario(server, caller);
+    const input = buildSeriesInput(salon, "2027-03-09 14:00", { staffId: assignedStaffMember.staffId });
+
+    const response = await api.post(path).send(input);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it(`GET /bookings/:id/series returns ${list}`, async () => {
+    const { api, booking } = await createAccessScenario(server, caller);
+
+    const response = await api.get(`/bookings/${booking.id}/series`);
+
+    expect(response.status).toBe(list);
+  });
+
+  it(`POST /bookings/:id/cancel-following returns ${cancel}`, async () => {
+    const { api, booking } = await createAccessScenario(server, caller);
+
+    const response = await api.post(`/bookings/${booking.id}/cancel-following`).send({ version: 1 });
+
+    expect(response.status).toBe(cancel);
+  });
+});
