@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactNode } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -13,9 +13,10 @@ import { SectionLabel } from "@/components/ui/section-title";
 import { isApiError } from "@/lib/api/api-error";
 import { formatPriceInput } from "@/lib/format/price";
 import { BookingDetailsFields } from "./form/booking-details-fields";
-import { buildBookingFormSchema, buildClientValues } from "./form/booking-form-schema";
+import { buildBookingFormSchema, buildClientValues, getChosenClientName } from "./form/booking-form-schema";
 import { ClientField } from "./form/client-field";
 import { SEARCH_RESULTS_MARGIN } from "./form/client-search";
+import { NotifyClientField } from "./form/notify-client-field";
 import { useBookingUpdate } from "./use-booking-update";
 
 export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBooking">): ReactNode {
@@ -31,8 +32,13 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
       durationMin,
       priceMinor: formatPriceInput(booking.priceMinor, currency),
       staffNote: booking.staffNote ?? "",
+      notifyClient: true,
     },
   });
+  const [clientValues, nextDurationMin] = useWatch({ control: form.control, name: ["client", "durationMin"] });
+  const clientName = booking.clientName ?? getChosenClientName(clientValues);
+  // A changed price or team note sends no message.
+  const affectsClient = booking.clientId === null || nextDurationMin !== durationMin;
 
   const submit = createSubmitHandler(form, async ({ client, ...details }) => {
     try {
@@ -66,6 +72,11 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
             currency={currency}
           />
         </Card>
+        {clientName !== null && affectsClient && (
+          <ListGroup>
+            <NotifyClientField clientName={clientName} />
+          </ListGroup>
+        )}
       </Screen>
     </FormProvider>
   );

@@ -4,7 +4,7 @@ import type { ScreenProps } from "@/app/navigation/stack";
 import { BookingRow } from "@/components/booking-row";
 import { QueryContent } from "@/components/query-content";
 import { SlotGridSkeleton } from "@/components/slot-picker/slot-grid";
-import { SlotPicker, type SlotSelection } from "@/components/slot-picker/slot-picker";
+import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
 import { ListGroup } from "@/components/ui/list-group";
@@ -22,6 +22,7 @@ import { filterManagedStaff } from "./filter-managed-staff";
 import { formatStart } from "./format-start";
 import { NotifyClientSwitch } from "./notify-client-switch";
 import { SlotChips } from "./slot-chips";
+import { StaffSlotPicker } from "./staff-slot-picker";
 import { useBookingUpdate } from "./use-booking-update";
 
 function getMoveErrorMessage(error: unknown): string {
@@ -78,9 +79,7 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
       </ListGroup>
       <QueryContent query={staffQuery} skeleton={<SlotGridSkeleton />}>
         {() => (
-          <SlotPicker
-            source="staff"
-            business={business}
+          <StaffSlotPicker
             serviceId={booking.serviceId}
             staffMembers={staffMembers}
             initialStaffId={booking.staffId}

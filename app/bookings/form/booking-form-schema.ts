@@ -19,6 +19,7 @@ export interface BookingFormValues {
   durationMin: number;
   priceMinor: string;
   staffNote: string | null;
+  notifyClient: boolean;
 }
 
 export interface BookingFormOutput {
@@ -26,6 +27,7 @@ export interface BookingFormOutput {
   durationMin: number;
   priceMinor: number;
   staffNote: string | null;
+  notifyClient: boolean;
 }
 
 const clientChoiceSchema = z.discriminatedUnion("kind", [
@@ -42,10 +44,16 @@ export function buildBookingFormSchema(currency: string): z.ZodType<BookingFormO
     durationMin: durationMinSchema,
     priceMinor: buildPriceTextSchema(currency),
     staffNote: noteSchema,
+    notifyClient: z.boolean(),
   });
 }
 
 export function buildClientValues(existing?: ClientValues["existing"]): ClientValues {
   const kind = existing ? "existing" : "walkIn";
   return { kind, existing: existing ?? { id: "", name: "" }, name: "", phone: "", email: "" };
+}
+
+/** Returns null for a walk-in. */
+export function getChosenClientName({ kind, existing, name }: ClientValues): string | null {
+  return { walkIn: null, existing: existing.name, new: name }[kind];
 }

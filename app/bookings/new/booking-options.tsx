@@ -10,7 +10,8 @@ import { formatDuration } from "@/shared/format/duration";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { Service } from "@/shared/schemas/service";
 import { BookingDetailsFields } from "../form/booking-details-fields";
-import { NotifyClientSwitch } from "../notify-client-switch";
+import { getChosenClientName } from "../form/booking-form-schema";
+import { NotifyClientField } from "../form/notify-client-field";
 import type { NewBookingValues } from "./new-booking-schema";
 import { RecurrenceFields } from "./recurrence-fields";
 import { SeriesPreview } from "./series-preview";
@@ -24,12 +25,11 @@ interface BookingOptionsProps {
 
 export function BookingOptions({ service, startDate, seriesPlan }: BookingOptionsProps): ReactNode {
   const { control } = useFormContext<NewBookingValues>();
-  const client = useWatch({ control, name: "client" });
+  const clientName = getChosenClientName(useWatch({ control, name: "client" }));
   const { value: isRepeating, onChange: setIsRepeating } = useController({
     control,
     name: "recurrence.isEnabled",
   }).field;
-  const { value: notifyClient, onChange: setNotifyClient } = useController({ control, name: "notifyClient" }).field;
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
 
   return (
@@ -46,13 +46,7 @@ export function BookingOptions({ service, startDate, seriesPlan }: BookingOption
           onPress={() => setAreDetailsOpen(true)}
         />
       )}
-      {client.kind !== "walkIn" && (
-        <NotifyClientSwitch
-          clientName={client.kind === "new" ? client.name : client.existing.name}
-          isOn={notifyClient}
-          onChange={setNotifyClient}
-        />
-      )}
+      {clientName !== null && <NotifyClientField clientName={clientName} />}
       <SwitchRow
         icon="repeat"
         title="Repeat"

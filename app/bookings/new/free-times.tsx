@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SlotPicker, type SlotSelection } from "@/components/slot-picker/slot-picker";
+import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
@@ -14,6 +14,7 @@ import { formatTime } from "@/lib/format/time";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Service } from "@/shared/schemas/service";
 import type { PublicStaffMember } from "@/shared/schemas/staff";
+import { StaffSlotPicker } from "../staff-slot-picker";
 
 const NEARBY_SLOT_COUNT = 12;
 
@@ -36,8 +37,8 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { staffId } = slot;
   const date = toLocalDate(Date.parse(slot.startAt), business.timeZone);
-  const filter = { source: "staff", serviceId: service.id, durationMin: service.durationMin } as const;
-  const query = useGetAvailabilityQuery({ ...filter, staffId, date, dayCount: 1 });
+  const filter = { serviceId: service.id, durationMin: service.durationMin };
+  const query = useGetAvailabilityQuery({ ...filter, source: "staff", staffId, date, dayCount: 1 });
   const slots = query.currentData?.days[0]?.slots;
 
   function selectFromSheet(selection: SlotSelection): void {
@@ -88,9 +89,8 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
       </View>
       {renderSlots()}
       <Sheet title="Free times" isOpen={isSheetOpen} isContentDraggable={false} onClose={() => setIsSheetOpen(false)}>
-        <SlotPicker
+        <StaffSlotPicker
           {...filter}
-          business={business}
           staffMembers={staffMembers.filter(({ id }) => id === staffId)}
           initialDate={date}
           onSelect={selectFromSheet}

@@ -19,12 +19,10 @@ export interface RecurrenceValues {
 }
 
 export interface NewBookingValues extends BookingFormValues {
-  notifyClient: boolean;
   recurrence: RecurrenceValues;
 }
 
 export interface NewBookingOutput extends BookingFormOutput {
-  notifyClient: boolean;
   recurrence: { intervalWeeks: number; visitCount: number } | null;
 }
 
@@ -34,9 +32,7 @@ const recurrenceValuesSchema = z.preprocess(
 );
 
 export function buildNewBookingSchema(currency: string): z.ZodType<NewBookingOutput, NewBookingValues> {
-  return buildBookingFormSchema(currency).and(
-    z.object({ notifyClient: z.boolean(), recurrence: recurrenceValuesSchema }),
-  );
+  return buildBookingFormSchema(currency).and(z.object({ recurrence: recurrenceValuesSchema }));
 }
 
 export function buildNewBookingValues(
