@@ -1,7 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
-import type { QueryState } from "@/components/slot-picker/use-availability";
+import type { QueryState } from "@/components/query-content";
 import { useMembership } from "@/hooks/use-account";
 import { usePreviewSeriesQuery } from "@/lib/api/series";
 import { getWeekday } from "@/shared/scheduling/local-date";
