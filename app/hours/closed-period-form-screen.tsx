@@ -16,7 +16,7 @@ import { ReasonCard } from "./reason-card";
 import { useWorkingTimeChange } from "./use-working-time-change";
 import { WorkingTimeEditor } from "./working-time-editor";
 
-const REASON_PRESETS = ["Public holiday", "Holiday", "Training"];
+const REASON_PRESETS = ["Public holiday", "Team holiday"];
 
 export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm">): ReactNode {
   const { closedPeriod } = route.params;

@@ -9,8 +9,8 @@ import { defineStyles } from "@/hooks/use-theme";
 import { formatDayShifts } from "@/lib/format/weekly-hours";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { DayShift } from "@/shared/schemas/hours";
-import { applyShiftPreset, SHIFT_PRESETS } from "./shift-presets";
 import { suggestBreak, suggestShift } from "./shift-editing";
+import { applyShiftPreset, SHIFT_PRESETS } from "./shift-presets";
 import { TimeRangeRow } from "./time-range-row";
 
 function replaceItem<Item>(items: Item[], index: number, newItem: Item): Item[] {

@@ -19,7 +19,7 @@ import { useStaffTitle } from "./use-staff-title";
 import { useWorkingTimeChange } from "./use-working-time-change";
 import { WorkingTimeEditor } from "./working-time-editor";
 
-const REASON_PRESETS = ["Holiday", "Sick", "Training", "Personal"];
+const REASON_PRESETS = ["Holiday", "Sick", "Training"];
 
 const DELETE_CONFIRMATION = {
   title: "Delete this time off?",

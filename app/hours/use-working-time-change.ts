@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm, type ConfirmOptions } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
@@ -34,17 +34,23 @@ export interface WorkingTimeChange {
 /** Sends a change of working time from an editor screen. `WorkingTimeEditor` renders the result. */
 export function useWorkingTimeChange(): WorkingTimeChange {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const confirm = useConfirm();
-  const [isPending, setIsPending] = useState(false);
+  const [status, setStatus] = useState<"idle" | "sending" | "saved">("idle");
   const [warning, setWarning] = useState<Warning | null>(null);
   const [isWarningOpen, setIsWarningOpen] = useState(false);
 
+  // Closing in an effect guarantees that the unsaved-changes guard has already been rendered as disabled.
+  useEffect(() => {
+    if (status === "saved" && isFocused) navigation.goBack();
+  }, [status, isFocused, navigation]);
+
   async function submitChange(request: ChangeRequest, acknowledgement: Acknowledgement = {}): Promise<void> {
-    setIsPending(true);
+    setStatus("sending");
     try {
       await request.sendRequest(acknowledgement).unwrap();
     } catch (error) {
-      setIsPending(false);
+      setStatus("idle");
       if (!isApiError(error, "bookings_affected")) throw error;
       void notificationAsync(NotificationFeedbackType.Warning);
       setWarning({ request, bookings: error.details.bookings ?? [] });
@@ -52,7 +58,7 @@ export function useWorkingTimeChange(): WorkingTimeChange {
       return;
     }
     void notificationAsync(NotificationFeedbackType.Success);
-    navigation.goBack();
+    setStatus("saved");
     showToast({ message: request.successMessage });
   }
 
@@ -68,7 +74,7 @@ export function useWorkingTimeChange(): WorkingTimeChange {
   }
 
   return {
-    isPending,
+    isPending: status !== "idle",
     isWarningOpen,
     affectedBookings: warning?.bookings ?? [],
     submitChange,

@@ -4,13 +4,40 @@ import { Switch } from "@/components/ui/switch";
 import { MAX_FONT_SCALE, Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SIZES, SPACING } from "@/constants/theme";
-import { formatDayBreaks, formatDayShifts, getShortWeekdayName, getWeekdayName } from "@/lib/format/weekly-hours";
+import {
+  formatDayBreaks,
+  formatDayShifts,
+  formatShortTimeRange,
+  getShortWeekdayName,
+  getWeekdayName,
+} from "@/lib/format/weekly-hours";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { DayShift, TimeRange } from "@/shared/schemas/hours";
 import { DayTimeline } from "./day-timeline";
 import { sortRanges } from "./shift-editing";
 
 const DAY_NAME_WIDTH = 38;
+
+/** Each shift is its own element, so that a narrow row wraps between two shifts and not inside one. */
+function DaySummary({ shifts }: { shifts: DayShift[] }): ReactNode {
+  const note = shifts.length > 0 ? formatDayBreaks(shifts) : formatDayShifts(shifts);
+  const lastSeparator = note === null ? "" : " ·";
+  return (
+    <View style={styles.labels}>
+      {shifts.map((shift, index) => (
+        <Text key={index} variant="secondary">
+          {formatShortTimeRange(shift)}
+          {index < shifts.length - 1 ? "," : lastSeparator}
+        </Text>
+      ))}
+      {note !== null && (
+        <Text variant="secondary" color="textSecondary">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 interface WeekdayRowProps {
   weekday: number;
@@ -23,14 +50,12 @@ interface WeekdayRowProps {
 export function WeekdayRow({ weekday, shifts, scale, onPress, onToggle }: WeekdayRowProps): ReactNode {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const dayName = getWeekdayName(weekday);
-  const isWorking = shifts.length > 0;
-  const shiftsLabel = formatDayShifts(sortRanges(shifts));
-  const breaksLabel = formatDayBreaks(shifts);
+  const sortedShifts = sortRanges(shifts);
   const shiftError = findShiftError(shifts);
   return (
     <View style={styles.row}>
       <Touchable
-        label={[dayName, shiftsLabel, breaksLabel, shiftError].filter(Boolean).join(", ")}
+        label={[dayName, formatDayShifts(sortedShifts), formatDayBreaks(shifts), shiftError].filter(Boolean).join(", ")}
         onPress={onPress}
         style={[styles.row, styles.button]}
       >
@@ -38,18 +63,15 @@ export function WeekdayRow({ weekday, shifts, scale, onPress, onToggle }: Weekda
           {getShortWeekdayName(weekday)}
         </Text>
         <View style={styles.summary}>
-          <Text variant="secondary" color={isWorking ? "text" : "textSecondary"}>
-            {shiftsLabel}
-            {breaksLabel !== null && <Text variant="secondary" color="textSecondary">{` · ${breaksLabel}`}</Text>}
-          </Text>
+          <DaySummary shifts={sortedShifts} />
           {shiftError ? (
-            <Text variant="label" color="danger">{`Can’t be saved: ${shiftError}`}</Text>
+            <Text variant="label" color="danger">{`Can’t save: ${shiftError}`}</Text>
           ) : (
             <DayTimeline shifts={shifts} scale={scale} />
           )}
         </View>
       </Touchable>
-      <Switch label={`Works on ${dayName}`} isOn={isWorking} onChange={onToggle} />
+      <Switch label={`Works on ${dayName}`} isOn={shifts.length > 0} onChange={onToggle} />
     </View>
   );
 }
@@ -57,5 +79,6 @@ export function WeekdayRow({ weekday, shifts, scale, onPress, onToggle }: Weekda
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   button: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.smallGap },
+  labels: { flexDirection: "row", flexWrap: "wrap", columnGap: 4 },
   summary: { flex: 1, gap: 4, paddingBottom: 2 },
 });

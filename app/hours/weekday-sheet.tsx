@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { getShortWeekdayName, getWeekdayName, ORDERED_WEEKDAYS } from "@/lib/format/weekly-hours";
@@ -47,7 +47,7 @@ export function WeekdaySheet({ isOpen, weekday, weeklyShifts, onChange, onClose 
         onChange={(dayShifts) => onChange(replaceWeekdayShifts(weeklyShifts, [weekday], dayShifts))}
       />
       <Field label="Copy these hours to">
-        <ChipGroup>
+        <ChipScroller>
           {ORDERED_WEEKDAYS.filter((target) => target !== weekday).map((target) => (
             <Chip
               key={target}
@@ -58,7 +58,7 @@ export function WeekdaySheet({ isOpen, weekday, weeklyShifts, onChange, onClose 
               onPress={() => toggleTarget(target)}
             />
           ))}
-        </ChipGroup>
+        </ChipScroller>
       </Field>
       <Button
         label={targetWeekdays.length > 0 ? `Copy to ${formatCount(targetWeekdays.length, "day")}` : "Done"}

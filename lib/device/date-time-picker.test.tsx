@@ -10,6 +10,8 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({
   open: (options: unknown) => mockOpenDialog(options),
 }));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
 
 /** Opens the platform's picker. Returns what the native side received, and a function that answers as it would. */
 function openPicker(mode: PickerProps["mode"], value: string) {

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import type { ComponentType, ReactNode } from "react";
+import { useState, type ComponentType, type ReactNode } from "react";
 import { Platform } from "react-native";
 import type { Theme } from "@/constants/theme";
 import { DEVICE_LOCALE } from "./device-locale";
@@ -36,12 +36,13 @@ function toNativeProps({ mode, value, onChange }: PickerProps): {
 
 function IosPicker({ theme, ...props }: InlinePickerProps): ReactNode {
   const nativeProps = toNativeProps(props);
+  // A wheel with 5-minute steps cannot show an initial 10:22. The step stays fixed while the wheel is open.
+  const [minuteInterval] = useState<1 | 5>(nativeProps.value.getUTCMinutes() % 5 === 0 ? 5 : 1);
   return (
     <DateTimePicker
       {...nativeProps}
       display={props.mode === "date" ? "inline" : "spinner"}
-      // A wheel with 5-minute steps would show 10:22 as 10:20 without reporting a change.
-      minuteInterval={nativeProps.value.getUTCMinutes() % 5 === 0 ? 5 : 1}
+      minuteInterval={minuteInterval}
       themeVariant={theme.name}
       accentColor={theme.colors.primary}
     />
