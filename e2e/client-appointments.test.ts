@@ -1,0 +1,51 @@
+import { createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
+import { parseBerlinTime } from "@/dev/testing/test-time";
+import { restartOffline } from "./support/client-booking";
+import { expect, getButton, openApp, test } from "./support/test";
+
+/** Returns a client with an appointment on Tuesday, 9 March at 09:00. The cutoff is 120 minutes. */
+async function createBookedClient(server) {
+  const client = await createUser(server);
+  await createClientBooking(await createSalon(server, { cancelCutoffMin: 120 }), client, "2027-03-09 09:00");
+  return client;
+}
+
+test("cancelling 30 minutes before the start is disabled with the cutoff message", async ({ page, server }) => {
+  const client = await createBookedClient(server);
+  server.setNow(parseBerlinTime("2027-03-09 08:30"));
+  await openApp(page, client);
+
+  await getButton(page, "View details").tap();
+
+  await expect(page.getByText("Changes close 2 hours before the start.")).toBeVisible();
+  await expect(getButton(page, "Cancel")).toBeDisabled();
+});
+
+test("a client reschedules an appointment to another day", async ({ page, server }) => {
+  await openApp(page, await createBookedClient(server));
+
+  await getButton(page, "Reschedule").tap();
+  await page.getByRole("radio", { name: "Thursday, March 11" }).tap();
+  await getButton(page, "11:30 AM").tap();
+  await getButton(page, "Confirm new time").tap();
+  await getButton(page, "Done").tap();
+
+  await expect(page.getByText("Thursday, 11:30 AM", { exact: true })).toBeVisible();
+});
+
+test("a cold start offline shows the upcoming appointment and saved places, with writes disabled", async ({
+  page,
+  server,
+}) => {
+  await openApp(page, await createBookedClient(server));
+  await page.waitForFunction(
+    () => Object.keys(JSON.parse(localStorage.getItem("dayleaf.clientCache") ?? "{}")).length === 2,
+  );
+
+  await restartOffline(page);
+
+  await expect(getButton(page, "Book at Willow Studio")).toBeDisabled();
+  await getButton(page, "View details").tap();
+  await expect(page.getByText("Tuesday, 9:00 – 9:30 AM")).toBeVisible();
+  await expect(getButton(page, "Cancel")).toBeDisabled();
+});

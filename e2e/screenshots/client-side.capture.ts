@@ -1,0 +1,172 @@
+import { createClientUser } from "@/dev/testing/create-client-user";
+import {
+  createBusiness,
+  createClientBooking,
+  createEmployee,
+  createSalon,
+  createService,
+  createUser,
+  readBody,
+  setDailyHours,
+} from "@/dev/testing/fixtures";
+import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
+import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { openTimeStep, restartOffline } from "../support/client-booking";
+import { blockLiveUpdates } from "../support/live-updates";
+import { getButton, getTextbox, openApp, openAppLink, openTab, test } from "../support/test";
+
+const LONG_NAME = "Harbourside Family Dental and Orthodontic Centre";
+
+async function createFullSalon(server) {
+  const salon = await createSalon(server, { address: "Lindenstraße 14, Berlin", slotStepMin: 30 });
+  await createEmployee(salon);
+  await createEmployee(salon, { name: "Dara Okafor", colour: "#EC4899" });
+  await createService(salon, {
+    name: "Full colour",
+    description: "Roots to ends, with toner",
+    durationMin: 90,
+    priceMinor: 12000,
+  });
+  await createService(salon, {
+    name: "Skin fade",
+    description: "Clipper fade and line-up",
+    durationMin: 45,
+    priceMinor: 4000,
+  });
+  return salon;
+}
+
+/** Returns a client with one past, one cancelled and four upcoming appointments, the first of them inside the cutoff. */
+async function createRegularClient(server, salon) {
+  const clinic = await createSalon(server, { name: LONG_NAME, category: "dental_clinic" });
+  const client = await createUser(server, { phone: "+4915123456789" });
+  server.setNow(parseBerlinTime("2027-02-01 08:00"));
+  await createClientBooking(salon, client, "2027-02-02 10:00");
+  const { id, version } = await createClientBooking(clinic, client, "2027-02-17 09:00");
+  await readBody(client.api.post(`/bookings/${id}/cancel`).send({ version }));
+  server.setNow(TEST_NOW);
+  await createClientBooking(salon, client, "2027-03-08 11:00", { note: "Keep the length, tidy the layers." });
+  await createClientBooking(clinic, client, "2027-03-24 09:30");
+  await createClientBooking(salon, client, "2027-04-06 10:00");
+  await createClientBooking(salon, client, "2027-05-04 10:00");
+  return client;
+}
+
+test.beforeEach(({ page }) => blockLiveUpdates(page));
+
+test("adding a business", async ({ page, server }) => {
+  const { business } = await createBusiness(server, { name: LONG_NAME, category: "dental_clinic" });
+  const client = await createUser(server);
+  await captureLoadingAndError(page, "client/home", "**/me/businesses", () => openApp(page, client));
+  await captureScreen(page, "client/home-empty");
+  await openTab(page, "Appointments");
+  await captureScreen(page, "client/appointments-empty");
+  await openTab(page, "Home");
+  await getButton(page, "Scan a QR code").tap();
+  await getTextbox(page, "QR code content").fill("A menu");
+  await captureScreen(page, "client/scan-other-code");
+  await page.getByRole("radio", { name: "Enter code" }).tap();
+  await getTextbox(page, "Booking code").fill("ZZZ999");
+  await captureScreen(page, "client/code-unknown");
+  await page.evaluate(() => (window.fakeAdapters.qrScanner.isPermissionGranted = false));
+  await page.getByRole("radio", { name: "Scan QR code" }).tap();
+  await captureScreen(page, "client/scan-denied");
+  await page.getByRole("radio", { name: "Enter code" }).tap();
+  await getTextbox(page, "Booking code").fill(business.bookingCode);
+  await captureScreen(page, "client/step-1-empty");
+  await getButton(page, "Close").tap();
+  await getButton(page, /^About/).tap();
+  await captureScreen(page, "client/place-sheet");
+});
+
+test("booking", async ({ page, server }) => {
+  const salon = await createFullSalon(server);
+  await openApp(page, await createRegularClient(server, salon));
+  await captureLoadingAndError(page, "client/step-1", "**/by-code/*", () =>
+    getButton(page, "Book at Willow Studio").tap(),
+  );
+  await captureScreen(page, "client/step-1");
+  await captureLoadingAndError(page, "client/step-2", "**/availability?*", () => getButton(page, /^Same as/).tap());
+  await page.getByRole("radio", { name: "Saturday, March 13" }).tap();
+  await captureScreen(page, "client/step-2-closed");
+  await getButton(page, "Choose a date").tap();
+  await captureScreen(page, "client/step-2-month");
+  await page.getByRole("dialog").getByRole("radio", { name: "Friday, March 26" }).tap();
+  await captureScreen(page, "client/step-2");
+  await getButton(page, "10:00 AM").tap();
+  await captureScreen(page, "client/step-3");
+  await createClientBooking(salon, await createUser(server), "2027-03-26 10:00");
+  await getButton(page, "Confirm booking").tap();
+  await captureScreen(page, "client/step-2-slot-taken");
+  await getButton(page, "9:00 AM").tap();
+  await getButton(page, "Confirm booking").tap();
+  await captureScreen(page, "client/booked");
+});
+
+test("booking without a result", async ({ page, server }) => {
+  const salon = await createSalon(server, { name: LONG_NAME, timeZone: "Pacific/Auckland" });
+  await openTimeStep(page, salon);
+  await captureScreen(page, "client/step-2-other-zone");
+  await getButton(page, "9:00 AM").tap();
+  const error = { code: "forbidden", message: "simulated blocked client", details: {} };
+  await page.route("/bookings", (route) => route.fulfill({ status: 403, json: { error } }));
+  await setDailyHours(salon.owner, { shift: "09:00-09:15" });
+  await getButton(page, "Confirm booking").tap();
+  await captureScreen(page, "client/step-3-blocked");
+  await getButton(page, "Back").tap();
+  await captureScreen(page, "client/step-2-no-times");
+});
+
+test("appointments", async ({ page, server }) => {
+  await openApp(page, await createRegularClient(server, await createFullSalon(server)));
+  await getButton(page, "View details").waitFor();
+  await captureScreen(page, "client/home");
+  await getButton(page, "View details").tap();
+  await captureScreen(page, "client/appointment-cutoff");
+  await getButton(page, "Back").tap();
+  await getButton(page, /^Cut, Tue, Apr 6/).tap();
+  await captureScreen(page, "client/appointment");
+  await getButton(page, "Cancel").tap();
+  await captureScreen(page, "client/appointment-cancel");
+  await getButton(page, "Keep it").tap();
+  await getButton(page, "Reschedule").tap();
+  await captureScreen(page, "client/reschedule");
+  await getButton(page, "11:30 AM").tap();
+  await captureScreen(page, "client/reschedule-confirm");
+  await getButton(page, "Confirm new time").tap();
+  await getButton(page, "Done").tap();
+  await openTab(page, "Appointments");
+  await captureScreen(page, "client/appointments-upcoming");
+  await captureLoadingAndError(page, "client/appointments", /period=past/, () =>
+    page.getByRole("radio", { name: "Past" }).tap(),
+  );
+  await captureScreen(page, "client/appointments-past");
+  await getButton(page, /Cancelled$/).tap();
+  await captureScreen(page, "client/appointment-cancelled");
+  await restartOffline(page);
+  await getButton(page, "View details").waitFor();
+  await captureScreen(page, "client/home-offline");
+});
+
+test("an appointment of another account", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const booking = await createClientBooking(salon, await createUser(server), "2027-03-09 09:00");
+  await openApp(page, await createClientUser(salon));
+  await openAppLink(page, `/appointments/${booking.id}`);
+  await getButton(page, "Go back").waitFor();
+  await captureScreen(page, "client/appointment-not-found");
+});
+
+test("link pages", async ({ page, server }) => {
+  const { business } = await createBusiness(server, { address: "Lindenstraße 14, Berlin" });
+  const paths = {
+    business: `/b/${business.bookingCode}`,
+    unknown: "/b/ZZZ999",
+    invite: "/invite",
+    appointment: `/appointments/${business.id}`,
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(path);
+    await captureScreen(page, `link-pages/${name}`);
+  }
+});

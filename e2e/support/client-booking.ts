@@ -1,0 +1,23 @@
+import type { Page } from "@playwright/test";
+import type { TestBusiness, TestUser } from "@/dev/testing/fixtures";
+import { createClientUser } from "@/dev/testing/create-client-user";
+import { getButton, openApp } from "./test";
+
+/** Opens step 2 for the service "Cut", as a new client who has saved the business. Returns that client. */
+export async function openTimeStep(page: Page, testBusiness: TestBusiness): Promise<TestUser> {
+  const client = await createClientUser(testBusiness);
+  await openApp(page, client);
+  await getButton(page, `Book at ${testBusiness.business.name}`).tap();
+  await getButton(page, /^Cut, 30 min/).tap();
+  return client;
+}
+
+export function getSlotButtons(page: Page) {
+  return getButton(page, /^\d+:\d\d [AP]M$/);
+}
+
+/** Restarts the app with its stored data and an unreachable API. The app's own files still load, as on a phone. */
+export async function restartOffline(page: Page) {
+  await page.route(/\/(me|health|bookings|businesses)\b/, (route) => route.abort());
+  await page.reload();
+}
