@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
-import { formatDate, formatRelativeDate } from "@/lib/format/date";
+import { Text } from "@/components/ui/text";
+import { formatRelativeDate } from "@/lib/format/date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { getAppointmentPhase, PHASE_BADGES } from "./appointment-phase";
@@ -26,12 +27,14 @@ export function AppointmentRow({ appointment, nowMs }: { appointment: Appointmen
         </View>
       }
       title={serviceName}
-      subtitle={`${dayName}, ${formatZonedTime(startAt, business.timeZone)} · ${business.name}`}
       accessibilityLabel={[serviceName, formatStart(appointment), business.name, badge?.label]
         .filter(Boolean)
         .join(", ")}
       onPress={() => navigation.navigate("Appointment", { bookingId: id })}
     >
+      <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+        {dayName}, {formatZonedTime(startAt, business.timeZone)} · {business.name}
+      </Text>
       {badge && (
         <View style={styles.badge}>
           <Badge {...badge} />

@@ -3,6 +3,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import { useNowMs } from "@/hooks/use-now";
 import { formatDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
@@ -34,17 +35,19 @@ export function AppointmentSummary({ appointment, isUpcoming = true }: Appointme
   const nowMs = useNowMs();
   const date = getStartDate(appointment);
   const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, "weekday");
+  // A no-break space keeps AM or PM on the line of its time.
+  const timeRange = formatTimeRange(startAt, endAt, timeZone).replace(/ (?=[AP]M)/g, "\u00A0");
   const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
 
   return (
     <ListGroup>
       <ListRow
         leading={<DateTile date={date} />}
-        title={`${dayName}, ${formatTimeRange(startAt, endAt, timeZone)}`}
+        title={`${dayName}, ${timeRange}`}
         subtitle={[dateLabel, getTimeZoneLabel(startAt, timeZone)].filter(Boolean).join(" · ")}
       />
       <ListRow
-        leading={<Icon name="spa" />}
+        leading={<Icon name={BUSINESS_CATEGORIES[business.category].icon} />}
         title={serviceName}
         subtitle={`with ${staffName ? getShortName(staffName) : "anyone available"}`}
         trailing={<Text variant="bodyStrong">{formatPrice(priceMinor, currency)}</Text>}

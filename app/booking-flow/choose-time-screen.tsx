@@ -3,6 +3,8 @@ import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { useAppDispatch } from "@/hooks/use-store";
+import { refetchSlots } from "@/lib/api/availability";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
 import { formatPrice } from "@/lib/format/price";
 import { formatDuration } from "@/shared/format/duration";
@@ -13,6 +15,7 @@ import { StepHeader } from "./step-header";
 
 export function ChooseTimeScreen({ navigation, route }: ScreenProps<"ChooseTime">): ReactNode {
   const { bookingCode, serviceId, staffId } = route.params;
+  const dispatch = useAppDispatch();
   const catalogQuery = useGetBusinessCatalogQuery(bookingCode);
   // One key covers every slot chosen here, so picking another time after a lost response cannot book twice.
   const [idempotencyKey] = useState(() => nanoid());
@@ -45,6 +48,7 @@ export function ChooseTimeScreen({ navigation, route }: ScreenProps<"ChooseTime"
 
   return (
     <Screen
+      onRefresh={() => dispatch(refetchSlots())}
       header={<StepHeader title="Choose a time" flow="booking" stepNumber={2} />}
       offlineMessage="These times may be out of date."
     >

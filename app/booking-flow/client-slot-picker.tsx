@@ -3,6 +3,7 @@ import { SlotGridSkeleton } from "@/components/slot-picker/slot-grid";
 import { SlotPicker, type SlotSelection } from "@/components/slot-picker/slot-picker";
 import { SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { hideToast } from "@/components/ui/toast";
 import { useContactActions } from "@/components/use-contact-actions";
 import { RADII } from "@/constants/theme";
 import type { Business } from "@/shared/schemas/business";
@@ -30,6 +31,7 @@ export function ClientSlotPicker({
   const { callPhone } = useContactActions();
 
   function handleSelect(selection: SlotSelection): void {
+    hideToast();
     onSelect({ ...selection, staffName: picker.staffMembers.find(({ id }) => id === selection.staffId)?.name });
   }
 

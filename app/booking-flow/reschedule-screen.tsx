@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { formatStart, getStartDate } from "@/app/appointments/appointment-text";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { Screen } from "@/components/ui/screen";
+import { useAppDispatch } from "@/hooks/use-store";
+import { refetchSlots } from "@/lib/api/availability";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
 import type { Appointment } from "@/shared/schemas/booking";
 import type { BusinessCatalog } from "@/shared/schemas/business";
@@ -18,9 +20,13 @@ function listStaffChoices({ services, staff }: BusinessCatalog, appointment: App
 
 export function RescheduleScreen({ navigation, route }: ScreenProps<"Reschedule">): ReactNode {
   const { appointment } = route.params;
+  const dispatch = useAppDispatch();
   const catalogQuery = useGetBusinessCatalogQuery(appointment.business.bookingCode);
   return (
-    <Screen header={<StepHeader title="Reschedule" flow="reschedule" stepNumber={1} />}>
+    <Screen
+      onRefresh={() => dispatch(refetchSlots())}
+      header={<StepHeader title="Reschedule" flow="reschedule" stepNumber={1} />}
+    >
       <CatalogContent query={catalogQuery} skeleton={<ClientSlotPickerSkeleton />}>
         {(catalog) => (
           <ClientSlotPicker

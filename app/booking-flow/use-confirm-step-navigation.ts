@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { showToast } from "@/components/ui/toast";
+import { hideToast, showToast } from "@/components/ui/toast";
 import { formatTime } from "@/lib/format/time";
 import type { Booking } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
@@ -17,6 +17,7 @@ export function useConfirmStepNavigation(business: Business): ConfirmStepNavigat
   const navigation = useNavigation();
   return {
     showSuccess(booking, outcome) {
+      hideToast();
       void notificationAsync(NotificationFeedbackType.Success);
       if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
       navigation.navigate("BookingSuccess", { appointment: { ...booking, business }, outcome });

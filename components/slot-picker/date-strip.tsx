@@ -7,6 +7,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { formatDate } from "@/lib/format/date";
+import { getMonthStart } from "@/shared/scheduling/calendar-period";
 import { countDaysBetween, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import { useDayAvailability, type DayAvailability, type SlotSearch } from "./use-availability";
 
@@ -42,6 +43,8 @@ function DateCell({
   const styles = useStyles();
   const day = useDayAvailability(search, date).currentData;
   const unavailableLabel = getUnavailableLabel(day);
+  const isInOtherMonth = getMonthStart(date) !== getMonthStart(selectedDate ?? search.today);
+  const statusLabel = unavailableLabel ?? (isInOtherMonth ? formatDate(date, "shortMonth") : undefined);
   const isSelected = date === selectedDate;
   const unselectedColor = unavailableLabel ? "textSecondary" : "text";
   const color = isSelected ? "onPrimary" : unselectedColor;
@@ -69,8 +72,8 @@ function DateCell({
         {formatDate(date, "day")}
       </CellText>
       <View style={styles.status}>
-        {unavailableLabel && <CellText color={color}>{unavailableLabel}</CellText>}
-        {day && !unavailableLabel && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
+        {statusLabel && <CellText color={color}>{statusLabel}</CellText>}
+        {day && !statusLabel && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
       </View>
     </Touchable>
   );
@@ -80,13 +83,20 @@ export function DateStrip(props: DateStripProps): ReactNode {
   const { today, lastDate } = props.search;
   const styles = useStyles();
   const listRef = useRef<FlatList<LocalDate>>(null);
+  const previousOffsetRef = useRef(0);
   const isMotionReduced = useReducedMotion();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_CELL_FONT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_CELL_FONT_SCALE);
   const stride = CELL_WIDTH * scale + SPACING.smallGap;
   const dates = useMemo(() => listDates({ firstDate: today, lastDate }), [today, lastDate]);
   const offset = Math.max(0, countDaysBetween(today, props.selectedDate ?? today) - LEADING_CELL_COUNT) * stride;
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced }), [offset, isMotionReduced]);
+  useEffect(() => {
+    // Animating a long distance would load every page on the way.
+    const isNearby = Math.abs(offset - previousOffsetRef.current) <= width;
+    previousOffsetRef.current = offset;
+    listRef.current?.scrollToOffset({ offset, animated: isNearby && !isMotionReduced });
+  }, [offset, width, isMotionReduced]);
 
   return (
     <FlatList
@@ -96,6 +106,8 @@ export function DateStrip(props: DateStripProps): ReactNode {
       keyExtractor={(date) => date}
       renderItem={({ item }) => <DateCell {...props} date={item} scale={scale} />}
       getItemLayout={(_dates, index) => ({ index, length: stride, offset: SPACING.page + index * stride })}
+      // On mount the effect runs before the list has a size to scroll in.
+      onLayout={() => listRef.current?.scrollToOffset({ offset, animated: false })}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

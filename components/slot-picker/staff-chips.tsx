@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StaffAvatar } from "@/components/staff-avatar";
 import { Chip, ChipScroller } from "@/components/ui/chip";
 import { getShortName } from "@/shared/format/text";
@@ -19,10 +19,16 @@ function getDistinctName({ name }: PublicStaffMember, staffMembers: PublicStaffM
 }
 
 export function StaffChips({ staffMembers, staffId, onChange }: StaffChipsProps): ReactNode {
+  // A preselected person comes first, so that their chip is in view.
+  const [initialStaffId] = useState(staffId);
+  const orderedStaffMembers = [
+    ...staffMembers.filter(({ id }) => id === initialStaffId),
+    ...staffMembers.filter(({ id }) => id !== initialStaffId),
+  ];
   return (
     <ChipScroller>
       <Chip label="Any available" icon="groups" isSelected={staffId === "any"} onPress={() => onChange("any")} />
-      {staffMembers.map((staffMember) => (
+      {orderedStaffMembers.map((staffMember) => (
         <Chip
           key={staffMember.id}
           label={getDistinctName(staffMember, staffMembers)}

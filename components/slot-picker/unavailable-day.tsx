@@ -24,7 +24,7 @@ export function UnavailableDay({ search, day, fallbackAction, onSelectDate }: Un
           <EmptyState
             shape="calendar"
             icon="event-busy"
-            title={day.isOpen ? "No times left on this day" : "No appointments on this day"}
+            title={day.isOpen ? "No times left on this day" : "Not available on this day"}
             message={`The next free date is ${formatDate(nextFreeDate, "long")}.`}
             action={{
               label: `Go to ${formatDate(nextFreeDate, "short")}`,

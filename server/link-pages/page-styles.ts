@@ -22,7 +22,7 @@ main {
   border-radius: 24px; background: var(--card); color: var(--text);
 }
 hgroup { display: grid; gap: 6px; }
-h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; }
+h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; text-wrap: balance; }
 p, dt { color: var(--textSecondary); }
 dl { padding: 12px; border: 1px dashed var(--inputBorder); border-radius: 16px; }
 dt, .hint { font-size: 0.8125rem; }
