@@ -52,7 +52,7 @@ export function Chip({
         Boolean(leading) && styles.withLeading,
       ]}
     >
-      {leading ?? (icon && <Icon name={icon} size={18} color={color} />)}
+      {leading ? <View style={styles.leading}>{leading}</View> : icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
@@ -100,6 +100,8 @@ const useStyles = defineStyles((colors) => ({
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.5 },
   withLeading: { paddingLeft: 6 },
+  // An avatar's tint is translucent, so a selected chip's colour would show through it.
+  leading: { borderRadius: RADII.pill, backgroundColor: colors.card },
   label: { flexShrink: 1, fontSize: 14 },
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.smallGap },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.page },

@@ -60,6 +60,10 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+export function hideToast(): void {
+  toast.remove();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorMessage(error), isError: true });
 }
