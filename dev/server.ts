@@ -19,6 +19,9 @@ const DEV_RATE_LIMITS: RateLimits = {
     signInCodesPerEmail: 100_000,
     signInCodesPerIp: 100_000,
     emailsPerUser: 100_000,
+    invitesPerUser: 100_000,
+    inviteResendsPerStaffMember: 100_000,
+    photoUploadsPerUser: 100_000,
   },
 };
 

@@ -12,7 +12,9 @@ import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
 import { createHoursRouter } from "@/server/hours/routes";
 import { createLinkPagesRouter } from "@/server/link-pages/routes";
+import { createPublicPhotosRouter, createStaffPhotosRouter } from "@/server/photos/routes";
 import { createPushRouter } from "@/server/push/routes";
+import { createReassignmentRouter } from "@/server/reassignment/routes";
 import { createSavedBusinessesRouter } from "@/server/saved-businesses/routes";
 import { createSeriesRouter } from "@/server/series/routes";
 import { createServicesRouter } from "@/server/services/routes";
@@ -48,6 +50,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   );
   app.use(createSignInRouter(context));
   app.use(createLinkPagesRouter(context));
+  app.use(createPublicPhotosRouter(context));
 
   app.use(requireSession(context));
   app.use(limitRequestRate(context.rateLimits, (request) => request.user.id));
@@ -59,10 +62,12 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createClientsRouter(context));
   app.use(createHoursRouter(context));
   app.use(createPushRouter(context));
+  app.use(createReassignmentRouter(context));
   app.use(createSavedBusinessesRouter(context));
   app.use(createSeriesRouter(context));
   app.use(createServicesRouter(context));
   app.use(createSessionRouter(context));
+  app.use(createStaffPhotosRouter(context));
   app.use(createStaffRouter(context));
 
   app.use((request) => {

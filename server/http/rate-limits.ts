@@ -20,6 +20,9 @@ export const DEFAULT_RATE_LIMITS = {
     signInCodesPerIp: 60,
     /** Emails that one user causes through bookings and invites. Further ones are postponed, not refused. */
     emailsPerUser: 500,
+    invitesPerUser: 100,
+    inviteResendsPerStaffMember: 3,
+    photoUploadsPerUser: 100,
   },
 };
 

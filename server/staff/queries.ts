@@ -1,7 +1,9 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
-import { staffMembers, type StaffMemberRow } from "@/drizzle/schema";
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
+import { bookings, staffMembers, type StaffMemberRow } from "@/drizzle/schema";
+import { isUpcomingBooking } from "@/server/bookings/queries";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { getFirstRow } from "@/server/db/get-first-row";
 import { NotFoundError } from "@/server/http/errors";
 
 const isNotRemoved = isNull(staffMembers.removedAt);
@@ -27,4 +29,17 @@ export async function getStaffMemberRow(db: Database, staffId: string): Promise<
     .where(and(eq(staffMembers.id, staffId), isNotRemoved));
   if (!staffMember) throw new NotFoundError("staff member", staffId);
   return staffMember;
+}
+
+export async function updateStaffMemberRow(
+  db: Database,
+  staffId: string,
+  changes: Partial<StaffMemberRow>,
+): Promise<StaffMemberRow> {
+  return getFirstRow(await db.update(staffMembers).set(changes).where(eq(staffMembers.id, staffId)).returning());
+}
+
+/** Matches the bookings that prevent the removal of `staffId`. */
+export function isUpcomingBookingOf(staffId: string, now: Date): SQL | undefined {
+  return and(eq(bookings.staffId, staffId), isUpcomingBooking(now));
 }

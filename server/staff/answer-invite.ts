@@ -1,5 +1,5 @@
 import { and, eq, isNull } from "drizzle-orm";
-import { staffMembers, type UserRow } from "@/drizzle/schema";
+import { staffMembers, type StaffMemberRow, type UserRow } from "@/drizzle/schema";
 import type { ServerContext } from "@/server/context";
 import { NotFoundError } from "@/server/http/errors";
 import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
@@ -7,13 +7,18 @@ import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffMemberRow } from "./queries";
 import { serializeStaffMember } from "./serialize-staff-member";
 
-/** Only the user whose verified email the invite names can accept it. */
-export async function acceptInvite(context: ServerContext, user: UserRow, staffId: string): Promise<StaffMember> {
+/** Only the user whose verified email a pending invite names can answer it. */
+async function answerInvite(
+  context: ServerContext,
+  user: UserRow,
+  staffId: string,
+  answer: Pick<StaffMemberRow, "inviteStatus" | "userId">,
+): Promise<StaffMemberRow> {
   const { businessId } = await getStaffMemberRow(context.db, staffId);
   return runScheduleTransaction(context, businessId, async ({ db }) => {
     const [staffMember] = await db
       .update(staffMembers)
-      .set({ userId: user.id, inviteStatus: "accepted" })
+      .set(answer)
       .where(
         and(
           eq(staffMembers.id, staffId),
@@ -24,6 +29,16 @@ export async function acceptInvite(context: ServerContext, user: UserRow, staffI
       )
       .returning();
     if (!staffMember) throw new NotFoundError("invite", staffId);
-    return serializeStaffMember(staffMember);
+    return staffMember;
   });
+}
+
+export async function acceptInvite(context: ServerContext, user: UserRow, staffId: string): Promise<StaffMember> {
+  const staffMember = await answerInvite(context, user, staffId, { inviteStatus: "accepted", userId: user.id });
+  return serializeStaffMember(staffMember);
+}
+
+/** The staff member stays on the team and can still be scheduled. */
+export async function declineInvite(context: ServerContext, user: UserRow, staffId: string): Promise<void> {
+  await answerInvite(context, user, staffId, { inviteStatus: "declined", userId: null });
 }
