@@ -6,6 +6,7 @@ import { App } from "@/app/app";
 import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { nativeDeviceCalendar } from "@/lib/device/device-calendar";
+import { nativePhotoPicker } from "@/lib/device/photo-picker";
 import { nativeQrScanner } from "@/lib/device/qr-scanner";
 import { nativeSecureStorage } from "@/lib/device/secure-storage";
 import { nativeShare } from "@/lib/device/share";
@@ -18,6 +19,7 @@ const adapters: DeviceAdapters = {
   dateTimePicker: nativeDateTimePicker,
   deviceCalendar: nativeDeviceCalendar,
   qrScanner: nativeQrScanner,
+  photoPicker: nativePhotoPicker,
   secureStorage: nativeSecureStorage,
   share: nativeShare,
   smsComposer: nativeSmsComposer,

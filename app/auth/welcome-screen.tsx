@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { Divider } from "@/components/ui/divider";
@@ -9,8 +9,9 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icon-name";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useAppDispatch } from "@/hooks/use-store";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { defineStyles } from "@/hooks/use-theme";
+import { selectPendingLink, setPendingLink } from "@/lib/store/pending-link-slice";
 import { setSetupRequested, setWorkspace } from "@/lib/store/session-slice";
 import { OnboardingBackground, OnboardingCard } from "./onboarding-layout";
 import type { SignInIntent } from "./screens";
@@ -39,11 +40,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
+  const hasInviteLink = useAppSelector(selectPendingLink)?.type === "invite";
+
+  // Someone who followed an invite link has no role to choose.
+  useEffect(() => {
+    if (hasInviteLink && navigation.isFocused()) navigation.navigate("EmailEntry", { intent: "staff" });
+  }, [hasInviteLink, navigation]);
 
   function startSignIn(intent: SignInIntent): void {
     dispatch(setWorkspace({ type: intent === "client" ? "client" : "business" }));
     dispatch(setSetupRequested(intent === "owner"));
     navigation.navigate("EmailEntry", { intent });
+    // The link opens Invitations after sign-in, even if the address has no invite.
+    if (intent === "staff") dispatch(setPendingLink({ type: "invite" }));
+    else if (hasInviteLink) dispatch(setPendingLink(null));
   }
 
   return (

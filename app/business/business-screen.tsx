@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ClosedDatesMenuRow } from "@/app/hours/closed-dates-menu-row";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { ServicesMenuRow } from "@/app/services/services-menu-row";
+import { TeamMenuRow } from "@/app/team/team-menu-row";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
@@ -33,6 +34,7 @@ export function BusinessScreen(): ReactNode {
       <BookingCodeBanner />
       <ListGroup>
         <ServicesMenuRow />
+        <TeamMenuRow />
         <WorkingHoursMenuRow staffId={staffId} title="Your hours" />
         <ClosedDatesMenuRow />
       </ListGroup>

@@ -1,4 +1,5 @@
 import { useCalendarPrefetch } from "@/app/calendar/use-calendar-prefetch";
+import { useInvitationPrompt } from "@/app/invitations/use-invitation-prompt";
 import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
 import { useLiveUpdates } from "@/app/use-live-updates";
 import { useGetAccountQuery } from "@/lib/api/account";
@@ -8,6 +9,7 @@ import { usePendingLink } from "./use-links";
 export function SessionEffects(): null {
   useGetAccountQuery();
   useSetupPrompt();
+  useInvitationPrompt();
   usePendingLink();
   useCalendarPrefetch();
   useLiveUpdates();

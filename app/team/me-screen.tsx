@@ -1,7 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { BookingCodeBanner } from "@/app/business/booking-code-banner";
+import { TimeOffSection } from "@/app/hours/time-off-section";
+import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
+import { QueryContent } from "@/components/query-content";
 import { TabHeader } from "@/components/ui/header";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
+import { useMembership } from "@/hooks/use-account";
+import { formatPhone } from "@/lib/format/phone";
+import type { StaffMember } from "@/shared/schemas/staff";
+import { ProfileSummary, ProfileSummarySkeleton } from "./profile/profile-summary";
+import { useStaffMemberQuery } from "./use-staff-member-query";
+
+function ContactMenuRow({ staffMember }: { staffMember: StaffMember }): ReactNode {
+  const navigation = useNavigation();
+  const { country } = useMembership().business;
+  return (
+    <ListRow
+      icon="contact-phone"
+      title="Contact details"
+      subtitle={staffMember.phone ? formatPhone(staffMember.phone, country) : "Add a phone number for your team"}
+      onPress={() => navigation.navigate("StaffContactForm", { staffMember })}
+    />
+  );
+}
 
 export function MeScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Me" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const { staffId, business } = useMembership();
+  const staffMemberQuery = useStaffMemberQuery(staffId);
+  return (
+    <Screen
+      onRefresh={staffMemberQuery.refetch}
+      header={
+        <TabHeader title="Me" overline={business.name}>
+          <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate("Settings")} />
+        </TabHeader>
+      }
+    >
+      <QueryContent query={staffMemberQuery} skeleton={<ProfileSummarySkeleton />}>
+        {(staffMember) => staffMember && <ProfileSummary staffMember={staffMember} />}
+      </QueryContent>
+      <BookingCodeBanner />
+      <ListGroup>
+        <WorkingHoursMenuRow staffId={staffId} title="Working hours" />
+        {staffMemberQuery.currentData && <ContactMenuRow staffMember={staffMemberQuery.currentData} />}
+      </ListGroup>
+      <TimeOffSection staffId={staffId} />
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { fakeDateTimePicker } from "./fake-date-time-picker";
 import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
+import { createFakePhotoPicker, type FakePhotoPicker } from "./fake-photo-picker";
 import { createFakeQrScanner, type FakeQrScanner } from "./fake-qr-scanner";
 import { createFakeShare, type FakeShare } from "./fake-share";
 import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer";
@@ -10,6 +11,7 @@ import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer
 export interface FakeAdapters extends DeviceAdapters {
   deviceCalendar: FakeDeviceCalendar;
   qrScanner: FakeQrScanner;
+  photoPicker: FakePhotoPicker;
   share: FakeShare;
   smsComposer: FakeSmsComposer;
 }
@@ -19,6 +21,7 @@ export function createFakeAdapters(): FakeAdapters {
     dateTimePicker: fakeDateTimePicker,
     deviceCalendar: createFakeDeviceCalendar(),
     qrScanner: createFakeQrScanner(),
+    photoPicker: createFakePhotoPicker(),
     secureStorage: AsyncStorage,
     share: createFakeShare(),
     smsComposer: createFakeSmsComposer(),

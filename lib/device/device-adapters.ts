@@ -1,5 +1,6 @@
 import type { DateTimePickerAdapter } from "./date-time-picker";
 import type { DeviceCalendarAdapter } from "./device-calendar";
+import type { PhotoPickerAdapter } from "./photo-picker";
 import type { QrScannerAdapter } from "./qr-scanner";
 import type { SecureStorageAdapter } from "./secure-storage";
 import type { ShareAdapter } from "./share";
@@ -10,6 +11,7 @@ export interface DeviceAdapters {
   dateTimePicker: DateTimePickerAdapter;
   deviceCalendar: DeviceCalendarAdapter;
   qrScanner: QrScannerAdapter;
+  photoPicker: PhotoPickerAdapter;
   secureStorage: SecureStorageAdapter;
   share: ShareAdapter;
   smsComposer: SmsComposerAdapter;

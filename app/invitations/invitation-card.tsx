@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { EqualColumns } from "@/components/ui/equal-columns";
+import { ForestCard } from "@/components/ui/forest-card";
+import { Logo } from "@/components/ui/logo";
+import { Text } from "@/components/ui/text";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { SPACING } from "@/constants/theme";
+import { useConfirm } from "@/hooks/use-confirm";
+import { useAppDispatch } from "@/hooks/use-store";
+import { useAcceptInviteMutation, useDeclineInviteMutation } from "@/lib/api/invites";
+import { openNewBusiness } from "@/lib/store/session-thunks";
+import type { Invitation } from "@/shared/schemas/user";
+
+interface InvitationCardProps {
+  invitation: Invitation;
+  onDeclined: () => void;
+}
+
+export function InvitationCard({ invitation, onDeclined }: InvitationCardProps): ReactNode {
+  const { staffId, businessName, title } = invitation;
+  const inviterName = invitation.inviterName || "The owner";
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const [acceptInvite, acceptance] = useAcceptInviteMutation();
+  const [declineInvite, { isLoading: isDeclining }] = useDeclineInviteMutation();
+  const isJoining = acceptance.isLoading || acceptance.isSuccess;
+
+  async function handleAccept(): Promise<void> {
+    const { data: staffMember, error } = await acceptInvite(staffId);
+    if (!staffMember) return showErrorToast(error);
+    await dispatch(openNewBusiness(staffMember.businessId));
+    void notificationAsync(NotificationFeedbackType.Success);
+    navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
+    showToast({ message: `Welcome to ${businessName}.` });
+  }
+
+  async function handleDecline(): Promise<void> {
+    const shouldDecline = await confirm({
+      title: "Decline this invite?",
+      message: `${inviterName} will see that you declined. To join later, you’ll need a new invite.`,
+      confirmLabel: "Decline invite",
+      isDestructive: true,
+    });
+    if (!shouldDecline) return;
+    const { error } = await declineInvite(staffId);
+    if (error) return showErrorToast(error);
+    onDeclined();
+    showToast({ message: "Invite declined." });
+  }
+
+  return (
+    <ForestCard style={styles.card}>
+      <Logo size={34} />
+      <View style={styles.text}>
+        <Text color="onForestSecondary">{inviterName} invited you to join</Text>
+        <Text variant="title" color="onForest" role="heading">
+          {businessName}
+        </Text>
+        {title !== "" && (
+          <Text variant="bodyStrong" color="onForestAccent">
+            as {title}
+          </Text>
+        )}
+      </View>
+      <EqualColumns>
+        <Button
+          label="Decline"
+          accessibilityLabel={`Decline invite from ${businessName}`}
+          variant="onForestSecondary"
+          requiresNetwork
+          isPending={isDeclining}
+          onPress={handleDecline}
+        />
+        <Button
+          label="Accept"
+          accessibilityLabel={`Accept invite from ${businessName}`}
+          variant="onForest"
+          requiresNetwork
+          isPending={isJoining}
+          onPress={handleAccept}
+        />
+      </EqualColumns>
+    </ForestCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.page, padding: 20 }, text: { gap: 2 } });

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { ErrorState } from "@/components/ui/error-state";
+import { Header } from "@/components/ui/header";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { SectionLabel } from "@/components/ui/section-title";
+import { useAccount } from "@/hooks/use-account";
+import { useAppDispatch } from "@/hooks/use-store";
+import { useGetAccountQuery } from "@/lib/api/account";
+import { setWorkspace } from "@/lib/store/session-slice";
+import { InvitationCard } from "./invitation-card";
+import { NoInvitationsState } from "./no-invitations-state";
+
+function StaffFeatures(): ReactNode {
+  return (
+    <>
+      <SectionLabel label="When you join" />
+      <ListGroup>
+        <ListRow icon="calendar-today" title="Your own calendar" subtitle="See, add and move your bookings" />
+        <ListRow icon="schedule" title="Your hours" subtitle="Set shifts, breaks and time off" />
+        <ListRow icon="notifications" title="Instant updates" subtitle="Hear when a client books or cancels" />
+      </ListGroup>
+    </>
+  );
+}
+
+export function InvitationsScreen({ navigation }: ScreenProps<"Invitations">): ReactNode {
+  const dispatch = useAppDispatch();
+  const { invitations, memberships } = useAccount();
+  // The stored account can predate the invite whose link opened this screen.
+  const { error, isFetching, refetch } = useGetAccountQuery(undefined, { refetchOnMountOrArgChange: true });
+  const joinedBusiness = memberships.filter(({ role }) => role === "staff").at(-1)?.business;
+
+  function openBusiness(businessId: string): void {
+    dispatch(setWorkspace({ type: "business", businessId }));
+    navigation.popToTop();
+  }
+
+  function handleDeclined(): void {
+    if (invitations.length === 1) navigation.goBack();
+  }
+
+  function renderContent(): ReactNode {
+    if (invitations.length > 0) {
+      return (
+        <>
+          {invitations.map((invitation) => (
+            <InvitationCard key={invitation.staffId} invitation={invitation} onDeclined={handleDeclined} />
+          ))}
+          <StaffFeatures />
+        </>
+      );
+    }
+    if (error) return <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;
+    return (
+      <>
+        {joinedBusiness && (
+          <Notice
+            icon="check-circle"
+            message={`You’re already on the team at ${joinedBusiness.name}.`}
+            action={{ label: "Open", onPress: () => openBusiness(joinedBusiness.id) }}
+          />
+        )}
+        <NoInvitationsState isChecking={isFetching} onCheckAgain={refetch} />
+      </>
+    );
+  }
+
+  return (
+    <Screen onRefresh={refetch} header={<Header title="Join a team" navigationButton="close" />}>
+      {renderContent()}
+    </Screen>
+  );
+}

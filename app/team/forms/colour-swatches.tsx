@@ -1,0 +1,62 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Touchable } from "@/components/ui/touchable";
+import { RADII, SIZES } from "@/constants/theme";
+import { defineStyles } from "@/hooks/use-theme";
+import { STAFF_COLOURS } from "@/shared/schemas/staff";
+
+const COLOUR_NAMES: Record<(typeof STAFF_COLOURS)[number], string> = {
+  "#8B5CF6": "Violet",
+  "#3B82F6": "Blue",
+  "#F97316": "Orange",
+  "#EC4899": "Pink",
+  "#06B6D4": "Turquoise",
+  "#10B981": "Green",
+  "#F59E0B": "Amber",
+  "#EF4444": "Red",
+};
+
+interface ColourSwatchesProps {
+  selectedColour: string;
+  onChange: (colour: string) => void;
+}
+
+export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps): ReactNode {
+  const styles = useStyles();
+
+  function selectColour(colour: string): void {
+    void selectionAsync();
+    onChange(colour);
+  }
+
+  return (
+    <View role="radiogroup" style={styles.grid}>
+      {STAFF_COLOURS.map((colour) => (
+        <Touchable
+          key={colour}
+          role="radio"
+          label={COLOUR_NAMES[colour]}
+          aria-checked={colour === selectedColour}
+          onPress={() => selectColour(colour)}
+          style={styles.cell}
+        >
+          <View style={[styles.ring, colour === selectedColour && styles.selectedRing]}>
+            <View style={[styles.swatch, { backgroundColor: colour }]}>
+              {colour === selectedColour && <Icon name="check" size={20} color="onForest" />}
+            </View>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -4 },
+  cell: { width: "25%" },
+  ring: { height: SIZES.touchTarget, padding: 2, borderWidth: 2, borderRadius: RADII.card, borderColor: colors.card },
+  selectedRing: { borderColor: colors.text },
+  swatch: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.input },
+}));

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { QueryContent } from "@/components/query-content";
+import { Button } from "@/components/ui/button";
+import { EqualColumns } from "@/components/ui/equal-columns";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { SPACING } from "@/constants/theme";
+import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
+import { getShortName } from "@/shared/format/text";
+import type { ReassignableBooking } from "@/shared/schemas/reassignment";
+import type { StaffMember } from "@/shared/schemas/staff";
+import { getStaffStatus } from "../staff-status";
+import { useStaffMemberQuery } from "../use-staff-member-query";
+import { NoBookingsState, ReadyToRemoveState } from "./no-bookings-state";
+import { ReassignSheet } from "./reassign-sheet";
+import { ReassignableBookingList } from "./reassignable-booking-list";
+import { useBookingBatchActions } from "./use-booking-batch-actions";
+
+function getInstructions(leavingMember: StaffMember | undefined): string {
+  if (!leavingMember) return "Tap a booking to give it to a colleague or cancel it.";
+  if (getStaffStatus(leavingMember) === "accountDeleted") {
+    return "This person deleted their account. Give each booking to a colleague or cancel it.";
+  }
+  return `Before you remove ${getShortName(leavingMember.name)}, give each booking to a colleague or cancel it.`;
+}
+
+export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings">): ReactNode {
+  const { staffId, isRemoving } = route.params;
+  const staffMember = useStaffMemberQuery(staffId).currentData;
+  const bookingsQuery = useListReassignableBookingsQuery(staffId);
+  const actions = useBookingBatchActions(staffId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [selectedBookings, setSelectedBookings] = useState<ReassignableBooking[]>([]);
+
+  const bookings = bookingsQuery.currentData?.items ?? [];
+  const isLeaving = staffMember && (isRemoving || getStaffStatus(staffMember) === "accountDeleted");
+  const leavingMember = isLeaving ? staffMember : undefined;
+
+  function openSheet(selection: ReassignableBooking[]): void {
+    setSelectedBookings(selection);
+    setIsSheetOpen(true);
+  }
+
+  const emptyState = leavingMember ? <ReadyToRemoveState staffMember={leavingMember} /> : <NoBookingsState />;
+  const footer = bookings.length > 1 && (
+    <EqualColumns>
+      <Button
+        label="Cancel all"
+        variant="danger"
+        requiresNetwork
+        isPending={actions.isCancelling}
+        onPress={() => actions.cancelBookings(bookings)}
+      />
+      <Button label="Reassign all" requiresNetwork onPress={() => openSheet(bookings)} />
+    </EqualColumns>
+  );
+
+  return (
+    <Screen layout="fixed" header={<Header title="Reassign bookings" />} footer={footer}>
+      <View style={styles.content}>
+        <QueryContent query={bookingsQuery}>
+          {({ totalCount }) =>
+            bookings.length === 0 ? (
+              emptyState
+            ) : (
+              <ReassignableBookingList
+                bookings={bookings}
+                totalCount={totalCount}
+                instructions={getInstructions(leavingMember)}
+                onPressBooking={(booking) => openSheet([booking])}
+                onRefresh={bookingsQuery.refetch}
+              />
+            )
+          }
+        </QueryContent>
+      </View>
+      <ReassignSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        staffId={staffId}
+        bookings={selectedBookings}
+        actions={actions}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, paddingHorizontal: SPACING.page } });

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { BookingRow } from "@/components/booking-row";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import type { ReassignableBooking } from "@/shared/schemas/reassignment";
+import { ReassignForm } from "./reassign-form";
+import type { BookingBatchActions } from "./use-booking-batch-actions";
+
+interface ReassignSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  staffId: string;
+  /** A single booking can also be opened or cancelled from the sheet. */
+  bookings: ReassignableBooking[];
+  actions: BookingBatchActions;
+}
+
+export function ReassignSheet({ isOpen, onClose, staffId, bookings, actions }: ReassignSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const singleBooking = bookings.length === 1 ? bookings[0] : undefined;
+
+  async function handleReassign(targetStaffId: string): Promise<void> {
+    await actions.reassignBookings(bookings, targetStaffId);
+    onClose();
+  }
+
+  async function handleCancel(): Promise<void> {
+    onClose();
+    await actions.cancelBookings(bookings);
+  }
+
+  function openBooking(bookingId: string): void {
+    onClose();
+    navigation.navigate("BookingDetail", { bookingId });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={singleBooking ? "Who takes this booking?" : "Who takes these bookings?"}
+    >
+      {singleBooking ? (
+        <ListGroup>
+          <BookingRow booking={singleBooking} onPress={() => openBooking(singleBooking.id)} />
+        </ListGroup>
+      ) : (
+        <Text color="textSecondary">Each keeps its time. Any that they aren’t free for stay on the list.</Text>
+      )}
+      <ReassignForm
+        key={singleBooking?.id}
+        staffId={staffId}
+        bookings={bookings}
+        isPending={actions.isReassigning}
+        onSubmit={handleReassign}
+      />
+      {singleBooking && <Button label="Cancel booking" variant="dangerText" requiresNetwork onPress={handleCancel} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { BookingRow } from "@/components/booking-row";
+import { ListGroupCell } from "@/components/ui/list-group-cell";
+import { Notice } from "@/components/ui/notice";
+import { PullToRefresh } from "@/components/ui/pull-to-refresh";
+import { SectionLabel } from "@/components/ui/section-title";
+import { SPACING, type Tone } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { useListStaffQuery } from "@/lib/api/staff";
+import { formatCount, getShortName } from "@/shared/format/text";
+import type { ReassignableBooking } from "@/shared/schemas/reassignment";
+import type { StaffMember } from "@/shared/schemas/staff";
+import { summarizeNames } from "../team-summaries";
+
+function buildAvailabilityBadge(booking: ReassignableBooking, team: StaffMember[]): { label: string; tone: Tone } {
+  const names = booking.freeColleagues
+    .flatMap(({ staffId }) => team.filter(({ id }) => id === staffId))
+    .map(({ name }) => getShortName(name));
+  if (names.length === 0) return { label: "Nobody is free", tone: "warning" };
+  return { label: `Free: ${summarizeNames(names)}`, tone: "success" };
+}
+
+interface ReassignableBookingListProps {
+  bookings: ReassignableBooking[];
+  /** Exceeds the length of `bookings` if the server sent only the earliest ones. */
+  totalCount: number;
+  instructions: string;
+  onPressBooking: (booking: ReassignableBooking) => void;
+  onRefresh: () => unknown;
+}
+
+export function ReassignableBookingList({
+  bookings,
+  totalCount,
+  instructions,
+  onPressBooking,
+  onRefresh,
+}: ReassignableBookingListProps): ReactNode {
+  const { currentData: team } = useListStaffQuery(useMembership().businessId);
+  const countLabel = formatCount(totalCount, "upcoming booking");
+  return (
+    <FlashList
+      data={bookings}
+      extraData={team}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={styles.content}
+      showsVerticalScrollIndicator={false}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <Notice icon="swap-horiz" message={instructions} />
+          <SectionLabel
+            label={bookings.length < totalCount ? `First ${bookings.length} of ${countLabel}` : countLabel}
+          />
+        </View>
+      }
+      renderItem={({ item: booking, index }) => (
+        <ListGroupCell isFirst={index === 0} isLast={index === bookings.length - 1}>
+          <BookingRow
+            booking={booking}
+            subtitle={booking.serviceName}
+            badge={team && buildAvailabilityBadge(booking, team.items)}
+            onPress={() => onPressBooking(booking)}
+          />
+        </ListGroupCell>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 4, paddingBottom: SPACING.page },
+  header: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+});

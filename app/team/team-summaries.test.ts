@@ -1,0 +1,35 @@
+import { expect, it } from "vitest";
+import { summarizeAbsence, summarizeLoad, summarizeNames } from "./team-summaries";
+
+const TODAY = "2027-03-08";
+
+it.each([
+  [["Cut"], "Cut"],
+  [["Cut", "Trim"], "Cut and Trim"],
+  [["Cut", "Trim", "Perm", "Colour"], "Cut, Trim and 2 more"],
+])("summarizes the names %j as %j", (names, expectedSummary) => {
+  expect(summarizeNames(names)).toBe(expectedSummary);
+});
+
+it.each([
+  [{ bookingCount: 5, bookedMin: 330, workingMin: 420 }, "5 bookings · 5 h 30 min of 7 h"],
+  [{ bookingCount: 0, bookedMin: 0, workingMin: 480 }, "No bookings · 8 h free"],
+  [{ bookingCount: 1, bookedMin: 0, workingMin: 0 }, "1 booking outside hours"],
+])("summarizes the load %j as %j", (load, expectedSummary) => {
+  expect(summarizeLoad(load)).toBe(expectedSummary);
+});
+
+it("replaces the minutes of a load with its early finish", () => {
+  const load = { bookingCount: 2, bookedMin: 90, workingMin: 195 };
+
+  expect(summarizeLoad(load, "12:15 PM")).toBe("2 bookings · off from 12:15 PM");
+});
+
+it.each([
+  ["2027-03-09", "Back tomorrow"],
+  ["2027-03-14", "Back on Sunday"],
+  ["2027-03-15", "Back on Mon, Mar 15"],
+  [null, "No hours in the coming weeks"],
+])("summarizes the next working date %j as %j", (date, expectedSummary) => {
+  expect(summarizeAbsence(date, TODAY)).toBe(expectedSummary);
+});

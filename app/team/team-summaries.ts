@@ -1,0 +1,39 @@
+import { daysInWeek } from "date-fns/constants";
+import { formatDate } from "@/lib/format/date";
+import { formatDuration } from "@/shared/format/duration";
+import { formatCount } from "@/shared/format/text";
+import type { DayLoad } from "@/shared/scheduling/day-load";
+import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
+import type { StaffMember } from "@/shared/schemas/staff";
+import { getStaffStatus } from "./staff-status";
+
+const MAX_LISTED_NAME_COUNT = 2;
+
+/** Returns `Cut`, `Cut and Trim` or `Cut, Trim and 3 more`. */
+export function summarizeNames(names: string[]): string {
+  if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(" and ");
+  return `${names.slice(0, MAX_LISTED_NAME_COUNT).join(", ")} and ${names.length - MAX_LISTED_NAME_COUNT} more`;
+}
+
+export function summarizeTeam(team: StaffMember[]): string {
+  if (team.length === 1) return "Just you so far";
+  const size = formatCount(team.length, "person", "people");
+  const inviteCount = team.filter((staffMember) => getStaffStatus(staffMember) === "invited").length;
+  return inviteCount === 0 ? size : `${size} · ${formatCount(inviteCount, "invite")} waiting`;
+}
+
+/** `earlyFinishTime` is the formatted time at which time off ends the working day. */
+export function summarizeLoad({ bookingCount, bookedMin, workingMin }: DayLoad, earlyFinishTime?: string): string {
+  const bookings = bookingCount === 0 ? "No bookings" : formatCount(bookingCount, "booking");
+  if (earlyFinishTime) return `${bookings} · off from ${earlyFinishTime}`;
+  if (bookingCount === 0) return `${bookings} · ${formatDuration(workingMin)} free`;
+  if (bookedMin === 0) return `${bookings} outside hours`;
+  return `${bookings} · ${formatDuration(bookedMin)} of ${formatDuration(workingMin)}`;
+}
+
+export function summarizeAbsence(nextWorkingDate: LocalDate | null, today: LocalDate): string {
+  if (!nextWorkingDate) return "No hours in the coming weeks";
+  const dayCount = countDaysBetween(today, nextWorkingDate);
+  if (dayCount === 1) return "Back tomorrow";
+  return `Back on ${formatDate(nextWorkingDate, dayCount < daysInWeek ? "weekday" : "short")}`;
+}

@@ -1,0 +1,152 @@
+import type { Page } from "@playwright/test";
+import { eq } from "drizzle-orm";
+import {
+  createEmployee,
+  createSalon,
+  createService,
+  createStaffBooking,
+  createUser,
+  readBody,
+} from "@/dev/testing/fixtures";
+import { createStaffMember } from "@/dev/testing/staff-fixtures";
+import type { TestServer } from "@/dev/testing/start-test-server";
+import { parseBerlinTime } from "@/dev/testing/test-time";
+import { staffMembers } from "@/drizzle/schema";
+import { STAFF_COLOURS } from "@/shared/schemas/staff";
+import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { blockLiveUpdates } from "../support/live-updates";
+import { getButton, getTextbox, openApp, openAppLink, openTab, test } from "../support/test";
+
+const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
+
+async function createTeam(server: TestServer) {
+  const salon = await createSalon(server);
+  const { owner } = salon;
+  await readBody(owner.api.patch(`/staff/${owner.staffId}`).send({ title: "Senior stylist" }));
+  const ben = await createEmployee(salon, { phone: "030 23125001" });
+  const cleo = await createEmployee(salon, { name: "Cleo Varga", title: "Nail artist", colour: STAFF_COLOURS[2] });
+  const dev = await createStaffMember(salon, { email: "dev.patel@example.com" });
+  await createService(salon, { name: "Full colour with toner, treatment and blow-dry", staffIds: [ben.staffId] });
+
+  for (const [staffId, start, end] of [
+    [cleo.staffId, "2027-03-08 12:15", "2027-03-09 00:00"],
+    [dev.id, "2027-03-08 00:00", "2027-03-11 00:00"],
+  ]) {
+    await readBody(
+      owner.api
+        .post(`/staff/${staffId}/time-off`)
+        .send({ startAt: parseBerlinTime(start), endAt: parseBerlinTime(end) }),
+    );
+  }
+  for (const [staffId, time, name] of [
+    [owner.staffId, "2027-03-08 09:00", "Iris Lund"],
+    [owner.staffId, "2027-03-08 11:30", "Rui Alves"],
+    [owner.staffId, "2027-03-08 14:00", "Dina Petrov"],
+    [cleo.staffId, "2027-03-08 09:00", "Lea Brandt"],
+    [ben.staffId, "2027-03-08 14:00", "Tess Moran"],
+    [ben.staffId, "2027-03-09 10:00", "Kai Mori"],
+    [ben.staffId, "2027-03-18 13:15", LONG_NAME],
+  ]) {
+    await createStaffBooking(salon, time, { staffId, durationMin: 90, client: { name } });
+  }
+  return { salon, ben };
+}
+
+async function openTeam(page: Page) {
+  await openTab(page, "Business");
+  await getButton(page, /^Team/).tap();
+}
+
+test.beforeEach(({ page }) => blockLiveUpdates(page));
+
+test("team list and new employee", async ({ page, server }) => {
+  const { salon } = await createTeam(server);
+  await captureLoadingAndError(page, "team/list", "**/staff", async () => {
+    await openApp(page, salon.owner);
+    await openTeam(page);
+  });
+  await captureScreen(page, "team/list");
+  await getButton(page, "Add employee").tap();
+  await captureScreen(page, "team/add");
+  await getTextbox(page, "Email (optional)").fill("dev@");
+  await getButton(page, "Save").tap();
+  await getButton(page, "Clear").tap();
+  await page.getByText("They start with").scrollIntoViewIfNeeded();
+  await captureScreen(page, "team/add-errors");
+});
+
+test("team of one and long names", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await openApp(page, salon.owner);
+  await openTeam(page);
+  await captureScreen(page, "team/list-owner-only");
+
+  const invitee = await createUser(server);
+  const title = "Consultant for restorative and cosmetic dentistry";
+  const { id } = await createStaffMember(salon, { name: LONG_NAME, title, email: invitee.email, bookable: false });
+  await readBody(invitee.api.post(`/staff/${id}/decline`));
+  await createStaffMember(salon, { name: "李", title: "", colour: STAFF_COLOURS[4] });
+  await page.reload();
+  await openTeam(page);
+  await captureScreen(page, "team/list-long-names");
+  await getButton(page, /^Dr. Max/).tap();
+  await getButton(page, /^Working hours, Mon/).waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, "team/profile-declined-offline");
+});
+
+test("staff profile", async ({ page, server }) => {
+  const { salon } = await createTeam(server);
+  await openApp(page, salon.owner);
+  await openTeam(page);
+  await getButton(page, /^Dev Patel/).tap();
+  await captureScreen(page, "team/profile-invited");
+  await getButton(page, "Back").tap();
+  await getButton(page, /^Ben Adler/).tap();
+  await getButton(page, "Add photo").tap();
+  await getButton(page, "Change photo").waitFor();
+  await captureScreen(page, "team/profile");
+  await getButton(page, /^Services offered/).tap();
+  await captureScreen(page, "team/services");
+  await getButton(page, "Close").tap();
+  await getButton(page, "Edit").tap();
+  await captureScreen(page, "team/edit");
+  await getButton(page, "Close").tap();
+  await getButton(page, "Change photo").tap();
+  await captureScreen(page, "team/photo-sheet");
+});
+
+test("reassignment", async ({ page, server }) => {
+  const { salon, ben } = await createTeam(server);
+  await server.context.db.update(staffMembers).set({ userId: null }).where(eq(staffMembers.id, ben.staffId));
+  await openApp(page, salon.owner);
+  await openTeam(page);
+  await captureLoadingAndError(page, "team/reassign", "**/upcoming-bookings", async () => {
+    await getButton(page, /^Ben Adler/).tap();
+    await getButton(page, /^Reassign bookings/).tap();
+  });
+  await captureScreen(page, "team/reassign");
+  await getButton(page, /^Kai Mori/).tap();
+  await captureScreen(page, "team/reassign-one");
+  await getButton(page, "Close").tap();
+  await getButton(page, "Reassign all").tap();
+  await captureScreen(page, "team/reassign-all");
+  await getButton(page, "Close").tap();
+  await getButton(page, "Cancel all").tap();
+  await getButton(page, "Cancel 3 bookings").tap();
+  await captureScreen(page, "team/reassign-done");
+});
+
+test("me and invitations", async ({ page, server }) => {
+  const { ben } = await createTeam(server);
+  await openApp(page, ben);
+  await openTab(page, "Me");
+  await captureScreen(page, "team/me");
+  await openAppLink(page, "/invite");
+  await captureScreen(page, "team/invitations-empty");
+  await createStaffMember(await createSalon(server, { name: "Northside Barbers & Grooming Lounge" }), {
+    email: ben.email,
+  });
+  await getButton(page, "Check again").tap();
+  await captureScreen(page, "team/invitations");
+});
