@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { buildShift, createBusiness, createSalon, createStaffBooking, type TestBusiness } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createShiftOverride, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
@@ -17,20 +17,16 @@ function findButton(name: string | RegExp) {
   return screen.findByRole("button", { name });
 }
 
-function confirmPicker(label: string) {
-  fireEvent.press(within(screen.getByLabelText(label)).getByRole("button", { name: "Done" }));
-}
-
 async function pickHour(label: string, hour: string) {
   await pressButton(new RegExp(`^${label},`));
   await pressControl("radio", `Hour ${hour}`);
-  confirmPicker(label);
+  await pressButton("Done");
 }
 
 async function pickDate(label: string, dateName: string) {
   await pressButton(new RegExp(`^${label},`));
   fireEvent.press(await screen.findByLabelText(dateName));
-  confirmPicker(label);
+  await pressButton("Done");
 }
 
 async function saveAndGetHours({ owner }: TestBusiness) {
@@ -74,6 +70,16 @@ describe("weekly hours", () => {
     await pressButton("Save");
 
     expect(await screen.findByText("Tuesday: a shift must end after it starts")).toBeOnTheScreen();
+  });
+
+  it("hides the day editor from screen readers while its time picker is open", async () => {
+    await renderHours(await createBusiness(server));
+
+    await pressButton(/^Monday/);
+    await pressButton(/^Shift starts/);
+
+    await screen.findByRole("heading", { name: "Shift starts" });
+    expect(screen.queryByRole("button", { name: "Add shift" })).toBeNull();
   });
 
   it("saves the auto-break rule", async () => {

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, use, useEffect, useRef, type ReactNode } from "react";
+import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
@@ -15,7 +15,7 @@ import { defineStyles } from "@/hooks/use-theme";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-/** Hides the screen behind a sheet from screen readers until the returned function is called. */
+/** Hides the screen or sheet behind a sheet from screen readers until the returned function is called. */
 export const HideScreenContext = createContext<(() => () => void) | null>(null);
 
 interface SheetProps {
@@ -88,6 +88,12 @@ export function Sheet({
 
   useEffect(() => (isOpen ? hideScreen?.() : undefined), [isOpen, hideScreen]);
 
+  const [hasOpenChildSheet, setHasOpenChildSheet] = useState(false);
+  const hideContent = useCallback(() => {
+    setHasOpenChildSheet(true);
+    return () => setHasOpenChildSheet(false);
+  }, []);
+
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -113,6 +119,7 @@ export function Sheet({
         <View
           role="dialog"
           aria-label={title}
+          aria-hidden={hasOpenChildSheet}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
         >
@@ -124,7 +131,7 @@ export function Sheet({
               <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
             </View>
           )}
-          {children}
+          <HideScreenContext value={hideContent}>{children}</HideScreenContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
