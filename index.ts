@@ -7,6 +7,7 @@ import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { nativeDeviceCalendar } from "@/lib/device/device-calendar";
 import { nativePhotoPicker } from "@/lib/device/photo-picker";
+import { nativePush } from "@/lib/device/push";
 import { nativeQrScanner } from "@/lib/device/qr-scanner";
 import { nativeSecureStorage } from "@/lib/device/secure-storage";
 import { nativeShare } from "@/lib/device/share";
@@ -18,6 +19,7 @@ if (!apiBaseUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app i
 const adapters: DeviceAdapters = {
   dateTimePicker: nativeDateTimePicker,
   deviceCalendar: nativeDeviceCalendar,
+  push: nativePush,
   qrScanner: nativeQrScanner,
   photoPicker: nativePhotoPicker,
   secureStorage: nativeSecureStorage,

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ClosedDatesMenuRow } from "@/app/hours/closed-dates-menu-row";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
+import { TextsMenuRow } from "@/app/inbox/texts-menu-row";
 import { ServicesMenuRow } from "@/app/services/services-menu-row";
 import { TeamMenuRow } from "@/app/team/team-menu-row";
 import { TabHeader } from "@/components/ui/header";
@@ -37,6 +38,9 @@ export function BusinessScreen(): ReactNode {
         <TeamMenuRow />
         <WorkingHoursMenuRow staffId={staffId} title="Your hours" />
         <ClosedDatesMenuRow />
+      </ListGroup>
+      <ListGroup>
+        <TextsMenuRow />
       </ListGroup>
       <ListGroup>
         <ListRow

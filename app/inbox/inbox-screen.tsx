@@ -1,7 +1,114 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { QueryContent } from "@/components/query-content";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { useNowMs } from "@/hooks/use-now";
+import { useListInboxInfiniteQuery, useMarkInboxReadMutation, useMarkItemReadMutation } from "@/lib/api/inbox";
+import { getTimeZoneLabel } from "@/lib/format/time";
+import type { InboxItem } from "@/shared/schemas/inbox";
+import { DayList } from "./day-list";
+import { InboxNotices } from "./inbox-notices";
+import { InboxRow } from "./inbox-row";
+
+function getCreatedAt(item: InboxItem): string {
+  return item.createdAt;
+}
+
+function MarkAllReadButton({ newestItem }: { newestItem: InboxItem }): ReactNode {
+  const [markInboxRead, { isLoading }] = useMarkInboxReadMutation();
+  const input = { businessId: newestItem.businessId, newestItemId: newestItem.id };
+  return (
+    <Button
+      label="Mark all read"
+      variant="text"
+      size="inline"
+      requiresNetwork
+      isPending={isLoading}
+      onPress={() => markInboxRead(input).unwrap().catch(showErrorToast)}
+    />
+  );
+}
+
+function EmptyInbox(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      shape="list"
+      icon="notifications"
+      title="Nothing here yet"
+      message="New, changed and cancelled bookings appear here as they happen."
+      action={{ label: "Share booking code", icon: "qr-code-2", onPress: () => navigation.navigate("BookingCode") }}
+    />
+  );
+}
 
 export function InboxScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Inbox" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const { business } = useMembership();
+  const nowMs = useNowMs();
+  const inboxQuery = useListInboxInfiniteQuery(business.id);
+  const { currentData, hasNextPage, isFetching, fetchNextPage, refetch } = inboxQuery;
+  const [markItemRead] = useMarkItemReadMutation();
+  const items = useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? [], [currentData]);
+  const [newestItem] = items;
+  const hasUnreadItems = Boolean(currentData?.pages[0]?.unreadCount);
+
+  const openItem = useCallback(
+    ({ id, readAt, canOpenBooking, bookingId }: InboxItem) => {
+      if (readAt === null) void markItemRead(id);
+      if (canOpenBooking) navigation.navigate("BookingDetail", { bookingId });
+      else showToast({ message: "A colleague has this booking now." });
+    },
+    [markItemRead, navigation],
+  );
+
+  return (
+    <Screen
+      layout={newestItem ? "fixed" : "scroll"}
+      onRefresh={refetch}
+      offlineMessage="New changes appear when you reconnect."
+      header={
+        <TabHeader title="Inbox" overline={getTimeZoneLabel(nowMs, business.timeZone) ?? undefined}>
+          {newestItem && hasUnreadItems && <MarkAllReadButton newestItem={newestItem} />}
+        </TabHeader>
+      }
+    >
+      {newestItem ? (
+        <DayList
+          items={items}
+          getInstant={getCreatedAt}
+          renderItem={(item) => <InboxRow item={item} nowMs={nowMs} onPress={openItem} />}
+          header={<InboxNotices />}
+          footer={
+            hasNextPage ? (
+              <Button
+                label="Show older"
+                variant="text"
+                requiresNetwork
+                isPending={isFetching}
+                onPress={fetchNextPage}
+                style={styles.olderButton}
+              />
+            ) : undefined
+          }
+          onRefresh={refetch}
+          onEndReached={hasNextPage ? fetchNextPage : undefined}
+        />
+      ) : (
+        <>
+          <InboxNotices />
+          <QueryContent query={inboxQuery}>{() => <EmptyInbox />}</QueryContent>
+        </>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ olderButton: { marginTop: SPACING.smallGap } });

@@ -12,6 +12,7 @@ import { HOME_SCREENS } from "@/app/home/screens";
 import { HOURS_SCREENS } from "@/app/hours/screens";
 import { INBOX_SCREENS } from "@/app/inbox/screens";
 import { INVITATIONS_SCREENS } from "@/app/invitations/screens";
+import { useNotificationCleanup } from "@/app/notifications/use-notification-cleanup";
 import { REPORTS_SCREENS } from "@/app/reports/screens";
 import { SERVICES_SCREENS } from "@/app/services/screens";
 import { SETTINGS_SCREENS } from "@/app/settings/screens";
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactNode {
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   useConnectionMonitor();
   useIncomingLinks();
+  useNotificationCleanup();
 
   useEffect(() => {
     if (stage === "signedOut") void dispatch(deleteSessionData());

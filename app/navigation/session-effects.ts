@@ -1,5 +1,8 @@
 import { useCalendarPrefetch } from "@/app/calendar/use-calendar-prefetch";
 import { useInvitationPrompt } from "@/app/invitations/use-invitation-prompt";
+import { useAppIconBadge } from "@/app/notifications/use-app-icon-badge";
+import { useDeviceRegistration } from "@/app/notifications/use-device-registration";
+import { useNotificationTaps } from "@/app/notifications/use-notification-taps";
 import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
 import { useLiveUpdates } from "@/app/use-live-updates";
 import { useGetAccountQuery } from "@/lib/api/account";
@@ -13,5 +16,8 @@ export function SessionEffects(): null {
   usePendingLink();
   useCalendarPrefetch();
   useLiveUpdates();
+  useAppIconBadge();
+  useDeviceRegistration();
+  useNotificationTaps();
   return null;
 }

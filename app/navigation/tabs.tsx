@@ -7,13 +7,14 @@ import { CalendarScreen } from "@/app/calendar/calendar-screen";
 import { ClientsScreen } from "@/app/clients/clients-screen";
 import { BusinessHomeScreen } from "@/app/home/business-home-screen";
 import { InboxScreen } from "@/app/inbox/inbox-screen";
+import { useUnreadBadge } from "@/app/inbox/use-unread-badge";
 import { SettingsScreen } from "@/app/settings/settings-screen";
 import { MeScreen } from "@/app/team/me-screen";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/icon-name";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectMembership } from "@/lib/store/account-slice";
-import type { StaffRole } from "@/shared/schemas/staff";
+import type { Membership } from "@/shared/schemas/user";
 import type { TabParamList } from "./stack";
 import { TabBar } from "./tab-bar";
 
@@ -27,7 +28,8 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
   };
 }
 
-function BusinessTabs({ role }: { role: StaffRole }): ReactNode {
+function BusinessTabs({ membership }: { membership: Membership }): ReactNode {
+  const unreadBadge = useUnreadBadge(membership.businessId);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="HomeTab" component={BusinessHomeScreen} options={buildTabOptions("Home", "home")} />
@@ -37,8 +39,12 @@ function BusinessTabs({ role }: { role: StaffRole }): ReactNode {
         options={buildTabOptions("Calendar", "calendar-today")}
       />
       <Tab.Screen name="ClientsTab" component={ClientsScreen} options={buildTabOptions("Clients", "people")} />
-      <Tab.Screen name="InboxTab" component={InboxScreen} options={buildTabOptions("Inbox", "notifications")} />
-      {role === "owner" ? (
+      <Tab.Screen
+        name="InboxTab"
+        component={InboxScreen}
+        options={{ ...buildTabOptions("Inbox", "notifications"), tabBarBadge: unreadBadge }}
+      />
+      {membership.role === "owner" ? (
         <Tab.Screen name="BusinessTab" component={BusinessScreen} options={buildTabOptions("Business", "storefront")} />
       ) : (
         <Tab.Screen name="MeTab" component={MeScreen} options={buildTabOptions("Me", "person")} />
@@ -63,5 +69,5 @@ function ClientTabs(): ReactNode {
 
 export function Tabs(): ReactNode {
   const membership = useAppSelector(selectMembership);
-  return membership ? <BusinessTabs key={membership.businessId} role={membership.role} /> : <ClientTabs />;
+  return membership ? <BusinessTabs key={membership.businessId} membership={membership} /> : <ClientTabs />;
 }

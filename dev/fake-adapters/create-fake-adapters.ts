@@ -3,6 +3,7 @@ import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { fakeDateTimePicker } from "./fake-date-time-picker";
 import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
 import { createFakePhotoPicker, type FakePhotoPicker } from "./fake-photo-picker";
+import { createFakePush, type FakePush } from "./fake-push";
 import { createFakeQrScanner, type FakeQrScanner } from "./fake-qr-scanner";
 import { createFakeShare, type FakeShare } from "./fake-share";
 import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer";
@@ -10,6 +11,7 @@ import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer
 /** The fakes that record calls or have a result to set expose that state as plain properties. */
 export interface FakeAdapters extends DeviceAdapters {
   deviceCalendar: FakeDeviceCalendar;
+  push: FakePush;
   qrScanner: FakeQrScanner;
   photoPicker: FakePhotoPicker;
   share: FakeShare;
@@ -20,6 +22,7 @@ export function createFakeAdapters(): FakeAdapters {
   return {
     dateTimePicker: fakeDateTimePicker,
     deviceCalendar: createFakeDeviceCalendar(),
+    push: createFakePush(),
     qrScanner: createFakeQrScanner(),
     photoPicker: createFakePhotoPicker(),
     secureStorage: AsyncStorage,

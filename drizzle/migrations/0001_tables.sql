@@ -291,8 +291,8 @@ CREATE INDEX "clients_email_business_id_index" ON "clients" USING btree ("email"
 CREATE INDEX "breaks_shift_id_index" ON "breaks" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "shifts_staff_id_index" ON "shifts" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "time_off_staff_id_end_at_index" ON "time_off" USING btree ("staff_id","end_at");--> statement-breakpoint
-CREATE INDEX "inbox_items_user_id_sequence_number_index" ON "inbox_items" USING btree ("user_id","sequence_number");--> statement-breakpoint
-CREATE INDEX "inbox_items_user_id_business_id_index" ON "inbox_items" USING btree ("user_id","business_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "inbox_items_user_id_business_id_sequence_number_index" ON "inbox_items" USING btree ("user_id","business_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "inbox_items_unread_index" ON "inbox_items" USING btree ("user_id","business_id","sequence_number") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "reminders_booking_id_index" ON "reminders" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "reminders_send_at_index" ON "reminders" USING btree ("send_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "service_assignments_staff_id_index" ON "service_assignments" USING btree ("staff_id");--> statement-breakpoint

@@ -48,9 +48,9 @@ export const inboxItems = pgTable(
     readAt: timestamptz(),
   },
   (table) => [
-    index().on(table.userId, table.sequenceNumber),
-    index()
-      .on(table.userId, table.businessId)
+    index().on(table.userId, table.businessId, table.sequenceNumber),
+    index("inbox_items_unread_index")
+      .on(table.userId, table.businessId, table.sequenceNumber)
       .where(sql`read_at is null`),
   ],
 );

@@ -1,6 +1,7 @@
 import type { DateTimePickerAdapter } from "./date-time-picker";
 import type { DeviceCalendarAdapter } from "./device-calendar";
 import type { PhotoPickerAdapter } from "./photo-picker";
+import type { PushAdapter } from "./push";
 import type { QrScannerAdapter } from "./qr-scanner";
 import type { SecureStorageAdapter } from "./secure-storage";
 import type { ShareAdapter } from "./share";
@@ -10,6 +11,7 @@ import type { SmsComposerAdapter } from "./sms-composer";
 export interface DeviceAdapters {
   dateTimePicker: DateTimePickerAdapter;
   deviceCalendar: DeviceCalendarAdapter;
+  push: PushAdapter;
   qrScanner: QrScannerAdapter;
   photoPicker: PhotoPickerAdapter;
   secureStorage: SecureStorageAdapter;

@@ -20,6 +20,7 @@ import { clientCacheSlice } from "./client-cache-slice";
 import { clockSlice, connectionSlice } from "./connection-slice";
 import { pendingLinkSlice } from "./pending-link-slice";
 import { preferencesSlice } from "./preferences-slice";
+import { pushOfferSlice, pushPermissionSlice } from "./push-slice";
 import { sessionSlice } from "./session-slice";
 import { PERSISTED_STATE_PREFIX, type StoreDependencies } from "./store-dependencies";
 
@@ -31,12 +32,21 @@ const PERSISTED_SLICES = [
   clockSlice,
   pendingLinkSlice,
   preferencesSlice,
+  pushOfferSlice,
   sessionSlice,
 ] as const;
 
-const rootReducer = combineSlices(api, bookingDraftSlice, calendarSlice, connectionSlice, ...PERSISTED_SLICES, {
-  isRehydrated: createReducer(false, (builder) => builder.addCase(REMEMBER_REHYDRATED, () => true)),
-});
+const rootReducer = combineSlices(
+  api,
+  bookingDraftSlice,
+  calendarSlice,
+  connectionSlice,
+  pushPermissionSlice,
+  ...PERSISTED_SLICES,
+  {
+    isRehydrated: createReducer(false, (builder) => builder.addCase(REMEMBER_REHYDRATED, () => true)),
+  },
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;

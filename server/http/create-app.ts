@@ -11,6 +11,7 @@ import { createCalendarRouter } from "@/server/calendar/routes";
 import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
 import { createHoursRouter } from "@/server/hours/routes";
+import { createInboxRouter } from "@/server/inbox/routes";
 import { createLinkPagesRouter } from "@/server/link-pages/routes";
 import { createPublicPhotosRouter, createStaffPhotosRouter } from "@/server/photos/routes";
 import { createPushRouter } from "@/server/push/routes";
@@ -19,6 +20,7 @@ import { createSavedBusinessesRouter } from "@/server/saved-businesses/routes";
 import { createSeriesRouter } from "@/server/series/routes";
 import { createServicesRouter } from "@/server/services/routes";
 import { createStaffRouter } from "@/server/staff/routes";
+import { createTextsRouter } from "@/server/texts/routes";
 import { createErrorHandler } from "./create-error-handler";
 import { createRequestLogger } from "./create-request-logger";
 import { NotFoundError } from "./errors";
@@ -61,6 +63,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createCalendarRouter(context));
   app.use(createClientsRouter(context));
   app.use(createHoursRouter(context));
+  app.use(createInboxRouter(context));
   app.use(createPushRouter(context));
   app.use(createReassignmentRouter(context));
   app.use(createSavedBusinessesRouter(context));
@@ -69,6 +72,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createSessionRouter(context));
   app.use(createStaffPhotosRouter(context));
   app.use(createStaffRouter(context));
+  app.use(createTextsRouter(context));
 
   app.use((request) => {
     throw new NotFoundError("route", `${request.method} ${request.path}`);

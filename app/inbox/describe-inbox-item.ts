@@ -1,0 +1,77 @@
+import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
+import { formatRelativeDate } from "@/lib/format/date";
+import { formatPrice } from "@/lib/format/price";
+import { formatTime } from "@/lib/format/time";
+import { formatDuration } from "@/shared/format/duration";
+import { getShortName } from "@/shared/format/text";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { BookingSnapshot } from "@/shared/schemas/booking";
+import type { InboxItem } from "@/shared/schemas/inbox";
+
+/** One value of a booking, with the value that it replaced if it changed. */
+export interface DetailLine {
+  previous?: string;
+  current: string;
+}
+
+export interface InboxItemDescription {
+  title: string;
+  summary: string;
+  details: DetailLine[];
+}
+
+interface DisplayContext {
+  timeZone: string;
+  currency: string;
+  today: LocalDate;
+}
+
+/** Omits the previous date if the booking stayed on its day. */
+function describeStart({ before, after, bookingCount }: InboxItem, { timeZone, today }: DisplayContext): DetailLine {
+  const formatDay = (instant: string): string => formatRelativeDate(toLocalDate(Date.parse(instant), timeZone), today);
+  const day = formatDay(after.startAt);
+  const otherBookings = bookingCount > 1 ? ` and ${bookingCount - 1} more` : "";
+  const current = `${day}, ${formatTime(after.startAt, timeZone)}${otherBookings}`;
+  if (!before || before.startAt === after.startAt) return { current };
+
+  const previousDay = formatDay(before.startAt);
+  const previousTime = formatTime(before.startAt, timeZone);
+  return { previous: previousDay === day ? previousTime : `${previousDay}, ${previousTime}`, current };
+}
+
+function formatLength({ startAt, endAt }: BookingSnapshot): string {
+  return formatDuration(differenceInMinutes(endAt, startAt));
+}
+
+/** Lists what changed besides the start. Snapshots hold no notes or clients, so such a change gets a general line. */
+function describeOtherChanges(item: InboxItem, currency: string): DetailLine[] {
+  const { type, before, after, staffName, previousStaffName } = item;
+  if (type !== "changed" || !before) return [];
+  const changes = [
+    { previous: previousStaffName ?? staffName, current: staffName },
+    { previous: BOOKING_STATUSES[before.status].label, current: BOOKING_STATUSES[after.status].label },
+    { previous: formatLength(before), current: formatLength(after) },
+    { previous: formatPrice(before.priceMinor, currency), current: formatPrice(after.priceMinor, currency) },
+  ].filter(({ previous, current }) => previous !== current);
+  return changes.length === 0 && before.startAt === after.startAt ? [{ current: "Details updated" }] : changes;
+}
+
+export function describeInboxItem(item: InboxItem, context: DisplayContext): InboxItemDescription {
+  return {
+    title: item.bookingCount > 1 ? `${item.bookingCount} bookings ${item.type}` : `Booking ${item.type}`,
+    summary: `${item.clientName ?? WALK_IN_LABEL} · ${item.serviceName} with ${getShortName(item.staffName)}`,
+    details: [describeStart(item, context), ...describeOtherChanges(item, context.currency)],
+  };
+}
+
+/** Returns `Now`, `4 min` or `1 h` for an item of today, and the time of day for an older one. */
+export function formatItemAge(createdAt: string, nowMs: number, timeZone: string): string {
+  const createdAtMs = Date.parse(createdAt);
+  if (toLocalDate(createdAtMs, timeZone) < toLocalDate(nowMs, timeZone)) return formatTime(createdAtMs, timeZone);
+  const ageMin = Math.floor((nowMs - createdAtMs) / millisecondsInMinute);
+  if (ageMin < 1) return "Now";
+  return ageMin < minutesInHour ? `${ageMin} min` : `${Math.floor(ageMin / minutesInHour)} h`;
+}

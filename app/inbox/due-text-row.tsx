@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { getRowLabel, RowContent } from "@/components/ui/list-row";
+import { Touchable } from "@/components/ui/touchable";
+import { SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { formatTime, getTimeZoneLabel } from "@/lib/format/time";
+import type { DueText } from "@/shared/schemas/due-text";
+
+interface DueTextRowProps {
+  text: DueText;
+  isPending: boolean;
+  onSend: (text: DueText) => void;
+}
+
+export function DueTextRow({ text, isPending, onSend }: DueTextRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useMembership().business;
+  const { bookingId, clientName, serviceName, startAt } = text;
+  const time = [formatTime(startAt, timeZone), getTimeZoneLabel(startAt, timeZone)].filter(Boolean).join(" ");
+  const content = { title: clientName, subtitle: `${time} · ${serviceName}` };
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={getRowLabel(content)}
+        onPress={() => navigation.navigate("BookingDetail", { bookingId })}
+        style={styles.booking}
+      >
+        <RowContent {...content} leading={<Avatar name={clientName} />} />
+      </Touchable>
+      <Button
+        label="Text"
+        accessibilityLabel={`Text ${clientName}`}
+        size="pill"
+        requiresNetwork
+        isPending={isPending}
+        onPress={() => onSend(text)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.smallGap },
+  booking: { flex: 1 },
+});

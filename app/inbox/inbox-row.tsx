@@ -1,0 +1,92 @@
+import { memo, useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { IconName } from "@/constants/icon-name";
+import { RADII, SPACING, type Tone } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { defineStyles } from "@/hooks/use-theme";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { BookingEventType } from "@/shared/schemas/booking";
+import type { InboxItem } from "@/shared/schemas/inbox";
+import { describeInboxItem, formatItemAge, type DetailLine } from "./describe-inbox-item";
+
+const EVENT_TILES: Record<BookingEventType, { icon: IconName; tone: Tone }> = {
+  created: { icon: "event-available", tone: "primary" },
+  changed: { icon: "edit-calendar", tone: "warning" },
+  cancelled: { icon: "event-busy", tone: "danger" },
+};
+
+interface InboxRowProps {
+  item: InboxItem;
+  nowMs: number;
+  onPress: (item: InboxItem) => void;
+}
+
+function getDetailLabel({ previous, current }: DetailLine): string {
+  return previous ? `from ${previous} to ${current}` : current;
+}
+
+function DetailText({ previous, current }: DetailLine): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.detail}>
+      {previous ? (
+        <Text variant="secondary" color="textSecondary" style={[styles.value, styles.previousValue]}>
+          {previous}
+        </Text>
+      ) : null}
+      <Text variant="secondary" color={previous ? "text" : "textSecondary"} style={styles.value}>
+        {previous ? `→ ${current}` : current}
+      </Text>
+    </View>
+  );
+}
+
+export const InboxRow = memo(function InboxRow({ item, nowMs, onPress }: InboxRowProps): ReactNode {
+  const styles = useStyles();
+  const { timeZone, currency } = useMembership().business;
+  const today = toLocalDate(nowMs, timeZone);
+  const { title, summary, details } = useMemo(
+    () => describeInboxItem(item, { timeZone, currency, today }),
+    [item, timeZone, currency, today],
+  );
+  const age = formatItemAge(item.createdAt, nowMs, timeZone);
+  const isUnread = item.readAt === null;
+  const label = [isUnread && "Unread", title, summary, ...details.map(getDetailLabel), age].filter(Boolean).join(", ");
+
+  return (
+    <Touchable label={label} onPress={() => onPress(item)} style={styles.row}>
+      <IconTile {...EVENT_TILES[item.type]} />
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant={isUnread ? "bodyStrong" : "body"} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {age}
+          </Text>
+          {isUnread && <View style={styles.unreadDot} />}
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {summary}
+        </Text>
+        {details.map((detail, index) => (
+          <DetailText key={index} {...detail} />
+        ))}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = defineStyles((colors) => ({
+  row: { flexDirection: "row", gap: SPACING.gap, paddingVertical: SPACING.gap },
+  text: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: 6 },
+  title: { flex: 1 },
+  unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.primary },
+  detail: { flexDirection: "row", flexWrap: "wrap", columnGap: 4 },
+  value: { flexShrink: 1 },
+  previousValue: { textDecorationLine: "line-through" },
+}));

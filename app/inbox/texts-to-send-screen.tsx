@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { QueryContent } from "@/components/query-content";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { RADII, SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { defineStyles } from "@/hooks/use-theme";
+import type { DueText } from "@/shared/schemas/due-text";
+import { buildReminderText } from "./build-reminder-text";
+import { DayList } from "./day-list";
+import { DueTextRow } from "./due-text-row";
+import { useDueTexts } from "./use-due-texts";
+import { useTextSender } from "./use-text-sender";
+
+function getStartAt(text: DueText): string {
+  return text.startAt;
+}
+
+function MessagePreview({ text }: { text: DueText }): ReactNode {
+  const styles = useStyles();
+  const { business } = useMembership();
+  return (
+    <Card>
+      <Text variant="secondary" color="textSecondary">
+        These reminders go out from your phone. Each one is written for you, and you can edit it before sending.
+      </Text>
+      <View style={styles.bubble}>
+        <Text>{buildReminderText(text, business)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): ReactNode {
+  const textsQuery = useDueTexts();
+  const { pendingTextId, sendText } = useTextSender();
+  const texts = textsQuery.currentData?.items ?? [];
+  const [firstText] = texts;
+
+  return (
+    <Screen
+      layout={firstText ? "fixed" : "scroll"}
+      onRefresh={textsQuery.refetch}
+      offlineMessage="Reconnect to send reminders."
+      header={<Header title="Texts to send" />}
+    >
+      {firstText ? (
+        <DayList
+          items={texts}
+          getInstant={getStartAt}
+          renderItem={(text) => <DueTextRow text={text} isPending={text.id === pendingTextId} onSend={sendText} />}
+          header={<MessagePreview text={firstText} />}
+          onRefresh={textsQuery.refetch}
+        />
+      ) : (
+        <QueryContent query={textsQuery}>
+          {() => (
+            <EmptyState
+              shape="people"
+              icon="check"
+              title="No texts to send"
+              message="Clients who get reminders by text appear here when theirs is due. Everyone else is reminded automatically."
+              action={{ label: "Done", variant: "secondary", onPress: navigation.goBack }}
+            />
+          )}
+        </QueryContent>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  bubble: {
+    alignSelf: "flex-end",
+    marginLeft: 28,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+    borderRadius: RADII.hero,
+    borderBottomRightRadius: RADII.block,
+    backgroundColor: colors.fill,
+  },
+}));

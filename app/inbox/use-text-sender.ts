@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { showErrorToast } from "@/components/ui/toast";
+import { useContactActions } from "@/components/use-contact-actions";
+import { useMembership } from "@/hooks/use-account";
+import { useConfirm } from "@/hooks/use-confirm";
+import { getErrorMessage, isApiError } from "@/lib/api/api-error";
+import { useMarkTextSentMutation } from "@/lib/api/texts";
+import { getShortName } from "@/shared/format/text";
+import type { DueText } from "@/shared/schemas/due-text";
+import { buildReminderText } from "./build-reminder-text";
+
+interface TextSender {
+  /** The id of the text in the composer. The phone opens one composer at a time. */
+  pendingTextId: string | null;
+  /** Opens the composer, and marks the reminder as sent unless the user backs out. */
+  sendText: (text: DueText) => Promise<void>;
+}
+
+export function useTextSender(): TextSender {
+  const { business } = useMembership();
+  const { textPhone } = useContactActions();
+  const confirm = useConfirm();
+  const [markTextSent] = useMarkTextSentMutation();
+  const [pendingTextId, setPendingTextId] = useState<string | null>(null);
+
+  /** Resolves to true if the text was sent. */
+  async function composeText(text: DueText): Promise<boolean> {
+    const result = await textPhone(text.clientPhone, buildReminderText(text, business));
+    if (result !== "unknown") return result === "sent";
+    return confirm({
+      title: `Did you send the text to ${getShortName(text.clientName)}?`,
+      message: "If you did, we’ll take it off the list.",
+      confirmLabel: "Yes, sent",
+      cancelLabel: "Not yet",
+    });
+  }
+
+  /** Offers a retry, because the only other way to clear the row is to text the client a second time. */
+  async function recordSentText(text: DueText): Promise<void> {
+    const { error } = await markTextSent(text.id);
+    const wasReminderReplaced = isApiError(error, "not_found");
+    if (!error || wasReminderReplaced) return;
+    const shouldRetry = await confirm({
+      title: "Your text is still on the list",
+      message: getErrorMessage(error),
+      confirmLabel: "Mark as sent",
+    });
+    if (shouldRetry) await recordSentText(text);
+  }
+
+  async function sendText(text: DueText): Promise<void> {
+    if (pendingTextId !== null) return;
+    setPendingTextId(text.id);
+    try {
+      if (await composeText(text)) await recordSentText(text);
+    } catch (error) {
+      showErrorToast(error);
+    }
+    setPendingTextId(null);
+  }
+
+  return { pendingTextId, sendText };
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { showToast } from "@/components/ui/toast";
+import { useAccount } from "@/hooks/use-account";
+import { useDeviceAdapters } from "@/hooks/use-app-environment";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useMarkInboxReadMutation } from "@/lib/api/inbox";
+import { selectMembership } from "@/lib/store/account-slice";
+import { setWorkspace } from "@/lib/store/session-slice";
+import type { PushData } from "@/shared/schemas/push";
+
+/** Opens the booking of a tapped notification, switching to its business first if another workspace is on screen. */
+export function useNotificationTaps(): void {
+  const { push } = useDeviceAdapters();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { memberships } = useAccount();
+  const currentBusinessId = useAppSelector((state) => selectMembership(state)?.businessId);
+  const [markInboxRead] = useMarkInboxReadMutation();
+  /** The screens of a business exist only after the render that switches to it. */
+  const deferredTap = useRef<PushData>(null);
+
+  const openAsTeam = useEffectEvent(({ businessId, bookingId }: PushData) => {
+    if (bookingId === null) return navigation.navigate("Tabs", { screen: "InboxTab" }, { pop: true });
+    navigation.navigate("BookingDetail", { bookingId });
+    void markInboxRead({ businessId, bookingId });
+  });
+
+  const handleTap = useEffectEvent((data: PushData) => {
+    const { audience, businessId, bookingId } = data;
+    if (audience === "client") {
+      if (bookingId !== null) navigation.navigate("Appointment", { bookingId });
+    } else if (businessId === currentBusinessId) {
+      openAsTeam(data);
+    } else if (memberships.some((membership) => membership.businessId === businessId)) {
+      deferredTap.current = data;
+      dispatch(setWorkspace({ type: "business", businessId }));
+    } else {
+      showToast({ message: "You’re no longer on the team that has this booking.", isError: true });
+    }
+  });
+
+  useEffect(() => {
+    if (deferredTap.current) openAsTeam(deferredTap.current);
+    deferredTap.current = null;
+  }, [currentBusinessId]);
+
+  useEffect(() => push.subscribeToTaps((data) => handleTap(data)), [push]);
+}

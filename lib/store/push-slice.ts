@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { PushPermission } from "@/lib/device/push";
+
+/** `current` is null until the phone has been asked. It is not persisted: it can change while the app is closed. */
+export const pushPermissionSlice = createSlice({
+  name: "pushPermission",
+  initialState: { current: null as PushPermission | null },
+  reducers: {
+    setPushPermission(state, action: PayloadAction<PushPermission>) {
+      state.current = action.payload;
+    },
+  },
+  selectors: { selectPushPermission: (state) => state.current },
+});
+
+/** Whether the card that explains notifications has had an answer on this phone. */
+export const pushOfferSlice = createSlice({
+  name: "pushOffer",
+  initialState: { isAnswered: false },
+  reducers: { markPushOfferAnswered: () => ({ isAnswered: true }) },
+  selectors: { selectIsPushOfferAnswered: (state) => state.isAnswered },
+});
+
+export const { setPushPermission } = pushPermissionSlice.actions;
+export const { selectPushPermission } = pushPermissionSlice.selectors;
+export const { markPushOfferAnswered } = pushOfferSlice.actions;
+export const { selectIsPushOfferAnswered } = pushOfferSlice.selectors;
