@@ -5,8 +5,7 @@ import express, { json } from "express";
 import { z } from "zod";
 import { findOrCreateUser } from "@/server/account/find-or-create-user";
 import { signSessionToken, importSigningKey, verifySessionToken } from "@/server/auth/session-token";
-import { createSession } from "@/server/auth/sessions";
-import type { ServerContext } from "@/server/context";
+import { createSession, type SessionContext } from "@/server/auth/sessions";
 import { requestCodeSchema, type SignInResult } from "@/shared/schemas/auth";
 import type { FakePushGateway } from "./fake-push-gateway";
 import type { Mailbox } from "./mailbox";
@@ -23,7 +22,7 @@ export interface ToolsServer {
   stop(): Promise<void>;
 }
 
-async function signInWithoutCode(context: ServerContext, email: string): Promise<SignInResult> {
+async function signInWithoutCode(context: SessionContext, email: string): Promise<SignInResult> {
   const { authSecret } = context.config;
   const session = await createSession(context, await findOrCreateUser(context, email));
   const sessionId = await verifySessionToken(session.token, await importSigningKey(authSecret), context.clock.getNow());
@@ -32,7 +31,7 @@ async function signInWithoutCode(context: ServerContext, email: string): Promise
 
 /** Serves test logins, the mailbox and the recorded pushes. It listens on loopback only, apart from the API. */
 export async function startToolsServer(
-  context: ServerContext,
+  context: SessionContext,
   mailbox: Mailbox,
   pushGateway: FakePushGateway,
   port = 0,

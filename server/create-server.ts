@@ -35,6 +35,9 @@ export function createServer(dependencies: ServerDependencies, extraMiddleware: 
     },
 
     async stop() {
+      // A busy keep-alive connection, such as a reverse proxy's, would otherwise keep the server open.
+      httpServer.prependListener("request", (_request, response) => response.setHeader("Connection", "close"));
+      httpServer.keepAliveTimeout = 1;
       await liveUpdates.stop();
       await once(httpServer.close(), "close");
       await jobRunners?.stop();

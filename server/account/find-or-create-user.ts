@@ -3,7 +3,10 @@ import type { ServerContext } from "@/server/context";
 import { getFirstRow } from "@/server/db/get-first-row";
 
 /** The caller must have verified `email`. */
-export async function findOrCreateUser({ db, clock }: ServerContext, email: string): Promise<UserRow> {
+export async function findOrCreateUser(
+  { db, clock }: Pick<ServerContext, "db" | "clock">,
+  email: string,
+): Promise<UserRow> {
   return getFirstRow(
     await db
       .insert(users)

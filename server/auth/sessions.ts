@@ -10,13 +10,15 @@ import type { SignInResult } from "@/shared/schemas/auth";
 import { computeKeyedHash } from "./compute-keyed-hash";
 import { signSessionToken } from "./session-token";
 
+export type SessionContext = Pick<ServerContext, "db" | "config" | "clock">;
+
 const SESSION_IDLE_TIMEOUT_MS = 60 * millisecondsInDay;
 
 function getSessionExpiry(now: Date): Date {
   return new Date(now.getTime() + SESSION_IDLE_TIMEOUT_MS);
 }
 
-export async function createSession({ db, config, clock }: ServerContext, user: UserRow): Promise<SignInResult> {
+export async function createSession({ db, config, clock }: SessionContext, user: UserRow): Promise<SignInResult> {
   const now = clock.getNow();
   const refreshToken = randomBytes(32).toString("base64url");
   const refreshTokenHash = computeKeyedHash(config.authSecret, refreshToken);
@@ -30,7 +32,7 @@ export async function createSession({ db, config, clock }: ServerContext, user: 
 }
 
 /** Extends the session of `refreshToken` and returns a new session token. */
-export async function refreshSession({ db, config, clock }: ServerContext, refreshToken: string): Promise<string> {
+export async function refreshSession({ db, config, clock }: SessionContext, refreshToken: string): Promise<string> {
   const now = clock.getNow();
   const refreshTokenHash = computeKeyedHash(config.authSecret, refreshToken);
   const [session] = await db
@@ -42,6 +44,6 @@ export async function refreshSession({ db, config, clock }: ServerContext, refre
   return signSessionToken(session.id, config.authSecret, now);
 }
 
-export async function deleteSession({ db }: ServerContext, sessionId: string): Promise<void> {
+export async function deleteSession({ db }: SessionContext, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 }
