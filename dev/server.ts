@@ -25,7 +25,7 @@ const DEV_RATE_LIMITS: RateLimits = {
   },
 };
 
-const DEV_CONFIG: ServerConfig = {
+export const DEV_CONFIG: ServerConfig = {
   publicUrl: "https://dayleaf.example",
   authSecret: "development-secret-that-protects-no-real-data",
   mailFrom: "Dayleaf <hello@dayleaf.example>",

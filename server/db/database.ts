@@ -2,7 +2,8 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { Pool, type Client, type PoolClient } from "pg";
 import type { Logger } from "pino";
 
-const POOL_SIZE = 10;
+const GENERAL_POOL_SIZE = 8;
+const SCHEDULE_POOL_SIZE = 5;
 const JOB_POOL_SIZE = 5;
 
 /** Shorter than the app's 8 s request timeout, so that the app receives a 503 instead of no response. */
@@ -33,8 +34,8 @@ function createPool(databaseUrl: string, size: number, logger: Logger): Pool {
 
 export function createPools(databaseUrl: string, logger: Logger): DatabasePools {
   return {
-    general: createPool(databaseUrl, POOL_SIZE, logger),
-    schedule: createPool(databaseUrl, POOL_SIZE, logger),
+    general: createPool(databaseUrl, GENERAL_POOL_SIZE, logger),
+    schedule: createPool(databaseUrl, SCHEDULE_POOL_SIZE, logger),
     jobs: createPool(databaseUrl, JOB_POOL_SIZE, logger),
   };
 }

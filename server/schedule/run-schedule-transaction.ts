@@ -7,6 +7,7 @@ import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { runTransaction } from "@/server/db/run-transaction";
 import { ConflictError, NotFoundError } from "@/server/http/errors";
 import { buildNotifyCall, serializeChange, type BusinessScope } from "@/server/live/changes";
+import { runInSequence } from "./run-in-sequence";
 
 /** A transaction that holds the lock of `business`. No other write to its schedule runs until it ends. */
 export interface ScheduleTransaction {
@@ -38,12 +39,16 @@ export async function runScheduleTransaction<Result>(
   changeScope: BusinessScope = "business",
 ): Promise<Result> {
   const change = serializeChange({ scope: changeScope, businessId });
+
+  async function runWithLock(db: Database): Promise<Result> {
+    const [row] = await getBusinessLockQuery(db).execute({ businessId, change });
+    if (!row) throw new NotFoundError("business", businessId);
+    return operation({ db, business: row.business, now: context.clock.getNow() });
+  }
+
   try {
-    return await runTransaction(context.pools.schedule, async (db) => {
-      const [row] = await getBusinessLockQuery(db).execute({ businessId, change });
-      if (!row) throw new NotFoundError("business", businessId);
-      return operation({ db, business: row.business, now: context.clock.getNow() });
-    });
+    // Writes to one business wait in memory, so that a burst occupies one connection instead of the whole pool.
+    return await runInSequence(businessId, () => runTransaction(context.pools.schedule, runWithLock));
   } catch (error) {
     if (!isConstraintViolation(error, "bookings_no_overlap")) throw error;
     throw new ConflictError("slot_taken", "booking overlaps a confirmed booking of the same staff member");
