@@ -2,6 +2,7 @@ import { and, count, eq, getTableColumns, max } from "drizzle-orm";
 import { bookingEvents, bookings, reminders, users, type ClientRow, type UserRow } from "@/drizzle/schema";
 import type { Member } from "@/server/access/membership";
 import { serializeBusiness } from "@/server/businesses/serialize-business";
+import { isVisibleBooking } from "@/server/clients/client-figures";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
@@ -37,14 +38,15 @@ async function listReminders(db: Database, bookingId: string): Promise<Reminder[
 
 /** A staff member's figures count only their own bookings. */
 async function getClientSummary(db: Database, client: ClientRow, member: Member): Promise<BookingClient> {
-  const isVisible = member.role === "owner" ? undefined : eq(bookings.staffId, member.staffId);
+  const isCounted = and(eq(bookings.clientId, client.id), isVisibleBooking(member));
   const { visitCount, lastVisitAt } = getFirstRow(
     await db
       .select({ visitCount: count(), lastVisitAt: max(bookings.startAt) })
       .from(bookings)
-      .where(and(eq(bookings.clientId, client.id), eq(bookings.status, "completed"), isVisible)),
+      .where(and(isCounted, eq(bookings.status, "completed"))),
   );
-  const { phone, email, note, noShowCount } = client;
+  const noShowCount = await db.$count(bookings, and(isCounted, eq(bookings.status, "no_show")));
+  const { phone, email, note } = client;
   return { phone, email, note, noShowCount, visitCount, lastVisitAt: lastVisitAt?.toISOString() ?? null };
 }
 

@@ -1,12 +1,11 @@
 import { and, like, or, type SQL } from "drizzle-orm";
 import { AsYouType, isSupportedCountry, parseDigits, parseIncompletePhoneNumber } from "libphonenumber-js";
 import { clients } from "@/drizzle/schema";
-import { normalizeSearchText } from "@/shared/input/search-text";
+import { isPhoneSearchText, normalizeSearchText } from "@/shared/input/search-text";
 
 /** A shorter fragment occurs in most phone numbers and email addresses, and a trigram index cannot find it. */
 const MIN_FRAGMENT_LENGTH = 3;
 const MIN_NATIONAL_NUMBER_LENGTH = 6;
-const PHONE_TEXT_PATTERN = /^[\p{Nd}\p{Pd}\s+()./]+$/u;
 const INITIALS_PATTERN = /^[a-z]{1,2}$/;
 
 function escapeLikePattern(text: string): string {
@@ -42,7 +41,7 @@ function toInternationalDigits(phoneText: string, country: string): string {
 }
 
 function buildPhoneCondition(term: string, country: string): SQL | undefined {
-  if (!PHONE_TEXT_PATTERN.test(term)) return undefined;
+  if (!isPhoneSearchText(term)) return undefined;
   const digits = parseDigits(term);
   const fragments = new Set([digits, toInternationalDigits(term, country)]);
   // A foreign number can be typed with its own trunk prefix, which the rules of `country` do not remove.
@@ -57,7 +56,7 @@ function buildPhoneCondition(term: string, country: string): SQL | undefined {
 export function buildSearchCondition(query: string, country: string): SQL | undefined {
   // Text copied from a contacts app carries invisible bidirectional formatting characters.
   const visibleQuery = query.replace(/\p{Cf}/gu, "").trim();
-  const terms = PHONE_TEXT_PATTERN.test(visibleQuery) ? [visibleQuery] : visibleQuery.split(/[\s,]+/).filter(Boolean);
+  const terms = isPhoneSearchText(visibleQuery) ? [visibleQuery] : visibleQuery.split(/[\s,]+/).filter(Boolean);
   return and(
     ...terms.map((term) => or(buildNameCondition(term), buildEmailCondition(term), buildPhoneCondition(term, country))),
   );

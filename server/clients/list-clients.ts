@@ -7,13 +7,8 @@ import { PAGE_SIZE, toPage } from "@/server/http/lists";
 import type { Client, ClientCount, ClientListQuery } from "@/shared/schemas/client";
 import type { List } from "@/shared/schemas/common";
 import { buildSearchCondition } from "./build-search-condition";
-import {
-  isStartedVisit,
-  listVisibleClients,
-  NAME_SORT_KEY,
-  selectLastVisitAt,
-  type ClientScope,
-} from "./visible-clients";
+import { isStartedVisit, isVisibleBooking, selectLastVisitAt, type ClientScope } from "./client-figures";
+import { listVisibleClients, NAME_SORT_KEY } from "./list-visible-clients";
 
 const ROW_LIMIT = PAGE_SIZE + 1;
 const CANDIDATE_VISIT_COUNT = 5 * PAGE_SIZE;
@@ -45,9 +40,10 @@ async function listByLastVisit(db: Database, scope: ClientScope, { isMatch, curs
   const condition = and(isMatch, isAfterCursor);
   const ordering = { orderBy: sortColumns.map(desc), limit: ROW_LIMIT };
 
+  const isVisit = and(isVisibleBooking(scope.member), isStartedVisit(scope.now));
   const isCandidate = sql`clients.id = any(array(
     select client_id from bookings
-    where business_id = ${scope.member.business.id} and client_id is not null and ${isStartedVisit(scope)}
+    where business_id = ${scope.member.business.id} and client_id is not null and ${isVisit}
       and start_at <= ${cursor ? selectCursorKey(scope, lastVisitAt, cursor) : scope.now}
     order by start_at desc
     fetch first ${CANDIDATE_VISIT_COUNT} rows with ties

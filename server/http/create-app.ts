@@ -10,6 +10,7 @@ import { createBusinessesRouter } from "@/server/businesses/routes";
 import { createCalendarRouter } from "@/server/calendar/routes";
 import { createClientsRouter } from "@/server/clients/routes";
 import type { ServerContext } from "@/server/context";
+import { createExportsRouter } from "@/server/exports/routes";
 import { createHoursRouter } from "@/server/hours/routes";
 import { createInboxRouter } from "@/server/inbox/routes";
 import { createLinkPagesRouter } from "@/server/link-pages/routes";
@@ -62,6 +63,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createBusinessesRouter(context));
   app.use(createCalendarRouter(context));
   app.use(createClientsRouter(context));
+  app.use(createExportsRouter(context));
   app.use(createHoursRouter(context));
   app.use(createInboxRouter(context));
   app.use(createPushRouter(context));

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { newClientSchema } from "./booking-input";
-import { buildLineSchema, idSchema, instantSchema, noteSchema } from "./common";
+import { buildLineSchema, idSchema, instantSchema, nameSchema, noteSchema } from "./common";
 
 export const MAX_CLIENT_QUERY_LENGTH = 254;
 
@@ -54,7 +54,12 @@ export const clientBookingQuerySchema = z.object({
 
 export const createClientSchema = newClientSchema.extend({ note: noteSchema.optional() });
 export const updateClientSchema = createClientSchema.extend({ blocked: z.boolean() }).partial();
-export const mergeClientsSchema = z.object({ duplicateId: idSchema });
+export const mergeClientsSchema = z.object({
+  duplicateId: idSchema,
+  /** The name of the merged client. Defaults to that of the client in the path. */
+  name: nameSchema.optional(),
+});
+export const eraseClientQuerySchema = z.object({ cancelUpcomingBookings: z.stringbool().default(false) });
 
 export type Client = z.infer<typeof clientSchema>;
 export type ClientProfile = z.infer<typeof clientProfileSchema>;
@@ -66,3 +71,4 @@ export type ClientBookingQuery = z.infer<typeof clientBookingQuerySchema>;
 export type CreateClientInput = z.infer<typeof createClientSchema>;
 export type UpdateClientInput = z.infer<typeof updateClientSchema>;
 export type MergeClientsInput = z.infer<typeof mergeClientsSchema>;
+export type EraseClientQuery = z.infer<typeof eraseClientQuerySchema>;
