@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 import { App } from "@/app/app";
+import { nativeContactPicker } from "@/lib/device/contact-picker";
 import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { nativeDeviceCalendar } from "@/lib/device/device-calendar";
@@ -17,6 +18,7 @@ const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiBaseUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is bundled");
 
 const adapters: DeviceAdapters = {
+  contactPicker: nativeContactPicker,
   dateTimePicker: nativeDateTimePicker,
   deviceCalendar: nativeDeviceCalendar,
   push: nativePush,

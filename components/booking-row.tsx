@@ -21,8 +21,8 @@ interface BookingRowProps {
   title?: string;
   /** Defaults to the service and the staff member. */
   subtitle?: string;
-  /** Defaults to the status of a booking that is not confirmed. */
-  badge?: Parameters<typeof Badge>[0];
+  /** Defaults to the status of a booking that is not confirmed. Null shows no badge. */
+  badge?: Parameters<typeof Badge>[0] | null;
   onPress?: () => void;
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
+import { createFakeContactPicker, type FakeContactPicker } from "./fake-contact-picker";
 import { fakeDateTimePicker } from "./fake-date-time-picker";
 import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
 import { createFakePhotoPicker, type FakePhotoPicker } from "./fake-photo-picker";
@@ -10,6 +11,7 @@ import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer
 
 /** The fakes that record calls or have a result to set expose that state as plain properties. */
 export interface FakeAdapters extends DeviceAdapters {
+  contactPicker: FakeContactPicker;
   deviceCalendar: FakeDeviceCalendar;
   push: FakePush;
   qrScanner: FakeQrScanner;
@@ -20,6 +22,7 @@ export interface FakeAdapters extends DeviceAdapters {
 
 export function createFakeAdapters(): FakeAdapters {
   return {
+    contactPicker: createFakeContactPicker(),
     dateTimePicker: fakeDateTimePicker,
     deviceCalendar: createFakeDeviceCalendar(),
     push: createFakePush(),

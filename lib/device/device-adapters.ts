@@ -1,3 +1,4 @@
+import type { ContactPickerAdapter } from "./contact-picker";
 import type { DateTimePickerAdapter } from "./date-time-picker";
 import type { DeviceCalendarAdapter } from "./device-calendar";
 import type { PhotoPickerAdapter } from "./photo-picker";
@@ -9,6 +10,7 @@ import type { SmsComposerAdapter } from "./sms-composer";
 
 /** The phone capabilities that a browser or a test cannot provide. The entry point passes them to `App`. */
 export interface DeviceAdapters {
+  contactPicker: ContactPickerAdapter;
   dateTimePicker: DateTimePickerAdapter;
   deviceCalendar: DeviceCalendarAdapter;
   push: PushAdapter;

@@ -15,7 +15,7 @@ export const nativeShare: ShareAdapter = {
   async shareCsvFile(fileName, content) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(content);
+    file.write(content);
     await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
   },
 };

@@ -1,0 +1,127 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState, type ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { createSubmitHandler } from "@/components/form/create-submit-handler";
+import { FormHeader } from "@/components/form/form-header";
+import { PhoneField } from "@/components/form/phone-field";
+import { EmailField, TextField } from "@/components/form/text-field";
+import { Card } from "@/components/ui/card";
+import { Screen } from "@/components/ui/screen";
+import { useMembership } from "@/hooks/use-account";
+import { useCreateClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
+import type { PickedContact } from "@/lib/device/contact-picker";
+import { createClientSchema } from "@/shared/schemas/client";
+import { buildClientValues, buildNewClientValues } from "./build-form-values";
+import { ContactImportButton, ContactValueChips } from "./contact-import";
+import { DuplicateWarning } from "./duplicate-warning";
+
+export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm">): ReactNode {
+  const { client, searchText } = route.params;
+  const { id: businessId, country } = useMembership().business;
+  const [createClient] = useCreateClientMutation();
+  const [updateClient] = useUpdateClientMutation();
+  const [contact, setContact] = useState<PickedContact>();
+
+  const form = useForm({
+    resolver: zodResolver(createClientSchema),
+    defaultValues: client ? buildClientValues(client, country) : buildNewClientValues(searchText),
+  });
+  const { control, formState } = form;
+  const { isDirty, isSubmitting, isSubmitted, dirtyFields } = formState;
+  const [name, phone, email] = useWatch({ control, name: ["name", "phone", "email"] });
+
+  const submit = createSubmitHandler(form, async (values) => {
+    if (client) {
+      // Only edited fields are sent, so that a colleague's change to another field is kept.
+      const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
+      await updateClient({ ...changes, clientId: client.id }).unwrap();
+      navigation.goBack();
+    } else {
+      const { id } = await createClient({ ...values, businessId }).unwrap();
+      navigation.replace("ClientProfile", { clientId: id });
+    }
+  });
+
+  function setField(fieldName: "name" | "phone" | "email", value = ""): void {
+    form.setValue(fieldName, value, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  function applyContact(pickedContact: PickedContact): void {
+    setContact(pickedContact);
+    setField("name", pickedContact.name);
+    setField("phone", pickedContact.phones[0]);
+    setField("email", pickedContact.emails[0]);
+  }
+
+  // Autofill is off because it would suggest the user's own name, number and address.
+  return (
+    <Screen
+      header={
+        <FormHeader
+          title={client ? "Edit client" : "New client"}
+          formState={{ isDirty, isSubmitting }}
+          onSave={submit}
+        />
+      }
+    >
+      {!client && <ContactImportButton onPick={applyContact} />}
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("phone")}
+        />
+        <PhoneField
+          control={control}
+          name="phone"
+          label="Phone (optional)"
+          country={country}
+          autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("email")}
+        />
+        <ContactValueChips
+          values={contact?.phones}
+          selectedValue={phone}
+          onSelect={(value) => setField("phone", value)}
+        />
+        <EmailField
+          control={control}
+          name="email"
+          label="Email (optional)"
+          hint={
+            client?.userId ? "Messages go to the address of their Dayleaf account." : "For confirmations and reminders."
+          }
+          autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("note")}
+        />
+        <ContactValueChips
+          values={contact?.emails}
+          selectedValue={email}
+          onSelect={(value) => setField("email", value)}
+        />
+      </Card>
+      {!client && <DuplicateWarning name={name} phone={phone ?? ""} email={email ?? ""} />}
+      <Card>
+        <TextField
+          control={control}
+          name="note"
+          label="Note (optional)"
+          placeholder="Preferences, allergies, anything to remember"
+          hint="Only your team sees this. It also shows on their bookings."
+          multiline
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
+import { QueryContent } from "@/components/query-content";
+import { useMembership } from "@/hooks/use-account";
+import { useToday } from "@/hooks/use-now";
+import { useListClientsInfiniteQuery } from "@/lib/api/clients";
+import { formatTime } from "@/lib/format/time";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Client, ClientSort } from "@/shared/schemas/client";
+import type { Membership } from "@/shared/schemas/user";
+import { formatVisitDate, getLetterSection, getRecencySection } from "./client-labels";
+import { ClientRow } from "./client-row";
+import { ListPlaceholder } from "./list-placeholder";
+import { PagedSectionList } from "./paged-section-list";
+
+interface ClientListProps {
+  /** With a query, the list has no sections and its rows show contact data instead of visits. */
+  query: string;
+  sort: ClientSort;
+  excludedClientId?: string;
+  header?: ReactElement;
+  emptyState: ReactNode;
+  onSelect: (client: Client) => void;
+}
+
+function formatVisitLine({ nextVisitAt, lastVisitAt }: Client, membership: Membership, today: LocalDate): string {
+  const { timeZone } = membership.business;
+  const formatDay = (instant: string): string => formatVisitDate(toLocalDate(Date.parse(instant), timeZone), today);
+  if (nextVisitAt) return `Next: ${formatDay(nextVisitAt)}, ${formatTime(nextVisitAt, timeZone)}`;
+  if (lastVisitAt) return `Last visit ${formatDay(lastVisitAt)}`;
+  return membership.role === "owner" ? "No visits yet" : "No visits with you yet";
+}
+
+function ClientPages({ query, sort, excludedClientId, header, emptyState, onSelect }: ClientListProps): ReactNode {
+  const membership = useMembership();
+  const { id: businessId, timeZone } = membership.business;
+  const today = useToday(timeZone);
+  const clientsQuery = useListClientsInfiniteQuery({ businessId, query, sort });
+  // The results of the previous query stay on screen while the user types, unless the new query fails.
+  const data = clientsQuery.isError ? clientsQuery.currentData : clientsQuery.data;
+  const clients = useMemo(
+    () => data?.pages.flatMap(({ items }) => items).filter(({ id }) => id !== excludedClientId),
+    [data, excludedClientId],
+  );
+
+  const getSectionLabel = useCallback(
+    ({ name, lastVisitAt }: Client) => {
+      if (query) return "";
+      if (sort === "name") return getLetterSection(name);
+      return getRecencySection(lastVisitAt && toLocalDate(Date.parse(lastVisitAt), timeZone), today);
+    },
+    [query, sort, timeZone, today],
+  );
+
+  if (!clients?.length) {
+    return (
+      <ListPlaceholder onRefresh={clientsQuery.refetch}>
+        <QueryContent query={{ ...clientsQuery, currentData: data }}>{() => emptyState}</QueryContent>
+      </ListPlaceholder>
+    );
+  }
+  return (
+    <PagedSectionList
+      // A new query starts at the top.
+      key={query}
+      items={clients}
+      paging={clientsQuery}
+      header={header}
+      getSectionLabel={getSectionLabel}
+      renderRow={(client) => (
+        <ClientRow
+          client={client}
+          subtitle={query ? undefined : formatVisitLine(client, membership, today)}
+          onPress={onSelect}
+        />
+      )}
+      onRefresh={clientsQuery.refetch}
+    />
+  );
+}
+
+/** Search results are sorted by name. The key keeps rows of one order from showing under the sections of another. */
+export function ClientList({ query, sort, ...props }: ClientListProps): ReactNode {
+  return <ClientPages key={query ? "search" : sort} query={query} sort={query ? "name" : sort} {...props} />;
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list-group";
+import { Sheet } from "@/components/ui/sheet";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { useConfirm } from "@/hooks/use-confirm";
+import { useEraseClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
+import { formatCount } from "@/shared/format/text";
+import type { ClientProfile } from "@/shared/schemas/client";
+import { ActionRow } from "./action-row";
+
+function describeBlocking({ userId, email }: ClientProfile): string {
+  const effect = "They can’t book or reschedule in the app. Their bookings stay, and your team can still book them.";
+  if (userId) return effect;
+  return email
+    ? `${effect}\n\nThis applies when they sign in with the same name and ${email}.`
+    : `${effect}\n\nAdd their email too. Without it, Dayleaf can’t recognise them when they sign in.`;
+}
+
+function describeErasure({ upcomingBookingCount, blocked }: ClientProfile): string {
+  const paragraphs = [
+    "Their contact details and all notes are deleted for good. Past bookings stay in your reports, without a name.",
+    upcomingBookingCount > 0 &&
+      `This also cancels ${formatCount(upcomingBookingCount, "upcoming booking")}. They get no message, so tell them first.`,
+    blocked && "They can then book online again.",
+  ];
+  return paragraphs.filter(Boolean).join("\n\n");
+}
+
+/** The owner's actions on a client: merge, block and erase. */
+export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [isOpen, setIsOpen] = useState(false);
+  const [updateClient, update] = useUpdateClientMutation();
+  const [eraseClient, erasure] = useEraseClientMutation();
+  const { id: clientId, name } = client;
+
+  function openMerge(): void {
+    setIsOpen(false);
+    navigation.navigate("MergeClient", { client });
+  }
+
+  async function setBlocked(blocked: boolean): Promise<void> {
+    const { error } = await updateClient({ clientId, blocked });
+    if (error) return showErrorToast(error);
+    setIsOpen(false);
+    showToast({ message: blocked ? `${name} can’t book online any more.` : `${name} can book online again.` });
+  }
+
+  async function confirmBlocking(): Promise<void> {
+    const message = describeBlocking(client);
+    const shouldBlock = await confirm({ title: `Block ${name}?`, message, confirmLabel: "Block", isDestructive: true });
+    if (shouldBlock) await setBlocked(true);
+  }
+
+  async function confirmErasure(): Promise<void> {
+    const message = describeErasure(client);
+    const shouldErase = await confirm({ title: `Erase ${name}?`, message, confirmLabel: "Erase", isDestructive: true });
+    if (!shouldErase) return;
+    const { error } = await eraseClient({ clientId, cancelUpcomingBookings: client.upcomingBookingCount > 0 });
+    if (error) return showErrorToast(error);
+    setIsOpen(false);
+    navigation.goBack();
+    showToast({ message: `${name} is erased.` });
+  }
+
+  return (
+    <>
+      <IconButton icon="more-horiz" label="More actions" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={name}>
+        <ListGroup>
+          <ActionRow
+            icon="call-merge"
+            title="Merge with a duplicate"
+            subtitle="Combine two entries for the same person"
+            onPress={openMerge}
+          />
+          <ActionRow
+            icon={client.blocked ? "check-circle-outline" : "block"}
+            title={client.blocked ? "Allow online booking" : "Block online booking"}
+            subtitle={client.blocked ? "Let them book in the app again" : "Only your team can book them"}
+            isPending={update.isLoading}
+            onPress={client.blocked ? () => setBlocked(false) : confirmBlocking}
+          />
+          <ActionRow
+            icon="delete-outline"
+            tone="danger"
+            title="Erase client"
+            subtitle="Delete their personal details for good"
+            isPending={erasure.isLoading}
+            onPress={confirmErasure}
+          />
+        </ListGroup>
+      </Sheet>
+    </>
+  );
+}

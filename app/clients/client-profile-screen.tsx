@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { QueryContent } from "@/components/query-content";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { isApiError } from "@/lib/api/api-error";
+import { useGetClientQuery } from "@/lib/api/clients";
+import { ClientMenu } from "./client-menu";
+import { ClientSummary, PROFILE_AVATAR_SIZE } from "./client-summary";
+import { ClientVisits } from "./client-visits";
+import { ListPlaceholder } from "./list-placeholder";
+
+function ProfileSkeleton(): ReactNode {
+  return (
+    <>
+      <View style={styles.identity}>
+        <SkeletonBlock width={PROFILE_AVATAR_SIZE} height={PROFILE_AVATAR_SIZE} radius={RADII.pill} />
+        <SkeletonBlock width={140} height={22} />
+        <SkeletonBlock width={220} height={14} />
+      </View>
+      <SkeletonBlock height={SIZES.touchTarget} radius={RADII.button} />
+      <SkeletonBlock height={68} radius={RADII.card} />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
+
+export function ClientProfileScreen({ navigation, route }: ScreenProps<"ClientProfile">): ReactNode {
+  const { role } = useMembership();
+  const clientQuery = useGetClientQuery(route.params.clientId);
+  const isDeleted = isApiError(clientQuery.error, "not_found");
+  const client = isDeleted ? undefined : clientQuery.currentData;
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <Header title="">
+          {client && (
+            <Button
+              label="Edit"
+              variant="secondary"
+              size="pill"
+              requiresNetwork
+              onPress={() => navigation.navigate("ClientForm", { client })}
+            />
+          )}
+          {client && role === "owner" && <ClientMenu client={client} />}
+        </Header>
+      }
+    >
+      {client ? (
+        <ClientVisits client={client} header={<ClientSummary client={client} />} onRefresh={clientQuery.refetch} />
+      ) : (
+        <ListPlaceholder onRefresh={clientQuery.refetch}>
+          {isDeleted ? (
+            <EmptyState
+              shape="people"
+              icon="person-off"
+              title="This client is no longer here"
+              message="They were erased or merged with another client."
+              action={{ label: "Go back", variant: "secondary", onPress: navigation.goBack }}
+            />
+          ) : (
+            <QueryContent query={clientQuery} skeleton={<ProfileSkeleton />}>
+              {() => null}
+            </QueryContent>
+          )}
+        </ListPlaceholder>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ identity: { alignItems: "center", gap: SPACING.gap } });

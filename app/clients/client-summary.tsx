@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { EqualColumns } from "@/components/ui/equal-columns";
+import { Notice } from "@/components/ui/notice";
+import { StatTile } from "@/components/ui/stat-tile";
+import { Text } from "@/components/ui/text";
+import { useContactActions } from "@/components/use-contact-actions";
+import { SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { formatPrice } from "@/lib/format/price";
+import type { ClientProfile } from "@/shared/schemas/client";
+import { formatContactLine } from "./client-labels";
+import { TeamNoteCard } from "./team-note-card";
+
+export const PROFILE_AVATAR_SIZE = 76;
+
+/** The top of a profile: who the client is, how to reach them, their figures and the team's note. */
+export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
+  const navigation = useNavigation();
+  const { business, role } = useMembership();
+  const { callPhone, textPhone } = useContactActions();
+  const { id, name, phone } = client;
+  const phoneButtonProps = { variant: "secondary", size: "compact", isDisabled: !phone } as const;
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <Avatar name={name} size={PROFILE_AVATAR_SIZE} />
+        <Text variant="title" role="heading" align="center" style={[styles.line, styles.name]}>
+          {name}
+        </Text>
+        <Text variant="secondary" color="textSecondary" align="center" selectable style={styles.line}>
+          {formatContactLine(client, business.country)}
+        </Text>
+      </View>
+      <EqualColumns>
+        <Button
+          label="Book"
+          icon="add"
+          size="compact"
+          requiresNetwork
+          onPress={() => navigation.navigate("NewBooking", { client: { id, name } })}
+        />
+        <Button label="Call" icon="call" {...phoneButtonProps} onPress={() => phone && callPhone(phone)} />
+        <Button label="Text" icon="sms" {...phoneButtonProps} onPress={() => phone && textPhone(phone)} />
+      </EqualColumns>
+      {client.blocked && (
+        <Notice
+          tone="danger"
+          icon="block"
+          title="Blocked from booking online."
+          message="Your team can still book them."
+        />
+      )}
+      <EqualColumns>
+        <StatTile value={String(client.visitCount)} label="Visits" />
+        <StatTile value={formatPrice(client.spentMinor, business.currency)} label="Spent" />
+        <StatTile value={String(client.noShowCount)} label="No-shows" />
+      </EqualColumns>
+      {role === "staff" && (
+        <Text variant="caption" color="textSecondary" align="center">
+          You see only their bookings with you.
+        </Text>
+      )}
+      {client.note !== null && <TeamNoteCard note={client.note} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: "center", gap: 4 },
+  line: { alignSelf: "stretch" },
+  name: { marginTop: SPACING.smallGap },
+});

@@ -1,0 +1,108 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { FlashList } from "@shopify/flash-list";
+import { use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ListGroupCell } from "@/components/ui/list-group-cell";
+import { Notice } from "@/components/ui/notice";
+import { PullToRefresh } from "@/components/ui/pull-to-refresh";
+import { SectionLabel } from "@/components/ui/section-title";
+import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
+import { SPACING } from "@/constants/theme";
+
+interface Paging {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedSectionListProps<Item> {
+  items: Item[];
+  paging: Paging;
+  /** Consecutive items with the same label form a section. An empty label shows no heading. */
+  getSectionLabel: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactElement;
+  onRefresh: () => unknown;
+}
+
+function PagingFooter({ hasNextPage, isFetching, isError, fetchNextPage }: Paging): ReactNode {
+  if (!hasNextPage) return null;
+  return (
+    <View style={styles.footer}>
+      {isError && !isFetching ? (
+        <Notice tone="neutral" message="The rest didn’t load." action={{ label: "Retry", onPress: fetchNextPage }} />
+      ) : (
+        <Skeleton>
+          <SkeletonRows rowCount={2} />
+        </Skeleton>
+      )}
+    </View>
+  );
+}
+
+/** A virtualized list of grouped rows that loads its next page before the user reaches the end. */
+export function PagedSectionList<Item extends { id: string }>({
+  items,
+  paging,
+  getSectionLabel,
+  renderRow,
+  header,
+  onRefresh,
+}: PagedSectionListProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const rows = useMemo(() => {
+    const labels = items.map(getSectionLabel);
+    return items.map((item, index) => {
+      const label = labels[index];
+      return { item, label, isFirst: labels[index - 1] !== label, isLast: labels[index + 1] !== label };
+    });
+  }, [items, getSectionLabel]);
+
+  // `onEndReached` fires once, and a page cannot be requested during a refetch, so the request waits in state.
+  const [endReachedAtCount, setEndReachedAtCount] = useState<number>();
+  const { hasNextPage, isFetching, isError, fetchNextPage } = paging;
+  const shouldFetchNextPage = endReachedAtCount === items.length && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (shouldFetchNextPage) fetchNextPage();
+  }, [shouldFetchNextPage, fetchNextPage]);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ item }) => item.id}
+      getItemType={({ isFirst }) => (isFirst ? "sectionStart" : "row")}
+      renderItem={({ item: { item, label, isFirst, isLast } }) => (
+        <>
+          {isFirst && label ? (
+            <View style={styles.sectionLabel}>
+              <SectionLabel label={label} />
+            </View>
+          ) : null}
+          <ListGroupCell isFirst={isFirst} isLast={isLast}>
+            {renderRow(item)}
+          </ListGroupCell>
+        </>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={<PagingFooter {...paging} />}
+      onEndReached={() => setEndReachedAtCount(items.length)}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.page,
+        paddingBottom: SPACING.page + (isAboveTabBar ? 0 : insets.bottom),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionLabel: { paddingVertical: SPACING.gap },
+  footer: { paddingTop: SPACING.gap },
+});

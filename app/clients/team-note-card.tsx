@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+export function TeamNoteCard({ note }: { note: string }): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Icon name="lock" />
+      <View style={styles.text}>
+        <Text selectable>{note}</Text>
+        <Text variant="secondary" color="textSecondary">
+          Only your team sees this
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, gap: 1 },
+});

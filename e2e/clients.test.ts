@@ -1,0 +1,71 @@
+import { createClient, createPastVisit } from "@/dev/testing/client-fixtures";
+import { createSalon } from "@/dev/testing/fixtures";
+import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
+
+test("an added client is found by the last digits of their phone number", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createClient(salon, { name: "Tom Reyes" });
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+  await getButton(page, "New client").tap();
+  await getTextbox(page, "Name").fill("Zoë O’Dwyer");
+  await getTextbox(page, "Phone (optional)").fill("030 23125042");
+  await getButton(page, "Save").tap();
+  await getButton(page, "Back").tap();
+
+  await getTextbox(page, "Search clients").fill("5042");
+
+  await expect(getButton(page, "Zoë O’Dwyer, 030 23125042")).toBeVisible();
+  await expect(getButton(page, /^Tom Reyes/)).toBeHidden();
+});
+
+test("scrolling the client list loads the next page", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await Promise.all(Array.from({ length: 50 }, (_, index) => createClient(salon, { name: `Ada ${index}` })));
+  await createClient(salon, { name: "Zoë O’Dwyer" });
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+  await getButton(page, /^Ada 0/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(getButton(page, /^Zoë O’Dwyer/)).toBeVisible({ timeout: 300 });
+  }).toPass();
+});
+
+test("merging a duplicate leaves one profile with the visits of both", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createPastVisit(salon, "2027-03-01 10:00", { client: { name: "Mia Kranz" } });
+  await createPastVisit(salon, "2027-03-02 10:00", { client: { name: "M. Kranz" } });
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+  await getButton(page, /^Mia Kranz/).tap();
+
+  await getButton(page, "More actions").tap();
+  await getButton(page, /^Merge with a duplicate/).tap();
+  await getButton(page, /^M\. Kranz/).tap();
+  await getButton(page, "Merge clients").tap();
+
+  await expect(page.getByLabel("Visits: 2")).toBeVisible();
+  await getButton(page, "Back").tap();
+  await expect(getButton(page, /Kranz, Last visit/)).toHaveAccessibleName("Mia Kranz, Last visit Tuesday");
+});
+
+test("the exported client list reaches the share sheet with its accents and phone number", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createClient(salon, { name: "Zoë O’Dwyer", phone: "030 23125042" });
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+
+  await getButton(page, "Export").tap();
+  await getButton(page, /^Client list/).tap();
+
+  await expect
+    .poll(() => page.evaluate(() => window.fakeAdapters.share.sharedFiles))
+    .toEqual([
+      {
+        fileName: "dayleaf-clients-2027-03-08.csv",
+        content: expect.stringMatching(/^\uFEFFName,Phone,.*\r\nZoë O’Dwyer,'\+493023125042,/),
+      },
+    ]);
+});
