@@ -1,16 +1,15 @@
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useGetCalendarQuery } from "@/lib/api/calendar";
-import { getDayKey } from "@/lib/calendar-cache/cached-day";
+import { getDayKey, type CachedDay } from "@/lib/calendar-cache/cached-day";
 import { selectCachedDays } from "@/lib/store/calendar-slice";
 import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import type { RootState } from "@/lib/store/store";
 import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import type { CalendarColumn, CalendarStaffMember } from "@/shared/schemas/calendar";
 import { useMembership } from "./use-account";
 import { useIsOnline } from "./use-is-online";
 import { useAppSelector } from "./use-store";
-
-const NO_STAFF: CalendarStaffMember[] = [];
 
 export interface CalendarColumnsResult {
   /** `ready` if every date has data, even old data. Otherwise it tells why some dates have none. */
@@ -25,6 +24,17 @@ export interface CalendarColumnsResult {
   refetch: () => Promise<unknown>;
 }
 
+/** A day that was cached before `staffId` joined the team counts as missing. */
+function selectCachedDay(
+  state: RootState,
+  businessId: string,
+  date: LocalDate,
+  staffId?: string,
+): CachedDay | undefined {
+  const day = selectCachedDays(state)[getDayKey(businessId, date)];
+  return staffId === undefined || day?.staff.some(({ id }) => id === staffId) ? day : undefined;
+}
+
 /** Returns the current business's calendar from the offline cache at once, and keeps it up to date from the server. */
 export function useCalendarColumns(firstDate: LocalDate, dayCount = 1, staffId?: string): CalendarColumnsResult {
   const { businessId } = useMembership();
@@ -36,7 +46,7 @@ export function useCalendarColumns(firstDate: LocalDate, dayCount = 1, staffId?:
   );
   const dates = useMemo(() => listDates(buildDateRange(firstDate, dayCount)), [firstDate, dayCount]);
   const cachedDays = useAppSelector(
-    (state) => dates.map((date) => selectCachedDays(state)[getDayKey(businessId, date)]),
+    (state) => dates.map((date) => selectCachedDay(state, businessId, date, staffId)),
     shallowEqual,
   );
 
@@ -48,6 +58,11 @@ export function useCalendarColumns(firstDate: LocalDate, dayCount = 1, staffId?:
         ),
       ),
     [dates, cachedDays, currentData, staffId],
+  );
+  const loadedStaff = (cachedDays.find(Boolean) ?? currentData)?.staff;
+  const staff = useMemo(
+    () => (loadedStaff ?? []).filter(({ id }) => staffId === undefined || id === staffId),
+    [loadedStaff, staffId],
   );
   const queryFetchedAtMs = currentData && fulfilledTimeStamp && fulfilledTimeStamp + clockOffsetMs;
   const fetchTimesMs = cachedDays.flatMap((day) => day?.fetchedAtMs ?? queryFetchedAtMs ?? []);
@@ -61,7 +76,7 @@ export function useCalendarColumns(firstDate: LocalDate, dayCount = 1, staffId?:
   return {
     status: getStatus(),
     columns,
-    staff: (cachedDays.find(Boolean) ?? currentData)?.staff ?? NO_STAFF,
+    staff,
     fetchedAtMs: fetchTimesMs.length > 0 ? Math.min(...fetchTimesMs) : undefined,
     error,
     isFetching,

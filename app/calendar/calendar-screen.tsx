@@ -1,7 +1,139 @@
-import type { ReactNode } from "react";
-import { TabHeader } from "@/components/ui/header";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { TabParamList } from "@/app/navigation/stack";
+import { Button } from "@/components/ui/button";
+import { FloatingAddButton } from "@/components/ui/floating-add-button";
 import { Screen } from "@/components/ui/screen";
+import { FLOATING_SHADOW, SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { useCachedStaff } from "@/hooks/use-calendar-cache";
+import { useCalendarColumns } from "@/hooks/use-calendar-columns";
+import { useToday } from "@/hooks/use-now";
+import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { formatDate } from "@/lib/format/date";
+import { formatTime } from "@/lib/format/time";
+import { getWeekRange } from "@/shared/scheduling/calendar-period";
+import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import { CalendarHeader } from "./calendar-header";
+import { CalendarPlaceholder } from "./calendar-placeholder";
+import { CalendarGrid } from "./grid/calendar-grid";
+import { listGridColumns } from "./layout/grid-columns";
+import type { CalendarMode } from "./layout/grid-metrics";
+import { NoBookingsCard } from "./no-bookings-card";
+import { StaffSelector } from "./staff-selector";
+import { useGridMetrics } from "./use-grid-metrics";
+import { WeekStrip } from "./week-strip";
 
-export function CalendarScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Calendar" />}>{null}</Screen>;
+const DAY_COUNTS: Record<CalendarMode, number> = { day: 1, week: 7 };
+
+function formatOfflineMessage(fetchedAtMs: number, today: LocalDate, timeZone: string): string {
+  const fetchDate = toLocalDate(fetchedAtMs, timeZone);
+  const datePrefix = fetchDate === today ? "" : `${formatDate(fetchDate, "monthDay")}, `;
+  return `Showing your calendar from ${datePrefix}${formatTime(fetchedAtMs, timeZone)}.`;
 }
+
+function formatPeriod(mode: CalendarMode, date: LocalDate, today: LocalDate): string {
+  if (mode === "week") return "this week";
+  return date === today ? "today" : `on ${formatDate(date, "weekday")}`;
+}
+
+/** The selected date is the route's `date` parameter. Without one the screen follows today, also past midnight. */
+export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabParamList, "CalendarTab">): ReactNode {
+  const { navigate } = useNavigation();
+  const membership = useMembership();
+  const { timeZone } = membership.business;
+  const today = useToday(timeZone);
+  const team = useCachedStaff();
+  const [mode, setMode] = useState<CalendarMode>("day");
+  const [chosenStaffId, setChosenStaffId] = useState<string>();
+
+  const date = route.params?.date ?? today;
+  const isWeek = mode === "week";
+  const weekStaffMember = team.find(({ id }) => id === chosenStaffId) ?? team.find(({ bookable }) => bookable);
+  const weekStaffId = weekStaffMember?.id ?? membership.staffId;
+  const firstDate = isWeek ? getWeekRange(date, DEVICE_LOCALE.firstWeekday).firstDate : date;
+  const dates = useMemo(() => listDates(buildDateRange(firstDate, DAY_COUNTS[mode])), [firstDate, mode]);
+
+  const calendar = useCalendarColumns(firstDate, dates.length, isWeek ? weekStaffId : undefined);
+  const { status, staff, columns, fetchedAtMs } = calendar;
+  const gridColumns = useMemo(() => listGridColumns(dates, staff, columns), [dates, staff, columns]);
+  const metrics = useGridMetrics(mode, gridColumns.length);
+
+  function selectDate(nextDate: LocalDate): void {
+    navigation.setParams({ date: nextDate === today ? undefined : nextDate });
+  }
+
+  function showDay(nextDate: LocalDate): void {
+    setMode("day");
+    selectDate(nextDate);
+  }
+
+  const showWeek = useCallback((staffId: string) => {
+    setChosenStaffId(staffId);
+    setMode("week");
+  }, []);
+
+  return (
+    <Screen
+      layout="fullWidth"
+      offlineMessage={fetchedAtMs === undefined ? undefined : formatOfflineMessage(fetchedAtMs, today, timeZone)}
+      floatingButton={<FloatingAddButton label="New booking" onPress={() => navigate("NewBooking", { date })} />}
+      header={
+        <CalendarHeader
+          date={date}
+          today={today}
+          timeZone={timeZone}
+          mode={mode}
+          onDateChange={selectDate}
+          onModeChange={setMode}
+        />
+      }
+    >
+      {isWeek && team.length > 1 && <StaffSelector staff={team} selectedStaffId={weekStaffId} onSelect={showWeek} />}
+      <WeekStrip
+        date={date}
+        highlightedDate={isWeek ? today : date}
+        today={today}
+        width={metrics.viewportWidth + (isWeek ? 0 : metrics.axisWidth)}
+        onDatePress={showDay}
+        onSwipe={selectDate}
+      />
+      {columns.length === 0 ? (
+        <CalendarPlaceholder calendar={calendar} mode={mode} />
+      ) : (
+        <CalendarGrid
+          key={mode}
+          date={firstDate}
+          columns={gridColumns}
+          metrics={metrics}
+          missingDataLabel={status === "notCached" ? "Not saved" : "Not loaded"}
+          onRefresh={calendar.refetch}
+          onStaffPress={showWeek}
+        />
+      )}
+      {status === "ready" && columns.every(({ bookings }) => bookings.length === 0) && (
+        <NoBookingsCard
+          periodLabel={formatPeriod(mode, date, today)}
+          isClosed={columns.every(({ isClosed }) => isClosed)}
+        />
+      )}
+      {!dates.includes(today) && (
+        <Button
+          label="Today"
+          icon="today"
+          size="pill"
+          variant="secondary"
+          onPress={() => selectDate(today)}
+          style={styles.todayButton}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  todayButton: { position: "absolute", left: SPACING.page, bottom: 24, boxShadow: FLOATING_SHADOW },
+});

@@ -1,8 +1,10 @@
-import type { Dispatch } from "@reduxjs/toolkit";
+import { current, type Dispatch } from "@reduxjs/toolkit";
 import type { AxiosRequestConfig } from "axios";
+import { applyBooking } from "@/lib/calendar-cache/apply-booking";
 import { cacheCalendar, selectIsMember } from "@/lib/store/calendar-slice";
 import { selectClockOffsetMs } from "@/lib/store/connection-slice";
-import type { RootState } from "@/lib/store/store";
+import type { AppThunk, RootState } from "@/lib/store/store";
+import type { Booking } from "@/shared/schemas/booking";
 import { calendarSchema, type Calendar, type CalendarQuery } from "@/shared/schemas/calendar";
 import { api } from "./api";
 
@@ -57,3 +59,16 @@ export const calendarApi = api.injectEndpoints({
 });
 
 export const { useGetCalendarQuery } = calendarApi;
+
+/** Shows a saved booking in the loaded calendars at once, without waiting for their refetch. */
+export function updateCalendarQueries(booking: Booking): AppThunk {
+  return async (dispatch, getState) => {
+    for (const request of calendarApi.util.selectCachedArgsForQuery(getState(), "getCalendar")) {
+      dispatch(
+        calendarApi.util.updateQueryData("getCalendar", request, (calendar) =>
+          applyBooking(current(calendar), booking),
+        ),
+      );
+    }
+  };
+}

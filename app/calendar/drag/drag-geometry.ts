@@ -1,0 +1,58 @@
+import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
+
+const EDGE_ZONE_SIZE = 56;
+/** In points per millisecond. */
+const MAX_EDGE_SCROLL_SPEED = 0.55;
+/** A booking that is picked up near an edge scrolls only once the finger has moved this far towards it. */
+const MIN_EDGE_TRANSLATION = 12;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface GridPosition {
+  columnIndex: number;
+  top: number;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+  "worklet";
+  return Math.min(Math.max(value, min), max);
+}
+
+export function isSamePosition(first: GridPosition, second: GridPosition): boolean {
+  "worklet";
+  return first.columnIndex === second.columnIndex && first.top === second.top;
+}
+
+/**
+ * Returns the position of a block that started at `originTop` and has moved by `deltaY`, with the finger at `fingerX`.
+ * A move of less than half a step keeps the original time, even if that is off the grid.
+ */
+export function snapToGrid(
+  { originTop, deltaY, fingerX }: { originTop: number; deltaY: number; fingerX: number },
+  gridHeight: number,
+  { slotStepMin, minuteHeight, columnWidth, columnCount }: GridMetrics,
+): GridPosition {
+  "worklet";
+  const slotHeight = slotStepMin * minuteHeight;
+  const slotIndex = clampValue(
+    Math.round((originTop + deltaY) / slotHeight),
+    0,
+    Math.round(gridHeight / slotHeight) - 1,
+  );
+  return {
+    columnIndex: clampValue(Math.floor(fingerX / columnWidth), 0, columnCount - 1),
+    top: Math.abs(deltaY) < slotHeight / 2 ? originTop : Math.round(slotIndex * slotHeight),
+  };
+}
+
+/** Returns the scroll speed along one axis, in points per millisecond, for a finger at `position` in the viewport. */
+export function getEdgeScrollSpeed(position: number, translation: number, viewportSize: number): number {
+  "worklet";
+  if (Math.abs(translation) < MIN_EDGE_TRANSLATION) return 0;
+  const startDepth = clampValue(1 - position / EDGE_ZONE_SIZE, 0, 1);
+  const endDepth = clampValue(1 - (viewportSize - position) / EDGE_ZONE_SIZE, 0, 1);
+  return (endDepth - startDepth) * MAX_EDGE_SCROLL_SPEED;
+}

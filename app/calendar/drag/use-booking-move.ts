@@ -1,0 +1,74 @@
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { formatStart } from "@/app/bookings/format-start";
+import { useOutsideHoursPrompt } from "@/app/bookings/use-outside-hours-prompt";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { useMembership } from "@/hooks/use-account";
+import { useConfirm } from "@/hooks/use-confirm";
+import { useAppDispatch } from "@/hooks/use-store";
+import { api } from "@/lib/api/api";
+import { getErrorMessage, isApiError } from "@/lib/api/api-error";
+import { useUpdateBookingMutation } from "@/lib/api/bookings";
+import { updateCalendarQueries } from "@/lib/api/calendar";
+import { getShortName } from "@/shared/format/text";
+import type { Booking } from "@/shared/schemas/booking";
+import type { DropTarget } from "./resolve-drop-target";
+
+function reportRefusal(message: string): void {
+  void notificationAsync(NotificationFeedbackType.Error);
+  showToast({ title: "Not moved", message, isError: true });
+}
+
+/** Returns a function that saves a dropped booking, tells the user the outcome, and resolves to true if it moved. */
+export function useBookingMove(): (booking: Booking, target: DropTarget) => Promise<boolean> {
+  const { timeZone } = useMembership().business;
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const sendWithOutsideHoursPrompt = useOutsideHoursPrompt("Move anyway");
+  const [updateBooking] = useUpdateBookingMutation({ selectFromResult: () => ({}) });
+
+  async function undoMove({ id: bookingId, startAt, staffId }: Booking, version: number): Promise<void> {
+    const { error } = await updateBooking({ bookingId, version, startAt, staffId, allowOutsideHours: true });
+    if (error) showErrorToast(error);
+    else showToast({ message: `Moved back to ${formatStart(startAt, timeZone)}` });
+  }
+
+  function reportMove(original: Booking, moved: Booking): void {
+    const staffSuffix = moved.staffId === original.staffId ? "" : ` with ${getShortName(moved.staffName)}`;
+    void notificationAsync(NotificationFeedbackType.Success);
+    showToast({
+      message: `Moved to ${formatStart(moved.startAt, timeZone)}${staffSuffix}`,
+      action: { label: "Undo", onPress: () => void undoMove(original, moved.version) },
+    });
+  }
+
+  async function promptReload(): Promise<void> {
+    const shouldReload = await confirm({
+      title: "This booking was just changed",
+      message: "It wasn’t moved. Reload to see the latest, then try again.",
+      confirmLabel: "Reload",
+      cancelLabel: "Not now",
+    });
+    if (shouldReload) dispatch(api.util.invalidateTags(["Schedule"]));
+  }
+
+  return async function moveBooking(booking, { startAt, staffMember, conflict }) {
+    const busyMessage = `${getShortName(staffMember.name)} already has a booking at that time.`;
+    if (conflict === "slot_taken") {
+      reportRefusal(busyMessage);
+      return false;
+    }
+
+    const request = { bookingId: booking.id, version: booking.version, startAt, staffId: staffMember.id };
+    try {
+      const moved = await sendWithOutsideHoursPrompt((options) => updateBooking({ ...request, ...options }).unwrap());
+      if (!moved) return false;
+      await dispatch(updateCalendarQueries(moved));
+      reportMove(booking, moved);
+      return true;
+    } catch (error) {
+      if (isApiError(error, "stale")) void promptReload();
+      else reportRefusal(isApiError(error, "slot_taken") ? busyMessage : getErrorMessage(error));
+      return false;
+    }
+  };
+}

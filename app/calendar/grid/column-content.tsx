@@ -1,0 +1,64 @@
+import { memo, useMemo, type ReactNode } from "react";
+import type { DragController } from "@/app/calendar/drag/use-booking-drag";
+import { getDrawnTimeOff, listColumnSegments } from "@/app/calendar/layout/column-segments";
+import { computeBookingLayouts } from "@/app/calendar/layout/compute-booking-layouts";
+import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
+import { formatDate } from "@/lib/format/date";
+import { getShortName } from "@/shared/format/text";
+import type { CalendarColumn } from "@/shared/schemas/calendar";
+import { BookingBlock } from "./booking-block";
+import { SegmentBlock } from "./segment-block";
+import { TimeOffBlock } from "./time-off-block";
+
+interface ColumnContentProps {
+  column: CalendarColumn;
+  columnIndex: number;
+  staffName: string;
+  metrics: GridMetrics;
+  controller: DragController;
+  draggedBookingId: string | undefined;
+}
+
+/** Renders the blocks of one column in chronological order, which is the order in which a screen reader reads them. */
+export const ColumnContent = memo(function ColumnContent({
+  column,
+  columnIndex,
+  staffName,
+  metrics,
+  controller,
+  draggedBookingId,
+}: ColumnContentProps): ReactNode {
+  const { date, staffId } = column;
+  const columnLabel = metrics.mode === "day" ? getShortName(staffName) : formatDate(date, "weekday");
+  const commonProps = { date, staffId, columnLabel, metrics };
+  const segments = useMemo(() => listColumnSegments(column, metrics.timeZone), [column, metrics]);
+
+  const blocks = [
+    ...segments.map((segment) => ({
+      startMs: segment.startMs,
+      element: <SegmentBlock key={`${segment.type} ${segment.startMs}`} segment={segment} {...commonProps} />,
+    })),
+    ...column.timeOff.map((timeOff) => {
+      const interval = getDrawnTimeOff(timeOff, column, metrics.timeZone);
+      return {
+        startMs: interval.startMs,
+        element: <TimeOffBlock key={timeOff.id} timeOff={timeOff} interval={interval} {...commonProps} />,
+      };
+    }),
+    ...computeBookingLayouts(column, metrics).map((layout) => ({
+      startMs: Date.parse(layout.booking.startAt),
+      element: (
+        <BookingBlock
+          key={layout.booking.id}
+          {...layout}
+          columnIndex={columnIndex}
+          columnLabel={columnLabel}
+          metrics={metrics}
+          controller={controller}
+          isDragged={layout.booking.id === draggedBookingId}
+        />
+      ),
+    })),
+  ];
+  return blocks.sort((first, second) => first.startMs - second.startMs).map(({ element }) => element);
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useId, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
+import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
+import { getVerticalBounds } from "@/app/calendar/layout/timeline";
+import { Touchable } from "@/components/ui/touchable";
+import { RADII } from "@/constants/theme";
+import { defineStyles, useTheme } from "@/hooks/use-theme";
+import { formatTimeRange } from "@/lib/format/time";
+import type { Interval } from "@/shared/scheduling/interval";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import type { CalendarColumn } from "@/shared/schemas/calendar";
+import { GridText } from "./grid-text";
+
+const STRIPE_TILE_SIZE = 12;
+/** A diagonal across the tile, and the corners of the two neighbouring diagonals. */
+const STRIPE_PATH = "M-3 3L3-3M0 12L12 0M9 15L15 9";
+
+interface TimeOffBlockProps {
+  timeOff: CalendarColumn["timeOff"][number];
+  /** The part of `timeOff` to draw. */
+  interval: Interval;
+  date: LocalDate;
+  staffId: string;
+  columnLabel: string;
+  metrics: GridMetrics;
+}
+
+export function TimeOffBlock({ timeOff, interval, date, staffId, columnLabel, metrics }: TimeOffBlockProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const patternId = useId();
+  const { top, height } = getVerticalBounds(interval, date, metrics);
+  const timeRange = formatTimeRange(interval.startMs, interval.endMs, metrics.timeZone);
+  const isDayView = metrics.mode === "day";
+
+  return (
+    <Touchable
+      label={["Time off", timeOff.reason, timeRange, columnLabel].filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("TimeOffForm", { staffId, timeOff })}
+      style={[styles.block, { top, height }]}
+    >
+      <Svg width={metrics.columnWidth} height={height} style={StyleSheet.absoluteFill}>
+        <Defs>
+          <Pattern id={patternId} width={STRIPE_TILE_SIZE} height={STRIPE_TILE_SIZE} patternUnits="userSpaceOnUse">
+            <Path d={STRIPE_PATH} stroke={colors.inputBorder} strokeOpacity={0.28} strokeWidth={2} />
+          </Pattern>
+        </Defs>
+        <Rect width={metrics.columnWidth} height={height} fill={`url(#${patternId})`} />
+      </Svg>
+      {height >= metrics.minBlockHeight && (
+        <View style={styles.label}>
+          <GridText variant="captionStrong" color="textSecondary">
+            {isDayView ? "Time off" : "Off"}
+          </GridText>
+          {isDayView && timeOff.reason !== null && height >= 2 * metrics.minBlockHeight && (
+            <GridText color="textSecondary">{timeOff.reason}</GridText>
+          )}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  block: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    alignItems: "flex-start",
+    padding: 3,
+    overflow: "hidden",
+  },
+  label: { maxWidth: "100%", paddingHorizontal: 5, borderRadius: RADII.block, backgroundColor: colors.card },
+}));
