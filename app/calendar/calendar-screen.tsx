@@ -1,16 +1,18 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { TabParamList } from "@/app/navigation/stack";
 import { Button } from "@/components/ui/button";
 import { FloatingAddButton } from "@/components/ui/floating-add-button";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { FLOATING_SHADOW, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useCachedStaff } from "@/hooks/use-calendar-cache";
 import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { useToday } from "@/hooks/use-now";
+import { isApiError } from "@/lib/api/api-error";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDate } from "@/lib/format/date";
 import { formatTime } from "@/lib/format/time";
@@ -29,10 +31,10 @@ import { WeekStrip } from "./week-strip";
 
 const DAY_COUNTS: Record<CalendarMode, number> = { day: 1, week: 7 };
 
-function formatOfflineMessage(fetchedAtMs: number, today: LocalDate, timeZone: string): string {
+function formatFetchTime(fetchedAtMs: number, today: LocalDate, timeZone: string): string {
   const fetchDate = toLocalDate(fetchedAtMs, timeZone);
   const datePrefix = fetchDate === today ? "" : `${formatDate(fetchDate, "monthDay")}, `;
-  return `Showing your calendar from ${datePrefix}${formatTime(fetchedAtMs, timeZone)}.`;
+  return `Last updated ${datePrefix}${formatTime(fetchedAtMs, timeZone)}.`;
 }
 
 function formatPeriod(mode: CalendarMode, date: LocalDate, today: LocalDate): string {
@@ -61,6 +63,9 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
   const { status, staff, columns, fetchedAtMs } = calendar;
   const gridColumns = useMemo(() => listGridColumns(dates, staff, columns), [dates, staff, columns]);
   const metrics = useGridMetrics(mode, gridColumns.length);
+  const fetchTimeLabel = fetchedAtMs === undefined ? undefined : formatFetchTime(fetchedAtMs, today, timeZone);
+  // The offline banner already reports a request that got no response.
+  const hasServerError = isApiError(calendar.error) && calendar.error.code !== "network_error";
 
   function selectDate(nextDate: LocalDate): void {
     navigation.setParams({ date: nextDate === today ? undefined : nextDate });
@@ -79,7 +84,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
   return (
     <Screen
       layout="fullWidth"
-      offlineMessage={fetchedAtMs === undefined ? undefined : formatOfflineMessage(fetchedAtMs, today, timeZone)}
+      offlineMessage={fetchTimeLabel}
       floatingButton={<FloatingAddButton label="New booking" onPress={() => navigate("NewBooking", { date })} />}
       header={
         <CalendarHeader
@@ -92,6 +97,17 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
         />
       }
     >
+      {hasServerError && fetchTimeLabel !== undefined && (
+        <View style={styles.notice}>
+          <Notice
+            tone="warning"
+            icon="sync-problem"
+            title="Couldn’t refresh."
+            message={fetchTimeLabel}
+            action={{ label: "Retry", onPress: calendar.refetch }}
+          />
+        </View>
+      )}
       {isWeek && team.length > 1 && <StaffSelector staff={team} selectedStaffId={weekStaffId} onSelect={showWeek} />}
       <WeekStrip
         date={date}
@@ -135,5 +151,6 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.smallGap },
   todayButton: { position: "absolute", left: SPACING.page, bottom: 24, boxShadow: FLOATING_SHADOW },
 });

@@ -1,9 +1,10 @@
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 
-const EDGE_ZONE_SIZE = 56;
+/** The part of the viewport, at each end, in which a drag scrolls. */
+const EDGE_ZONE_FRACTION = 0.1;
 /** In points per millisecond. */
 const MAX_EDGE_SCROLL_SPEED = 0.55;
-/** A booking that is picked up near an edge scrolls only once the finger has moved this far towards it. */
+/** A booking that is picked up near an edge scrolls only once the finger has moved this far along the axis. */
 const MIN_EDGE_TRANSLATION = 12;
 
 export interface Point {
@@ -52,7 +53,8 @@ export function snapToGrid(
 export function getEdgeScrollSpeed(position: number, translation: number, viewportSize: number): number {
   "worklet";
   if (Math.abs(translation) < MIN_EDGE_TRANSLATION) return 0;
-  const startDepth = clampValue(1 - position / EDGE_ZONE_SIZE, 0, 1);
-  const endDepth = clampValue(1 - (viewportSize - position) / EDGE_ZONE_SIZE, 0, 1);
+  const zoneSize = viewportSize * EDGE_ZONE_FRACTION;
+  const startDepth = clampValue(1 - position / zoneSize, 0, 1);
+  const endDepth = clampValue(1 - (viewportSize - position) / zoneSize, 0, 1);
   return (endDepth - startDepth) * MAX_EDGE_SCROLL_SPEED;
 }

@@ -9,14 +9,18 @@ import { getShortName } from "@/shared/format/text";
 import { describeConflict } from "./describe-conflict";
 import type { DropTarget } from "./resolve-drop-target";
 
-/** States the target of a drag at the top of the grid, because the finger covers the booking itself. */
+/** States the target of a drag above the grid, because the finger covers the booking itself. */
 export function DropTargetLabel({ target, timeZone }: { target: DropTarget; timeZone: string }): ReactNode {
   const { colors } = useTheme();
   const conflict = describeConflict(target);
   const time = `${formatDate(target.date, "shortWeekday")} ${formatTimeRange(target.startAt, target.endAt, timeZone)}`;
   return (
-    <View style={[styles.label, { backgroundColor: colors[conflict ? TONES[conflict.tone].foreground : "text"] }]}>
-      <Text variant="label" color="background" align="center" aria-live="polite">
+    <View
+      accessible
+      role="status"
+      style={[styles.label, { backgroundColor: colors[conflict ? TONES[conflict.tone].foreground : "text"] }]}
+    >
+      <Text variant="label" color="background" align="center">
         {time} · {conflict?.label ?? getShortName(target.staffMember.name)}
       </Text>
     </View>
@@ -26,7 +30,8 @@ export function DropTargetLabel({ target, timeZone }: { target: DropTarget; time
 const styles = StyleSheet.create({
   label: {
     position: "absolute",
-    top: SPACING.smallGap,
+    bottom: "100%",
+    marginBottom: 6,
     alignSelf: "center",
     maxWidth: "94%",
     paddingHorizontal: SPACING.card,

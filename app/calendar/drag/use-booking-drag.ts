@@ -48,6 +48,10 @@ interface BookingDrag {
 
 const INITIAL_POSITION: GridPosition = { columnIndex: 0, top: 0 };
 
+function isInOriginColumn({ booking, origin }: ActiveDrag, columns: GridColumn[]): boolean {
+  return columns[origin.columnIndex]?.data?.bookings.some(({ id }) => id === booking.id) ?? false;
+}
+
 export function useBookingDrag(columns: GridColumn[], metrics: GridMetrics, scroll: GridScroll): BookingDrag {
   const { offset: scrollX } = scroll.horizontal;
   const { offset: scrollY } = scroll.vertical;
@@ -112,7 +116,7 @@ export function useBookingDrag(columns: GridColumn[], metrics: GridMetrics, scro
   // A live update can remove the held booking from its column, and an unmounted gesture reports no end.
   useEffect(() => {
     const drag = heldDragRef.current;
-    if (!drag || columns[drag.origin.columnIndex]?.data?.bookings.some(({ id }) => id === drag.booking.id)) return;
+    if (!drag || isInOriginColumn(drag, columns)) return;
     pointer.set(null);
     endDrag(drag.origin);
   }, [columns, pointer, endDrag]);
@@ -121,5 +125,7 @@ export function useBookingDrag(columns: GridColumn[], metrics: GridMetrics, scro
     () => ({ pointer, position, scrollX, scrollY, updatePosition, startDrag, endDrag }),
     [pointer, position, scrollX, scrollY, updatePosition, startDrag, endDrag],
   );
-  return { controller, activeDrag, targetPosition };
+  // The user can open another date while a move is being saved.
+  const isDragVisible = activeDrag !== null && isInOriginColumn(activeDrag, columns);
+  return { controller, activeDrag: isDragVisible ? activeDrag : null, targetPosition };
 }

@@ -1,17 +1,15 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { DragPreview } from "@/app/calendar/drag/drag-preview";
 import { DropTargetLabel } from "@/app/calendar/drag/drop-target-label";
 import { resolveDropTarget } from "@/app/calendar/drag/resolve-drop-target";
 import { useBookingDrag } from "@/app/calendar/drag/use-booking-drag";
-import { getInitialScrollY, type GridColumn } from "@/app/calendar/layout/grid-columns";
+import type { GridColumn } from "@/app/calendar/layout/grid-columns";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { getColumnHeight } from "@/app/calendar/layout/timeline";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
-import { useAppSelector } from "@/hooks/use-store";
 import { defineStyles } from "@/hooks/use-theme";
-import { selectClockOffsetMs } from "@/lib/store/connection-slice";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { ColumnContent } from "./column-content";
 import { CurrentTimeLine } from "./current-time-line";
@@ -19,6 +17,7 @@ import { MissingColumn } from "./missing-column";
 import { StaffHeader } from "./staff-header";
 import { TimeAxis } from "./time-axis";
 import { useGridScroll } from "./use-grid-scroll";
+import { useInitialScroll } from "./use-initial-scroll";
 
 /** How many columns are mounted on each side of the visible ones. */
 const OVERSCAN_COLUMN_COUNT = 3;
@@ -43,19 +42,13 @@ export function CalendarGrid({
   onStaffPress,
 }: CalendarGridProps): ReactNode {
   const styles = useStyles();
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const { columnWidth, viewportWidth } = metrics;
   const scroll = useGridScroll(metrics, getColumnHeight(date, metrics));
+  const initialOffset = useInitialScroll(scroll.vertical, date, columns, metrics);
   const { controller, activeDrag, targetPosition } = useBookingDrag(columns, metrics, scroll);
   const targetColumn = columns[targetPosition.columnIndex];
   const dropTarget =
     activeDrag && targetColumn && resolveDropTarget(activeDrag.booking, targetColumn, targetPosition.top, metrics);
-
-  const scrollToInitialTime = useEffectEvent(() => {
-    const y = getInitialScrollY(columns, Date.now() + clockOffsetMs, metrics);
-    scroll.vertical.ref.current?.scrollTo({ y, animated: false });
-  });
-  useEffect(() => scrollToInitialTime(), [date]);
 
   function renderColumnContent({ data, staffMember }: GridColumn, columnIndex: number): ReactNode {
     if (!data) return <MissingColumn label={missingDataLabel} />;
@@ -83,23 +76,22 @@ export function CalendarGrid({
       )}
       <View style={styles.viewport} onLayout={scroll.handleViewportLayout}>
         <Animated.ScrollView
-          ref={scroll.vertical.ref}
+          {...scroll.verticalProps}
           testID="calendar-hours"
-          onScroll={scroll.handleVerticalScroll}
+          contentOffset={initialOffset}
           directionalLockEnabled
           refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         >
           <View style={{ height: scroll.vertical.contentSize }}>
             <TimeAxis date={date} metrics={metrics} />
             <Animated.ScrollView
-              ref={scroll.horizontal.ref}
+              {...scroll.horizontalProps}
               testID="calendar-columns"
               horizontal
               bounces={false}
               showsHorizontalScrollIndicator={false}
               snapToInterval={columnWidth}
               decelerationRate="fast"
-              onScroll={scroll.handleHorizontalScroll}
               style={{ marginLeft: metrics.axisWidth }}
             >
               {columns.map((column, columnIndex) => (
@@ -125,8 +117,8 @@ export function CalendarGrid({
             <CurrentTimeLine columns={columns} metrics={metrics} />
           </View>
         </Animated.ScrollView>
-        {dropTarget && <DropTargetLabel target={dropTarget} timeZone={metrics.timeZone} />}
       </View>
+      {dropTarget && <DropTargetLabel target={dropTarget} timeZone={metrics.timeZone} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from "react";
 import type { DragController } from "@/app/calendar/drag/use-booking-drag";
-import { getDrawnTimeOff, listColumnSegments } from "@/app/calendar/layout/column-segments";
+import { listColumnSegments } from "@/app/calendar/layout/column-segments";
 import { computeBookingLayouts } from "@/app/calendar/layout/compute-booking-layouts";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { formatDate } from "@/lib/format/date";
@@ -28,9 +28,8 @@ export const ColumnContent = memo(function ColumnContent({
   controller,
   draggedBookingId,
 }: ColumnContentProps): ReactNode {
-  const { date, staffId } = column;
-  const columnLabel = metrics.mode === "day" ? getShortName(staffName) : formatDate(date, "weekday");
-  const commonProps = { date, staffId, columnLabel, metrics };
+  const columnLabel = metrics.mode === "day" ? getShortName(staffName) : formatDate(column.date, "weekday");
+  const commonProps = { column, columnLabel, metrics };
   const segments = useMemo(() => listColumnSegments(column, metrics.timeZone), [column, metrics]);
 
   const blocks = [
@@ -38,13 +37,10 @@ export const ColumnContent = memo(function ColumnContent({
       startMs: segment.startMs,
       element: <SegmentBlock key={`${segment.type} ${segment.startMs}`} segment={segment} {...commonProps} />,
     })),
-    ...column.timeOff.map((timeOff) => {
-      const interval = getDrawnTimeOff(timeOff, column, metrics.timeZone);
-      return {
-        startMs: interval.startMs,
-        element: <TimeOffBlock key={timeOff.id} timeOff={timeOff} interval={interval} {...commonProps} />,
-      };
-    }),
+    ...column.timeOff.map((timeOff) => ({
+      startMs: Date.parse(timeOff.startAt),
+      element: <TimeOffBlock key={timeOff.id} timeOff={timeOff} {...commonProps} />,
+    })),
     ...computeBookingLayouts(column, metrics).map((layout) => ({
       startMs: Date.parse(layout.booking.startAt),
       element: (

@@ -9,11 +9,12 @@ import { RADII } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { defineStyles, useTheme } from "@/hooks/use-theme";
 import { formatTime, formatTimeRange } from "@/lib/format/time";
-import type { LocalDate } from "@/shared/scheduling/local-date";
+import type { CalendarColumn } from "@/shared/schemas/calendar";
 import { GridText, omitDayPeriod } from "./grid-text";
 
 /** Keeps a touch that turns into a scroll from highlighting a slot. */
 const PRESS_DELAY_MS = 80;
+const SHADE_OPACITIES = { light: 0.1, dark: 0.5 };
 
 const SEGMENT_LABELS: Record<ColumnSegment["type"], string> = {
   free: "Free",
@@ -24,8 +25,7 @@ const SEGMENT_LABELS: Record<ColumnSegment["type"], string> = {
 
 interface SegmentBlockProps {
   segment: ColumnSegment;
-  date: LocalDate;
-  staffId: string;
+  column: CalendarColumn;
   columnLabel: string;
   metrics: GridMetrics;
 }
@@ -33,8 +33,7 @@ interface SegmentBlockProps {
 /** Free time, a break or non-working time. A tap books the slot under the finger; a screen reader books the start. */
 export const SegmentBlock = memo(function SegmentBlock({
   segment,
-  date,
-  staffId,
+  column: { date, staffId },
   columnLabel,
   metrics,
 }: SegmentBlockProps): ReactNode {
@@ -69,8 +68,9 @@ export const SegmentBlock = memo(function SegmentBlock({
       onPressOut={() => setHighlightedStartMs(null)}
       onPress={openNewBooking}
       onAccessibilityTap={openNewBooking}
-      style={[styles.segment, { top, height }, type === "nonWorking" && styles[`${theme.name}Shade`]]}
+      style={[styles.segment, { top, height }]}
     >
+      {type === "nonWorking" && <View style={[styles.shade, { opacity: SHADE_OPACITIES[theme.name] }]} />}
       {(type === "break" || type === "autoBreak") && (
         <View style={styles.break}>
           {height >= metrics.minBlockHeight && (
@@ -99,8 +99,7 @@ export const SegmentBlock = memo(function SegmentBlock({
 // The children ignore touches, so that `locationY` is relative to the segment.
 const useStyles = defineStyles((colors) => ({
   segment: { position: "absolute", left: 0, right: 0 },
-  lightShade: { backgroundColor: `${colors.neutralFill}8C` },
-  darkShade: { backgroundColor: `${colors.background}C0` },
+  shade: { flex: 1, backgroundColor: colors.backdrop, pointerEvents: "none" },
   break: { flex: 1, margin: 1, borderRadius: RADII.block, backgroundColor: colors.neutralFill, pointerEvents: "none" },
   breakLabel: { flexDirection: "row", alignItems: "center", gap: 4, paddingLeft: 7, paddingTop: 3 },
   breakText: { flexShrink: 1 },

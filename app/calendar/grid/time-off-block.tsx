@@ -2,14 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
+import { getDrawnTimeOff, getFirstUncoveredMs } from "@/app/calendar/layout/column-segments";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
-import { getVerticalBounds } from "@/app/calendar/layout/timeline";
+import { getOffsetY, getVerticalBounds } from "@/app/calendar/layout/timeline";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII } from "@/constants/theme";
 import { defineStyles, useTheme } from "@/hooks/use-theme";
 import { formatTimeRange } from "@/lib/format/time";
-import type { Interval } from "@/shared/scheduling/interval";
-import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
 import { GridText } from "./grid-text";
 
@@ -19,20 +18,20 @@ const STRIPE_PATH = "M-3 3L3-3M0 12L12 0M9 15L15 9";
 
 interface TimeOffBlockProps {
   timeOff: CalendarColumn["timeOff"][number];
-  /** The part of `timeOff` to draw. */
-  interval: Interval;
-  date: LocalDate;
-  staffId: string;
+  column: CalendarColumn;
   columnLabel: string;
   metrics: GridMetrics;
 }
 
-export function TimeOffBlock({ timeOff, interval, date, staffId, columnLabel, metrics }: TimeOffBlockProps): ReactNode {
+export function TimeOffBlock({ timeOff, column, columnLabel, metrics }: TimeOffBlockProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const patternId = useId();
+  const { date, staffId } = column;
+  const interval = getDrawnTimeOff(timeOff, column, metrics.timeZone);
   const { top, height } = getVerticalBounds(interval, date, metrics);
+  const labelTop = getOffsetY(getFirstUncoveredMs(interval, column), date, metrics) - top;
   const timeRange = formatTimeRange(interval.startMs, interval.endMs, metrics.timeZone);
   const isDayView = metrics.mode === "day";
 
@@ -51,7 +50,7 @@ export function TimeOffBlock({ timeOff, interval, date, staffId, columnLabel, me
         <Rect width={metrics.columnWidth} height={height} fill={`url(#${patternId})`} />
       </Svg>
       {height >= metrics.minBlockHeight && (
-        <View style={styles.label}>
+        <View style={[styles.label, { marginTop: labelTop }]}>
           <GridText variant="captionStrong" color="textSecondary">
             {isDayView ? "Time off" : "Off"}
           </GridText>

@@ -21,13 +21,18 @@ export interface ScrollAxis {
   contentSize: number;
 }
 
+interface ScrollViewProps {
+  ref: AnimatedRef<Animated.ScrollView>;
+  onScroll: ScrollHandlerProcessed;
+}
+
 export interface GridScroll {
   horizontal: ScrollAxis;
   vertical: ScrollAxis;
   gridHeight: number;
   firstVisibleColumnIndex: number;
-  handleHorizontalScroll: ScrollHandlerProcessed;
-  handleVerticalScroll: ScrollHandlerProcessed;
+  horizontalProps: ScrollViewProps;
+  verticalProps: ScrollViewProps;
   handleViewportLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -67,8 +72,8 @@ export function useGridScroll(
     vertical,
     gridHeight,
     firstVisibleColumnIndex,
-    handleHorizontalScroll,
-    handleVerticalScroll,
+    horizontalProps: { ref: horizontal.ref, onScroll: handleHorizontalScroll },
+    verticalProps: { ref: vertical.ref, onScroll: handleVerticalScroll },
     handleViewportLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
   };
 }

@@ -35,11 +35,7 @@ export function listColumnSegments(column: CalendarColumn, timeZone: string): Co
   return sortIntervals([
     ...buildSegments("nonWorking", [day], column.shifts.map(parseInterval)),
     ...buildSegments("break", fixedBreaks, column.timeOff.map(parseInterval)),
-    ...buildSegments(
-      "autoBreak",
-      autoBreaks,
-      subtractIntervals([{ startMs: -Infinity, endMs: Infinity }], workingIntervals),
-    ),
+    ...buildSegments("autoBreak", workingIntervals, subtractIntervals(workingIntervals, autoBreaks)),
     ...buildSegments("free", workingIntervals, [...occupiedIntervals, ...autoBreaks]),
   ]);
 }
@@ -53,4 +49,9 @@ export function getDrawnTimeOff(timeOff: InstantRange, column: CalendarColumn, t
     startMs: interval.startMs <= day.startMs ? (shifts[0] ?? day).startMs : interval.startMs,
     endMs: interval.endMs >= day.endMs ? (shifts.at(-1) ?? day).endMs : interval.endMs,
   };
+}
+
+/** Returns the first time in `interval` that no booking covers, or its start if bookings cover all of it. */
+export function getFirstUncoveredMs(interval: Interval, { bookings }: CalendarColumn): number {
+  return (subtractIntervals([interval], bookings.map(parseOccupiedInterval))[0] ?? interval).startMs;
 }

@@ -1,0 +1,141 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createEmployee, createSalon, createStaffBooking, readBody, setDailyHours } from "@/dev/testing/fixtures";
+import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { startPan } from "@/dev/testing/start-pan";
+import { parseBerlinTime } from "@/dev/testing/test-time";
+
+const DAY_HOUR_HEIGHT = 96;
+const WEEK_COLUMN_WIDTH = 100;
+
+async function renderCalendar({ owner }) {
+  await renderApp(owner);
+  await pressControl("tab", "Calendar");
+}
+
+function findBooking(timeAndColumn: string) {
+  return screen.findByLabelText(`Walk-in, Cut, ${timeAndColumn}`);
+}
+
+/** Opens today's calendar with a walk-in at 11:00. */
+async function renderBooking(salon) {
+  const booking = await createStaffBooking(salon, "2027-03-08 11:00");
+  await renderCalendar(salon);
+  await findBooking("11:00 – 11:30 AM, Ana");
+  return booking;
+}
+
+async function firePan(testId: string, translation: { x?: number; y?: number }) {
+  const pan = await startPan(testId);
+  await pan.moveBy(translation);
+  await pan.release();
+}
+
+describe("the day view", () => {
+  it("lists a column in chronological order for screen readers", async () => {
+    const salon = await createSalon(server);
+    await setDailyHours(salon.owner, { shift: "09:00-14:00", breaks: ["12:00-13:00"] });
+    await renderBooking(salon);
+
+    const blocks = screen.getAllByLabelText(/M, Ana$/);
+
+    expect(blocks.map(({ props }) => props.accessibilityLabel)).toEqual([
+      "Not working, 12:00 – 9:00 AM, Ana",
+      "Free, 9:00 – 11:00 AM, Ana",
+      "Walk-in, Cut, 11:00 – 11:30 AM, Ana",
+      "Free, 11:40 AM – 12:00 PM, Ana",
+      "Break, 12:00 – 1:00 PM, Ana",
+      "Free, 1:00 – 2:00 PM, Ana",
+      "Not working, 2:00 PM – 12:00 AM, Ana",
+    ]);
+  });
+
+  it("returns to today from another week", async () => {
+    await renderBooking(await createSalon(server));
+    await firePan("week-swipe", { x: -400 });
+    await screen.findByText("No bookings on Monday");
+
+    await pressButton("Today");
+
+    expect(await findBooking("11:00 – 11:30 AM, Ana")).toBeOnTheScreen();
+  });
+
+  it("opens the form of a time off", async () => {
+    const salon = await createSalon(server);
+    const range = { startAt: parseBerlinTime("2027-03-08 13:00"), endAt: parseBerlinTime("2027-03-08 15:00") };
+    await readBody(
+      salon.owner.api.post(`/staff/${salon.owner.staffId}/time-off`).send({ ...range, reason: "Dentist" }),
+    );
+    await renderCalendar(salon);
+
+    fireEvent.press(await screen.findByLabelText("Time off, Dentist, 1:00 – 3:00 PM, Ana"));
+
+    expect(await screen.findByDisplayValue("Dentist")).toBeOnTheScreen();
+  });
+});
+
+describe("dragging a booking", () => {
+  it("moves it to the nearest slot of another staff member", async () => {
+    const salon = await createSalon(server);
+    await createEmployee(salon);
+    const { id } = await renderBooking(salon);
+
+    await firePan(`drag-${id}`, { x: 400, y: 2 * DAY_HOUR_HEIGHT + 20 });
+
+    expect(await findBooking("1:15 – 1:45 PM, Ben")).toBeOnTheScreen();
+  });
+
+  it("moves it to another weekday in the week view", async () => {
+    const { id } = await renderBooking(await createSalon(server));
+    await pressControl("radio", "Week");
+    await findBooking("11:00 – 11:30 AM, Monday");
+
+    await firePan(`drag-${id}`, { x: 2 * WEEK_COLUMN_WIDTH });
+
+    expect(await findBooking("11:00 – 11:30 AM, Wednesday")).toBeOnTheScreen();
+  });
+
+  it("can be undone", async () => {
+    const { id } = await renderBooking(await createSalon(server));
+    await firePan(`drag-${id}`, { y: DAY_HOUR_HEIGHT });
+    await findBooking("12:00 – 12:30 PM, Ana");
+
+    await pressButton("Undo");
+
+    expect(await findBooking("11:00 – 11:30 AM, Ana")).toBeOnTheScreen();
+  });
+
+  it("moves it outside working hours after confirmation", async () => {
+    const { id } = await renderBooking(await createSalon(server));
+
+    await firePan(`drag-${id}`, { y: 7 * DAY_HOUR_HEIGHT });
+    await pressButton("Move anyway");
+
+    expect(await findBooking("6:00 – 6:30 PM, Ana, Outside hours")).toBeOnTheScreen();
+  });
+
+  it("is refused with the reason if the slot has just been taken", async () => {
+    const salon = await createSalon(server);
+    const { id } = await renderBooking(salon);
+    await createStaffBooking(salon, "2027-03-08 12:00");
+
+    await firePan(`drag-${id}`, { y: DAY_HOUR_HEIGHT });
+
+    expect(await screen.findByText("Ana already has a booking at that time.")).toBeOnTheScreen();
+    expect(await findBooking("11:00 – 11:30 AM, Ana")).toBeOnTheScreen();
+  });
+
+  it("prompts a reload if someone else has changed it", async () => {
+    const salon = await createSalon(server);
+    const { id, version } = await renderBooking(salon);
+    const pan = await startPan(`drag-${id}`);
+    await pan.moveBy({ y: DAY_HOUR_HEIGHT });
+    await readBody(
+      salon.owner.api.patch(`/bookings/${id}`).send({ version, startAt: parseBerlinTime("2027-03-08 15:00") }),
+    );
+
+    await pan.release();
+    await pressButton("Reload");
+
+    expect(await findBooking("3:00 – 3:30 PM, Ana")).toBeOnTheScreen();
+  });
+});
