@@ -89,7 +89,7 @@ describe("the prefetched days", () => {
     sendRequest.mockClear();
 
     const pan = await startPan(`drag-${booking.id}`);
-    await pan.moveBy({ y: 96 });
+    await pan.moveBy({ y: 134 });
     await pan.release();
 
     const listCalendarRequests = () => sendRequest.mock.calls.flat().filter(({ url }) => url.endsWith("/calendar"));
@@ -144,7 +144,7 @@ describe("a stored day with 20 staff and 300 bookings, while no request is answe
     const { id } = day.columns[0].bookings[4];
 
     const pan = await startPan(`drag-${id}`);
-    await pan.moveBy({ x: 300, y: 96 });
+    await pan.moveBy({ x: 300, y: 134 });
 
     expect(screen.getByText("Mon 12:00 – 12:30 PM · Staff3 is busy")).toBeOnTheScreen();
     expect(listRenderedValues("id")).toEqual([id]);

@@ -4,8 +4,9 @@ import { pressButton, pressControl, renderApp, server } from "@/dev/testing/rend
 import { startPan } from "@/dev/testing/start-pan";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 
-const DAY_HOUR_HEIGHT = 96;
-const WEEK_COLUMN_WIDTH = 100;
+// Jest's window is 750 points wide and has large system text.
+const DAY_HOUR_HEIGHT = 134;
+const WEEK_COLUMN_WIDTH = 97;
 
 async function renderCalendar({ owner }) {
   await renderApp(owner);
@@ -79,7 +80,7 @@ describe("dragging a booking", () => {
     await createEmployee(salon);
     const { id } = await renderBooking(salon);
 
-    await firePan(`drag-${id}`, { x: 400, y: 2 * DAY_HOUR_HEIGHT + 20 });
+    await firePan(`drag-${id}`, { x: 400, y: 2 * DAY_HOUR_HEIGHT + 25 });
 
     expect(await findBooking("1:15 – 1:45 PM, Ben")).toBeOnTheScreen();
   });
@@ -107,10 +108,10 @@ describe("dragging a booking", () => {
   it("moves it outside working hours after confirmation", async () => {
     const { id } = await renderBooking(await createSalon(server));
 
-    await firePan(`drag-${id}`, { y: 7 * DAY_HOUR_HEIGHT });
+    await firePan(`drag-${id}`, { y: 6 * DAY_HOUR_HEIGHT });
     await pressButton("Move anyway");
 
-    expect(await findBooking("6:00 – 6:30 PM, Ana, Outside hours")).toBeOnTheScreen();
+    expect(await findBooking("5:00 – 5:30 PM, Ana, Outside hours")).toBeOnTheScreen();
   });
 
   it("is refused with the reason if the slot has just been taken", async () => {
