@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { buildShift, createSalon, createStaffBooking, readBody, type TestSalon } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createShiftOverride, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { blockLiveUpdates } from "../support/live-updates";
 import { getButton, openApp, openTab, test } from "../support/test";
 
 async function createWorkingWeek({ owner }: TestSalon) {
@@ -39,6 +40,7 @@ test("weekly hours", async ({ page, server }) => {
   await getButton(page, "Done").tap();
   await page.getByRole("switch", { name: "Works on Wednesday" }).tap();
   await getButton(page, "Save").tap();
+  await getButton(page, "Keep editing").tap({ trial: true });
   await captureScreen(page, "hours/affected-bookings");
   await getButton(page, "Keep editing").tap();
   await getButton(page, /^Thursday/).tap();
@@ -75,14 +77,31 @@ test("time off and hours for one date", async ({ page, server }) => {
 
 test("weekly hours while loading, failing and offline", async ({ page, server }) => {
   const salon = await createSalon(server, { timeZone: "Pacific/Auckland" });
+  await blockLiveUpdates(page);
   await captureLoadingAndError(page, "hours/week", "**/hours", () => openBusinessRow(page, salon, /^Your hours/));
   await getButton(page, /^Every week is the same/).scrollIntoViewIfNeeded();
   await page.context().setOffline(true);
   await captureScreen(page, "hours/week-offline");
 });
 
+test("time off while loading, failing and affecting many bookings", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  for (const hour of [10, 11, 12, 13, 14, 15, 16]) await createStaffBooking(salon, `2027-03-09 ${hour}:00`);
+  await blockLiveUpdates(page);
+  await captureLoadingAndError(page, "hours/time-off", "**/time-off", () =>
+    openBusinessRow(page, salon, /^Your hours/),
+  );
+  await getButton(page, "Add time off").tap();
+  await getButton(page, "Save").tap();
+  await getButton(page, "Save anyway").tap({ trial: true });
+  await captureScreen(page, "hours/time-off-affected-bookings");
+  await getButton(page, /Tomorrow, 10:00 AM/).tap();
+  await captureScreen(page, "hours/affected-booking-detail");
+});
+
 test("closed days", async ({ page, server }) => {
   const salon = await createSalon(server);
+  await blockLiveUpdates(page);
   await captureLoadingAndError(page, "hours/closed", "**/closed-dates", () =>
     openBusinessRow(page, salon, /^Closed days/),
   );
