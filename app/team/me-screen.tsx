@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { BookingCodeBanner } from "@/app/business/booking-code-banner";
 import { TimeOffSection } from "@/app/hours/time-off-section";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
+import { TextsMenuRow } from "@/app/inbox/texts-menu-row";
 import { QueryContent } from "@/components/query-content";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
@@ -47,6 +48,7 @@ export function MeScreen(): ReactNode {
       <BookingCodeBanner />
       <ListGroup>
         <WorkingHoursMenuRow staffId={staffId} title="Working hours" />
+        <TextsMenuRow />
         {staffMemberQuery.currentData && <ContactMenuRow staffMember={staffMemberQuery.currentData} />}
       </ListGroup>
       <TimeOffSection staffId={staffId} />
