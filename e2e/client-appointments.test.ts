@@ -1,7 +1,8 @@
 import { createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
+import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { restartOffline } from "./support/client-booking";
-import { expect, getButton, openApp, test } from "./support/test";
+import { expect, getButton, openApp, openTab, test } from "./support/test";
 
 /** Returns a client with an appointment on Tuesday, 9 March at 09:00. The cutoff is 120 minutes. */
 async function createBookedClient(server) {
@@ -48,4 +49,22 @@ test("a cold start offline shows the upcoming appointment and saved places, with
   await getButton(page, "View details").tap();
   await expect(page.getByText("Tuesday, 9:00 – 9:30 AM")).toBeVisible();
   await expect(getButton(page, "Cancel")).toBeDisabled();
+});
+
+test("scrolling past the first 50 appointments loads the next page", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const client = await createUser(server);
+  const { clientId } = await createClientBooking(salon, client, "2027-03-08 14:00");
+  await createSeries(salon, "2027-03-09 09:00", {
+    clientId,
+    recurrence: { intervalWeeks: 1, weekdays: [2], visitCount: 50 },
+  });
+  await openApp(page, client);
+  await openTab(page, "Appointments");
+  await page.getByRole("heading", { name: "March 2027" }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    expect(await getButton(page, /^Cut, Tue, Feb 15/).isVisible()).toBe(true);
+  }).toPass();
 });

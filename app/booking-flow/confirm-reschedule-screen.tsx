@@ -12,7 +12,8 @@ import { showErrorToast } from "@/components/ui/toast";
 import { useNowMs } from "@/hooks/use-now";
 import { useUpdateBookingMutation } from "@/lib/api/bookings";
 import { getShortName } from "@/shared/format/text";
-import { ConfirmFooter, describeRefusal } from "./confirm-footer";
+import { ConfirmFooter } from "./confirm-footer";
+import { describeRefusal } from "./describe-refusal";
 import { StepHeader } from "./step-header";
 import { useConfirmStepNavigation } from "./use-confirm-step-navigation";
 

@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm";
 import { createClientUser } from "@/dev/testing/create-client-user";
 import {
   createBusiness,
@@ -10,6 +11,7 @@ import {
   setDailyHours,
 } from "@/dev/testing/fixtures";
 import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
+import { businesses } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { openTimeStep, restartOffline } from "../support/client-booking";
 import { blockLiveUpdates } from "../support/live-updates";
@@ -101,6 +103,9 @@ test("booking", async ({ page, server }) => {
   await getButton(page, "9:00 AM").tap();
   await getButton(page, "Confirm booking").tap();
   await captureScreen(page, "client/booked");
+  await page.evaluate(() => (window.fakeAdapters.deviceCalendar.result = "denied"));
+  await getButton(page, "Add to calendar").tap();
+  await captureScreen(page, "client/calendar-denied");
 });
 
 test("booking without a result", async ({ page, server }) => {
@@ -155,6 +160,23 @@ test("an appointment of another account", async ({ page, server }) => {
   await openAppLink(page, `/appointments/${booking.id}`);
   await getButton(page, "Go back").waitFor();
   await captureScreen(page, "client/appointment-not-found");
+});
+
+test("a business that closes", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const client = await createUser(server);
+  const booking = await createClientBooking(salon, client, "2027-03-09 09:00");
+  server.setNow(parseBerlinTime("2027-03-10 09:00"));
+  await openApp(page, client);
+  await openAppLink(page, `/appointments/${booking.id}`);
+  await getButton(page, "Book again").waitFor();
+  await captureScreen(page, "client/appointment-past");
+  await server.context.db.update(businesses).set({ active: false }).where(eq(businesses.id, salon.business.id));
+  await getButton(page, "Book again").tap();
+  await captureScreen(page, "client/step-2-closed-business");
+  await openAppLink(page, `/appointments/${booking.id}`);
+  await page.getByText("no longer takes bookings").waitFor();
+  await captureScreen(page, "client/appointment-closed-business");
 });
 
 test("link pages", async ({ page, server }) => {
