@@ -5,6 +5,7 @@ import { AddToCalendarButton } from "@/app/appointments/add-to-calendar-button";
 import { AppointmentSummary } from "@/app/appointments/appointment-summary";
 import { describeReminders } from "@/app/appointments/appointment-text";
 import type { ScreenProps } from "@/app/navigation/stack";
+import { PushOfferCard } from "@/app/notifications/push-offer-card";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
@@ -68,6 +69,7 @@ export function BookingSuccessScreen({ navigation, route }: ScreenProps<"Booking
           <Notice message="Your earlier try went through, so we didn’t book a second time." />
         )}
         <AppointmentSummary appointment={appointment} />
+        <PushOfferCard audience="client" />
       </View>
     </Screen>
   );
