@@ -54,6 +54,10 @@ describe("a cold start while requests time out", () => {
     await screen.findByLabelText(bookingLabel);
   });
 
+  it("waits at most 8 s for a response", () => {
+    expect(sendRequest).toHaveBeenLastCalledWith(expect.objectContaining({ timeout: 8000 }));
+  });
+
   it("states when the stored day was fetched", async () => {
     expect(await screen.findByText("You’re offline. Last updated Mar 7, 6:05 PM.")).toBeOnTheScreen();
   });

@@ -60,6 +60,34 @@ describe("the day view", () => {
     expect(await findBooking("11:00 – 11:30 AM, Ana")).toBeOnTheScreen();
   });
 
+  it("keeps its date while another tab is open", async () => {
+    await renderCalendar(await createSalon(server));
+    await pressControl("radio", "Tuesday, March 9");
+
+    await pressControl("tab", "Business");
+    await pressControl("tab", "Calendar");
+
+    expect(await screen.findByText("No bookings on Tuesday")).toBeOnTheScreen();
+  });
+
+  it("starts a new booking at the slot under the finger", async () => {
+    await renderCalendar(await createSalon(server));
+    const freeTime = await screen.findByLabelText("Free, 9:00 AM – 5:00 PM, Ana");
+
+    fireEvent(freeTime, "pressIn", { nativeEvent: { locationY: 3.6 * DAY_HOUR_HEIGHT } });
+    fireEvent.press(freeTime);
+
+    expect(await screen.findByText("12:30 PM")).toBeOnTheScreen();
+  });
+
+  it("starts a new booking at the start of the free time for a screen reader", async () => {
+    await renderBooking(await createSalon(server));
+
+    fireEvent(screen.getByLabelText("Free, 11:40 AM – 5:00 PM, Ana"), "accessibilityTap");
+
+    expect(await screen.findByText("11:40 AM")).toBeOnTheScreen();
+  });
+
   it("opens the form of a time off", async () => {
     const salon = await createSalon(server);
     const range = { startAt: parseBerlinTime("2027-03-08 13:00"), endAt: parseBerlinTime("2027-03-08 15:00") };

@@ -13,7 +13,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   function selectTab(route: (typeof state.routes)[number]): void {
     void selectionAsync();
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name);
+    // Returning to a tab keeps its parameters, such as the calendar's date. Pressing the active tab resets them.
+    const params = route === state.routes[state.index] ? undefined : route.params;
+    if (!event.defaultPrevented) navigation.navigate(route.name, params);
   }
 
   return (

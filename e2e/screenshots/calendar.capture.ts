@@ -64,6 +64,13 @@ test("calendar", async ({ page, server }) => {
   await openApp(page, (await createBusySalon(server)).owner);
   await openTab(page, "Calendar");
   await captureScreen(page, "calendar/day");
+  await getButton(page, /^Mia Kranz/).tap();
+  await captureScreen(page, "calendar/booking-detail");
+  await page.touchscreen.tap(195, 20);
+  await getButton(page, "Free, 12:30 – 1:15 PM, Ben").tap();
+  await page.getByText("12:45 PM").first().waitFor();
+  await getButton(page, "Close").tap();
+  await getButton(page, /^Eva Novak/).waitFor();
 
   const touch = await startBookingDrag(page, getButton(page, /^Eva Novak/));
   const target = await getCenter(getButton(page, /^Noor Haddad/));
