@@ -2,7 +2,7 @@ import type { AsyncStorageStatic } from "@react-native-async-storage/async-stora
 import { PERSISTED_STATE_PREFIX } from "@/lib/store/store-dependencies";
 import { cachedDaySchema, getDayKey, type CachedDay } from "./cached-day";
 
-export const CALENDAR_KEY_PREFIX = `${PERSISTED_STATE_PREFIX}calendar.`;
+const CALENDAR_KEY_PREFIX = `${PERSISTED_STATE_PREFIX}calendar.`;
 
 /** Android reads no value above 2 MB and stores 6 MB in all. A day with 300 bookings takes about 0.2 MB. */
 const MAX_DAY_BYTES = 1_500_000;
