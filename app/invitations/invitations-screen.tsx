@@ -4,13 +4,10 @@ import { ErrorState } from "@/components/ui/error-state";
 import { Header } from "@/components/ui/header";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
-import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
 import { useAccount } from "@/hooks/use-account";
-import { useAppDispatch } from "@/hooks/use-store";
 import { useGetAccountQuery } from "@/lib/api/account";
-import { setWorkspace } from "@/lib/store/session-slice";
 import { InvitationCard } from "./invitation-card";
 import { NoInvitationsState } from "./no-invitations-state";
 
@@ -28,16 +25,9 @@ function StaffFeatures(): ReactNode {
 }
 
 export function InvitationsScreen({ navigation }: ScreenProps<"Invitations">): ReactNode {
-  const dispatch = useAppDispatch();
-  const { invitations, memberships } = useAccount();
+  const { invitations } = useAccount();
   // The stored account can predate the invite whose link opened this screen.
   const { error, isFetching, refetch } = useGetAccountQuery(undefined, { refetchOnMountOrArgChange: true });
-  const joinedBusiness = memberships.filter(({ role }) => role === "staff").at(-1)?.business;
-
-  function openBusiness(businessId: string): void {
-    dispatch(setWorkspace({ type: "business", businessId }));
-    navigation.popToTop();
-  }
 
   function handleDeclined(): void {
     if (invitations.length === 1) navigation.goBack();
@@ -55,18 +45,7 @@ export function InvitationsScreen({ navigation }: ScreenProps<"Invitations">): R
       );
     }
     if (error) return <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;
-    return (
-      <>
-        {joinedBusiness && (
-          <Notice
-            icon="check-circle"
-            message={`You’re already on the team at ${joinedBusiness.name}.`}
-            action={{ label: "Open", onPress: () => openBusiness(joinedBusiness.id) }}
-          />
-        )}
-        <NoInvitationsState isChecking={isFetching} onCheckAgain={refetch} />
-      </>
-    );
+    return <NoInvitationsState isChecking={isFetching} onCheckAgain={refetch} />;
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -5,7 +6,29 @@ import { useAccount } from "@/hooks/use-account";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useAppDispatch } from "@/hooks/use-store";
 import { setPendingLink } from "@/lib/store/pending-link-slice";
+import { setWorkspace } from "@/lib/store/session-slice";
 import { signOut } from "@/lib/store/session-thunks";
+import type { Business } from "@/shared/schemas/business";
+
+function AlreadyJoinedState({ business }: { business: Business }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+
+  function openBusiness(): void {
+    dispatch(setWorkspace({ type: "business", businessId: business.id }));
+    navigation.goBack();
+  }
+
+  return (
+    <EmptyState
+      shape="people"
+      icon="check"
+      title="You’re already on the team"
+      message={`You’ve joined ${business.name}, and there’s no new invite for this address.`}
+      action={{ label: "Continue", onPress: openBusiness }}
+    />
+  );
+}
 
 interface NoInvitationsStateProps {
   isChecking: boolean;
@@ -15,7 +38,8 @@ interface NoInvitationsStateProps {
 export function NoInvitationsState({ isChecking, onCheckAgain }: NoInvitationsStateProps): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { user } = useAccount();
+  const { user, memberships } = useAccount();
+  const joinedBusiness = memberships.filter(({ role }) => role === "staff").at(-1)?.business;
 
   async function switchAccount(): Promise<void> {
     const shouldSignOut = await confirm({
@@ -30,13 +54,17 @@ export function NoInvitationsState({ isChecking, onCheckAgain }: NoInvitationsSt
 
   return (
     <>
-      <EmptyState
-        shape="people"
-        icon="mail-outline"
-        title="No invite for this address"
-        message={`You’re signed in as ${user.email}. Ask the owner to invite this address, or use the one that got the invite.`}
-        action={{ label: "Check again", icon: "refresh", isPending: isChecking, onPress: onCheckAgain }}
-      />
+      {joinedBusiness ? (
+        <AlreadyJoinedState business={joinedBusiness} />
+      ) : (
+        <EmptyState
+          shape="people"
+          icon="mail-outline"
+          title="No invite for this address"
+          message={`You’re signed in as ${user.email}. Ask the owner to invite this address, or use the one that got the invite.`}
+          action={{ label: "Check again", icon: "refresh", isPending: isChecking, onPress: onCheckAgain }}
+        />
+      )}
       <Button label="Use another email" variant="secondary" requiresNetwork onPress={switchAccount} />
     </>
   );

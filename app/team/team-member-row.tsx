@@ -20,6 +20,11 @@ interface TeamMemberRowProps {
   bookedFraction?: number;
 }
 
+/** Makes the spaces after the separator non-breaking, so that a narrow screen does not split `8 h` or `1:15 PM`. */
+function preventDetailWrap(summary: string): string {
+  return summary.replace(/· (.*)/, (_match, detail: string) => `· ${detail.replaceAll(" ", "\u00A0")}`);
+}
+
 export function TeamMemberRow({ staffMember, summary, bookedFraction }: TeamMemberRowProps): ReactNode {
   const navigation = useNavigation();
   const { id, name, title, colour, bookable } = staffMember;
@@ -46,7 +51,7 @@ export function TeamMemberRow({ staffMember, summary, bookedFraction }: TeamMemb
         )}
         {bookedFraction !== undefined && <ProgressBar fraction={bookedFraction} colour={colour} />}
         <Text variant="secondary" color="textSecondary">
-          {summary}
+          {preventDetailWrap(summary)}
         </Text>
       </View>
       <Icon name="chevron-right" color="textSecondary" />

@@ -7,8 +7,8 @@ import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
+import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { useToday } from "@/hooks/use-now";
-import { useGetCalendarQuery } from "@/lib/api/calendar";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { TeamList } from "./team-list";
 
@@ -16,7 +16,8 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
   const { businessId, business } = useMembership();
   const today = useToday(business.timeZone);
   const staffQuery = useListStaffQuery(businessId);
-  const calendarQuery = useGetCalendarQuery({ businessId, date: today, dayCount: 1 });
+  const calendar = useCalendarColumns(today);
+  const calendarQuery = { ...calendar, currentData: calendar.status === "ready" ? calendar.columns : undefined };
 
   function addEmployee(): void {
     navigation.navigate("AddEmployee");
@@ -40,7 +41,7 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
       <QueryContent query={staffQuery}>
         {({ items: team }) => (
           <QueryContent query={calendarQuery}>
-            {({ columns }) => (
+            {(columns) => (
               <>
                 <TeamList team={team} today={today} columns={columns} />
                 {team.length > 1 ? (

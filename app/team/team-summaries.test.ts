@@ -5,7 +5,7 @@ const TODAY = "2027-03-08";
 
 it.each([
   [["Cut"], "Cut"],
-  [["Cut", "Trim"], "Cut and Trim"],
+  [["Cut", "Trim"], "Cut, Trim"],
   [["Cut", "Trim", "Perm", "Colour"], "Cut, Trim and 2 more"],
 ])("summarizes the names %j as %j", (names, expectedSummary) => {
   expect(summarizeNames(names)).toBe(expectedSummary);

@@ -9,9 +9,9 @@ import { getStaffStatus } from "./staff-status";
 
 const MAX_LISTED_NAME_COUNT = 2;
 
-/** Returns `Cut`, `Cut and Trim` or `Cut, Trim and 3 more`. */
+/** Returns `Cut`, `Cut, Trim` or `Cut, Trim and 3 more`. */
 export function summarizeNames(names: string[]): string {
-  if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(" and ");
+  if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(", ");
   return `${names.slice(0, MAX_LISTED_NAME_COUNT).join(", ")} and ${names.length - MAX_LISTED_NAME_COUNT} more`;
 }
 

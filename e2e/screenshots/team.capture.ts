@@ -129,6 +129,9 @@ test("reassignment", async ({ page, server }) => {
   await getButton(page, /^Kai Mori/).tap();
   await captureScreen(page, "team/reassign-one");
   await getButton(page, "Close").tap();
+  await getButton(page, /^Tess Moran/).tap();
+  await captureScreen(page, "team/reassign-nobody-free");
+  await getButton(page, "Close").tap();
   await getButton(page, "Reassign all").tap();
   await captureScreen(page, "team/reassign-all");
   await getButton(page, "Close").tap();
@@ -143,10 +146,13 @@ test("me and invitations", async ({ page, server }) => {
   await openTab(page, "Me");
   await captureScreen(page, "team/me");
   await openAppLink(page, "/invite");
-  await captureScreen(page, "team/invitations-empty");
+  await captureScreen(page, "team/invitations-already-joined");
   await createStaffMember(await createSalon(server, { name: "Northside Barbers & Grooming Lounge" }), {
     email: ben.email,
   });
-  await getButton(page, "Check again").tap();
+  await page.reload();
   await captureScreen(page, "team/invitations");
+  await openApp(page, await createUser(server));
+  await openAppLink(page, "/invite");
+  await captureScreen(page, "team/invitations-empty");
 });

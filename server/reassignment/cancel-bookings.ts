@@ -1,6 +1,6 @@
 import type { UserRow } from "@/drizzle/schema";
-import { recordBookingChanges, type BookingChange } from "@/server/bookings/record-booking-changes";
-import { updateBookingRow } from "@/server/bookings/write-booking-row";
+import { recordBookingChanges } from "@/server/bookings/record-booking-changes";
+import { updateBookingStatuses } from "@/server/bookings/write-booking-row";
 import type { ServerContext } from "@/server/context";
 import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BookingBatch } from "@/shared/schemas/reassignment";
@@ -15,10 +15,8 @@ export async function cancelBookings(
 ): Promise<void> {
   const { business } = await requireEmployer(context.db, user, staffId);
   await runScheduleTransaction(context, business.id, async (transaction) => {
-    const changes: BookingChange[] = [];
-    for (const before of await loadBookingBatch(transaction, staffId, batch)) {
-      changes.push({ before, after: await updateBookingRow(transaction, before, { status: "cancelled" }) });
-    }
+    const rows = await loadBookingBatch(transaction, staffId, batch);
+    const changes = await updateBookingStatuses(transaction, rows, "cancelled");
     await recordBookingChanges(transaction, { type: "cancelled", changes, actorId: user.id });
   });
 }

@@ -1,10 +1,10 @@
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES } from "@/constants/theme";
-import { defineStyles } from "@/hooks/use-theme";
+import { useTheme } from "@/hooks/use-theme";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
 
 const COLOUR_NAMES: Record<(typeof STAFF_COLOURS)[number], string> = {
@@ -24,7 +24,7 @@ interface ColourSwatchesProps {
 }
 
 export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps): ReactNode {
-  const styles = useStyles();
+  const { tintAlpha } = useTheme();
 
   function selectColour(colour: string): void {
     void selectionAsync();
@@ -42,10 +42,13 @@ export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps
           onPress={() => selectColour(colour)}
           style={styles.cell}
         >
-          <View style={[styles.ring, colour === selectedColour && styles.selectedRing]}>
-            <View style={[styles.swatch, { backgroundColor: colour }]}>
-              {colour === selectedColour && <Icon name="check" size={20} color="onForest" />}
-            </View>
+          <View
+            style={[
+              styles.swatch,
+              { borderColor: colour, backgroundColor: colour === selectedColour ? colour : `${colour}${tintAlpha}` },
+            ]}
+          >
+            {colour === selectedColour && <Icon name="check" color="onForest" />}
           </View>
         </Touchable>
       ))}
@@ -53,10 +56,8 @@ export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps
   );
 }
 
-const useStyles = defineStyles((colors) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -4 },
-  cell: { width: "25%" },
-  ring: { height: SIZES.touchTarget, padding: 2, borderWidth: 2, borderRadius: RADII.card, borderColor: colors.card },
-  selectedRing: { borderColor: colors.text },
-  swatch: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.input },
-}));
+  cell: { width: "25%", height: SIZES.touchTarget, padding: 4 },
+  swatch: { flex: 1, alignItems: "center", justifyContent: "center", borderWidth: 2, borderRadius: RADII.pill },
+});

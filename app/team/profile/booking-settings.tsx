@@ -23,7 +23,7 @@ function BookableRow({ staffMember }: { staffMember: StaffMember }): ReactNode {
     <SwitchRow
       icon="event-available"
       title="Bookable"
-      subtitle={staffMember.bookable ? "Clients can book in the app" : "Hidden from clients"}
+      subtitle={staffMember.bookable ? "Shown to clients" : "Hidden from clients"}
       isOn={staffMember.bookable}
       isDisabled={!isOnline}
       onChange={handleChange}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { BookingRow } from "@/components/booking-row";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
+import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
@@ -37,6 +38,11 @@ export function ReassignSheet({ isOpen, onClose, staffId, bookings, actions }: R
     navigation.navigate("BookingDetail", { bookingId });
   }
 
+  function moveBooking(booking: ReassignableBooking): void {
+    onClose();
+    navigation.navigate("MoveBooking", { booking });
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -48,7 +54,14 @@ export function ReassignSheet({ isOpen, onClose, staffId, bookings, actions }: R
           <BookingRow booking={singleBooking} onPress={() => openBooking(singleBooking.id)} />
         </ListGroup>
       ) : (
-        <Text color="textSecondary">Each keeps its time. Any that they aren’t free for stay on the list.</Text>
+        <Text color="textSecondary">The times don’t change. Bookings that don’t fit stay on the list.</Text>
+      )}
+      {singleBooking?.freeColleagues.length === 0 && (
+        <Notice
+          tone="warning"
+          message="Nobody is free then."
+          action={{ label: "Find another time", onPress: () => moveBooking(singleBooking) }}
+        />
       )}
       <ReassignForm
         key={singleBooking?.id}

@@ -60,7 +60,6 @@ export function ReassignableBookingList({
         <ListGroupCell isFirst={index === 0} isLast={index === bookings.length - 1}>
           <BookingRow
             booking={booking}
-            subtitle={booking.serviceName}
             badge={team && buildAvailabilityBadge(booking, team.items)}
             onPress={() => onPressBooking(booking)}
           />
