@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -43,6 +44,11 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   // A copy, so that the cancellation carries the version that the user saw.
   const [bookingToCancel, setBookingToCancel] = useState<Booking | null>(null);
 
+  /** The sheet reports its dismissal after an animation, by when `goBack` could close a different screen. */
+  function removeRoute(): void {
+    navigation.dispatch({ ...StackActions.pop(), source: route.key, target: navigation.getState().key });
+  }
+
   function renderContent(): ReactNode {
     if (bookingToCancel)
       return <CancelBookingPanel booking={bookingToCancel} onClose={() => setBookingToCancel(null)} />;
@@ -53,7 +59,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
           icon="event-busy"
           title="This booking isn’t available"
           message="It may have been moved to someone else on the team."
-          action={{ label: "Close", variant: "secondary", onPress: navigation.goBack }}
+          action={{ label: "Close", variant: "secondary", onPress: removeRoute }}
         />
       );
     }
@@ -87,7 +93,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   }
 
   return (
-    <Sheet isOpen title="Booking" hasCustomHeader onClose={navigation.goBack}>
+    <Sheet isOpen title="Booking" hasCustomHeader onClose={removeRoute}>
       {renderContent()}
     </Sheet>
   );
