@@ -1,0 +1,118 @@
+import { screen } from "@testing-library/react-native";
+import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { createSeries } from "@/dev/testing/series-fixtures";
+
+const CLIENT = { name: "Tom Reyes", phone: "030 23125001" };
+
+/** Opens the detail of today's booking at 11:00 from the calendar. */
+async function renderDetail({ owner }) {
+  const adapters = await renderApp(owner);
+  await pressControl("tab", "Calendar");
+  await pressButton(/, Cut, 11:00 – 11:30 AM/);
+  return adapters;
+}
+
+async function createSalonWithBooking(overrides: object = { client: CLIENT }) {
+  const salon = await createSalon(server);
+  return { ...salon, booking: await createStaffBooking(salon, "2027-03-08 11:00", overrides) };
+}
+
+it("opens the SMS composer with the client's number", async () => {
+  const { smsComposer } = await renderDetail(await createSalonWithBooking());
+
+  await pressButton("Text Tom Reyes");
+
+  expect(smsComposer.composedMessages).toEqual([{ phone: "+493023125001", message: "" }]);
+});
+
+it("does not offer No-show before the start", async () => {
+  await renderDetail(await createSalonWithBooking());
+
+  await screen.findByText("You added the booking");
+
+  expect(screen.queryByRole("button", { name: "No-show" })).toBeNull();
+});
+
+it("moves a booking to a free slot", async () => {
+  await renderDetail(await createSalonWithBooking());
+
+  await pressButton("Move");
+  await pressButton("2:00 PM");
+  await pressButton("Move to 2:00 PM");
+
+  expect(await screen.findByText("You moved it from 11:00 AM")).toBeOnTheScreen();
+});
+
+it("moves a booking outside hours after asking", async () => {
+  await renderDetail(await createSalonWithBooking());
+
+  await pressButton("Move");
+  await pressButton("Choose any other time");
+  await pressButton("Time, 11:00 AM");
+  await pressControl("radio", "Hour 18");
+  await pressButton("Done");
+  await pressButton("Move to 6:00 PM");
+  await pressButton("Save anyway");
+
+  expect(await screen.findByText("Outside hours")).toBeOnTheScreen();
+});
+
+it("gives a walk-in a client", async () => {
+  await renderDetail(await createSalonWithBooking({}));
+
+  await pressButton("Edit booking");
+  await pressButton("New client");
+  await enterText("Name", "Noor Haddad");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: /^Profile of Noor Haddad/ })).toBeOnTheScreen();
+});
+
+it("shows an error under a duration that overlaps the next booking", async () => {
+  const salon = await createSalonWithBooking();
+  await createStaffBooking(salon, "2027-03-08 12:00");
+  await renderDetail(salon);
+
+  await pressButton("Edit booking");
+  await pressControl("radio", "Duration: 1 h");
+  await pressButton("Save");
+
+  expect(await screen.findByText(/^That runs into the next booking/)).toBeOnTheScreen();
+});
+
+it("prompts a reload if the booking changed during an edit", async () => {
+  const salon = await createSalonWithBooking();
+  await renderDetail(salon);
+  await pressButton("Edit booking");
+  await enterText("Price", "30");
+  await salon.owner.api.patch(`/bookings/${salon.booking.id}`).send({ version: 1, priceMinor: 4000 });
+
+  await pressButton("Save");
+  await pressButton("Reload");
+
+  expect(await screen.findByText("€40")).toBeOnTheScreen();
+});
+
+it("frees the time of a cancelled booking", async () => {
+  await renderDetail(await createSalonWithBooking());
+
+  await pressButton("Cancel booking");
+  await pressButton("Yes, cancel it");
+
+  expect(await screen.findByRole("button", { name: /^Free, 9:00 AM – 5:00 PM/ })).toBeOnTheScreen();
+});
+
+it("cancels a repeat visit and all that follow", async () => {
+  const salon = await createSalon(server);
+  const [first] = await createSeries(salon, "2027-03-01 11:00");
+  await renderDetail(salon);
+
+  await pressButton("Cancel booking");
+  await pressControl("radio", "This and all that follow, 2 visits, until Mon, Mar 15");
+  await pressButton("Yes, cancel 2 visits");
+  await screen.findByText("2 visits are cancelled.");
+
+  const { body } = await salon.owner.api.get(`/bookings/${first.id}/series`);
+  expect(body.items.map(({ status }) => status)).toEqual(["confirmed", "cancelled", "cancelled"]);
+});

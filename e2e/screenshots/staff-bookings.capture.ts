@@ -1,0 +1,129 @@
+import type { Page } from "@playwright/test";
+import {
+  createBusiness,
+  createClientBooking,
+  createEmployee,
+  createSalon,
+  createService,
+  createStaffBooking,
+  createUser,
+} from "@/dev/testing/fixtures";
+import { createSeries } from "@/dev/testing/series-fixtures";
+import { parseBerlinTime } from "@/dev/testing/test-time";
+import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { getButton, getTextbox, openApp, openTab, test } from "../support/test";
+
+const LONG_CLIENT = { name: "Maximiliane von Hohenzollern-Sigmaringen", phone: "030 23125002" };
+
+async function openBusyCalendar(page: Page, server) {
+  const salon = await createSalon(server);
+  const { api } = salon.owner;
+  await createEmployee(salon);
+  await createService(salon, { name: "Beard trim", durationMin: 20, bufferMin: 0, priceMinor: 1500 });
+  const colour = await createService(salon, {
+    name: "Full colour with toner, treatment and blow-dry",
+    durationMin: 90,
+    priceMinor: 12050,
+  });
+
+  const mia = await createUser(server, { phone: "+493023125001" });
+  const booking = await createClientBooking(salon, mia, "2027-03-08 14:00", {
+    note: "Keep the length, tidy the layers.",
+  });
+  await api.patch(`/bookings/${booking.id}`).send({ version: 1, startAt: parseBerlinTime("2027-03-08 11:20") });
+  const pastBooking = await createStaffBooking(salon, "2027-02-02 10:00", { clientId: booking.clientId });
+  await api.patch(`/bookings/${pastBooking.id}`).send({ version: 1, status: "completed" });
+  await createStaffBooking(salon, "2027-03-08 13:15");
+  await createStaffBooking(salon, "2027-03-15 12:00", { client: { name: "Tom Reyes" } });
+  const [visit] = await createSeries(salon, "2027-03-08 08:45", {
+    serviceId: colour.id,
+    client: LONG_CLIENT,
+    staffNote: "Pays for all three visits today.",
+    allowOutsideHours: true,
+  });
+  await api.patch(`/clients/${visit.clientId}`).send({ note: "Allergic to ammonia. Use the 6N formula." });
+
+  await openApp(page, salon.owner);
+  await openTab(page, "Calendar");
+  return salon;
+}
+
+test("booking detail", async ({ page, server }) => {
+  await openBusyCalendar(page, server);
+  await captureLoadingAndError(page, "bookings/detail", "**/bookings/*", () =>
+    getButton(page, /^Mia Kranz, Cut, 11:20 –/).tap(),
+  );
+  await captureScreen(page, "bookings/detail");
+  await getButton(page, "Move").tap();
+  await captureScreen(page, "bookings/move");
+  await getButton(page, "2:00 PM").tap();
+  await captureScreen(page, "bookings/move-confirm");
+  await getButton(page, "Move to 2:00 PM").tap();
+  await page.getByText("You moved it from 11:20 AM").waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, "bookings/detail-offline");
+});
+
+test("started repeat booking", async ({ page, server }) => {
+  await openBusyCalendar(page, server);
+  await getButton(page, /^Maximiliane.*8:45 – 10:15 AM, Ana/).tap();
+  await captureScreen(page, "bookings/detail-started");
+  await getButton(page, "Cancel booking").tap();
+  await page.getByRole("radio", { name: /^This and all/ }).tap();
+  await captureScreen(page, "bookings/cancel");
+  await getButton(page, "Keep booking").tap();
+  await getButton(page, "No-show").tap();
+  await captureScreen(page, "bookings/detail-no-show");
+});
+
+test("walk-in", async ({ page, server }) => {
+  await openBusyCalendar(page, server);
+  await getButton(page, /^Walk-in, Cut, 1:15 –/).tap();
+  await captureScreen(page, "bookings/detail-walk-in");
+  await getButton(page, "Edit booking").tap();
+  await captureScreen(page, "bookings/edit");
+});
+
+test("new booking from a slot", async ({ page, server }) => {
+  await openBusyCalendar(page, server);
+  await getButton(page, /^Free, 12:00/).tap({ position: { x: 20, y: 10 } });
+  await page.getByRole("radio", { name: /^Cut/ }).tap();
+  await captureScreen(page, "bookings/new");
+  await getTextbox(page, "Name or phone").fill("M");
+  await captureScreen(page, "bookings/new-search");
+  await getButton(page, /^Add “M”/).tap();
+  await getTextbox(page, "Phone (optional)").fill("01");
+  await getButton(page, "Book 12:00 PM").tap();
+  await captureScreen(page, "bookings/new-client");
+  await page.getByRole("switch", { name: "Repeat" }).tap();
+  await page.getByRole("checkbox", { name: "Saturday" }).tap();
+  await page.getByRole("checkbox", { name: /^Sat, Mar 27/ }).tap();
+  await captureScreen(page, "bookings/new-repeat");
+  await getButton(page, /^Book \d visits/).tap();
+  await captureScreen(page, "bookings/new-outside-hours");
+});
+
+test("new booking without a time", async ({ page, server }) => {
+  const salon = await openBusyCalendar(page, server);
+  for (const name of ["Perm", "Skin fade", "Updo"]) await createService(salon, { name, durationMin: 45 });
+  await getButton(page, "New booking").last().tap();
+  await captureScreen(page, "bookings/new-proposal");
+  await getButton(page, "See all free times").tap();
+  await captureScreen(page, "bookings/new-free-times");
+  await getButton(page, "4:30 PM").tap();
+  await getButton(page, "With Ana").tap();
+  await captureScreen(page, "bookings/new-staff");
+  await page.getByRole("radio", { name: /^Ben Adler/ }).tap();
+  await page.context().setOffline(true);
+  await captureScreen(page, "bookings/new-offline");
+});
+
+test("new booking without services", async ({ page, server }) => {
+  const { owner } = await createBusiness(server);
+  await captureLoadingAndError(page, "bookings/new", "**/services", async () => {
+    await openApp(page, owner);
+    await openTab(page, "Calendar");
+    await getButton(page, "New booking").last().tap();
+  });
+  await captureScreen(page, "bookings/new-no-services");
+});

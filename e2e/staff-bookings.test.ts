@@ -1,0 +1,108 @@
+import type { Page } from "@playwright/test";
+import { buildEmail, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
+import { waitForJobs } from "@/dev/testing/jobs";
+import { formatSlotTimes } from "@/dev/testing/test-time";
+import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
+
+async function openCalendar(page: Page, { owner }: TestSalon) {
+  await openApp(page, owner);
+  await openTab(page, "Calendar");
+}
+
+/** Takes two taps: today's 9:00 slot, then the service. */
+async function selectSlotAndService(page: Page) {
+  await getButton(page, /^Free, 9:00/).tap({ position: { x: 20, y: 4 } });
+  await page.getByRole("radio", { name: /^Cut/ }).tap();
+}
+
+async function listBookings({ owner, business }: TestSalon) {
+  const { body } = await owner.api.get(`/businesses/${business.id}/calendar?date=2027-03-08&dayCount=42`);
+  return body.columns.flatMap((column) => column.bookings);
+}
+
+test("a walk-in takes three taps from the calendar", async ({ page, server }) => {
+  await openCalendar(page, await createSalon(server));
+
+  await selectSlotAndService(page);
+  await getButton(page, "Book 9:00 AM").tap();
+
+  await expect(getButton(page, "Walk-in, Cut, 9:00 – 9:30 AM, Ana")).toBeVisible();
+});
+
+test("a phone client is found by their number and booked", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-01 09:00", { client: { name: "Tom Reyes", phone: "030 23125001" } });
+  await openCalendar(page, salon);
+
+  await selectSlotAndService(page);
+  await getTextbox(page, "Name or phone").fill("030 2312");
+  await getButton(page, "Tom Reyes, 030 23125001").tap();
+  await getButton(page, "Book 9:00 AM").tap();
+
+  await expect(getButton(page, "Tom Reyes, Cut, 9:00 – 9:30 AM, Ana")).toBeVisible();
+});
+
+test("a retry after a lost response books once", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await openCalendar(page, salon);
+  await selectSlotAndService(page);
+  await page.route("**/bookings", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, "Book 9:00 AM").tap();
+  await page.getByText("Can’t reach Dayleaf").waitFor();
+
+  await getButton(page, "Book 9:00 AM").tap();
+
+  await expect(page.getByText("Booked for Mon, Mar 8 at 9:00 AM.")).toBeVisible();
+  expect(formatSlotTimes((await listBookings(salon)).map(({ startAt }) => startAt))).toEqual(["09:00"]);
+});
+
+test("a no-show counts against the client until it is undone", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 10:00", { client: { name: "Tom Reyes" } });
+  await openCalendar(page, salon);
+  await getButton(page, "Tom Reyes, Cut, 10:00 – 10:30 AM, Ana").tap();
+  const detail = page.getByRole("dialog", { name: "Booking" });
+
+  await getButton(page, "No-show").tap();
+  await expect(detail).toContainText("1 no-show");
+  await getButton(page, "Undo no-show").tap();
+
+  await expect(detail).toContainText("You set it back to confirmed");
+  await expect(detail).not.toContainText("1 no-show");
+});
+
+test("a cancellation with the notification switched off sends no email", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const client = { name: "Tom Reyes", email: buildEmail() };
+  await createStaffBooking(salon, "2027-03-08 11:00", { client, notifyClient: false });
+  await openCalendar(page, salon);
+  await getButton(page, "Tom Reyes, Cut, 11:00 – 11:30 AM, Ana").tap();
+
+  await getButton(page, "Cancel booking").tap();
+  await page.getByRole("switch", { name: "Notify Tom" }).tap();
+  await getButton(page, "Yes, cancel it").tap();
+  await page.getByText("The booking is cancelled.").waitFor();
+
+  await waitForJobs(server);
+  expect(server.mailbox.listEmails(client.email)).toEqual([]);
+});
+
+test("a twice-weekly client is booked for six weeks in one form", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await openCalendar(page, salon);
+
+  await selectSlotAndService(page);
+  await getButton(page, "New client").tap();
+  await getTextbox(page, "Name").fill("Noor Haddad");
+  await page.getByRole("switch", { name: "Repeat" }).tap();
+  await page.getByRole("checkbox", { name: "Thursday" }).tap();
+  await page.getByRole("radio", { name: "Ends after: 12 visits" }).tap();
+  await getButton(page, "Book 12 visits").tap();
+  await page.getByText("Booked 12 visits").waitFor();
+
+  const bookings = await listBookings(salon);
+  expect(bookings.map(({ startAt }) => startAt.slice(5, 10)).join(" ")).toBe(
+    "03-08 03-11 03-15 03-18 03-22 03-25 03-29 04-01 04-05 04-08 04-12 04-15",
+  );
+  expect(bookings).toMatchObject(Array(12).fill({ clientName: "Noor Haddad" }));
+});
