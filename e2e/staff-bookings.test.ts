@@ -71,6 +71,22 @@ test("a no-show counts against the client until it is undone", async ({ page, se
   await expect(detail).not.toContainText("1 no-show");
 });
 
+test("offline, the detail shows the cached booking with its actions disabled", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 11:00", { staffNote: "Bring the clippers" });
+  await openCalendar(page, salon);
+  const booking = getButton(page, /^Walk-in, Cut, 11:00 – 11:30 AM/);
+  await booking.waitFor();
+  await page.context().setOffline(true);
+
+  await booking.tap();
+
+  await expect(page.getByRole("dialog", { name: "Booking" })).toContainText("Bring the clippers");
+  for (const name of ["Move", "Book again", "Edit booking", "Cancel booking"]) {
+    await expect(getButton(page, name)).toBeDisabled();
+  }
+});
+
 test("a cancellation with the notification switched off sends no email", async ({ page, server }) => {
   const salon = await createSalon(server);
   const client = { name: "Tom Reyes", email: buildEmail() };

@@ -24,6 +24,7 @@ import { NotifyClientSwitch } from "./notify-client-switch";
 import { SlotChips } from "./slot-chips";
 import { StaffSlotPicker } from "./staff-slot-picker";
 import { useBookingUpdate } from "./use-booking-update";
+import { useClientHasEmail } from "./use-client-has-email";
 
 function getMoveErrorMessage(error: unknown): string {
   return isApiError(error, "slot_taken")
@@ -38,6 +39,7 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
   const { timeZone } = business;
   const staffQuery = useListStaffQuery(business.id);
   const { saveChanges, pendingChanges } = useBookingUpdate(booking);
+  const hasEmail = useClientHasEmail(booking.id);
 
   const currentSlot: SlotSelection = { startAt: booking.startAt, staffId: booking.staffId };
   const [target, setTarget] = useState(currentSlot);
@@ -98,7 +100,12 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
         </Text>
         {booking.clientName ? (
           <ListGroup>
-            <NotifyClientSwitch clientName={booking.clientName} isOn={notifyClient} onChange={setNotifyClient} />
+            <NotifyClientSwitch
+              clientName={booking.clientName}
+              hasEmail={hasEmail}
+              isOn={notifyClient}
+              onChange={setNotifyClient}
+            />
           </ListGroup>
         ) : null}
         <Button

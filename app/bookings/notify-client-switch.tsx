@@ -4,16 +4,23 @@ import { getShortName } from "@/shared/format/text";
 
 interface NotifyClientSwitchProps {
   clientName: string;
+  hasEmail?: boolean;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function NotifyClientSwitch({ clientName, isOn, onChange }: NotifyClientSwitchProps): ReactNode {
+export function NotifyClientSwitch({
+  clientName,
+  hasEmail = true,
+  isOn,
+  onChange,
+}: NotifyClientSwitchProps): ReactNode {
+  const channelHint = hasEmail ? "By email or in the app" : "No email saved. Call or text them too.";
   return (
     <SwitchRow
       icon={isOn ? "notifications" : "notifications-off"}
       title={`Notify ${getShortName(clientName) || "the client"}`}
-      subtitle={isOn ? "By email or app, if they have either" : "No message about this change"}
+      subtitle={isOn ? channelHint : "No message is sent"}
       isOn={isOn}
       onChange={onChange}
     />

@@ -1,5 +1,5 @@
 import { selectionAsync } from "expo-haptics";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import type { IconName } from "@/constants/icon-name";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
@@ -67,10 +67,11 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** One line of chips that scrolls sideways, through the page margins. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+export function ChipScroller({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ import {
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, getTextbox, openApp, openTab, test } from "../support/test";
+import { expect, getButton, getTextbox, openApp, openTab, test } from "../support/test";
 
 const LONG_CLIENT = { name: "Maximiliane von Hohenzollern-Sigmaringen", phone: "030 23125002" };
 
@@ -54,14 +54,23 @@ test("booking detail", async ({ page, server }) => {
     getButton(page, /^Mia Kranz, Cut, 11:20 –/).tap(),
   );
   await captureScreen(page, "bookings/detail");
+  await page.context().setOffline(true);
+  await captureScreen(page, "bookings/detail-offline");
+});
+
+test("move", async ({ page, server }) => {
+  await openBusyCalendar(page, server);
+  await getButton(page, /^Mia Kranz, Cut, 11:20 –/).tap();
+  await expect(getButton(page, "Cancel booking")).toBeInViewport({ ratio: 1 });
   await getButton(page, "Move").tap();
   await captureScreen(page, "bookings/move");
   await getButton(page, "2:00 PM").tap();
   await captureScreen(page, "bookings/move-confirm");
   await getButton(page, "Move to 2:00 PM").tap();
   await page.getByText("You moved it from 11:20 AM").waitFor();
-  await page.context().setOffline(true);
-  await captureScreen(page, "bookings/detail-offline");
+  await captureScreen(page, "bookings/detail-moved");
+  await getButton(page, /^Profile of Mia/).tap();
+  await captureScreen(page, "bookings/detail-to-profile");
 });
 
 test("started repeat booking", async ({ page, server }) => {

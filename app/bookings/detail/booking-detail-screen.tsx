@@ -71,7 +71,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
       <>
         <ClientHeader booking={booking} client={detail?.client} />
         {!isOnline && (
-          <Notice tone="warning" icon="cloud-off" title="You’re offline." message="Reconnect to change this booking." />
+          <Notice tone="warning" icon="cloud-off" title="You’re offline." message="Reconnect to make changes." />
         )}
         <BookingSummary booking={booking} clientNote={detail?.client?.note} />
         {detail && <BookingHistory booking={detail} />}

@@ -34,6 +34,15 @@ it("does not offer No-show before the start", async () => {
   expect(screen.queryByRole("button", { name: "No-show" })).toBeNull();
 });
 
+it("books the same client and service again at the next free time", async () => {
+  await renderDetail(await createSalonWithBooking());
+
+  await pressButton("Book again");
+  await pressButton("Book 11:45 AM");
+
+  expect(await screen.findByRole("button", { name: /^Tom Reyes, Cut, 11:45 AM –/ })).toBeOnTheScreen();
+});
+
 it("moves a booking to a free slot", async () => {
   await renderDetail(await createSalonWithBooking());
 

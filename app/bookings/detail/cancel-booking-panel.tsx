@@ -14,6 +14,7 @@ import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { formatStart } from "../format-start";
 import { NotifyClientSwitch } from "../notify-client-switch";
+import { useClientHasEmail } from "../use-client-has-email";
 import { useStaleBookingPrompt } from "../use-stale-booking-prompt";
 import { useSeriesVisits } from "./use-series-visits";
 
@@ -27,6 +28,7 @@ export function CancelBookingPanel({ booking, onClose }: CancelBookingPanelProps
   const navigation = useNavigation();
   const { timeZone } = useMembership().business;
   const promptReload = useStaleBookingPrompt();
+  const hasEmail = useClientHasEmail(booking.id);
   const singleCancellation = useCancelBookingMutation();
   const seriesCancellation = useCancelFollowingBookingsMutation();
   const [includesFollowing, setIncludesFollowing] = useState(false);
@@ -78,7 +80,12 @@ export function CancelBookingPanel({ booking, onClose }: CancelBookingPanelProps
       )}
       {clientName ? (
         <ListGroup>
-          <NotifyClientSwitch clientName={clientName} isOn={notifyClient} onChange={setNotifyClient} />
+          <NotifyClientSwitch
+            clientName={clientName}
+            hasEmail={hasEmail}
+            isOn={notifyClient}
+            onChange={setNotifyClient}
+          />
         </ListGroup>
       ) : null}
       <Button

@@ -59,7 +59,7 @@ export function ClientHeader({ booking: { clientId, clientName }, client }: Clie
         <Avatar name={clientName} size={SIZES.touchTarget} />
         <View style={styles.fill}>
           <View style={styles.nameRow}>
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
+            <Text variant="heading" numberOfLines={3} style={styles.name}>
               {clientName}
             </Text>
             <Icon name="chevron-right" size={20} color="textSecondary" />
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   identity: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, minHeight: SIZES.touchTarget },
   fill: { flex: 1 },
   nameRow: { flexDirection: "row", alignItems: "center" },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -7,6 +7,7 @@ import { durationMinSchema } from "@/shared/schemas/service";
 /** `kind` selects the fields that apply. The others keep their text, so that changing `kind` loses no input. */
 export interface ClientValues {
   kind: "walkIn" | "existing" | "new";
+  searchText: string;
   existing: { id: string; name: string };
   name: string;
   phone: string;
@@ -31,7 +32,12 @@ export interface BookingFormOutput {
 }
 
 const clientChoiceSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("walkIn") }).transform(() => ({})),
+  z
+    .object({
+      kind: z.literal("walkIn"),
+      searchText: z.string().trim().max(0, "Choose a client below, or add a new one"),
+    })
+    .transform(() => ({})),
   z
     .object({ kind: z.literal("existing"), existing: z.object({ id: z.string() }) })
     .transform(({ existing }) => ({ clientId: existing.id })),
@@ -50,7 +56,7 @@ export function buildBookingFormSchema(currency: string): z.ZodType<BookingFormO
 
 export function buildClientValues(existing?: ClientValues["existing"]): ClientValues {
   const kind = existing ? "existing" : "walkIn";
-  return { kind, existing: existing ?? { id: "", name: "" }, name: "", phone: "", email: "" };
+  return { kind, searchText: "", existing: existing ?? { id: "", name: "" }, name: "", phone: "", email: "" };
 }
 
 /** Returns null for a walk-in. */

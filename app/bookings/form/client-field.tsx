@@ -22,10 +22,15 @@ function classifySearchText(searchText: string): "name" | "phone" | "email" {
 /** Chooses between a walk-in, an existing client and a new one. */
 export function ClientField(): ReactNode {
   const { country } = useMembership().business;
-  const { control, setValue, setFocus } = useFormContext<BookingFormValues>();
+  const { control, resetField, setValue, setFocus } = useFormContext<BookingFormValues>();
   const { value: kind, onChange: setKind } = useController({ control, name: "client.kind" }).field;
   const { value: existing, onChange: setExisting } = useController({ control, name: "client.existing" }).field;
-  const changeAction = { label: "Change", accessibilityLabel: "Change client", onPress: () => setKind("walkIn") };
+  const changeAction = { label: "Change", accessibilityLabel: "Change client", onPress: clearClient };
+
+  function clearClient(): void {
+    resetField("client.searchText");
+    setKind("walkIn");
+  }
 
   function selectClient({ id, name }: Client): void {
     setExisting({ id, name });

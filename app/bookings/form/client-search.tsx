@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { useController, useFormContext } from "react-hook-form";
 import { QueryContent } from "@/components/query-content";
 import { Avatar } from "@/components/ui/avatar";
 import { Chip, ChipScroller } from "@/components/ui/chip";
+import { FieldError } from "@/components/ui/field";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
@@ -12,6 +14,7 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useListClientsInfiniteQuery } from "@/lib/api/clients";
 import { formatPhone } from "@/lib/format/phone";
 import { MAX_CLIENT_QUERY_LENGTH, type Client } from "@/shared/schemas/client";
+import type { BookingFormValues } from "./booking-form-schema";
 
 const MAX_VISIBLE_CLIENT_COUNT = 6;
 
@@ -26,7 +29,9 @@ interface ClientSearchProps {
 /** Shows recent clients until the user types, and then the matches. */
 export function ClientSearch({ onSelect, onAdd }: ClientSearchProps): ReactNode {
   const { businessId, business } = useMembership();
-  const [inputText, setInputText] = useState("");
+  const { control } = useFormContext<BookingFormValues>();
+  const { field, fieldState } = useController({ control, name: "client.searchText" });
+  const { ref, value: inputText, onChange: setInputText } = field;
   const searchText = inputText.trim();
   const debouncedText = useDebouncedValue(searchText);
   const recentQuery = useListClientsInfiniteQuery({ businessId, sort: "recent" });
@@ -63,11 +68,14 @@ export function ClientSearch({ onSelect, onAdd }: ClientSearchProps): ReactNode 
   return (
     <>
       <SearchInput
+        ref={ref}
+        isInvalid={fieldState.invalid}
         label="Name or phone"
         maxLength={MAX_CLIENT_QUERY_LENGTH}
         value={inputText}
         onChangeText={setInputText}
       />
+      <FieldError message={fieldState.error?.message} />
       {searchText ? (
         <QueryContent query={{ ...searchQuery, currentData: matches }} skeleton={<SkeletonRows rowCount={2} />}>
           {renderMatches}

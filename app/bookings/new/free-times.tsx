@@ -2,7 +2,6 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
 import { Sheet } from "@/components/ui/sheet";
@@ -10,25 +9,17 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useGetAvailabilityQuery } from "@/lib/api/availability";
-import { formatTime } from "@/lib/format/time";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Service } from "@/shared/schemas/service";
 import type { PublicStaffMember } from "@/shared/schemas/staff";
 import { StaffSlotPicker } from "../staff-slot-picker";
-
-const NEARBY_SLOT_COUNT = 12;
+import { FreeTimeChips } from "./free-time-chips";
 
 interface FreeTimesProps {
   service: Service;
   slot: SlotSelection;
   staffMembers: PublicStaffMember[];
   onSelect: (slot: SlotSelection) => void;
-}
-
-/** Starts one slot before `startAt`, so that the chosen time is in view without scrolling. */
-function listNearbySlots(slots: string[], startAt: string): string[] {
-  const firstIndex = Math.max(0, slots.filter((slot) => slot < startAt).length - 1);
-  return slots.slice(firstIndex, firstIndex + NEARBY_SLOT_COUNT);
 }
 
 /** Offers the free times around `slot` as chips, and those of every date in a sheet. */
@@ -61,16 +52,11 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
     }
     if (slots.length === 0) return <Notice tone="neutral" icon="event-busy" message="No free times on this day." />;
     return (
-      <ChipScroller key={slot.startAt}>
-        {listNearbySlots(slots, slot.startAt).map((startAt) => (
-          <Chip
-            key={startAt}
-            label={formatTime(startAt, business.timeZone)}
-            isSelected={startAt === slot.startAt}
-            onPress={() => onSelect({ startAt, staffId })}
-          />
-        ))}
-      </ChipScroller>
+      <FreeTimeChips
+        slots={slots}
+        selectedStartAt={slot.startAt}
+        onSelect={(startAt) => onSelect({ startAt, staffId })}
+      />
     );
   }
 

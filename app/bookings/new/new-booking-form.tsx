@@ -26,6 +26,7 @@ import { ServiceList } from "./service-list";
 import { useBookingCreation } from "./use-booking-creation";
 import { useNewBookingSlot } from "./use-new-booking-slot";
 import { useSeriesPlan } from "./use-series-plan";
+import { useSlotConflicts } from "./use-slot-conflicts";
 
 interface NewBookingFormProps {
   params: StackParamList["NewBooking"];
@@ -68,10 +69,12 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
   useUnsavedChangesGuard({ isDirty: Object.keys(dirtyFields).length > 0, isSubmitting });
 
   const service = applyOverrides(baseService, durationMin, priceText);
-  const { slot, isProposalPending, changeSlot } = useNewBookingSlot(params, service);
+  const { slot, isStartProposed, isProposalPending, changeSlot } = useNewBookingSlot(params, service);
   const seriesPlan = useSeriesPlan(recurrenceValues, service, slot);
   const isPreviewPending = seriesPlan !== null && !seriesPlan.visitsQuery.currentData;
   const isInitialSlot = slot.startAt === params.startAt && slot.staffId === params.staffId;
+  const findConflict = useSlotConflicts(slot);
+  const isOverlapping = selectedService !== undefined && findConflict(service)?.code === "slot_taken";
 
   function selectService(nextService: Service): void {
     setServiceId(nextService.id);
@@ -110,7 +113,7 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
         }
       >
         <SlotChips slot={slot} staffMembers={staffMembers} onChange={changeSlot} />
-        {!isInitialSlot && (
+        {(!isInitialSlot || isOverlapping) && (
           <FreeTimes service={service} slot={slot} staffMembers={staffMembers} onSelect={changeSlot} />
         )}
         <SectionLabel label="Service" />
@@ -118,6 +121,8 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
           services={services}
           selectedService={selectedService && service}
           slot={slot}
+          isStartProposed={isStartProposed}
+          findConflict={findConflict}
           onSelect={selectService}
         />
         <SectionLabel label="Client" />

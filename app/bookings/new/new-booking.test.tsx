@@ -20,6 +20,15 @@ it("explains why a service does not fit", async () => {
   expect(screen.getByRole("radio", { name: "Cut, 30 min · ends 9:30 AM, €25" })).toBeOnTheScreen();
 });
 
+it("names the buffer if only that does not fit", async () => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 09:30");
+
+  await renderNewBooking(salon.owner);
+
+  expect(await screen.findByText("No room for its 10 min buffer")).toBeOnTheScreen();
+});
+
 it("proposes the next time at which the selected service fits", async () => {
   const salon = await createSalon(server);
   await createService(salon, { name: "Colour", durationMin: 90 });
@@ -55,6 +64,16 @@ it("creates a client from the search text", async () => {
   await pressButton("Book 9:00 AM");
 
   expect(await screen.findByRole("button", { name: /^Tom Reyes, Cut, 9:00/ })).toBeOnTheScreen();
+});
+
+it("does not book a walk-in while a name is in the search field", async () => {
+  await renderNewBooking((await createSalon(server)).owner);
+
+  await pressControl("radio", /^Cut/);
+  await enterText("Name or phone", "Tom Reyes");
+  await pressButton("Book 9:00 AM");
+
+  expect(await screen.findByText("Choose a client below, or add a new one")).toBeOnTheScreen();
 });
 
 it("shows an error under an incomplete phone number", async () => {
@@ -112,6 +131,15 @@ it("skips a repeat visit whose time is taken", async () => {
   await pressButton("Book 5 visits");
 
   expect(await screen.findByText("Booked 5 visits from Mon, Mar 8 at 9:00 AM.")).toBeOnTheScreen();
+});
+
+it("blocks the time instead of booking it", async () => {
+  await renderNewBooking((await createSalon(server)).owner);
+
+  await pressButton("Block this time");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: /^Time off, 9:00/ })).toBeOnTheScreen();
 });
 
 it("offers to add a service to a business without any", async () => {

@@ -4,12 +4,10 @@ import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
-import { useMembership } from "@/hooks/use-account";
-import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { normalizeSearchText } from "@/shared/input/search-text";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Service } from "@/shared/schemas/service";
 import { ServiceOption } from "./service-option";
+import type { FindSlotConflict } from "./use-slot-conflicts";
 
 /** Keeps the client field on the first screenful. */
 const COLLAPSED_SERVICE_COUNT = 5;
@@ -20,19 +18,23 @@ interface ServiceListProps {
   /** Has the duration and price that the user entered. */
   selectedService: Service | undefined;
   slot: SlotSelection;
+  isStartProposed: boolean;
+  findConflict: FindSlotConflict;
   onSelect: (service: Service) => void;
 }
 
 /** Lists the services that the slot's staff member offers, and the rest on request. */
-export function ServiceList({ services, selectedService, slot, onSelect }: ServiceListProps): ReactNode {
-  const { business } = useMembership();
+export function ServiceList({
+  services,
+  selectedService,
+  slot,
+  isStartProposed,
+  findConflict,
+  onSelect,
+}: ServiceListProps): ReactNode {
   const { startAt, staffId } = slot;
   const [isExpanded, setIsExpanded] = useState(false);
   const [searchText, setSearchText] = useState("");
-  const date = toLocalDate(Date.parse(startAt), business.timeZone);
-  // A booking can run past midnight.
-  const calendar = useCalendarColumns(date, 2, staffId);
-  const columns = calendar.status === "ready" ? calendar.columns : undefined;
 
   function listVisibleServices(): Service[] {
     if (isExpanded)
@@ -48,7 +50,9 @@ export function ServiceList({ services, selectedService, slot, onSelect }: Servi
     if (service.id !== selectedService?.id) onSelect(service);
   }
 
-  const visibleServices = listVisibleServices();
+  const visibleServices = listVisibleServices().map((service) =>
+    service.id === selectedService?.id ? selectedService : service,
+  );
   return (
     <>
       {isExpanded && services.length >= MIN_SEARCHABLE_SERVICE_COUNT && (
@@ -58,10 +62,11 @@ export function ServiceList({ services, selectedService, slot, onSelect }: Servi
         {visibleServices.map((service) => (
           <ServiceOption
             key={service.id}
-            service={service.id === selectedService?.id ? selectedService : service}
+            service={service}
             startAt={startAt}
-            columns={columns}
-            isSelected={service.id === selectedService?.id}
+            isStartProposed={isStartProposed}
+            conflict={findConflict(service)}
+            isSelected={service === selectedService}
             onPress={() => selectService(service)}
           />
         ))}

@@ -10,33 +10,39 @@ import { useMembership } from "@/hooks/use-account";
 import { formatPrice } from "@/lib/format/price";
 import { formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
-import { getOccupiedInterval } from "@/shared/scheduling/schedule";
-import type { CalendarColumn } from "@/shared/schemas/calendar";
 import type { Service } from "@/shared/schemas/service";
-import { describeSlotConflict } from "./describe-slot-conflict";
+import type { SlotConflict } from "./describe-slot-conflict";
 
 interface ServiceOptionProps {
   service: Service;
   startAt: string;
-  /** The staff member's calendar from the date of `startAt` on. Undefined while it loads. */
-  columns: CalendarColumn[] | undefined;
+  /** True if selecting the service moves the start to a time at which it fits. */
+  isStartProposed: boolean;
+  conflict: SlotConflict | null;
   isSelected: boolean;
   onPress: () => void;
 }
 
 /** A service that does not fit stays selectable, since the user can then shorten it or choose another time. */
-export function ServiceOption({ service, startAt, columns, isSelected, onPress }: ServiceOptionProps): ReactNode {
+export function ServiceOption({
+  service,
+  startAt,
+  isStartProposed,
+  conflict,
+  isSelected,
+  onPress,
+}: ServiceOptionProps): ReactNode {
   const { timeZone } = useMembership().business;
-  const conflict =
-    columns && describeSlotConflict(columns, getOccupiedInterval(Date.parse(startAt), service), timeZone);
-  const isTaken = conflict?.code === "slot_taken";
+  const blockingConflict = isStartProposed ? null : conflict;
+  const isTaken = blockingConflict?.code === "slot_taken";
   const isDimmed = isTaken && !isSelected;
   const textColor = isDimmed ? "textSecondary" : "text";
   const conflictColor = isTaken ? "danger" : "warning";
   const unselectedIcon = isTaken ? "block" : "radio-button-unchecked";
 
-  const endLabel = formatTime(addMinutes(startAt, service.durationMin).getTime(), timeZone);
-  const lengthLabel = `${formatDuration(service.durationMin)} · ends ${endLabel}`;
+  const endTime = formatTime(addMinutes(startAt, service.durationMin).getTime(), timeZone);
+  const endLabel = isStartProposed && conflict ? "needs a later start" : `ends ${endTime}`;
+  const lengthLabel = `${formatDuration(service.durationMin)} · ${endLabel}`;
   const priceLabel = formatPrice(service.priceMinor, service.currency);
 
   function handlePress(): void {
@@ -47,7 +53,7 @@ export function ServiceOption({ service, startAt, columns, isSelected, onPress }
   return (
     <Touchable
       role="radio"
-      label={[service.name, lengthLabel, conflict?.reason, priceLabel].filter(Boolean).join(", ")}
+      label={[service.name, lengthLabel, blockingConflict?.reason, priceLabel].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       onPress={handlePress}
       style={styles.row}
@@ -66,9 +72,9 @@ export function ServiceOption({ service, startAt, columns, isSelected, onPress }
             {lengthLabel}
           </Text>
         )}
-        {conflict && (
+        {blockingConflict && (
           <Text variant="secondary" color={isDimmed ? "textSecondary" : conflictColor}>
-            {conflict.reason}
+            {blockingConflict.reason}
           </Text>
         )}
       </View>

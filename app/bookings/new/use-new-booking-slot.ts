@@ -11,6 +11,8 @@ import type { Service } from "@/shared/schemas/service";
 
 interface NewBookingSlot {
   slot: SlotSelection;
+  /** True if `slot.startAt` is the next free time, which follows the service and the staff member. */
+  isStartProposed: boolean;
   /** True while `slot.startAt` is provisional, because the next free time is loading. */
   isProposalPending: boolean;
   changeSlot: (changes: Partial<SlotSelection>) => void;
@@ -50,6 +52,7 @@ export function useNewBookingSlot(params: StackParamList["NewBooking"], service:
 
   return {
     slot: { startAt: chosen.startAt ?? nextFreeStartAt ?? fallbackStartAt, staffId },
+    isStartProposed: chosen.startAt === undefined && nextFreeStartAt !== undefined,
     isProposalPending: availabilityQuery.isFetching && !availabilityQuery.currentData,
     changeSlot: (changes) => setChosen((previous) => ({ ...previous, ...changes })),
   };
