@@ -16,6 +16,16 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 // FlashList renders no rows until it has measured itself. The library's own Jest setup is broken in version 2.0.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 
+// A throttled write could land after its test has ended, and the next test would start with that user's data.
+jest.mock("redux-remember", () => {
+  const library = jest.requireActual("redux-remember");
+  return {
+    ...library,
+    rememberEnhancer: (driver, keys, options) =>
+      library.rememberEnhancer(driver, keys, { ...options, persistThrottle: 0 }),
+  };
+});
+
 // The test phone is in Berlin, with US English settings and weeks that start on Monday.
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", regionCode: "US", currencyCode: "USD" }],
