@@ -9,16 +9,18 @@ import { EmailField, TextField } from "@/components/form/text-field";
 import { Card } from "@/components/ui/card";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
+import { useConfirm } from "@/hooks/use-confirm";
 import { useCreateClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
 import type { PickedContact } from "@/lib/device/contact-picker";
 import { createClientSchema } from "@/shared/schemas/client";
 import { buildClientValues, buildNewClientValues } from "./build-form-values";
 import { ContactImportButton, ContactValueChips } from "./contact-import";
-import { DuplicateWarning } from "./duplicate-warning";
+import { DuplicateWarning, useDuplicateClients } from "./duplicate-warning";
 
 export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm">): ReactNode {
-  const { client, searchText } = route.params;
+  const { client, searchText, isNoteFocused } = route.params;
   const { id: businessId, country } = useMembership().business;
+  const confirm = useConfirm();
   const [createClient] = useCreateClientMutation();
   const [updateClient] = useUpdateClientMutation();
   const [contact, setContact] = useState<PickedContact>();
@@ -30,6 +32,17 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
   const { control, formState } = form;
   const { isDirty, isSubmitting, isSubmitted, dirtyFields } = formState;
   const [name, phone, email] = useWatch({ control, name: ["name", "phone", "email"] });
+  const duplicates = useDuplicateClients({ name, phone: phone ?? "", email: email ?? "" }, { skip: Boolean(client) });
+
+  /** Asks again on saving, because the keyboard can cover the warning. */
+  function confirmDuplicate(): Promise<boolean> {
+    return confirm({
+      title: "Add another client?",
+      message: `The name, phone or email matches ${duplicates.map((duplicate) => duplicate.name).join(" and ")}, already in your list.`,
+      confirmLabel: "Add anyway",
+      cancelLabel: "Check first",
+    });
+  }
 
   const submit = createSubmitHandler(form, async (values) => {
     if (client) {
@@ -37,7 +50,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
       const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
       await updateClient({ ...changes, clientId: client.id }).unwrap();
       navigation.goBack();
-    } else {
+    } else if (duplicates.length === 0 || (await confirmDuplicate())) {
       const { id } = await createClient({ ...values, businessId }).unwrap();
       navigation.replace("ClientProfile", { clientId: id });
     }
@@ -111,7 +124,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           onSelect={(value) => setField("email", value)}
         />
       </Card>
-      {!client && <DuplicateWarning name={name} phone={phone ?? ""} email={email ?? ""} />}
+      <DuplicateWarning duplicates={duplicates} />
       <Card>
         <TextField
           control={control}
@@ -119,6 +132,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           label="Note (optional)"
           placeholder="Preferences, allergies, anything to remember"
           hint="Only your team sees this. It also shows on their bookings."
+          autoFocus={isNoteFocused}
           multiline
         />
       </Card>

@@ -23,10 +23,17 @@ interface ClientListProps {
   onSelect: (client: Client) => void;
 }
 
-function formatVisitLine({ nextVisitAt, lastVisitAt }: Client, membership: Membership, today: LocalDate): string {
+function formatVisitLine(
+  { nextVisitAt, lastVisitAt }: Client,
+  sort: ClientSort,
+  membership: Membership,
+  today: LocalDate,
+): string {
   const { timeZone } = membership.business;
   const formatDay = (instant: string): string => formatVisitDate(toLocalDate(Date.parse(instant), timeZone), today);
-  if (nextVisitAt) return `Next: ${formatDay(nextVisitAt)}, ${formatTime(nextVisitAt, timeZone)}`;
+  const isSortedByLastVisit = sort === "recent" && lastVisitAt !== null;
+  if (nextVisitAt && !isSortedByLastVisit)
+    return `Next: ${formatDay(nextVisitAt)}, ${formatTime(nextVisitAt, timeZone)}`;
   if (lastVisitAt) return `Last visit ${formatDay(lastVisitAt)}`;
   return membership.role === "owner" ? "No visits yet" : "No visits with you yet";
 }
@@ -70,7 +77,7 @@ function ClientPages({ query, sort, excludedClientId, header, emptyState, onSele
       renderRow={(client) => (
         <ClientRow
           client={client}
-          subtitle={query ? undefined : formatVisitLine(client, membership, today)}
+          subtitle={query ? undefined : formatVisitLine(client, sort, membership, today)}
           onPress={onSelect}
         />
       )}

@@ -57,7 +57,13 @@ export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
 
   async function confirmErasure(): Promise<void> {
     const message = describeErasure(client);
-    const shouldErase = await confirm({ title: `Erase ${name}?`, message, confirmLabel: "Erase", isDestructive: true });
+    const shouldErase = await confirm({
+      title: `Erase ${name}?`,
+      message,
+      confirmLabel: "Erase",
+      cancelLabel: "Keep client",
+      isDestructive: true,
+    });
     if (!shouldErase) return;
     const { error } = await eraseClient({ clientId, cancelUpcomingBookings: client.upcomingBookingCount > 0 });
     if (error) return showErrorToast(error);
@@ -88,7 +94,7 @@ export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
             icon="delete-outline"
             tone="danger"
             title="Erase client"
-            subtitle="Delete their personal details for good"
+            subtitle="Delete their personal details"
             isPending={erasure.isLoading}
             onPress={confirmErasure}
           />

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EqualColumns } from "@/components/ui/equal-columns";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { StatTile } from "@/components/ui/stat-tile";
 import { Text } from "@/components/ui/text";
@@ -11,11 +13,21 @@ import { useContactActions } from "@/components/use-contact-actions";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { formatPrice } from "@/lib/format/price";
+import { getCurrencyDecimalCount } from "@/shared/input/price";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
 import { TeamNoteCard } from "./team-note-card";
 
 export const PROFILE_AVATAR_SIZE = 76;
+
+const MAX_EXACT_SPENT_AMOUNT = 1000;
+
+/** Rounds a large total to whole units, so that it fits its tile. */
+function formatSpent(spentMinor: number, currency: string): string {
+  const minorPerUnit = 10 ** getCurrencyDecimalCount(currency);
+  const amount = spentMinor / minorPerUnit;
+  return formatPrice(amount > MAX_EXACT_SPENT_AMOUNT ? Math.round(amount) * minorPerUnit : spentMinor, currency);
+}
 
 /** The top of a profile: who the client is, how to reach them, their figures and the team's note. */
 export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
@@ -57,7 +69,7 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
       )}
       <EqualColumns>
         <StatTile value={String(client.visitCount)} label="Visits" />
-        <StatTile value={formatPrice(client.spentMinor, business.currency)} label="Spent" />
+        <StatTile value={formatSpent(client.spentMinor, business.currency)} label="Spent" />
         <StatTile value={String(client.noShowCount)} label="No-shows" />
       </EqualColumns>
       {role === "staff" && (
@@ -65,7 +77,18 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
           You see only their bookings with you.
         </Text>
       )}
-      {client.note !== null && <TeamNoteCard note={client.note} />}
+      {client.note === null ? (
+        <ListGroup>
+          <ListRow
+            icon="edit-note"
+            title="Add a note"
+            subtitle="Only your team sees it"
+            onPress={() => navigation.navigate("ClientForm", { client, isNoteFocused: true })}
+          />
+        </ListGroup>
+      ) : (
+        <TeamNoteCard note={client.note} />
+      )}
     </>
   );
 }

@@ -102,7 +102,7 @@ export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): 
           )}
           {isLoaded && upcomingBookings.length + pastBookings.length === 0 && (
             <ListGroup>
-              <ListRow icon="event" title="No visits yet" subtitle="Tap Book to make their first appointment." />
+              <ListRow icon="event" title="No visits yet" subtitle="Tap Book to make an appointment." />
             </ListGroup>
           )}
           {upcomingBookings.length > 0 && (

@@ -91,6 +91,7 @@ describe("the client form", () => {
     await enterText("Phone (optional)", "+49 30 23125042");
     await screen.findByText(/^Already a client\?/);
     await pressButton("Save");
+    await pressButton("Add anyway");
 
     expect(await screen.findByRole("heading", { name: "Leo Kranz" })).toBeOnTheScreen();
   });

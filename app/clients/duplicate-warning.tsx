@@ -8,16 +8,26 @@ import { useListDuplicateClientsQuery } from "@/lib/api/clients";
 import type { Client, DuplicateClientQuery } from "@/shared/schemas/client";
 import { ClientRow } from "./client-row";
 
-/** Shows existing clients with the name, phone or email that is being entered. It never prevents saving. */
-export function DuplicateWarning({ name, phone, email }: DuplicateClientQuery): ReactNode {
+/** Returns the existing clients that have the name, phone or email that is being entered. */
+export function useDuplicateClients(
+  { name, phone, email }: DuplicateClientQuery,
+  options: { skip: boolean },
+): Client[] {
+  const { data } = useListDuplicateClientsQuery(
+    {
+      businessId: useMembership().businessId,
+      name: useDebouncedValue(name),
+      phone: useDebouncedValue(phone),
+      email: useDebouncedValue(email),
+    },
+    options,
+  );
+  return data?.items ?? [];
+}
+
+export function DuplicateWarning({ duplicates }: { duplicates: Client[] }): ReactNode {
   const navigation = useNavigation();
-  const { data } = useListDuplicateClientsQuery({
-    businessId: useMembership().businessId,
-    name: useDebouncedValue(name),
-    phone: useDebouncedValue(phone),
-    email: useDebouncedValue(email),
-  });
-  if (!data?.items.length) return null;
+  if (duplicates.length === 0) return null;
 
   function openProfile({ id }: Client): void {
     navigation.dispatch(StackActions.replace("ClientProfile", { clientId: id }));
@@ -32,7 +42,7 @@ export function DuplicateWarning({ name, phone, email }: DuplicateClientQuery): 
         message="Open their profile below, or save if this is someone else."
       />
       <ListGroup>
-        {data.items.map((client) => (
+        {duplicates.map((client) => (
           <ClientRow key={client.id} client={client} onPress={openProfile} />
         ))}
       </ListGroup>

@@ -15,7 +15,7 @@ import { ActionRow } from "./action-row";
 
 const EXPORT_OPTIONS = [
   { resource: "clients", icon: "group", title: "Client list", subtitle: "Contact details, visits and notes" },
-  { resource: "bookings", icon: "event-note", title: "All bookings", subtitle: "Times, services, prices and status" },
+  { resource: "bookings", icon: "event-note", title: "All bookings", subtitle: "Times, services and prices" },
 ] as const;
 
 const SHARE_FAILURE_MESSAGE = "The file couldn’t be shared. Check that your phone has free space and try again.";
@@ -45,7 +45,7 @@ export function ExportSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () 
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Export to a spreadsheet">
-      <Text color="textSecondary">Get a CSV file for Excel, Numbers or Google Sheets.</Text>
+      <Text color="textSecondary">A CSV file for Excel, Numbers or Sheets.</Text>
       <ListGroup>
         {EXPORT_OPTIONS.map(({ resource, ...content }) => (
           <ActionRow

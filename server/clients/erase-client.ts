@@ -1,8 +1,8 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { bookings, clients, type UserRow } from "@/drizzle/schema";
 import { isUpcomingBooking, listBookings } from "@/server/bookings/queries";
-import { recordBookingChanges, type BookingChange } from "@/server/bookings/record-booking-changes";
-import { updateBookingRow } from "@/server/bookings/write-booking-row";
+import { recordBookingChanges } from "@/server/bookings/record-booking-changes";
+import { updateBookingStatuses } from "@/server/bookings/write-booking-row";
 import type { ServerContext } from "@/server/context";
 import { ConflictError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
@@ -15,10 +15,7 @@ async function cancelBookings(
   actorId: string,
 ): Promise<void> {
   const rows = await transaction.db.select().from(bookings).where(condition).orderBy(bookings.startAt);
-  const changes: BookingChange[] = [];
-  for (const before of rows) {
-    changes.push({ before, after: await updateBookingRow(transaction, before, { status: "cancelled" }) });
-  }
+  const changes = await updateBookingStatuses(transaction, rows, "cancelled");
   // The client's address is erased before a job could send to it.
   await recordBookingChanges(transaction, { type: "cancelled", changes, actorId, notifyClient: false });
 }
