@@ -7,7 +7,7 @@ import {
   readBody,
   type TestSalon,
 } from "@/dev/testing/fixtures";
-import { enableLiveUpdates } from "@/dev/testing/live-updates";
+import { enableLiveUpdates, waitForLiveConnection } from "@/dev/testing/live-updates";
 import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 
@@ -66,6 +66,7 @@ describe("Team", () => {
     await renderTeam(salon);
     await pressButton("Add employee");
     await enterText("Name", "Dev Patel");
+    await waitForLiveConnection();
 
     await createService(salon, { name: "Trim" });
 
@@ -175,6 +176,7 @@ describe("Me", () => {
     await renderApp(employee);
     await pressControl("tab", "Me");
     await pressButton(/^Contact details/);
+    await waitForLiveConnection();
 
     await readBody(salon.owner.api.delete(`/staff/${employee.staffId}`));
 

@@ -1,4 +1,7 @@
+import { waitFor } from "@testing-library/react-native";
 import { WebSocket as NodeWebSocket } from "ws";
+
+let isConnectionReady = false;
 
 /** Stays in the connecting state, so that a screen changes only through what its test does. */
 class IdleWebSocket {
@@ -10,6 +13,7 @@ class PhoneWebSocket extends NodeWebSocket {
   constructor(url: string) {
     super(url);
     this.on("error", () => this.terminate());
+    this.once("message", () => (isConnectionReady = true));
   }
 }
 
@@ -19,5 +23,13 @@ export function disableLiveUpdates(): void {
 
 /** Connects the app of the current screen test to the server's live updates. Call it before `renderApp`. */
 export function enableLiveUpdates(): void {
+  isConnectionReady = false;
   Object.assign(globalThis, { WebSocket: PhoneWebSocket });
+}
+
+/** Resolves once the server has accepted the app's connection, so that the app hears of every later change. */
+export function waitForLiveConnection(): Promise<void> {
+  return waitFor(() => {
+    if (!isConnectionReady) throw new Error("the live connection has not received its ready message");
+  });
 }

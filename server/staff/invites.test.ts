@@ -19,6 +19,7 @@ async function createInvite() {
   const salon = await createSalon(server);
   const invitee = await createUser(server);
   const { id: staffId } = await createStaffMember(salon, { email: invitee.email });
+  await waitForJobs(server);
   return { salon, owner: salon.owner, invitee, staffId };
 }
 
