@@ -125,6 +125,18 @@ describe("time off", () => {
     expect(await findButton("Fri, Mar 12, 9 – 11 AM · Dentist")).toBeOnTheScreen();
   });
 
+  it("blocks one hour from a time in the calendar without further input", async () => {
+    await renderApp((await createSalon(server)).owner);
+    await pressControl("tab", "Calendar");
+    fireEvent.press(await screen.findByLabelText("Free, 9:00 AM – 5:00 PM, Ana"));
+    await screen.findByText("Cut");
+
+    await pressButton("Block this time");
+    await pressButton("Save");
+
+    expect(await screen.findByLabelText("Time off, 9:00 – 10:00 AM, Ana")).toBeOnTheScreen();
+  });
+
   it("shows an error when the last day is before the first", async () => {
     await renderHours(await createBusiness(server));
 
