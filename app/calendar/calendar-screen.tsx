@@ -102,7 +102,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
           <Notice
             tone="warning"
             icon="sync-problem"
-            title="Couldn’t refresh."
+            title="Can’t refresh."
             message={fetchTimeLabel}
             action={{ label: "Retry", onPress: calendar.refetch }}
           />

@@ -99,7 +99,8 @@ export const SegmentBlock = memo(function SegmentBlock({
 // The children ignore touches, so that `locationY` is relative to the segment.
 const useStyles = defineStyles((colors) => ({
   segment: { position: "absolute", left: 0, right: 0 },
-  shade: { flex: 1, backgroundColor: colors.backdrop, pointerEvents: "none" },
+  // The shade covers the column border too, which would otherwise match its colour.
+  shade: { flex: 1, marginLeft: -1, backgroundColor: colors.backdrop, pointerEvents: "none" },
   break: { flex: 1, margin: 1, borderRadius: RADII.block, backgroundColor: colors.neutralFill, pointerEvents: "none" },
   breakLabel: { flexDirection: "row", alignItems: "center", gap: 4, paddingLeft: 7, paddingTop: 3 },
   breakText: { flexShrink: 1 },
