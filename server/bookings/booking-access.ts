@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import {
   bookings,
   businesses,
@@ -10,6 +10,7 @@ import {
 } from "@/drizzle/schema";
 import { canManageStaffMember, findMember, type Member } from "@/server/access/membership";
 import type { Database } from "@/server/db/database";
+import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import type { Booking } from "@/shared/schemas/booking";
 import { staffBookingOptionsSchema } from "@/shared/schemas/booking-input";
@@ -26,14 +27,19 @@ export interface BookingAccess {
   member: Member | undefined;
 }
 
-/** Throws `NotFoundError` unless `user` is the owner, the assigned staff member or the client of the booking. */
-export async function requireBookingAccess(db: Database, user: UserRow, bookingId: string): Promise<BookingAccess> {
-  const [row] = await db
+const getBookingAccessQuery = definePreparedQuery((db) =>
+  db
     .select({ booking: bookings, business: businesses, client: clients })
     .from(bookings)
     .innerJoin(businesses, eq(businesses.id, bookings.businessId))
     .leftJoin(clients, eq(clients.id, bookings.clientId))
-    .where(eq(bookings.id, bookingId));
+    .where(eq(bookings.id, sql.placeholder("bookingId")))
+    .prepare("booking_access"),
+);
+
+/** Throws `NotFoundError` unless `user` is the owner, the assigned staff member or the client of the booking. */
+export async function requireBookingAccess(db: Database, user: UserRow, bookingId: string): Promise<BookingAccess> {
+  const [row] = await getBookingAccessQuery(db).execute({ bookingId });
   if (!row) throw new NotFoundError("booking", bookingId);
 
   const member = await findMember(db, user, row.business.id);

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { and, eq, sql } from "drizzle-orm";
 import { idempotencyKeys, type UserRow } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
+import { buildPlaceholders } from "@/server/db/build-placeholders";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { ConflictError } from "@/server/http/errors";
 import type { Booking } from "@/shared/schemas/booking";
@@ -20,6 +21,13 @@ const getKeyQuery = definePreparedQuery((db) =>
     .from(idempotencyKeys)
     .where(and(eq(idempotencyKeys.userId, sql.placeholder("userId")), eq(idempotencyKeys.key, sql.placeholder("key"))))
     .prepare("idempotency_key"),
+);
+
+const getInsertKeyQuery = definePreparedQuery((db) =>
+  db
+    .insert(idempotencyKeys)
+    .values(buildPlaceholders("userId", "key", "requestHash", "bookingId"))
+    .prepare("insert_idempotency_key"),
 );
 
 /** Runs `createBooking` unless the user has sent `idempotencyKey` before, in which case it returns that booking. */
@@ -44,6 +52,6 @@ export async function createBookingOnce(
   }
 
   const booking = await createBooking();
-  await transaction.insert(idempotencyKeys).values({ userId: user.id, key, requestHash, bookingId: booking.id });
+  await getInsertKeyQuery(transaction).execute({ userId: user.id, key, requestHash, bookingId: booking.id });
   return booking;
 }

@@ -1,5 +1,7 @@
 import { eq, inArray, sql } from "drizzle-orm";
 import { bookings, type BookingRow } from "@/drizzle/schema";
+import { buildPlaceholders } from "@/server/db/build-placeholders";
+import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { getFirstRow } from "@/server/db/get-first-row";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BookingStatus } from "@/shared/schemas/booking";
@@ -11,31 +13,29 @@ type NewBookingValues = BookingTimes &
   Pick<BookingRow, "staffId" | "clientId" | "source"> &
   Partial<Pick<BookingRow, "note" | "staffNote" | "priceMinor" | "seriesId">>;
 
-/** Stores bookings with a copy of the name, price and currency of `service`, which later edits do not change. */
-export async function insertBookingRows(
-  { db, now }: ScheduleTransaction,
-  service: Service,
-  newBookings: NewBookingValues[],
-): Promise<BookingRow[]> {
-  const rows = newBookings.map((values) => ({
-    ...values,
-    businessId: service.businessId,
-    serviceId: service.id,
-    serviceName: service.name,
-    priceMinor: values.priceMinor ?? service.priceMinor,
-    currency: service.currency,
-    createdAt: now,
-    updatedAt: now,
-  }));
-  return db.insert(bookings).values(rows).returning();
-}
+const getInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(bookings)
+    .values({
+      ...buildPlaceholders("businessId", "serviceId", "serviceName", "priceMinor", "currency"),
+      ...buildPlaceholders("startAt", "endAt", "occupiedUntil", "bufferMin", "createdAt", "updatedAt"),
+      ...buildPlaceholders("staffId", "clientId", "seriesId", "source", "note", "staffNote"),
+    })
+    .returning()
+    .prepare("insert_booking"),
+);
 
+/** Stores a booking with a copy of the name, price and currency of `service`, which later edits do not change. */
 export async function insertBookingRow(
-  transaction: ScheduleTransaction,
+  { db, now }: ScheduleTransaction,
   service: Service,
   values: NewBookingValues,
 ): Promise<BookingRow> {
-  return getFirstRow(await insertBookingRows(transaction, service, [values]));
+  const { id: serviceId, name: serviceName, businessId, currency } = service;
+  const { priceMinor = service.priceMinor, seriesId = null, note = null, staffNote = null } = values;
+  const serviceCopy = { businessId, serviceId, serviceName, priceMinor, currency };
+  const row = { ...values, ...serviceCopy, seriesId, note, staffNote, createdAt: now, updatedAt: now };
+  return getFirstRow(await getInsertQuery(db).execute(row));
 }
 
 /** Applies `changes` and increments the booking's `version`. */

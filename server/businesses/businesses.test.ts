@@ -41,10 +41,15 @@ describe("POST /businesses", () => {
     ]);
   });
 
-  it.each(["Asia/Kolkata", "Asia/Calcutta", "UTC"])("accepts the time zone %s", async (timeZone) => {
+  it.each([
+    ["Asia/Kolkata", "Asia/Kolkata"],
+    ["Asia/Calcutta", "Asia/Kolkata"],
+    ["europe/berlin", "Europe/Berlin"],
+    ["GMT", "UTC"],
+  ])("stores the time zone %s as %s", async (timeZone, expectedTimeZone) => {
     const { business } = await createBusiness(server, { timeZone });
 
-    expect(business.timeZone).toBe(timeZone);
+    expect(business.timeZone).toBe(expectedTimeZone);
   });
 
   it.each([

@@ -9,7 +9,7 @@ import { BOOKING_CODE_ALPHABET, BOOKING_CODE_LENGTH } from "@/shared/input/booki
 import { DEFAULT_MAX_ADVANCE_DAYS, type Business, type CreateBusinessInput } from "@/shared/schemas/business";
 import { DEFAULT_REMINDER_OFFSETS_MIN } from "@/shared/schemas/reminder";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
-import { validateRegionFields } from "./region-options";
+import { parseRegionFields } from "./region-options";
 import { serializeBusiness } from "./serialize-business";
 
 function generateBookingCode(): string {
@@ -31,12 +31,13 @@ async function insertWithUniqueCode(
 
 /** Creates a business whose only staff member is `user`, its bookable owner. */
 export function createBusiness(context: ServerContext, user: UserRow, input: CreateBusinessInput): Promise<Business> {
-  validateRegionFields(input);
+  const regionFields = parseRegionFields(input);
   const phone = parsePhoneField("phone", input.phone, input.country);
 
   return runTransaction(context.pools.general, async (transaction) => {
     const business = await insertWithUniqueCode(transaction, {
       ...input,
+      ...regionFields,
       phone,
       ownerId: user.id,
       maxAdvanceDays: input.maxAdvanceDays ?? DEFAULT_MAX_ADVANCE_DAYS,

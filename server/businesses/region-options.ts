@@ -1,6 +1,6 @@
 import { getCountries } from "libphonenumber-js";
 import { ValidationError } from "@/server/http/errors";
-import type { RegionOptions } from "@/shared/schemas/business";
+import type { Business, RegionOptions } from "@/shared/schemas/business";
 
 function listNamedCodes(codes: string[], type: "region" | "currency"): { code: string; name: string }[] {
   const displayNames = new Intl.DisplayNames("en", { type });
@@ -9,30 +9,45 @@ function listNamedCodes(codes: string[], type: "region" | "currency"): { code: s
     .sort((first, second) => first.name.localeCompare(second.name, "en"));
 }
 
+/** `Intl` lists these zones under their cities' former names. */
+const RENAMED_TIME_ZONES: Record<string, string> = {
+  "Africa/Asmera": "Africa/Asmara",
+  "America/Godthab": "America/Nuuk",
+  "Asia/Calcutta": "Asia/Kolkata",
+  "Asia/Katmandu": "Asia/Kathmandu",
+  "Asia/Rangoon": "Asia/Yangon",
+  "Asia/Saigon": "Asia/Ho_Chi_Minh",
+  "Atlantic/Faeroe": "Atlantic/Faroe",
+  "Europe/Kiev": "Europe/Kyiv",
+};
+
+const INTL_TIME_ZONES = [...Intl.supportedValuesOf("timeZone"), "UTC"];
+
 /** The API serves these lists because Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`. */
 export const REGION_OPTIONS: RegionOptions = {
-  timeZones: [...Intl.supportedValuesOf("timeZone"), "UTC"],
+  timeZones: INTL_TIME_ZONES.map((name) => RENAMED_TIME_ZONES[name] ?? name).sort(),
   countries: listNamedCodes(getCountries(), "region"),
   currencies: listNamedCodes(Intl.supportedValuesOf("currency"), "currency"),
 };
 
-/** Accepts aliases too: a phone reports `Asia/Kolkata`, which Node lists as `Asia/Calcutta`. */
-function isTimeZone(name: string): boolean {
+/** Returns the name under which `REGION_OPTIONS` lists a zone that is given by an alias or in another letter case. */
+function findTimeZone(text: string): string | undefined {
   try {
-    return REGION_OPTIONS.timeZones.includes(
-      new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions().timeZone,
-    );
+    const name = new Intl.DateTimeFormat("en", { timeZone: text }).resolvedOptions().timeZone;
+    return INTL_TIME_ZONES.includes(name) ? (RENAMED_TIME_ZONES[name] ?? name) : undefined;
   } catch (error) {
-    if (error instanceof RangeError) return false;
+    if (error instanceof RangeError) return undefined;
     throw error;
   }
 }
 
-export function validateRegionFields({ timeZone, currency }: { timeZone?: string; currency?: string }): void {
-  if (timeZone !== undefined && !isTimeZone(timeZone)) {
-    throw new ValidationError({ timeZone: "Choose a time zone from the list" });
-  }
-  if (currency !== undefined && !REGION_OPTIONS.currencies.some(({ code }) => code === currency)) {
+type RegionFields = Pick<Business, "timeZone" | "currency">;
+
+export function parseRegionFields(fields: RegionFields): RegionFields {
+  const timeZone = findTimeZone(fields.timeZone);
+  if (!timeZone) throw new ValidationError({ timeZone: "Choose a time zone from the list" });
+  if (!REGION_OPTIONS.currencies.some(({ code }) => code === fields.currency)) {
     throw new ValidationError({ currency: "Choose a currency from the list" });
   }
+  return { timeZone, currency: fields.currency };
 }

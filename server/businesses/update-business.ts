@@ -9,7 +9,7 @@ import { replacePendingReminders } from "@/server/reminders/replace-reminders";
 import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BusinessDetail, UpdateBusinessInput } from "@/shared/schemas/business";
 import { getLockedFields } from "./get-locked-fields";
-import { validateRegionFields } from "./region-options";
+import { parseRegionFields } from "./region-options";
 import { serializeBusiness } from "./serialize-business";
 
 export function updateBusiness(
@@ -20,9 +20,9 @@ export function updateBusiness(
 ): Promise<BusinessDetail> {
   return runScheduleTransaction(context, businessId, async ({ db, business, now }) => {
     await requireOwner(db, user, businessId);
-    validateRegionFields(input);
 
-    const { currency, timeZone, country, phone } = { ...business, ...input };
+    const { country, phone, ...otherFields } = { ...business, ...input };
+    const { currency, timeZone } = parseRegionFields(otherFields);
     const lockedFields = await getLockedFields(db, businessId, now);
     if (lockedFields.isCurrencyLocked && currency !== business.currency) {
       throw new ValidationError({ currency: "The currency can’t change once you have a service" });
@@ -31,7 +31,7 @@ export function updateBusiness(
       throw new ValidationError({ timeZone: "The time zone can’t change while you have upcoming bookings" });
     }
 
-    const changes = { ...input, phone: parsePhoneField("phone", phone, country) };
+    const changes = { ...input, timeZone, phone: parsePhoneField("phone", phone, country) };
     const updated = getFirstRow(
       await db.update(businesses).set(changes).where(eq(businesses.id, businessId)).returning(),
     );

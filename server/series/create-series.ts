@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { isEqual } from "date-fns/isEqual";
-import type { UserRow } from "@/drizzle/schema";
+import type { BookingRow, UserRow } from "@/drizzle/schema";
 import { requireMember, type Member } from "@/server/access/membership";
 import { createBookingOnce } from "@/server/bookings/idempotency";
 import { listBookings, loadBooking } from "@/server/bookings/queries";
 import { recordBookingChanges } from "@/server/bookings/record-booking-changes";
 import { resolveChosenClientId } from "@/server/bookings/resolve-client";
-import { insertBookingRows } from "@/server/bookings/write-booking-row";
+import { insertBookingRow } from "@/server/bookings/write-booking-row";
 import type { ServerContext } from "@/server/context";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { ConflictError, ValidationError } from "@/server/http/errors";
@@ -47,8 +47,9 @@ async function bookVisits(
 
   const clientId = await resolveChosenClientId(transaction, input);
   const commonValues = { seriesId: randomUUID(), source: "staff", staffId, clientId, staffNote, priceMinor } as const;
-  const values = visits.map(({ times }) => ({ ...commonValues, ...times }));
-  const rows = await insertBookingRows(transaction, service, values);
+  const rows: BookingRow[] = [];
+  for (const { times } of visits)
+    rows.push(await insertBookingRow(transaction, service, { ...commonValues, ...times }));
   const changes = rows.map((after) => ({ before: null, after }));
   await recordBookingChanges(transaction, { type: "created", changes, actorId: user.id, notifyClient });
   return loadBooking(db, business, getFirstRow(rows).id);

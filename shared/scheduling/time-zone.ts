@@ -4,18 +4,18 @@ import type { Interval } from "./interval";
 import type { DateRange, LocalDate } from "./local-date";
 import { toMinuteOfDay, type LocalTime } from "./local-time";
 
-const MAX_CACHED_OFFSET_COUNT = 50_000;
+const MAX_CACHED_DAY_COUNT = 2000;
 
 /** `tzOffset` formats a date through `Intl`, which costs more than all other slot arithmetic together. */
-const midnightOffsetCache = new Map<string, number>();
+const offsetCachesByZone = new Map<string, Map<number, number>>();
 
 function getOffsetAtUtcMidnight(timeZone: string, epochDay: number): number {
-  const key = `${timeZone} ${epochDay}`;
-  let offsetMin = midnightOffsetCache.get(key);
+  const offsetCache = offsetCachesByZone.get(timeZone) ?? new Map<number, number>();
+  let offsetMin = offsetCache.get(epochDay);
   if (offsetMin === undefined) {
-    if (midnightOffsetCache.size >= MAX_CACHED_OFFSET_COUNT) midnightOffsetCache.clear();
+    if (offsetCache.size >= MAX_CACHED_DAY_COUNT) offsetCache.clear();
     offsetMin = tzOffset(timeZone, new Date(epochDay * millisecondsInDay));
-    midnightOffsetCache.set(key, offsetMin);
+    offsetCachesByZone.set(timeZone, offsetCache.set(epochDay, offsetMin));
   }
   return offsetMin;
 }
@@ -36,6 +36,8 @@ export function toInstantMs(date: LocalDate, time: LocalTime, timeZone: string):
   const wallClockMs = Date.parse(date) + toMinuteOfDay(time) * millisecondsInMinute;
   const offsetBeforeMin = getUtcOffsetMin(wallClockMs - millisecondsInDay, timeZone);
   const offsetAfterMin = getUtcOffsetMin(wallClockMs + millisecondsInDay, timeZone);
+  if (offsetBeforeMin === offsetAfterMin) return wallClockMs - offsetBeforeMin * millisecondsInMinute;
+
   const validOffsetMin = [offsetBeforeMin, offsetAfterMin].find(
     (offsetMin) => getUtcOffsetMin(wallClockMs - offsetMin * millisecondsInMinute, timeZone) === offsetMin,
   );
