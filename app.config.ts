@@ -27,6 +27,18 @@ const config: ExpoConfig = {
     package: appId,
     // A backup would copy the session token and the cached client data off the phone.
     allowBackup: false,
+    // Libraries and the project template add these. The system pickers and dialogs that the app opens need none.
+    blockedPermissions: [
+      "READ_CALENDAR",
+      "WRITE_CALENDAR",
+      "WRITE_CONTACTS",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+      "RECEIVE_BOOT_COMPLETED",
+    ].map((name) => `android.permission.${name}`),
+    // Without this file Android issues no push token, and notifications arrive by email.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/android-icon-foreground.png",
       backgroundImage: "./assets/android-icon-background.png",
@@ -41,7 +53,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 140, backgroundColor: "#2D5A3D" }],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#4A7C59" }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#4A7C59", defaultChannel: "bookings" }],
     [
       "expo-camera",
       {
@@ -49,6 +61,15 @@ const config: ExpoConfig = {
         microphonePermission: false,
         recordAudioAndroid: false,
       },
+    ],
+    [
+      "expo-image-picker",
+      { photosPermission: "Dayleaf uses the photo you choose as a profile picture.", microphonePermission: false },
+    ],
+    ["expo-contacts", { contactsPermission: "Dayleaf fills in a client’s details from the contact you choose." }],
+    [
+      "expo-calendar",
+      { calendarPermission: "Dayleaf adds your appointments to your calendar.", remindersPermission: false },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
   ],
