@@ -37,29 +37,34 @@ export async function startRunner(
   taskList: TaskList,
   cronItems: CronItem[] = [],
 ): Promise<JobRunner> {
-  let runner: Runner | undefined = await runWorkers(context, taskList, cronItems);
+  let activeRunner: Runner | undefined;
   let isStopping = false;
 
+  async function waitForExit(runner: Runner): Promise<void> {
+    activeRunner = runner;
+    runner.events.once("stop", () => (activeRunner = undefined));
+    if (isStopping) await runner.stop();
+    await runner.promise;
+  }
+
   async function restartUntilStopped(): Promise<void> {
-    while (true) {
-      await runner?.promise;
-      runner = undefined;
-      if (isStopping) return;
+    while (!isStopping) {
       await sleep(RESTART_DELAY_MS);
       try {
-        runner = await runWorkers(context, taskList, cronItems);
-        if (isStopping) await runner.stop();
+        await waitForExit(await runWorkers(context, taskList, cronItems));
       } catch (error) {
         context.logger.warn({ error }, "job runner failed to restart");
       }
     }
   }
-  const stopped = restartUntilStopped();
+
+  const firstRunner = await runWorkers(context, taskList, cronItems);
+  const stopped = waitForExit(firstRunner).then(restartUntilStopped);
 
   return {
     async stop() {
       isStopping = true;
-      await runner?.stop();
+      await activeRunner?.stop();
       await stopped;
     },
   };

@@ -13,6 +13,8 @@ function selectMethod({ type, visits }: Notice): ICalCalendarMethod {
 export function buildCalendarFile(notice: Notice, clientEmail: string): CalendarFile {
   const { business } = notice;
   const method = selectMethod(notice);
+  // A parameter value cannot contain a double quote, and ical-generator's backslash escape for it is invalid.
+  const organizer = { name: business.name.replaceAll('"', "'"), email: business.email };
   const attendee = { email: clientEmail, status: ICalAttendeeStatus.ACCEPTED, rsvp: false };
   const calendar = ical({
     prodId: { company: "Dayleaf", product: "Dayleaf", language: "EN" },
@@ -27,7 +29,7 @@ export function buildCalendarFile(notice: Notice, clientEmail: string): Calendar
       summary: `${visit.serviceName} at ${business.name}`,
       description: describeService(visit),
       location: business.address,
-      organizer: { name: business.name, email: business.email },
+      organizer,
       attendees: method === ICalCalendarMethod.PUBLISH ? [] : [attendee],
     })),
   });

@@ -1,18 +1,22 @@
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import { sessions } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import type { PushToken } from "./push-gateway";
 
 /** Stores `token` on its session and removes it from any other, since a device serves one account at a time. */
 export async function storePushToken(db: Database, userId: string, token: PushToken): Promise<void> {
-  await db
-    .update(sessions)
-    .set({ pushToken: null })
-    .where(and(eq(sessions.pushToken, token.value), ne(sessions.id, token.sessionId)));
-  await db
-    .update(sessions)
-    .set({ pushToken: token.value, pushPlatform: token.platform })
-    .where(and(eq(sessions.id, token.sessionId), eq(sessions.userId, userId)));
+  await db.transaction(async (transaction) => {
+    // Without the lock, two sessions that register one token at the same time violate its unique constraint.
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${token.value}))`);
+    await transaction
+      .update(sessions)
+      .set({ pushToken: null })
+      .where(and(eq(sessions.pushToken, token.value), ne(sessions.id, token.sessionId)));
+    await transaction
+      .update(sessions)
+      .set({ pushToken: token.value, pushPlatform: token.platform })
+      .where(and(eq(sessions.id, token.sessionId), eq(sessions.userId, userId)));
+  });
 }
 
 export async function listPushTokens(db: Database, userId: string): Promise<PushToken[]> {

@@ -1,0 +1,216 @@
+import { eq } from "drizzle-orm";
+import { describe, expect, it } from "vitest";
+import { cancelBooking, moveBooking, updateBooking } from "@/dev/testing/change-booking";
+import {
+  buildBookingInput,
+  createClientBooking,
+  createEmployee,
+  createSalon,
+  createStaffBooking,
+  createUser,
+  readBody,
+  type TestUser,
+} from "@/dev/testing/fixtures";
+import { registerDevice, waitForJobs } from "@/dev/testing/jobs";
+import { readEmails, readPushes, readSubjects } from "@/dev/testing/messages";
+import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { bookingEvents, inboxItems, staffMembers } from "@/drizzle/schema";
+import { STAFF_COLOURS, type StaffMember } from "@/shared/schemas/staff";
+
+const server = await setUpTestServer();
+const { db } = server.context;
+
+const NEW_BOOKING_SUBJECT = "New booking: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
+
+async function createTeam() {
+  const salon = await createSalon(server);
+  const employee = await createEmployee(salon);
+  await Promise.all([registerDevice(salon.owner), registerDevice(employee)]);
+  return { salon, owner: salon.owner, employee, client: await createUser(server) };
+}
+
+async function listInboxItems(user: TestUser) {
+  const rows = await db
+    .select({ type: bookingEvents.type, bookingCount: inboxItems.bookingCount, readAt: inboxItems.readAt })
+    .from(inboxItems)
+    .innerJoin(bookingEvents, eq(bookingEvents.id, inboxItems.eventId))
+    .where(eq(inboxItems.userId, user.id))
+    .orderBy(inboxItems.sequenceNumber);
+  return rows.map(({ readAt, ...item }) => ({ ...item, isRead: readAt !== null }));
+}
+
+describe("recipients", () => {
+  it("pushes a client's booking to the owner and the assigned staff member (acceptance check 4)", async () => {
+    const { salon, owner, employee, client } = await createTeam();
+
+    const booking = await createClientBooking(salon, client, "2027-03-09 15:00", { staffId: employee.staffId });
+
+    for (const recipient of [owner, employee]) {
+      expect(await listInboxItems(recipient)).toEqual([{ type: "created", bookingCount: 1, isRead: false }]);
+      expect(await readPushes(server, recipient)).toEqual([
+        {
+          userId: recipient.id,
+          title: "New booking",
+          body: "Mia Kranz · Cut with Ben Adler, Tue, Mar 9 at 15:00",
+          data: {
+            audience: "team",
+            type: "created",
+            businessId: salon.business.id,
+            bookingId: booking.id,
+            isOwnChange: false,
+            isMinorChange: false,
+          },
+        },
+      ]);
+    }
+  });
+
+  it("pushes each event once to an owner who is also the assigned staff member", async () => {
+    const { salon, owner, client } = await createTeam();
+
+    const booking = await createClientBooking(salon, client, "2027-03-09 15:00");
+    await cancelBooking(client, await moveBooking(client, booking, "2027-03-10 10:00"));
+
+    const titles = (await readPushes(server, owner)).map(({ title }) => title);
+    expect(titles.sort()).toEqual(["Booking cancelled", "Booking moved", "New booking"]);
+  });
+
+  it("tells a colleague nothing", async () => {
+    const { salon, employee } = await createTeam();
+
+    await createStaffBooking(salon, "2027-03-09 15:00");
+
+    expect(await listInboxItems(employee)).toEqual([]);
+    expect(await readPushes(server, employee)).toEqual([]);
+  });
+
+  it("tells the previous staff member of a reassignment, without a booking to open", async () => {
+    const { salon, owner, employee } = await createTeam();
+    const booking = await createStaffBooking(salon, "2027-03-09 15:00", { staffId: employee.staffId });
+    await waitForJobs(server);
+
+    await updateBooking(owner, booking, { staffId: owner.staffId });
+
+    expect((await readPushes(server, employee))[1]).toMatchObject({
+      title: "Booking reassigned",
+      body: "Walk-in · Cut with Ana Silva, Tue, Mar 9 at 15:00",
+      data: { bookingId: null },
+    });
+  });
+
+  it("sends a pending invitee only the invite", async () => {
+    const salon = await createSalon(server);
+    const invitee = await createUser(server, { name: "Ben Adler" });
+    const input = { name: invitee.name, email: invitee.email, title: "Barber", colour: STAFF_COLOURS[1] };
+    const { id } = await readBody<StaffMember>(
+      salon.owner.api.post(`/businesses/${salon.business.id}/staff`).send(input),
+    );
+    await readBody(salon.owner.api.patch(`/services/${salon.service.id}`).send({ staffIds: [id] }));
+
+    await createStaffBooking(salon, "2027-03-09 15:00", { staffId: id });
+
+    expect(await listInboxItems(invitee)).toEqual([]);
+    expect(await readEmails(server, invitee)).toMatchObject([
+      { subject: "Join Willow Studio on Dayleaf", text: expect.stringContaining("https://dayleaf.example/invite") },
+    ]);
+  });
+
+  it("tells a removed staff member nothing about their past booking", async () => {
+    const { salon, owner, employee } = await createTeam();
+    const booking = await createStaffBooking(salon, "2027-03-08 09:00", { staffId: employee.staffId });
+    await waitForJobs(server);
+    await db.update(staffMembers).set({ removedAt: new Date() }).where(eq(staffMembers.id, employee.staffId));
+
+    await updateBooking(owner, booking, { status: "completed" });
+
+    expect(await listInboxItems(employee)).toMatchObject([{ type: "created" }]);
+    expect(await readPushes(server, employee)).toMatchObject([{ title: "New booking" }]);
+  });
+
+  it("sends one push and one inbox item for a series", async () => {
+    const { salon, owner, employee } = await createTeam();
+    const input = buildBookingInput(salon, "2027-03-09 15:00", { staffId: employee.staffId });
+
+    await readBody(
+      owner.api.post("/series").send({ ...input, recurrence: { intervalWeeks: 1, weekdays: [2], visitCount: 4 } }),
+    );
+
+    expect(await listInboxItems(employee)).toEqual([{ type: "created", bookingCount: 4, isRead: false }]);
+    expect(await readPushes(server, employee)).toMatchObject([
+      { title: "4 new bookings", body: "Walk-in · Cut with Ben Adler, from Tue, Mar 9 at 15:00" },
+    ]);
+  });
+});
+
+describe("the actor's own change", () => {
+  it("is already read and flagged in the push", async () => {
+    const { salon, owner } = await createTeam();
+
+    await createStaffBooking(salon, "2027-03-09 15:00");
+
+    expect(await listInboxItems(owner)).toMatchObject([{ isRead: true }]);
+    expect(await readPushes(server, owner)).toMatchObject([{ data: { isOwnChange: true } }]);
+  });
+
+  it("causes no email", async () => {
+    const salon = await createSalon(server);
+
+    await createStaffBooking(salon, "2027-03-09 15:00");
+
+    expect(await readSubjects(server, salon.owner)).toEqual([]);
+  });
+});
+
+describe("a change of attendance", () => {
+  async function markCompletedAsEmployee() {
+    const { salon, owner, employee } = await createTeam();
+    const booking = await createStaffBooking(salon, "2027-03-08 09:00", { staffId: employee.staffId });
+    await waitForJobs(server);
+    await updateBooking(employee, booking, { status: "completed" });
+    return owner;
+  }
+
+  it("is pushed as a minor change", async () => {
+    const owner = await markCompletedAsEmployee();
+
+    const [, push] = await readPushes(server, owner);
+
+    expect(push).toMatchObject({ title: "Booking completed", data: { isMinorChange: true } });
+  });
+
+  it("causes no email if the push fails", async () => {
+    server.pushGateway.setFailing(true);
+
+    const owner = await markCompletedAsEmployee();
+
+    expect(await readSubjects(server, owner)).toEqual([]);
+  });
+});
+
+describe("the email fallback", () => {
+  it("is not sent after a delivered push", async () => {
+    const { salon, owner, client } = await createTeam();
+
+    await createClientBooking(salon, client, "2027-03-09 15:00");
+
+    expect(await readSubjects(server, owner)).toEqual([]);
+  });
+
+  it("is sent if the push fails", async () => {
+    const { salon, owner, client } = await createTeam();
+    server.pushGateway.setFailing(true);
+
+    await createClientBooking(salon, client, "2027-03-09 15:00");
+
+    expect(await readSubjects(server, owner)).toEqual([NEW_BOOKING_SUBJECT]);
+  });
+
+  it("is sent once the device reports a denied permission", async () => {
+    const { salon, owner, client } = await createTeam();
+    await readBody(owner.api.put("/me/device").send({ platform: "ios", pushToken: null }));
+
+    await createClientBooking(salon, client, "2027-03-09 15:00");
+
+    expect(await readSubjects(server, owner)).toEqual([NEW_BOOKING_SUBJECT]);
+  });
+});
