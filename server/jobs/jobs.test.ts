@@ -125,13 +125,12 @@ describe("after an SMTP outage", () => {
 it("delivers pushes while a hanging SMTP server occupies every email worker", async () => {
   const salon = await createSalon(server);
   await registerDevice(salon.owner);
+  const bookAt = async (time: string) => createClientBooking(salon, await createUser(server), `2027-03-09 ${time}`);
   server.mailbox.setState("hanging");
-  for (const time of ["09:00", "10:00", "11:00", "12:00", "13:00"]) {
-    await createClientBooking(salon, await createUser(server), `2027-03-09 ${time}`);
-  }
+  await Promise.all(["09:00", "10:00", "11:00", "12:00", "13:00"].map(bookAt));
   await waitUntil(() => server.mailbox.countHangingConnections() >= 5);
 
-  const booking = await createClientBooking(salon, await createUser(server), "2027-03-09 15:00");
+  const booking = await bookAt("15:00");
   await waitUntil(() => server.pushGateway.listPushes().some(({ data }) => data.bookingId === booking.id));
 
   const { rows: timedOutJobs } = await db.execute(sql`select from graphile_worker.jobs where last_error is not null`);

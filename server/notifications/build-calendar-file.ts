@@ -29,7 +29,7 @@ export function buildCalendarFile(notice: Notice, clientEmail: string): Calendar
       summary: `${visit.serviceName} at ${business.name}`,
       description: describeService(visit),
       location: business.address,
-      organizer,
+      organizer: business.email ? organizer : null,
       attendees: method === ICalCalendarMethod.PUBLISH ? [] : [attendee],
     })),
   });
