@@ -35,7 +35,12 @@ export function buildNoticeCard(notice: Notice, describeVisit: (visit: ChangedVi
     return hasCommonDescription ? dateTime : `${dateTime} · ${describeVisit(visit)}`;
   });
   if (visits.length > lines.length) lines.push(`and ${visits.length - lines.length} more`);
-  return { title: formatCount(visits.length, "visit"), subtitle: formatTimeZone(business), lines, isCancelled };
+  return {
+    title: formatCount(visits.length, "visit"),
+    subtitle: `All in ${formatTimeZone(business)}`,
+    lines,
+    isCancelled,
+  };
 }
 
 /** Lists the service and the staff member that the visits share, and what a single moved visit was before. */

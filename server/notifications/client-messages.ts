@@ -13,8 +13,8 @@ import type { ClientRecipient } from "./recipients";
 
 const WORDING = {
   created: { label: "Confirmed", heading: "You’re booked", participle: "confirmed" },
-  changed: { label: "Changed", heading: "Your booking has changed", participle: "changed" },
-  cancelled: { label: "Cancelled", heading: "Your booking is cancelled", participle: "cancelled" },
+  changed: { label: "Changed", heading: "Booking changed", participle: "changed" },
+  cancelled: { label: "Cancelled", heading: "Booking cancelled", participle: "cancelled" },
 };
 
 export interface ClientEmailOptions {
@@ -45,7 +45,7 @@ export function buildChangeStep(visit: Visit, business: BusinessRow, options: Cl
   const button = { label: "View appointment", url: `${options.publicUrl}/appointments/${visit.bookingId}` };
   if (isPastCancelCutoff(new Date(visit.startAt), cancelCutoffMin, options.now)) return { button, hint: contactHint };
   const deadline = cancelCutoffMin > 0 ? `${formatLongDuration(cancelCutoffMin)} before it starts` : "it starts";
-  return { button, hint: `You can reschedule or cancel a visit in the app until ${deadline}.` };
+  return { button, hint: `You can reschedule or cancel in the app until ${deadline}.` };
 }
 
 function buildRebookStep(business: BusinessRow, publicUrl: string): NextStep {

@@ -64,7 +64,7 @@ describe("the confirmation email", () => {
       "Where: Torstraße 12, Berlin",
       "Phone: +49 30 23125000",
       `View appointment: https://dayleaf.example/appointments/${booking.id}`,
-      "You can reschedule or cancel a visit in the app until 2 hours before it starts.",
+      "You can reschedule or cancel in the app until 2 hours before it starts.",
       "Sent by Dayleaf for Willow Studio",
       "",
     ]);

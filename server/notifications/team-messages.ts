@@ -65,6 +65,6 @@ export function buildTeamEmail(notice: Notice): EmailContent {
       { label: "Client", value: getCommonValue(visits.map(getClientName)) },
       { label: "Note", value: getCommonValue(visits.map(({ note }) => note)) },
     ],
-    hint: "We emailed you because a notification couldn’t reach your phone. Turn on notifications in Dayleaf to get these there instead.",
+    hint: "We emailed you because a notification couldn’t reach your phone. Check that notifications are turned on for Dayleaf.",
   };
 }
