@@ -42,8 +42,6 @@ export async function runScheduledJobs(server: DevServer): Promise<void> {
   await server.context.db.execute(
     sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())`,
   );
-  // Wakes the workers as a new job does. They would otherwise wait for their next poll.
-  await server.context.db.execute(sql`notify "jobs:insert"`);
   await waitForJobs(server);
 }
 

@@ -1,9 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { ServerContext } from "@/server/context";
-import { JOB_TIMEOUT_MS } from "./create-task";
-
-/** A running worker holds no lock for this long. graphile-worker itself would wait for 4 hours. */
-const STALE_LOCK_AGE_MS = 2 * JOB_TIMEOUT_MS;
+import { STALE_LOCK_AGE_MS } from "./job-timeouts";
 
 /** Releases the jobs of killed workers, and deletes jobs that have used all their attempts. */
 export async function cleanUpJobs({ db, logger }: ServerContext): Promise<void> {

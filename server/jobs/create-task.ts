@@ -1,8 +1,7 @@
 import type { Job, Task } from "graphile-worker";
 import type { z } from "zod";
 import type { ServerContext } from "@/server/context";
-
-export const JOB_TIMEOUT_MS = 60_000;
+import { JOB_TIMEOUT_MS } from "./job-timeouts";
 
 export type JobHandler<Payload> = (context: ServerContext, payload: Payload, job: Job) => Promise<void>;
 

@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import { afterEach, describe, expect, it } from "vitest";
 import { cancelBooking } from "@/dev/testing/change-booking";
 import {
+  buildAnonymousApi,
   buildEmail,
   createClientBooking,
   createEmployee,
@@ -161,6 +162,17 @@ describe("a rejected address", () => {
     expect(await hasUndeliveredMessages(db, salon.business.id)).toBe(isRetried);
   });
 
+  it("is reported under the email field at sign-in", async () => {
+    const email = buildEmail();
+    server.mailbox.rejectRecipient(email, 550);
+
+    const response = await buildAnonymousApi(server).post("/auth/code/request").send({ email });
+
+    expect(response.body.error.details.fields).toEqual({
+      email: "We can’t send email to this address. Check it for typos.",
+    });
+  });
+
   it("has its job deleted after the last attempt", async () => {
     await bookWithRejectedAddress(450);
     await db.execute(
@@ -209,6 +221,7 @@ describe("the purge", () => {
   const validUntil = new Date(Date.parse(TEST_NOW) + 1);
 
   it("deletes only expired sign-in codes", async () => {
+    await db.delete(signInCodes);
     await db.insert(signInCodes).values([
       { email: "expired@example.com", codeHash: "", expiresAt: expiredAt },
       { email: "valid@example.com", codeHash: "", expiresAt: validUntil },
@@ -241,7 +254,7 @@ describe("the purge", () => {
   });
 
   it("deletes only expired rate limit counters", async () => {
-    await db.update(rateLimitCounters).set({ expire: 1 });
+    await db.delete(rateLimitCounters);
     await db.insert(rateLimitCounters).values([
       { key: "expired", expire: 1 },
       { key: "valid", expire: Number.MAX_SAFE_INTEGER },

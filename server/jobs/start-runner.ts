@@ -1,11 +1,29 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Logger, parseCronItems, run, type CronItem, type Runner, type TaskList } from "graphile-worker";
 import type { ServerContext } from "@/server/context";
+import { MAX_LOCAL_QUEUE_WAIT_MS } from "./job-timeouts";
 
 const CONCURRENT_JOB_COUNT = 5;
-/** Only retries wait for a poll. A new job wakes a worker through LISTEN/NOTIFY. */
-const POLL_INTERVAL_MS = 1000;
+const FETCH_SIZE = 20;
 const RESTART_DELAY_MS = 1000;
+
+/**
+ * A runner fetches once per interval, or at once after a full fetch. Fetching for every new job instead delays
+ * the next booking of a burst. The poll interval equals it, because a notification during the delay is ignored.
+ */
+const FETCH_INTERVAL_MS = 100;
+
+const BATCH_OPTIONS = {
+  // Without these, the query that records a job's result is not awaited: `stop` can return before it, and a lost
+  // connection is an unhandled rejection. With them, a lost connection stops the runner instead.
+  completeJobBatchDelay: 0,
+  failJobBatchDelay: 0,
+  localQueue: {
+    size: FETCH_SIZE,
+    ttl: MAX_LOCAL_QUEUE_WAIT_MS,
+    refetchDelay: { durationMs: FETCH_INTERVAL_MS, threshold: FETCH_SIZE - 1 },
+  },
+};
 
 export interface JobRunner {
   /** Resolves once the jobs in progress have finished. */
@@ -18,16 +36,14 @@ function runWorkers({ pools, logger }: ServerContext, taskList: TaskList, cronIt
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     concurrency: CONCURRENT_JOB_COUNT,
-    pollInterval: POLL_INTERVAL_MS,
+    pollInterval: FETCH_INTERVAL_MS,
     noHandleSignals: true,
     logger: new Logger(() => (level, message, metadata) => {
       // `createTask` logs job failures. The library recovers from its other errors, so they are warnings.
       const isWarning = ["error", "warning"].includes(level) && !metadata?.failure;
       logger[isWarning ? "warn" : "debug"](message);
     }),
-    // Without batching, the query that records a job's result is not awaited: `stop` can return before it, and a lost
-    // connection is an unhandled rejection. With batching, a lost connection stops the runner instead.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: { worker: BATCH_OPTIONS },
   });
 }
 

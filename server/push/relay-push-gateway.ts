@@ -4,6 +4,7 @@ import { z } from "zod";
 import { businesses, inboxItems, sessions, staffMembers } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
+import { isInboxMembership } from "@/server/inbox/is-inbox-membership";
 import { buildAndroidNotification, buildIosNotification, type RelayNotification } from "./build-relay-notification";
 import { PushUnavailableError, type PushGateway } from "./push-gateway";
 import { listPushTokens, storePushToken } from "./push-tokens";
@@ -38,9 +39,10 @@ async function countUnreadItems(db: Database, userId: string): Promise<number> {
   const rows = await db
     .select({ unreadCount: count() })
     .from(inboxItems)
-    .innerJoin(businesses, and(eq(businesses.id, inboxItems.businessId), eq(businesses.active, true)))
-    .innerJoin(staffMembers, and(eq(staffMembers.businessId, businesses.id), eq(staffMembers.userId, userId)))
-    .where(and(eq(inboxItems.userId, userId), isNull(inboxItems.readAt), isNull(staffMembers.removedAt)));
+    .innerJoin(businesses, eq(businesses.id, inboxItems.businessId))
+    .innerJoin(staffMembers, eq(staffMembers.businessId, businesses.id))
+    .where(and(eq(inboxItems.userId, userId), isNull(inboxItems.readAt), isInboxMembership))
+    .execute({ userId, businessId: null });
   return getFirstRow(rows).unreadCount;
 }
 
