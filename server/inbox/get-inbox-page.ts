@@ -72,7 +72,7 @@ export async function getInboxPage(
 ): Promise<InboxPage> {
   const [rows, unreadCounts] = await Promise.all([
     getPageQuery(context.db).execute({ userId: user.id, businessId: businessId ?? null, cursor: cursor ?? null }),
-    listUnreadCounts(context, user, businessId),
+    listUnreadCounts(context.db, user.id, businessId),
   ]);
   const items = rows.map((row) => ({
     ...row,

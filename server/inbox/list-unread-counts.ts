@@ -1,6 +1,6 @@
 import { eq, sql } from "drizzle-orm";
-import { businesses, staffMembers, type UserRow } from "@/drizzle/schema";
-import type { ServerContext } from "@/server/context";
+import { businesses, staffMembers } from "@/drizzle/schema";
+import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { MAX_UNREAD_COUNT, type UnreadCount } from "@/shared/schemas/inbox";
 import { isInboxMembership } from "./is-inbox-membership";
@@ -26,7 +26,7 @@ const getUnreadCountsQuery = definePreparedQuery((db) =>
     .prepare("inbox_unread_counts"),
 );
 
-/** Returns a count for each business of `user`, or only for `businessId`. */
-export function listUnreadCounts({ db }: ServerContext, user: UserRow, businessId?: string): Promise<UnreadCount[]> {
-  return getUnreadCountsQuery(db).execute({ userId: user.id, businessId: businessId ?? null });
+/** Returns a count for each business of `userId`, or only for `businessId`. */
+export function listUnreadCounts(db: Database, userId: string, businessId?: string): Promise<UnreadCount[]> {
+  return getUnreadCountsQuery(db).execute({ userId, businessId: businessId ?? null });
 }

@@ -16,7 +16,7 @@ export function createInboxRouter(context: ServerContext): Router {
   });
 
   router.get("/inbox/unread-counts", async (request, response) => {
-    response.json(toList(await listUnreadCounts(context, request.user)));
+    response.json(toList(await listUnreadCounts(context.db, request.user.id)));
   });
 
   router.post("/inbox/read", async (request, response) => {

@@ -47,7 +47,7 @@ function parseCalendarFile(email: ReceivedEmail | undefined) {
   return { method: calendar.getFirstPropertyValue("method"), events };
 }
 
-describe("the confirmation email", () => {
+describe.concurrent("the confirmation email", () => {
   it("states the appointment and links to it", async () => {
     const { client, booking } = await bookAsClient({ address: "Torstraße 12, Berlin" });
 
@@ -169,7 +169,7 @@ describe("changes", () => {
   });
 });
 
-describe("the calendar file", () => {
+describe.concurrent("the calendar file", () => {
   it("keeps one UID with a rising SEQUENCE and ends with METHOD:CANCEL", async () => {
     const { client, booking } = await bookAsClient();
     const movedBooking = await moveBooking(client, booking, "2027-03-10 10:00");
@@ -187,7 +187,7 @@ describe("the calendar file", () => {
   });
 });
 
-describe("a series", () => {
+describe.concurrent("a series", () => {
   async function createSeries() {
     const salon = await createSalon(server);
     const client = buildClientWithoutAccount();
@@ -236,7 +236,7 @@ describe("a series", () => {
   });
 });
 
-describe("text that users entered", () => {
+describe.concurrent("text that users entered", () => {
   const name = 'Zoë\'s "Cut": <b>Wash</b>; Dry, {{code}} & Co';
 
   it("is escaped in HTML", async () => {

@@ -39,7 +39,7 @@ async function listInboxItems(user: TestUser) {
   return rows.map(({ readAt, ...item }) => ({ ...item, isRead: readAt !== null }));
 }
 
-describe("recipients", () => {
+describe.concurrent("recipients", () => {
   it("pushes a client's booking to the owner and the assigned staff member (acceptance check 4)", async () => {
     const { salon, owner, employee, client } = await createTeam();
 
@@ -142,7 +142,7 @@ describe("recipients", () => {
   });
 });
 
-describe("the actor's own change", () => {
+describe.concurrent("the actor's own change", () => {
   it("is already read and flagged in the push", async () => {
     const { salon, owner } = await createTeam();
 

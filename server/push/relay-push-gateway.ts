@@ -1,10 +1,9 @@
 import axios from "axios";
-import { and, count, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { z } from "zod";
-import { businesses, inboxItems, sessions, staffMembers } from "@/drizzle/schema";
+import { sessions } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
-import { getFirstRow } from "@/server/db/get-first-row";
-import { isInboxMembership } from "@/server/inbox/is-inbox-membership";
+import { listUnreadCounts } from "@/server/inbox/list-unread-counts";
 import { buildAndroidNotification, buildIosNotification, type RelayNotification } from "./build-relay-notification";
 import { PushUnavailableError, type PushGateway } from "./push-gateway";
 import { listPushTokens, storePushToken } from "./push-tokens";
@@ -36,14 +35,8 @@ class PushRejectedError extends Error {
 }
 
 async function countUnreadItems(db: Database, userId: string): Promise<number> {
-  const rows = await db
-    .select({ unreadCount: count() })
-    .from(inboxItems)
-    .innerJoin(businesses, eq(businesses.id, inboxItems.businessId))
-    .innerJoin(staffMembers, eq(staffMembers.businessId, businesses.id))
-    .where(and(eq(inboxItems.userId, userId), isNull(inboxItems.readAt), isInboxMembership))
-    .execute({ userId, businessId: null });
-  return getFirstRow(rows).unreadCount;
+  const counts = await listUnreadCounts(db, userId);
+  return counts.reduce((total, { unreadCount }) => total + unreadCount, 0);
 }
 
 /** Returns the reason why `notification` was not delivered, or undefined if it was. */
