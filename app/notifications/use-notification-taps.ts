@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { showToast } from "@/components/ui/toast";
 import { useAccount } from "@/hooks/use-account";
@@ -22,14 +22,15 @@ export function useNotificationTaps(): void {
 
   const openAsTeam = useEffectEvent(({ businessId, bookingId }: PushData) => {
     if (bookingId === null) return navigation.navigate("Tabs", { screen: "InboxTab" }, { pop: true });
-    navigation.navigate("BookingDetail", { bookingId });
+    // `navigate` would reuse an open detail screen, with the state of its previous booking.
+    navigation.dispatch(StackActions.push("BookingDetail", { bookingId }));
     void markInboxRead({ businessId, bookingId });
   });
 
   const handleTap = useEffectEvent((data: PushData) => {
     const { audience, businessId, bookingId } = data;
     if (audience === "client") {
-      if (bookingId !== null) navigation.navigate("Appointment", { bookingId });
+      if (bookingId !== null) navigation.dispatch(StackActions.push("Appointment", { bookingId }));
     } else if (businessId === currentBusinessId) {
       openAsTeam(data);
     } else if (memberships.some((membership) => membership.businessId === businessId)) {

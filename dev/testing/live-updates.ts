@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { WebSocket as NodeWebSocket } from "ws";
 
-let isConnectionReady = false;
+let readySocket: NodeWebSocket | undefined;
 
 /** Stays in the connecting state, so that a screen changes only through what its test does. */
 class IdleWebSocket {
@@ -13,7 +13,7 @@ class PhoneWebSocket extends NodeWebSocket {
   constructor(url: string) {
     super(url);
     this.on("error", () => this.terminate());
-    this.once("message", () => (isConnectionReady = true));
+    this.once("message", () => (readySocket = this));
   }
 }
 
@@ -23,13 +23,14 @@ export function disableLiveUpdates(): void {
 
 /** Connects the app of the current screen test to the server's live updates. Call it before `renderApp`. */
 export function enableLiveUpdates(): void {
-  isConnectionReady = false;
+  readySocket = undefined;
   Object.assign(globalThis, { WebSocket: PhoneWebSocket });
 }
 
-/** Resolves once the server has accepted the app's connection, so that the app hears of every later change. */
-export function waitForLiveConnection(): Promise<void> {
+/** Returns the app's socket once the server has accepted it, so that the app hears of every later change. */
+export function waitForLiveConnection(): Promise<NodeWebSocket> {
   return waitFor(() => {
-    if (!isConnectionReady) throw new Error("the live connection has not received its ready message");
+    if (!readySocket) throw new Error("the live connection has not received its ready message");
+    return readySocket;
   });
 }

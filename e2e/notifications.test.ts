@@ -1,0 +1,45 @@
+import { createClientBooking, createEmployee, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
+import { registerDevice } from "@/dev/testing/jobs";
+import { parseBerlinTime } from "@/dev/testing/test-time";
+import { openTimeStep } from "./support/client-booking";
+import { expect, getButton, openApp, openTab, test } from "./support/test";
+
+test("a client's booking reaches the owner and the staff member as a push and shows in the inbox", async ({
+  page,
+  server,
+}) => {
+  const salon = await createSalon(server);
+  const employee = await createEmployee(salon);
+  await registerDevice(employee);
+  await openApp(page, salon.owner);
+  await openTab(page, "Inbox");
+  const ownerRegistration = page.waitForResponse((response) => response.request().postDataJSON()?.pushToken);
+  await getButton(page, "Turn on notifications").tap();
+  await ownerRegistration;
+
+  const client = await createUser(server);
+  const booking = await createClientBooking(salon, client, "2027-03-09 09:00", { staffId: employee.staffId });
+
+  const expectedPushes = [{ data: { type: "created", bookingId: booking.id } }];
+  await expect.poll(() => server.pushGateway.listPushes(salon.owner.id)).toMatchObject(expectedPushes);
+  await expect.poll(() => server.pushGateway.listPushes(employee.id)).toMatchObject(expectedPushes);
+  await expect(getButton(page, /^Unread, Booking created, Mia Kranz · Cut with Ben, Tomorrow, 9:00 AM/)).toBeVisible();
+});
+
+test("booking tomorrow at 15:00 schedules reminders for today at 15:00 and tomorrow at 13:00", async ({
+  page,
+  server,
+}) => {
+  const client = await openTimeStep(page, await createSalon(server));
+
+  await page.getByRole("radio", { name: "Tuesday, March 9" }).tap();
+  await getButton(page, "3:00 PM").tap();
+  await getButton(page, "Confirm booking").tap();
+  await page.getByRole("heading", { name: "You’re booked" }).waitFor();
+
+  const [booking] = (await readBody(client.api.get("/me/bookings"))).items;
+  expect((await readBody(client.api.get(`/bookings/${booking.id}`))).reminders).toMatchObject([
+    { status: "pending", sendAt: parseBerlinTime("2027-03-08 15:00") },
+    { status: "pending", sendAt: parseBerlinTime("2027-03-09 13:00") },
+  ]);
+});
