@@ -7,7 +7,9 @@ function showSubmitError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
 ): void {
-  if (!isApiError(error)) throw error;
+  if (error instanceof Error) throw error;
+  // The end of the session aborts a running request, and the form closes with it.
+  if (!isApiError(error)) return;
   const fieldErrors = Object.entries(error.details.fields ?? {}).filter(
     ([path]) => get(form.getValues(), path) !== undefined,
   );
