@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { hideAsync as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
+import { ACCOUNT_DELETION_SCREENS } from "@/app/account-deletion/screens";
 import { APPOINTMENTS_SCREENS } from "@/app/appointments/screens";
 import { ACCOUNT_LOADING_SCREEN, NAME_ENTRY_SCREEN, SIGN_IN_SCREENS } from "@/app/auth/screens";
 import { BOOKING_FLOW_SCREENS } from "@/app/booking-flow/screens";
@@ -82,6 +83,7 @@ export function RootNavigator(): ReactNode {
         {stage === "ready" && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
+            {ACCOUNT_DELETION_SCREENS}
             {APPOINTMENTS_SCREENS}
             {BOOKING_FLOW_SCREENS}
             {INVITATIONS_SCREENS}

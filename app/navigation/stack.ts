@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
   type NativeStackScreenProps,
 } from "@react-navigation/native-stack";
+import type { AccountDeletionParamList } from "@/app/account-deletion/screens";
 import type { AppointmentsParamList } from "@/app/appointments/screens";
 import type { AuthParamList } from "@/app/auth/screens";
 import type { BookingFlowParamList } from "@/app/booking-flow/screens";
@@ -33,7 +34,8 @@ export type TabParamList = {
 };
 
 /** The app has one stack. Each feature declares its routes in its own `screens.tsx`. */
-export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AppointmentsParamList &
+export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AccountDeletionParamList &
+  AppointmentsParamList &
   AuthParamList &
   BookingFlowParamList &
   BookingsParamList &
