@@ -50,8 +50,15 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   }
 
   function renderContent(): ReactNode {
-    if (bookingToCancel)
-      return <CancelBookingPanel booking={bookingToCancel} onClose={() => setBookingToCancel(null)} />;
+    if (bookingToCancel?.id === bookingId) {
+      return (
+        <CancelBookingPanel
+          booking={bookingToCancel}
+          onClose={() => setBookingToCancel(null)}
+          onCancelled={removeRoute}
+        />
+      );
+    }
     if (isApiError(query.error, "not_found")) {
       return (
         <EmptyState

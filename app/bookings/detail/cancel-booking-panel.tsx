@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { ChoiceRow } from "@/components/ui/choice-row";
@@ -22,10 +21,10 @@ interface CancelBookingPanelProps {
   booking: Booking;
   /** Returns to the booking's detail. */
   onClose: () => void;
+  onCancelled: () => void;
 }
 
-export function CancelBookingPanel({ booking, onClose }: CancelBookingPanelProps): ReactNode {
-  const navigation = useNavigation();
+export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBookingPanelProps): ReactNode {
   const { timeZone } = useMembership().business;
   const promptReload = useStaleBookingPrompt();
   const hasEmail = useClientHasEmail(booking.id);
@@ -49,7 +48,7 @@ export function CancelBookingPanel({ booking, onClose }: CancelBookingPanelProps
       return promptReload(bookingId);
     }
     if (error) return showErrorToast(error);
-    navigation.goBack();
+    onCancelled();
     showToast({ message: includesFollowing ? `${visitsLabel} are cancelled.` : "The booking is cancelled." });
   }
 

@@ -19,7 +19,8 @@ export function FreeTimeChips({ slots, selectedStartAt, onSelect }: FreeTimeChip
   const isMotionReduced = useReducedMotion();
   const scrollerRef = useRef<ScrollView>(null);
   const [offsetByStart, setOffsetByStart] = useState<Record<string, number>>({});
-  const scrollOffset = Math.max(0, (offsetByStart[selectedStartAt] ?? 0) - SCROLL_MARGIN);
+  const nearestStartAt = slots.find((startAt) => startAt >= selectedStartAt) ?? selectedStartAt;
+  const scrollOffset = Math.max(0, (offsetByStart[nearestStartAt] ?? 0) - SCROLL_MARGIN);
 
   useEffect(() => {
     scrollerRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
