@@ -13,6 +13,7 @@ import { nativeQrScanner } from "@/lib/device/qr-scanner";
 import { nativeSecureStorage } from "@/lib/device/secure-storage";
 import { nativeShare } from "@/lib/device/share";
 import { nativeSmsComposer } from "@/lib/device/sms-composer";
+import { nativeSystemAppearance } from "@/lib/device/system-appearance";
 
 const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiBaseUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is bundled");
@@ -27,6 +28,7 @@ const adapters: DeviceAdapters = {
   secureStorage: nativeSecureStorage,
   share: nativeShare,
   smsComposer: nativeSmsComposer,
+  systemAppearance: nativeSystemAppearance,
 };
 
 void preventAutoHideAsync();

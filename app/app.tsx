@@ -9,7 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import { THEMES } from "@/constants/theme";
-import { AppEnvironmentContext, type AppEnvironment } from "@/hooks/use-app-environment";
+import { AppEnvironmentContext, useDeviceAdapters, type AppEnvironment } from "@/hooks/use-app-environment";
 import { useAppSelector } from "@/hooks/use-store";
 import { ThemeContext } from "@/hooks/use-theme";
 import { api } from "@/lib/api/api";
@@ -28,6 +28,8 @@ function ThemedApp(): ReactNode {
   const isRehydrated = useAppSelector((state) => state.isRehydrated);
   const appearance = useAppSelector(selectAppearance);
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
+  const { systemAppearance } = useDeviceAdapters();
+  useEffect(() => systemAppearance.setAppearance(appearance), [systemAppearance, appearance]);
 
   if (!isRehydrated || !(areFontsLoaded || fontError)) return null;
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { QueryContent } from "@/components/query-content";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -120,6 +121,7 @@ export function ClientHomeScreen(): ReactNode {
       offlineMessage="Reconnect to book or make changes."
       header={
         <TabHeader title={`Hello, ${getShortName(user.name)}`}>
+          <WorkspaceSwitcherButton />
           <IconButton
             icon="qr-code-scanner"
             label="Scan a QR code"

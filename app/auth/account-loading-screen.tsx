@@ -2,16 +2,15 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Logo } from "@/components/ui/logo";
-import { useAppDispatch } from "@/hooks/use-store";
 import { useTheme } from "@/hooks/use-theme";
 import { useGetAccountQuery } from "@/lib/api/account";
 import { getErrorMessage } from "@/lib/api/api-error";
-import { signOut } from "@/lib/store/session-thunks";
 import { OnboardingBackground, OnboardingStep } from "./onboarding-layout";
+import { useSignOut } from "./use-sign-out";
 
 /** Shown between sign-in and the first response of `GET /me`. */
 export function AccountLoadingScreen(): ReactNode {
-  const dispatch = useAppDispatch();
+  const { signOut, isSigningOut } = useSignOut();
   const { colors } = useTheme();
   const { error, isFetching, refetch } = useGetAccountQuery();
 
@@ -19,7 +18,7 @@ export function AccountLoadingScreen(): ReactNode {
     return (
       <OnboardingStep title="Your account didn’t load" description={getErrorMessage(error)}>
         <Button label="Retry" isPending={isFetching} onPress={refetch} />
-        <Button label="Sign out" variant="text" size="compact" onPress={() => dispatch(signOut())} />
+        <Button label="Sign out" variant="text" size="compact" isPending={isSigningOut} onPress={signOut} />
       </OnboardingStep>
     );
   }

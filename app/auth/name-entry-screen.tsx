@@ -5,16 +5,15 @@ import { z } from "zod";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
-import { useAppDispatch } from "@/hooks/use-store";
 import { useUpdateUserMutation } from "@/lib/api/account";
-import { signOut } from "@/lib/store/session-thunks";
 import { nameSchema } from "@/shared/schemas/common";
 import { OnboardingStep } from "./onboarding-layout";
+import { useSignOut } from "./use-sign-out";
 
 const nameFormSchema = z.object({ name: nameSchema });
 
 export function NameEntryScreen(): ReactNode {
-  const dispatch = useAppDispatch();
+  const { signOut, isSigningOut } = useSignOut();
   const [updateUser] = useUpdateUserMutation();
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: "" } });
   const submit = createSubmitHandler(form, (values) => updateUser(values).unwrap());
@@ -32,7 +31,7 @@ export function NameEntryScreen(): ReactNode {
         onSubmitEditing={submit}
       />
       <Button label="Continue" isPending={form.formState.isSubmitting} onPress={submit} />
-      <Button label="Use another email" variant="text" size="compact" onPress={() => dispatch(signOut())} />
+      <Button label="Use another email" variant="text" size="compact" isPending={isSigningOut} onPress={signOut} />
     </OnboardingStep>
   );
 }

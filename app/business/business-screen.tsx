@@ -4,6 +4,8 @@ import { ClosedDatesMenuRow } from "@/app/hours/closed-dates-menu-row";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { TextsMenuRow } from "@/app/inbox/texts-menu-row";
 import { ServicesMenuRow } from "@/app/services/services-menu-row";
+import { ClientRemindersMenuRow } from "@/app/settings/reminders/client-reminders-menu-row";
+import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { TeamMenuRow } from "@/app/team/team-menu-row";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
@@ -28,6 +30,7 @@ export function BusinessScreen(): ReactNode {
     <Screen
       header={
         <TabHeader title="Business">
+          <WorkspaceSwitcherButton />
           <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate("Settings")} />
         </TabHeader>
       }
@@ -40,6 +43,7 @@ export function BusinessScreen(): ReactNode {
         <ClosedDatesMenuRow />
       </ListGroup>
       <ListGroup>
+        <ClientRemindersMenuRow business={business} />
         <TextsMenuRow />
       </ListGroup>
       <ListGroup>

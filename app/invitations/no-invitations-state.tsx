@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useSignOut } from "@/app/auth/use-sign-out";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useAccount } from "@/hooks/use-account";
@@ -7,7 +8,6 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useAppDispatch } from "@/hooks/use-store";
 import { setPendingLink } from "@/lib/store/pending-link-slice";
 import { setWorkspace } from "@/lib/store/session-slice";
-import { signOut } from "@/lib/store/session-thunks";
 import type { Business } from "@/shared/schemas/business";
 
 function AlreadyJoinedState({ business }: { business: Business }): ReactNode {
@@ -38,6 +38,7 @@ interface NoInvitationsStateProps {
 export function NoInvitationsState({ isChecking, onCheckAgain }: NoInvitationsStateProps): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const { signOut, isSigningOut } = useSignOut();
   const { user, memberships } = useAccount();
   const joinedBusiness = memberships.filter(({ role }) => role === "staff").at(-1)?.business;
 
@@ -47,9 +48,7 @@ export function NoInvitationsState({ isChecking, onCheckAgain }: NoInvitationsSt
       message: `This signs you out of ${user.email} on this phone.`,
       confirmLabel: "Sign out",
     });
-    if (!shouldSignOut) return;
-    await dispatch(signOut());
-    dispatch(setPendingLink({ type: "invite" }));
+    if (shouldSignOut && (await signOut())) dispatch(setPendingLink({ type: "invite" }));
   }
 
   return (
@@ -65,7 +64,13 @@ export function NoInvitationsState({ isChecking, onCheckAgain }: NoInvitationsSt
           action={{ label: "Check again", icon: "refresh", isPending: isChecking, onPress: onCheckAgain }}
         />
       )}
-      <Button label="Use another email" variant="secondary" requiresNetwork onPress={switchAccount} />
+      <Button
+        label="Use another email"
+        variant="secondary"
+        requiresNetwork
+        isPending={isSigningOut}
+        onPress={switchAccount}
+      />
     </>
   );
 }

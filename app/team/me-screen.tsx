@@ -4,6 +4,7 @@ import { BookingCodeBanner } from "@/app/business/booking-code-banner";
 import { TimeOffSection } from "@/app/hours/time-off-section";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { TextsMenuRow } from "@/app/inbox/texts-menu-row";
+import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { QueryContent } from "@/components/query-content";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
@@ -38,6 +39,7 @@ export function MeScreen(): ReactNode {
       onRefresh={staffMemberQuery.refetch}
       header={
         <TabHeader title="Me" overline={business.name}>
+          <WorkspaceSwitcherButton />
           <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate("Settings")} />
         </TabHeader>
       }

@@ -7,12 +7,22 @@ import { Touchable } from "./touchable";
 
 interface ChoiceRowProps extends RowContentProps {
   role: "checkbox" | "radio";
+  /** Defaults to the title and subtitle. */
+  accessibilityLabel?: string;
   isChecked: boolean;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function ChoiceRow({ role, isChecked, isDisabled, onPress, trailing, ...content }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({
+  role,
+  accessibilityLabel,
+  isChecked,
+  isDisabled,
+  onPress,
+  trailing,
+  ...content
+}: ChoiceRowProps): ReactNode {
   function handlePress(): void {
     void selectionAsync();
     onPress();
@@ -21,7 +31,7 @@ export function ChoiceRow({ role, isChecked, isDisabled, onPress, trailing, ...c
   return (
     <Touchable
       role={role}
-      label={getRowLabel(content)}
+      label={accessibilityLabel ?? getRowLabel(content)}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={handlePress}

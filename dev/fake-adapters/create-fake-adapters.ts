@@ -8,6 +8,7 @@ import { createFakePush, type FakePush } from "./fake-push";
 import { createFakeQrScanner, type FakeQrScanner } from "./fake-qr-scanner";
 import { createFakeShare, type FakeShare } from "./fake-share";
 import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer";
+import { createFakeSystemAppearance, type FakeSystemAppearance } from "./fake-system-appearance";
 
 /** The fakes that record calls or have a result to set expose that state as plain properties. */
 export interface FakeAdapters extends DeviceAdapters {
@@ -18,6 +19,7 @@ export interface FakeAdapters extends DeviceAdapters {
   photoPicker: FakePhotoPicker;
   share: FakeShare;
   smsComposer: FakeSmsComposer;
+  systemAppearance: FakeSystemAppearance;
 }
 
 export function createFakeAdapters(): FakeAdapters {
@@ -31,5 +33,6 @@ export function createFakeAdapters(): FakeAdapters {
     secureStorage: AsyncStorage,
     share: createFakeShare(),
     smsComposer: createFakeSmsComposer(),
+    systemAppearance: createFakeSystemAppearance(),
   };
 }

@@ -11,6 +11,8 @@ export interface FakePush extends PushAdapter {
   /** What the user chooses in the system's dialog. */
   permissionAnswer: PushPermission;
   token: string;
+  /** Set to false to act as an Android phone without a connection. */
+  canInvalidateToken: boolean;
   badgeCount: number;
   openedSettingsCount: number;
   /** The app reads the permission when it starts and when it returns to the foreground. */
@@ -29,6 +31,7 @@ export function createFakePush(): FakePush {
     platform: "ios",
     permissionAnswer: "granted",
     token: `fake-token-${nanoid()}`,
+    canInvalidateToken: true,
     badgeCount: 0,
     openedSettingsCount: 0,
 
@@ -48,6 +51,10 @@ export function createFakePush(): FakePush {
     },
 
     getToken: async () => push.token,
+    async invalidateToken() {
+      if (push.canInvalidateToken) push.token = `fake-token-${nanoid()}`;
+      return push.canInvalidateToken;
+    },
     subscribeToTokens(onToken) {
       tokenListener = onToken;
       return () => (tokenListener = undefined);

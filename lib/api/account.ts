@@ -11,7 +11,7 @@ export const accountApi = api.injectEndpoints({
     updateUser: build.mutation<User, UpdateUserInput>({
       query: (data) => ({ method: "PATCH", url: "/me", data }),
       responseSchema: userSchema,
-      invalidatesTags: ["Account", "Schedule"],
+      invalidatesTags: ["Account", "Client", "Schedule", "Staff"],
     }),
   }),
 });

@@ -6,6 +6,9 @@ import {
 } from "@/shared/schemas/auth";
 import { api } from "./api";
 
+/** Signing out can finish without the server, so it waits less than other requests. */
+const LOGOUT_TIMEOUT_MS = 3000;
+
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<null, RequestCodeInput>({
@@ -16,9 +19,13 @@ export const authApi = api.injectEndpoints({
       responseSchema: signInResultSchema,
     }),
     deleteSession: build.mutation<null, void>({
-      query: () => ({ method: "POST", url: "/auth/logout" }),
+      query: () => ({ method: "POST", url: "/auth/logout", timeout: LOGOUT_TIMEOUT_MS }),
+    }),
+    deleteAllSessions: build.mutation<null, void>({
+      query: () => ({ method: "POST", url: "/auth/logout/all" }),
     }),
   }),
 });
 
-export const { useRequestCodeMutation, useVerifyCodeMutation } = authApi;
+export const { useRequestCodeMutation, useVerifyCodeMutation, useDeleteSessionMutation, useDeleteAllSessionsMutation } =
+  authApi;

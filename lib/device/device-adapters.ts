@@ -7,6 +7,7 @@ import type { QrScannerAdapter } from "./qr-scanner";
 import type { SecureStorageAdapter } from "./secure-storage";
 import type { ShareAdapter } from "./share";
 import type { SmsComposerAdapter } from "./sms-composer";
+import type { SystemAppearanceAdapter } from "./system-appearance";
 
 /** The phone capabilities that a browser or a test cannot provide. The entry point passes them to `App`. */
 export interface DeviceAdapters {
@@ -19,4 +20,5 @@ export interface DeviceAdapters {
   secureStorage: SecureStorageAdapter;
   share: ShareAdapter;
   smsComposer: SmsComposerAdapter;
+  systemAppearance: SystemAppearanceAdapter;
 }

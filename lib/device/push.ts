@@ -13,6 +13,7 @@ import {
   setBadgeCountAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
+  unregisterForNotificationsAsync,
   type Notification,
   type NotificationBehavior,
   type NotificationPermissionsStatus,
@@ -35,6 +36,8 @@ export interface PushAdapter {
   openSettings(): Promise<void>;
   /** Rejects if the phone cannot reach APNs or FCM. */
   getToken(): Promise<string>;
+  /** Stops delivery until the next `getToken`. Resolves to false on failure: Android needs a connection to FCM. */
+  invalidateToken(): Promise<boolean>;
   /** `getToken` calls `onToken` too, so calling it from `onToken` would loop. */
   subscribeToTokens(onToken: (pushToken: string) => void): Unsubscribe;
   /** Reports each tapped notification once, starting with the one that launched the app. */
@@ -86,6 +89,11 @@ export const nativePush: PushAdapter = {
   requestPermission: async () => toPushPermission(await requestPermissionsAsync()),
   openSettings,
   getToken: async () => (await getDevicePushTokenAsync()).data,
+  invalidateToken: () =>
+    unregisterForNotificationsAsync().then(
+      () => true,
+      () => false,
+    ),
 
   subscribeToTokens(onToken) {
     const subscription = addPushTokenListener(({ data }) => onToken(data));

@@ -1,8 +1,7 @@
 import { accountApi } from "@/lib/api/account";
 import { api } from "@/lib/api/api";
-import { authApi } from "@/lib/api/auth";
 import type { SignInResult } from "@/shared/schemas/auth";
-import { clearSession, setToken, setWorkspace } from "./session-slice";
+import { setToken, setWorkspace } from "./session-slice";
 import type { AppThunk } from "./store";
 import { REFRESH_TOKEN_KEY } from "./store-dependencies";
 
@@ -10,14 +9,6 @@ export function startSession({ token, refreshToken }: SignInResult): AppThunk {
   return async (dispatch, _getState, { secureStorage }) => {
     await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
     dispatch(setToken(token));
-  };
-}
-
-/** Signs out on this phone even if the server cannot be told. Its copy of the session then expires unused. */
-export function signOut(): AppThunk {
-  return async (dispatch) => {
-    await dispatch(authApi.endpoints.deleteSession.initiate());
-    dispatch(clearSession());
   };
 }
 

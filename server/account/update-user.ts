@@ -5,6 +5,7 @@ import { getFirstRow } from "@/server/db/get-first-row";
 import { parseOptionalPhoneField } from "@/server/http/parse-phone-field";
 import { replaceUserReminders } from "@/server/reminders/replace-reminders";
 import type { UpdateUserInput, User } from "@/shared/schemas/user";
+import { propagateProfile } from "./propagate-profile";
 import { serializeUser } from "./serialize-user";
 
 export async function updateUser(context: ServerContext, user: UserRow, input: UpdateUserInput): Promise<User> {
@@ -15,6 +16,7 @@ export async function updateUser(context: ServerContext, user: UserRow, input: U
     reminderChannels: input.reminderChannels,
   };
   const updated = getFirstRow(await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning());
+  await propagateProfile(context, { before: user, after: updated });
   if (input.reminderOffsetsMin !== undefined || input.reminderChannels) await replaceUserReminders(context, user.id);
   return serializeUser(updated);
 }

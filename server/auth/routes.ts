@@ -1,7 +1,7 @@
 import { Router } from "express";
 import type { ServerContext } from "@/server/context";
 import { refreshSessionSchema, requestCodeSchema, verifyCodeSchema } from "@/shared/schemas/auth";
-import { deleteSession, refreshSession } from "./sessions";
+import { deleteAllSessions, deleteSession, refreshSession } from "./sessions";
 import { requestSignInCode, verifySignInCode } from "./sign-in-codes";
 
 /** Routes that need no session. */
@@ -32,6 +32,11 @@ export function createSessionRouter(context: ServerContext): Router {
 
   router.post("/auth/logout", async (request, response) => {
     await deleteSession(context, request.sessionId);
+    response.sendStatus(204);
+  });
+
+  router.post("/auth/logout/all", async (request, response) => {
+    await deleteAllSessions(context, request.user.id);
     response.sendStatus(204);
   });
 

@@ -6,6 +6,7 @@ import { serializeUser } from "@/server/account/serialize-user";
 import type { ServerContext } from "@/server/context";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { UnauthorizedError } from "@/server/http/errors";
+import { publishChange } from "@/server/live/changes";
 import type { SignInResult } from "@/shared/schemas/auth";
 import { computeKeyedHash } from "./compute-keyed-hash";
 import { signSessionToken } from "./session-token";
@@ -46,4 +47,10 @@ export async function refreshSession({ db, config, clock }: SessionContext, refr
 
 export async function deleteSession({ db }: SessionContext, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Signs `userId` out on every phone, which also removes their push tokens and closes their sockets. */
+export async function deleteAllSessions({ db }: SessionContext, userId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.userId, userId));
+  await publishChange(db, { scope: "sessions" });
 }

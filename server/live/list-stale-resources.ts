@@ -13,6 +13,7 @@ const CLIENT_RESOURCES: Record<BusinessScope, LiveResource[]> = {
 };
 
 function listChangedResources(change: Change, subscription: Subscription): LiveResource[] {
+  if (change.scope === "sessions") return [];
   if (change.scope === "inbox") return change.userId === subscription.userId ? ["Inbox"] : [];
   return [
     ...(subscription.memberBusinessIds.includes(change.businessId) ? MEMBER_RESOURCES[change.scope] : []),

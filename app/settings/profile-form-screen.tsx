@@ -1,0 +1,67 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { createSubmitHandler } from "@/components/form/create-submit-handler";
+import { FormHeader } from "@/components/form/form-header";
+import { PhoneField } from "@/components/form/phone-field";
+import { TextField } from "@/components/form/text-field";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { useAccount } from "@/hooks/use-account";
+import { useUpdateUserMutation } from "@/lib/api/account";
+import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { formatPhone } from "@/lib/format/phone";
+import { updateUserSchema } from "@/shared/schemas/user";
+
+const profileFormSchema = updateUserSchema.pick({ name: true, phone: true }).required();
+
+export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): ReactNode {
+  const { user } = useAccount();
+  const [updateUser] = useUpdateUserMutation();
+  const form = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: { name: user.name, phone: user.phone ? formatPhone(user.phone, DEVICE_LOCALE.country) : "" },
+  });
+
+  const submit = createSubmitHandler(form, async (values) => {
+    // A phone's region can be one without a calling code, such as 001 (World), which the API would refuse.
+    const phoneCountry = updateUserSchema.shape.phoneCountry.safeParse(DEVICE_LOCALE.country).data;
+    await updateUser({ ...values, phoneCountry }).unwrap();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen header={<FormHeader title="Profile" formState={form.formState} onSave={submit} />}>
+      <TextField
+        control={form.control}
+        name="name"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("phone")}
+      />
+      <PhoneField
+        control={form.control}
+        name="phone"
+        label="Phone"
+        hint="Optional. The places you book with see it, so they can reach you."
+        country={DEVICE_LOCALE.country}
+        autoComplete="tel"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <ListGroup>
+        <ListRow
+          icon="mail-outline"
+          tone="neutral"
+          title={user.email}
+          subtitle="You sign in with this address, and confirmations go to it."
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

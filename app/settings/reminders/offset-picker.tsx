@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from "react";
+import { Card } from "@/components/ui/card";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Text } from "@/components/ui/text";
+import { formatLongDuration } from "@/shared/format/duration";
+import { MAX_REMINDER_OFFSET_COUNT } from "@/shared/schemas/reminder";
+import { summarizeOffsets } from "./reminder-summaries";
+
+const PRESET_OFFSETS_MIN = [10080, 4320, 2880, 1440, 240, 120, 60, 30, 15];
+
+/** Returns the distinct values in descending order, as the API stores them. */
+function normalizeOffsets(offsetsMin: number[]): number[] {
+  return [...new Set(offsetsMin)].sort((first, second) => second - first);
+}
+
+interface OffsetPickerProps {
+  offsetsMin: number[];
+  onChange: (offsetsMin: number[]) => void;
+}
+
+export function OffsetPicker({ offsetsMin, onChange }: OffsetPickerProps): ReactNode {
+  // A stored offset that is not a preset keeps its chip after it is deselected.
+  const [optionsMin] = useState(() => normalizeOffsets([...PRESET_OFFSETS_MIN, ...offsetsMin]));
+  const isAtLimit = offsetsMin.length >= MAX_REMINDER_OFFSET_COUNT;
+
+  function toggleOffset(offsetMin: number): void {
+    if (offsetsMin.includes(offsetMin)) onChange(offsetsMin.filter((selectedMin) => selectedMin !== offsetMin));
+    else onChange(normalizeOffsets([...offsetsMin, offsetMin]));
+  }
+
+  return (
+    <Card>
+      <Text variant="bodyStrong" aria-live="polite">
+        {summarizeOffsets(offsetsMin)}
+      </Text>
+      <ChipGroup>
+        {optionsMin.map((offsetMin) => (
+          <Chip
+            key={offsetMin}
+            role="checkbox"
+            label={formatLongDuration(offsetMin)}
+            accessibilityLabel={summarizeOffsets([offsetMin])}
+            isSelected={offsetsMin.includes(offsetMin)}
+            isDisabled={isAtLimit && !offsetsMin.includes(offsetMin)}
+            onPress={() => toggleOffset(offsetMin)}
+          />
+        ))}
+      </ChipGroup>
+      <Text variant="secondary" color="textSecondary">
+        {`Choose up to ${MAX_REMINDER_OFFSET_COUNT}. They also apply to appointments that are already booked.`}
+      </Text>
+    </Card>
+  );
+}
