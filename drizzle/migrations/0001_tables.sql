@@ -282,6 +282,7 @@ CREATE INDEX "booking_events_actor_id_index" ON "booking_events" USING btree ("a
 CREATE INDEX "bookings_staff_id_start_at_index" ON "bookings" USING btree ("staff_id","start_at");--> statement-breakpoint
 CREATE INDEX "bookings_business_id_start_at_index" ON "bookings" USING btree ("business_id","start_at");--> statement-breakpoint
 CREATE INDEX "bookings_client_id_start_at_index" ON "bookings" USING btree ("client_id","start_at");--> statement-breakpoint
+CREATE INDEX "bookings_staff_id_end_at_index" ON "bookings" USING btree ("staff_id","end_at") WHERE status = 'confirmed';--> statement-breakpoint
 CREATE INDEX "bookings_series_id_index" ON "bookings" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "businesses_owner_id_index" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_user_id_business_id_index" ON "clients" USING btree ("user_id","business_id");--> statement-breakpoint

@@ -44,6 +44,10 @@ export const bookings = pgTable(
     index().on(table.staffId, table.startAt),
     index().on(table.businessId, table.startAt),
     index().on(table.clientId, table.startAt),
+    // Finds the bookings that have ended but are not marked, without reading the completed ones.
+    index()
+      .on(table.staffId, table.endAt)
+      .where(sql`status = 'confirmed'`),
     index()
       .on(table.seriesId)
       .where(sql`series_id is not null`),

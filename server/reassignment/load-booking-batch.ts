@@ -1,31 +1,19 @@
-import { and, eq, inArray } from "drizzle-orm";
-import { bookings, type BookingRow } from "@/drizzle/schema";
-import { ConflictError, NotFoundError } from "@/server/http/errors";
+import type { BookingRow } from "@/drizzle/schema";
+import { loadConfirmedBookings } from "@/server/bookings/load-confirmed-bookings";
+import { ConflictError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BookingBatch } from "@/shared/schemas/reassignment";
 
 /** Returns the bookings of `batch`, earliest first. Each must be current, confirmed and assigned to `staffId`. */
 export async function loadBookingBatch(
-  { db, business }: ScheduleTransaction,
+  transaction: ScheduleTransaction,
   staffId: string,
   batch: BookingBatch,
 ): Promise<BookingRow[]> {
-  const bookingIds = batch.bookings.map(({ id }) => id);
-  const rows = await db
-    .select()
-    .from(bookings)
-    .where(and(eq(bookings.businessId, business.id), inArray(bookings.id, bookingIds)))
-    .orderBy(bookings.startAt);
-
-  for (const { id, version } of batch.bookings) {
-    const row = rows.find((candidate) => candidate.id === id);
-    if (!row) throw new NotFoundError("booking", id);
-    if (row.version !== version) {
-      throw new ConflictError("stale", `booking ${id} has version ${row.version}, received ${version}`);
-    }
-    if (row.staffId !== staffId || row.status !== "confirmed") {
-      throw new ConflictError("invalid_status", `booking ${id} is not a confirmed booking of staff member ${staffId}`);
-    }
+  const rows = await loadConfirmedBookings(transaction, batch);
+  const otherRow = rows.find((row) => row.staffId !== staffId);
+  if (otherRow) {
+    throw new ConflictError("invalid_status", `booking ${otherRow.id} is not assigned to staff member ${staffId}`);
   }
   return rows;
 }

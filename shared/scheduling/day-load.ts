@@ -12,7 +12,7 @@ export interface DayLoad {
   workingMin: number;
 }
 
-function sumMinutes(intervals: Interval[]): number {
+export function sumMinutes(intervals: Interval[]): number {
   const totalMs = intervals.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0);
   return Math.round(totalMs / millisecondsInMinute);
 }

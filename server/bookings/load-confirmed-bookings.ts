@@ -1,0 +1,34 @@
+import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { bookings, type BookingRow } from "@/drizzle/schema";
+import { ConflictError, NotFoundError } from "@/server/http/errors";
+import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import type { BookingBatch } from "@/shared/schemas/reassignment";
+
+/**
+ * Returns the bookings of `batch`, earliest first. Each must be confirmed and have the given version.
+ * A booking that does not match `isVisible` counts as not found.
+ */
+export async function loadConfirmedBookings(
+  { db, business }: ScheduleTransaction,
+  batch: BookingBatch,
+  isVisible?: SQL,
+): Promise<BookingRow[]> {
+  const bookingIds = batch.bookings.map(({ id }) => id);
+  const rows = await db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.businessId, business.id), inArray(bookings.id, bookingIds), isVisible))
+    .orderBy(bookings.startAt);
+
+  for (const { id, version } of batch.bookings) {
+    const row = rows.find((candidate) => candidate.id === id);
+    if (!row) throw new NotFoundError("booking", id);
+    if (row.version !== version) {
+      throw new ConflictError("stale", `booking ${id} has version ${row.version}, received ${version}`);
+    }
+    if (row.status !== "confirmed") {
+      throw new ConflictError("invalid_status", `booking ${id} has status ${row.status}, expected confirmed`);
+    }
+  }
+  return rows;
+}
