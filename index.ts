@@ -8,6 +8,7 @@ import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { nativeDeviceCalendar } from "@/lib/device/device-calendar";
 import { nativePhotoPicker } from "@/lib/device/photo-picker";
+import { nativePrinter } from "@/lib/device/printer";
 import { nativePush } from "@/lib/device/push";
 import { nativeQrScanner } from "@/lib/device/qr-scanner";
 import { nativeSecureStorage } from "@/lib/device/secure-storage";
@@ -22,6 +23,7 @@ const adapters: DeviceAdapters = {
   contactPicker: nativeContactPicker,
   dateTimePicker: nativeDateTimePicker,
   deviceCalendar: nativeDeviceCalendar,
+  printer: nativePrinter,
   push: nativePush,
   qrScanner: nativeQrScanner,
   photoPicker: nativePhotoPicker,

@@ -10,6 +10,7 @@ import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { Badge } from "./ui/badge";
+import { Icon } from "./ui/icon";
 import { ListRow } from "./ui/list-row";
 import { Text } from "./ui/text";
 
@@ -23,11 +24,23 @@ interface BookingRowProps {
   subtitle?: string;
   /** Defaults to the status of a booking that is not confirmed. Null shows no badge. */
   badge?: Parameters<typeof Badge>[0] | null;
+  /** Shows the badge at the trailing edge instead of under the subtitle. */
+  isBadgeTrailing?: boolean;
+  hasNote?: boolean;
+  /** Defaults to true. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
 /** One booking in a list that the team sees. */
-export function BookingRow({ booking, onPress, ...overrides }: BookingRowProps): ReactNode {
+export function BookingRow({
+  booking,
+  isBadgeTrailing,
+  hasNote,
+  hasChevron,
+  onPress,
+  ...overrides
+}: BookingRowProps): ReactNode {
   const { timeZone } = useMembership().business;
   const today = useToday(timeZone);
   const date = toLocalDate(Date.parse(booking.startAt), timeZone);
@@ -42,8 +55,17 @@ export function BookingRow({ booking, onPress, ...overrides }: BookingRowProps):
     <ListRow
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={[title, subtitle, ...timeLabels, badge?.label].filter(Boolean).join(", ")}
+      accessibilityLabel={[title, subtitle, ...timeLabels, badge?.label, hasNote && "Has a note"]
+        .filter(Boolean)
+        .join(", ")}
       onPress={onPress}
+      hasChevron={hasChevron}
+      trailing={
+        <>
+          {hasNote && <Icon name="sticky-note-2" size={18} color="textSecondary" />}
+          {badge && isBadgeTrailing && <Badge {...badge} />}
+        </>
+      }
       leading={
         <View style={styles.leading}>
           <View style={styles.time}>
@@ -56,7 +78,7 @@ export function BookingRow({ booking, onPress, ...overrides }: BookingRowProps):
         </View>
       }
     >
-      {badge && (
+      {badge && !isBadgeTrailing && (
         <View style={styles.badge}>
           <Badge {...badge} />
         </View>

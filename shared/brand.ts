@@ -57,3 +57,9 @@ export const LOGO_PATHS = {
   leaf: "M10 54V32C10 19 20 10 33 10H54V31C54 44 45 54 32 54Z",
   clockHands: "M32 20V32L23 41",
 };
+
+/** The logo as markup, for link pages and the poster. */
+export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="30" height="30" viewBox="10 10 44 44" aria-hidden="true">
+  <path d="${LOGO_PATHS.leaf}" fill="${LIGHT_COLORS.leaf}"/>
+  <path d="${LOGO_PATHS.clockHands}" fill="none" stroke="${LIGHT_COLORS.forest}" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"/>
+</svg>`;

@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EqualColumns } from "@/components/ui/equal-columns";
@@ -7,17 +7,51 @@ import { ForestCard } from "@/components/ui/forest-card";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
+import { useAppDispatch } from "@/hooks/use-store";
+import { formatPhone } from "@/lib/format/phone";
+import { completeSetupStep } from "@/lib/store/setup-checklist-slice";
 import type { Business } from "@/shared/schemas/business";
 import { BookingQrCode } from "./booking-qr-code";
+import { getPaperSize } from "./poster/paper-size";
+import { renderPoster } from "./poster/render-poster";
 
 /** The QR code and booking code of `business`, with the ways to pass them on. */
 export function BookingCodePanel({ business }: { business: Business }): ReactNode {
-  const { share } = useDeviceAdapters();
+  const { printer, share } = useDeviceAdapters();
+  const dispatch = useAppDispatch();
+  const [isPrinting, setIsPrinting] = useState(false);
   const { name, bookingCode, bookingUrl } = business;
+
+  function markCodeShared(): void {
+    dispatch(completeSetupStep({ businessId: business.id, step: "shareCode" }));
+  }
 
   async function copyCode(): Promise<void> {
     await setStringAsync(bookingCode);
     showToast({ message: "Booking code copied." });
+    markCodeShared();
+  }
+
+  async function shareCode(): Promise<void> {
+    await share.shareText(`Book with ${name} on Dayleaf. Our code is ${bookingCode}: ${bookingUrl}`);
+    markCodeShared();
+  }
+
+  async function printPoster(): Promise<void> {
+    setIsPrinting(true);
+    try {
+      const paperSize = getPaperSize(business.country);
+      const html = await renderPoster(
+        { ...business, phoneLabel: formatPhone(business.phone, business.country) },
+        paperSize,
+      );
+      await printer.printHtml(html, paperSize);
+      markCodeShared();
+    } catch {
+      showToast({ message: "The poster couldn’t be printed. Check your printer and try again.", isError: true });
+    } finally {
+      setIsPrinting(false);
+    }
   }
 
   return (
@@ -35,12 +69,14 @@ export function BookingCodePanel({ business }: { business: Business }): ReactNod
       </ForestCard>
       <EqualColumns>
         <Button label="Copy" icon="content-copy" variant="secondary" size="compact" onPress={copyCode} />
+        <Button label="Share" icon="ios-share" variant="secondary" size="compact" onPress={shareCode} />
         <Button
-          label="Share"
-          icon="ios-share"
+          label="Poster"
+          icon="print"
           variant="secondary"
           size="compact"
-          onPress={() => share.shareText(`Book with ${name} on Dayleaf. Our code is ${bookingCode}: ${bookingUrl}`)}
+          isPending={isPrinting}
+          onPress={printPoster}
         />
       </EqualColumns>
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ClosedDatesMenuRow } from "@/app/hours/closed-dates-menu-row";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { TextsMenuRow } from "@/app/inbox/texts-menu-row";
+import { ReportsMenuRow } from "@/app/reports/reports-menu-row";
 import { ServicesMenuRow } from "@/app/services/services-menu-row";
 import { ClientRemindersMenuRow } from "@/app/settings/reminders/client-reminders-menu-row";
 import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
@@ -13,6 +14,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
+import { useRefreshTags } from "@/hooks/use-refresh-tags";
 import { formatDuration } from "@/shared/format/duration";
 import type { Business } from "@/shared/schemas/business";
 import { BookingCodeBanner } from "./booking-code-banner";
@@ -26,8 +28,10 @@ function summarizeRules({ slotStepMin, cancelCutoffMin }: Business): string {
 export function BusinessScreen(): ReactNode {
   const navigation = useNavigation();
   const { business, staffId } = useMembership();
+  const refreshRows = useRefreshTags(["Account", "Hours", "Schedule", "Service", "Staff"]);
   return (
     <Screen
+      onRefresh={refreshRows}
       header={
         <TabHeader title="Business">
           <WorkspaceSwitcherButton />
@@ -45,6 +49,7 @@ export function BusinessScreen(): ReactNode {
       <ListGroup>
         <ClientRemindersMenuRow business={business} />
         <TextsMenuRow />
+        <ReportsMenuRow />
       </ListGroup>
       <ListGroup>
         <ListRow

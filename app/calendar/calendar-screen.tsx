@@ -15,10 +15,9 @@ import { useToday } from "@/hooks/use-now";
 import { isApiError } from "@/lib/api/api-error";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDate } from "@/lib/format/date";
-import { formatTime } from "@/lib/format/time";
+import { formatFetchTime } from "@/lib/format/fetch-time";
 import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { CalendarHeader } from "./calendar-header";
 import { CalendarPlaceholder } from "./calendar-placeholder";
 import { CalendarGrid } from "./grid/calendar-grid";
@@ -30,12 +29,6 @@ import { useGridMetrics } from "./use-grid-metrics";
 import { WeekStrip } from "./week-strip";
 
 const DAY_COUNTS: Record<CalendarMode, number> = { day: 1, week: 7 };
-
-function formatFetchTime(fetchedAtMs: number, today: LocalDate, timeZone: string): string {
-  const fetchDate = toLocalDate(fetchedAtMs, timeZone);
-  const datePrefix = fetchDate === today ? "" : `${formatDate(fetchDate, "monthDay")}, `;
-  return `Last updated ${datePrefix}${formatTime(fetchedAtMs, timeZone)}.`;
-}
 
 function formatPeriod(mode: CalendarMode, date: LocalDate, today: LocalDate): string {
   if (mode === "week") return "this week";

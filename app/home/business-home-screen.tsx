@@ -1,7 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { millisecondsInMinute } from "date-fns/constants";
 import type { ReactNode } from "react";
+import { FloatingAddButton } from "@/components/ui/floating-add-button";
 import { TabHeader } from "@/components/ui/header";
+import { IconButton } from "@/components/ui/icon-button";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
+import { useMembership } from "@/hooks/use-account";
+import { useCalendarColumns } from "@/hooks/use-calendar-columns";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useNowMs } from "@/hooks/use-now";
+import { useRefreshTags } from "@/hooks/use-refresh-tags";
+import { useGetHomeSummaryQuery } from "@/lib/api/home";
+import { formatDate } from "@/lib/format/date";
+import { formatFetchTime } from "@/lib/format/fetch-time";
+import { getTimeZoneLabel } from "@/lib/format/time";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import { HomeContent } from "./home-content";
+import { HomePlaceholder } from "./home-placeholder";
+
+/** A booking ends, and becomes unmarked, without any write that a live update could announce. */
+const POLLING_OPTIONS = { pollingInterval: millisecondsInMinute, skipPollingIfUnfocused: true };
 
 export function BusinessHomeScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Home" />}>{null}</Screen>;
+  const { navigate } = useNavigation();
+  const { id: businessId, name, timeZone } = useMembership().business;
+  const isOnline = useIsOnline();
+  const nowMs = useNowMs();
+  const today = toLocalDate(nowMs, timeZone);
+  const calendar = useCalendarColumns(today);
+  const summaryQuery = useGetHomeSummaryQuery(businessId, POLLING_OPTIONS);
+  const refreshHome = useRefreshTags(["Schedule"]);
+
+  const overline = [formatDate(today, "long"), getTimeZoneLabel(nowMs, timeZone)].filter(Boolean).join(" · ");
+  const fetchTimeLabel = calendar.fetchedAtMs ? formatFetchTime(calendar.fetchedAtMs, today, timeZone) : undefined;
+  const hasRefreshFailed = isOnline && [calendar, summaryQuery].some(({ error, isFetching }) => error && !isFetching);
+  // On a day without bookings, the summary decides between the checklist and the empty state.
+  const needsSummary = isOnline && summaryQuery.isLoading && calendar.columns.every(({ bookings }) => !bookings.length);
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={name} overline={overline}>
+          <IconButton icon="qr-code-2" label="Show QR code" onPress={() => navigate("BookingCode")} />
+        </TabHeader>
+      }
+      floatingButton={<FloatingAddButton label="New booking" onPress={() => navigate("NewBooking", { date: today })} />}
+      offlineMessage={fetchTimeLabel}
+      onRefresh={refreshHome}
+    >
+      {hasRefreshFailed && fetchTimeLabel !== undefined && (
+        <Notice
+          tone="warning"
+          icon="sync-problem"
+          message="Some of this may be out of date."
+          action={{ label: "Retry", onPress: refreshHome }}
+        />
+      )}
+      {calendar.status === "ready" && !needsSummary ? (
+        <HomeContent today={today} nowMs={nowMs} columns={calendar.columns} summary={summaryQuery.currentData} />
+      ) : (
+        <HomePlaceholder calendar={calendar} onRetry={refreshHome} />
+      )}
+    </Screen>
+  );
 }

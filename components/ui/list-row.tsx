@@ -22,6 +22,8 @@ export interface RowContentProps {
 interface ListRowProps extends RowContentProps {
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
+  /** Defaults to true. */
+  hasChevron?: boolean;
   /** Defaults to the title and subtitle. */
   accessibilityLabel?: string;
 }
@@ -48,16 +50,22 @@ export function RowContent({ title, subtitle, icon, tone, leading, trailing, chi
   );
 }
 
-export function ListRow({ onPress, accessibilityLabel, trailing, ...content }: ListRowProps): ReactNode {
+export function ListRow({
+  onPress,
+  hasChevron = true,
+  accessibilityLabel,
+  trailing,
+  ...content
+}: ListRowProps): ReactNode {
   if (!onPress) return <RowContent {...content} trailing={trailing} />;
   return (
     <Touchable label={accessibilityLabel ?? getRowLabel(content)} onPress={() => onPress()}>
       <RowContent
         {...content}
         trailing={
-          <View style={styles.trailing}>
+          <View style={[styles.trailing, hasChevron && styles.chevronOffset]}>
             {trailing}
-            <Icon name="chevron-right" color="textSecondary" />
+            {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
           </View>
         }
       />
@@ -68,5 +76,6 @@ export function ListRow({ onPress, accessibilityLabel, trailing, ...content }: L
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, minHeight: SIZES.button, paddingVertical: 11 },
   text: { flex: 1, gap: 1 },
-  trailing: { flexDirection: "row", alignItems: "center", gap: 4, marginRight: -4 },
+  trailing: { flexDirection: "row", alignItems: "center", gap: 4 },
+  chevronOffset: { marginRight: -4 },
 });

@@ -4,6 +4,7 @@ import { createFakeContactPicker, type FakeContactPicker } from "./fake-contact-
 import { fakeDateTimePicker } from "./fake-date-time-picker";
 import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
 import { createFakePhotoPicker, type FakePhotoPicker } from "./fake-photo-picker";
+import { createFakePrinter, type FakePrinter } from "./fake-printer";
 import { createFakePush, type FakePush } from "./fake-push";
 import { createFakeQrScanner, type FakeQrScanner } from "./fake-qr-scanner";
 import { createFakeShare, type FakeShare } from "./fake-share";
@@ -14,6 +15,7 @@ import { createFakeSystemAppearance, type FakeSystemAppearance } from "./fake-sy
 export interface FakeAdapters extends DeviceAdapters {
   contactPicker: FakeContactPicker;
   deviceCalendar: FakeDeviceCalendar;
+  printer: FakePrinter;
   push: FakePush;
   qrScanner: FakeQrScanner;
   photoPicker: FakePhotoPicker;
@@ -27,6 +29,7 @@ export function createFakeAdapters(): FakeAdapters {
     contactPicker: createFakeContactPicker(),
     dateTimePicker: fakeDateTimePicker,
     deviceCalendar: createFakeDeviceCalendar(),
+    printer: createFakePrinter(),
     push: createFakePush(),
     qrScanner: createFakeQrScanner(),
     photoPicker: createFakePhotoPicker(),

@@ -2,6 +2,7 @@ import type { ContactPickerAdapter } from "./contact-picker";
 import type { DateTimePickerAdapter } from "./date-time-picker";
 import type { DeviceCalendarAdapter } from "./device-calendar";
 import type { PhotoPickerAdapter } from "./photo-picker";
+import type { PrinterAdapter } from "./printer";
 import type { PushAdapter } from "./push";
 import type { QrScannerAdapter } from "./qr-scanner";
 import type { SecureStorageAdapter } from "./secure-storage";
@@ -14,6 +15,7 @@ export interface DeviceAdapters {
   contactPicker: ContactPickerAdapter;
   dateTimePicker: DateTimePickerAdapter;
   deviceCalendar: DeviceCalendarAdapter;
+  printer: PrinterAdapter;
   push: PushAdapter;
   qrScanner: QrScannerAdapter;
   photoPicker: PhotoPickerAdapter;

@@ -22,6 +22,7 @@ import { pendingLinkSlice } from "./pending-link-slice";
 import { preferencesSlice } from "./preferences-slice";
 import { pushOfferSlice, pushPermissionSlice } from "./push-slice";
 import { sessionSlice } from "./session-slice";
+import { setupChecklistSlice } from "./setup-checklist-slice";
 import { PERSISTED_STATE_PREFIX, type StoreDependencies } from "./store-dependencies";
 
 const REQUEST_TIMEOUT_MS = 8000;
@@ -34,6 +35,7 @@ const PERSISTED_SLICES = [
   preferencesSlice,
   pushOfferSlice,
   sessionSlice,
+  setupChecklistSlice,
 ] as const;
 
 const rootReducer = combineSlices(

@@ -1,5 +1,5 @@
 import Handlebars from "handlebars";
-import { LIGHT_COLORS, LOGO_PATHS } from "@/shared/brand";
+import { LIGHT_COLORS, LOGO_SVG } from "@/shared/brand";
 import { PAGE_STYLES } from "./page-styles";
 
 export interface LinkPage {
@@ -11,11 +11,6 @@ export interface LinkPage {
   phone?: { number: string; label: string };
   hint?: string;
 }
-
-const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="30" height="30" viewBox="10 10 44 44" aria-hidden="true">
-  <path d="${LOGO_PATHS.leaf}" fill="${LIGHT_COLORS.leaf}"/>
-  <path d="${LOGO_PATHS.clockHands}" fill="none" stroke="${LIGHT_COLORS.forest}" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"/>
-</svg>`;
 
 /**
  * Returns a complete HTML document, with every value escaped. It loads no other resource, so the content security

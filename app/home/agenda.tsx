@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { SectionTitle } from "@/components/ui/section-title";
+import { useCachedStaff } from "@/hooks/use-calendar-cache";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import type { Booking } from "@/shared/schemas/booking";
+import type { ClientFlags } from "@/shared/schemas/home";
+import { AgendaRow } from "./agenda-row";
+
+/** Home stays mounted and re-renders every minute, so it draws further rows only on request. */
+const ROW_BATCH_SIZE = 20;
+
+interface AgendaProps {
+  title: string;
+  date: LocalDate;
+  bookings: Booking[];
+  nowMs: number;
+  clientFlags?: ClientFlags[];
+}
+
+export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: AgendaProps): ReactNode {
+  const navigation = useNavigation();
+  const hasColleagues = useCachedStaff().length > 1;
+  const [rowLimit, setRowLimit] = useState(ROW_BATCH_SIZE);
+  const hiddenCount = bookings.length - rowLimit;
+
+  return (
+    <>
+      <SectionTitle
+        title={title}
+        action={{
+          label: "Calendar",
+          accessibilityLabel: "Open calendar",
+          onPress: () => navigation.navigate("Tabs", { screen: "CalendarTab", params: { date } }),
+        }}
+      />
+      <ListGroup>
+        {bookings.slice(0, rowLimit).map((booking) => (
+          <AgendaRow
+            key={booking.id}
+            booking={booking}
+            clientFlags={clientFlags.find(({ clientId }) => clientId === booking.clientId)}
+            hasStarted={Date.parse(booking.startAt) <= nowMs}
+            showsStaffName={hasColleagues}
+          />
+        ))}
+      </ListGroup>
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show more (${hiddenCount} left)`}
+          variant="secondary"
+          size="compact"
+          onPress={() => setRowLimit(rowLimit + ROW_BATCH_SIZE)}
+        />
+      )}
+    </>
+  );
+}

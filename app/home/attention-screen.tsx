@@ -1,0 +1,95 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { useCallback, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/stack";
+import { BookingRow } from "@/components/booking-row";
+import { PagedSectionList } from "@/app/clients/paged-section-list";
+import { QueryContent } from "@/components/query-content";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Header } from "@/components/ui/header";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { useMembership } from "@/hooks/use-account";
+import { useToday } from "@/hooks/use-now";
+import { useListAttentionBookingsQuery } from "@/lib/api/home";
+import { formatDateRange } from "@/lib/format/date-range";
+import { formatTime } from "@/lib/format/time";
+import { formatDuration } from "@/shared/format/duration";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Booking } from "@/shared/schemas/booking";
+import { OUTSIDE_HOURS_DAY_COUNT } from "@/shared/schemas/home";
+import { CompleteAllButton } from "./complete-all-button";
+
+const SCREEN_TEXTS = {
+  unmarked: {
+    title: "Bookings to mark",
+    hint: "If someone didn’t come, open their booking and mark the no-show first.",
+    overflowHint: "Older bookings appear once these are marked.",
+    emptyMessage: "Every past booking is marked.",
+  },
+  outside_hours: {
+    title: "Outside hours",
+    hint: "These bookings stay in the calendar unless you move or cancel them.",
+    overflowHint: "Later ones appear as you do.",
+    emptyMessage: `Every booking in the next ${OUTSIDE_HOURS_DAY_COUNT} days is within working hours.`,
+  },
+};
+
+export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeedingAttention">): ReactNode {
+  const { reason } = route.params;
+  const { id: businessId, timeZone } = useMembership().business;
+  const today = useToday(timeZone);
+  const query = useListAttentionBookingsQuery({ businessId, reason }, { refetchOnMountOrArgChange: true });
+  const list = query.currentData;
+  const { title, hint, overflowHint, emptyMessage } = SCREEN_TEXTS[reason];
+
+  const getDateLabel = useCallback(
+    ({ startAt }: Booking) => {
+      const date = toLocalDate(Date.parse(startAt), timeZone);
+      return date === today ? "Today" : formatDateRange({ firstDate: date, lastDate: date }, today);
+    },
+    [timeZone, today],
+  );
+
+  if (!list?.items.length) {
+    return (
+      <Screen header={<Header title={title} />} onRefresh={query.refetch}>
+        <QueryContent query={query}>
+          {() => (
+            <EmptyState
+              shape="list"
+              icon="check"
+              title="All caught up"
+              message={emptyMessage}
+              action={{ label: "Done", variant: "secondary", onPress: navigation.goBack }}
+            />
+          )}
+        </QueryContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      layout="fixed"
+      header={<Header title={title} />}
+      footer={reason === "unmarked" && <CompleteAllButton list={list} />}
+    >
+      <PagedSectionList
+        items={list.items}
+        paging={{ ...query, hasNextPage: false, fetchNextPage: query.refetch }}
+        header={<Notice message={list.hasMore ? `${hint} ${overflowHint}` : hint} />}
+        getSectionLabel={getDateLabel}
+        onRefresh={query.refetch}
+        renderRow={(booking) => (
+          <BookingRow
+            booking={booking}
+            timeLabels={[
+              formatTime(booking.startAt, timeZone),
+              formatDuration(differenceInMinutes(booking.endAt, booking.startAt)),
+            ]}
+            onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

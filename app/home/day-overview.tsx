@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { EqualColumns } from "@/components/ui/equal-columns";
+import { StatTile } from "@/components/ui/stat-tile";
+import { useMembership } from "@/hooks/use-account";
+import { formatPercentage } from "@/lib/format/percentage";
+import { formatPrice } from "@/lib/format/price";
+import { HeroCard } from "./hero-card";
+import { NextBookingCard } from "./next-booking-card";
+import type { DaySummary } from "./summarize-day";
+
+/** The next booking and the figures of a day that has bookings. */
+export function DayOverview({ day, nowMs }: { day: DaySummary; nowMs: number }): ReactNode {
+  const { currency } = useMembership().business;
+  return (
+    <>
+      {day.nextBooking ? (
+        <NextBookingCard booking={day.nextBooking} nowMs={nowMs} />
+      ) : (
+        <HeroCard overline="Nice work" title="All done for today" detail="No one else is booked in." icon="check" />
+      )}
+      <EqualColumns>
+        <StatTile label={day.bookingCount === 1 ? "Booking" : "Bookings"} value={String(day.bookingCount)} />
+        <StatTile label="Expected" value={formatPrice(day.expectedMinor, currency)} />
+        <StatTile label="Time booked" value={formatPercentage(day.bookedMin, day.workingMin)} />
+      </EqualColumns>
+    </>
+  );
+}

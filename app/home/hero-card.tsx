@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ForestCard } from "@/components/ui/forest-card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { IconName } from "@/constants/icon-name";
+import { RADII } from "@/constants/theme";
+import { defineStyles } from "@/hooks/use-theme";
+
+interface HeroCardProps {
+  overline: string;
+  title: string;
+  detail: string;
+  icon: IconName;
+}
+
+export function HeroCard({ overline, title, detail, icon }: HeroCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ForestCard style={styles.card}>
+      <View style={styles.text}>
+        <Text variant="label" color="onForestAccent">
+          {overline}
+        </Text>
+        <Text variant="title" color="onForest" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text color="onForest">{detail}</Text>
+      </View>
+      <View style={styles.icon}>
+        <Icon name={icon} color="onForest" />
+      </View>
+    </ForestCard>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  card: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, gap: 2 },
+  icon: { padding: 9, borderRadius: RADII.pill, backgroundColor: colors.onForestFill },
+}));

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDueTexts } from "@/app/inbox/use-due-texts";
+import type { IconName } from "@/constants/icon-name";
+import { formatCount } from "@/shared/format/text";
+import { MAX_UNMARKED_COUNT, type HomeSummary } from "@/shared/schemas/home";
+
+export interface AttentionItem {
+  id: string;
+  count: number;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+/** Returns what needs attention, most urgent first. */
+export function useAttentionItems({ deletedAccounts, outsideHoursCount, unmarkedCount }: HomeSummary): AttentionItem[] {
+  const { navigate } = useNavigation();
+  const textCount = useDueTexts().currentData?.items.length ?? 0;
+
+  const items: AttentionItem[] = [
+    ...deletedAccounts.map(({ staffId, bookingCount }): AttentionItem => ({
+      id: staffId,
+      count: bookingCount,
+      icon: "person-off",
+      title: `${bookingCount} to reassign`,
+      subtitle: "A team member deleted their account",
+      onPress: () => navigate("ReassignBookings", { staffId }),
+    })),
+    {
+      id: "texts",
+      count: textCount,
+      icon: "sms",
+      title: `${formatCount(textCount, "text")} to send`,
+      subtitle: "Reminders from your phone",
+      onPress: () => navigate("TextsToSend"),
+    },
+    {
+      id: "outside_hours",
+      count: outsideHoursCount,
+      icon: "warning-amber",
+      title: `${outsideHoursCount} outside hours`,
+      subtitle: "Upcoming bookings to check",
+      onPress: () => navigate("BookingsNeedingAttention", { reason: "outside_hours" }),
+    },
+    {
+      id: "unmarked",
+      count: unmarkedCount,
+      icon: "task-alt",
+      title: `${unmarkedCount}${unmarkedCount === MAX_UNMARKED_COUNT ? "+" : ""} to mark`,
+      subtitle: "Past bookings: completed or no-show?",
+      onPress: () => navigate("BookingsNeedingAttention", { reason: "unmarked" }),
+    },
+  ];
+  return items.filter(({ count }) => count > 0);
+}

@@ -1,0 +1,128 @@
+import type { Page } from "@playwright/test";
+import { DEMO_LOGINS } from "@/dev/demo/demo-logins";
+import { seedDemoData } from "@/dev/demo/seed-demo-data";
+import {
+  createBusiness,
+  createEmployee,
+  createSalon,
+  createStaffBooking,
+  createUser,
+  readBody,
+} from "@/dev/testing/fixtures";
+import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
+import { createMarkedBooking } from "@/dev/testing/report-fixtures";
+import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { blockLiveUpdates } from "../support/live-updates";
+import { getButton, openApp, openTab, test } from "../support/test";
+
+const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
+
+/** A Thursday at 10:20 and at 21:00 in the demo salon's zone. */
+const DEMO_MORNING = "2027-03-11T18:20:00.000Z";
+const DEMO_EVENING = "2027-03-12T05:00:00.000Z";
+
+async function openReports(page: Page) {
+  await openTab(page, "Business");
+  await getButton(page, /^Reports/).tap();
+}
+
+test.beforeEach(({ page }) => blockLiveUpdates(page));
+
+test("busy salon", async ({ page, server }) => {
+  server.setNow(DEMO_MORNING);
+  await seedDemoData(server.context);
+  await openApp(page, await createUser(server, DEMO_LOGINS.staffMember));
+  await page.getByText("Rest of today").waitFor();
+  await captureScreen(page, "home/staff");
+
+  await openApp(page, await createUser(server, DEMO_LOGINS.salonOwner));
+  await page.getByText("Rest of today").waitFor();
+  await captureScreen(page, "home/owner");
+  await openTab(page, "Business");
+  await captureScreen(page, "reports/business-tab");
+  await openReports(page);
+  await getButton(page, "Previous week").tap();
+  await captureScreen(page, "reports/week");
+  await page.getByRole("radio", { name: "Month", exact: true }).tap();
+  await captureScreen(page, "reports/month");
+  await getButton(page, "Export to a spreadsheet").scrollIntoViewIfNeeded();
+  await captureScreen(page, "reports/top-services");
+
+  server.setNow(DEMO_EVENING);
+  await openApp(page, await createUser(server, DEMO_LOGINS.salonOwner));
+  await page.getByText("All done for today").waitFor();
+  await captureScreen(page, "home/finished");
+  await getButton(page, /to mark/).tap();
+  await captureScreen(page, "home/unmarked");
+  await getButton(page, "Mark all completed").tap();
+  await captureScreen(page, "home/unmarked-confirmation");
+  await getButton(page, "Mark completed").tap();
+  await captureScreen(page, "home/unmarked-empty");
+});
+
+test("attention and long names", async ({ page, server, context }) => {
+  const salon = await createSalon(server, { name: `The Studio of ${LONG_NAME}` });
+  const { api, staffId } = await createEmployee(salon);
+  await createStaffBooking(salon, "2027-03-08 09:00");
+  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: LONG_NAME }, staffNote: "Allergic" });
+  await createStaffBooking(salon, "2027-03-08 18:00", { staffId, allowOutsideHours: true, priceMinor: 123_450 });
+  await readBody(api.delete("/me"));
+  await openApp(page, salon.owner);
+  await getButton(page, /^1 outside hours/).waitFor();
+  await captureScreen(page, "home/attention");
+  await captureLoadingAndError(page, "home/outside-hours", /\/attention/, () =>
+    getButton(page, /^1 outside hours/).tap(),
+  );
+  await captureScreen(page, "home/outside-hours");
+  await getButton(page, "Back").tap();
+  await context.setOffline(true);
+  await captureScreen(page, "home/offline");
+});
+
+test("days without bookings", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const { staffId } = await createEmployee(salon, { name: LONG_NAME });
+  await createMarkedBooking(salon, "2027-03-02 09:00", "completed", { staffId });
+  await readBody(salon.owner.api.delete(`/staff/${staffId}`));
+  await captureLoadingAndError(page, "home/home", /\/calendar/, () => openApp(page, salon.owner));
+  await captureScreen(page, "home/no-bookings");
+  await captureLoadingAndError(page, "reports/report", /\/report/, () => openReports(page));
+  await captureScreen(page, "reports/empty");
+  await getButton(page, "See the week before").tap();
+  await captureScreen(page, "reports/removed-staff");
+
+  await createTimeOff(salon.owner, "2027-03-08 00:00", "2027-03-09 00:00");
+  await openApp(page, salon.owner);
+  await captureScreen(page, "home/day-off");
+  await createClosedPeriod(salon, "2027-03-08", "2027-03-08");
+  await openApp(page, salon.owner);
+  await captureScreen(page, "home/closed");
+});
+
+test("checklist", async ({ page, server }) => {
+  await openApp(page, (await createSalon(server)).owner);
+  await page.getByText("1 of 3 done").waitFor();
+  await captureScreen(page, "home/checklist");
+  await getButton(page, "Show QR code").tap();
+  await captureScreen(page, "home/booking-code");
+});
+
+for (const { paper, viewport, business } of [
+  { paper: "a4", viewport: { width: 794, height: 1123 }, business: { address: "Lindenstraße 12, 10969 Berlin" } },
+  {
+    paper: "letter",
+    viewport: { width: 816, height: 1056 },
+    business: { name: `${LONG_NAME} & <Partners> Family Dental Clinic`, country: "US", phone: "503 555 0142" },
+  },
+]) {
+  test(`poster on ${paper}`, async ({ page, server, browser }) => {
+    await openApp(page, (await createBusiness(server, business)).owner);
+    await getButton(page, "Show QR code").tap();
+    const [poster] = await Promise.all([page.waitForEvent("popup"), getButton(page, "Poster").tap()]);
+    await poster.waitForLoadState();
+    const sheet = await browser.newPage({ viewport, isMobile: false });
+    await sheet.setContent(await poster.content());
+    await sheet.screenshot({ path: `screenshots/home/poster-${paper}.png` });
+    await sheet.close();
+  });
+}
