@@ -70,6 +70,7 @@ CREATE TABLE "bookings" (
 	"service_id" uuid NOT NULL,
 	"staff_id" uuid NOT NULL,
 	"client_id" uuid,
+	"is_client_erased" boolean DEFAULT false NOT NULL,
 	"series_id" uuid,
 	"start_at" timestamp (3) with time zone NOT NULL,
 	"end_at" timestamp (3) with time zone NOT NULL,

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import type { BookingEventType, BookingSnapshot, BookingSource, BookingStatus } from "@/shared/schemas/booking";
 import { users } from "./accounts";
 import { businesses } from "./businesses";
@@ -23,6 +23,8 @@ export const bookings = pgTable(
       .notNull()
       .references(() => staffMembers.id),
     clientId: uuid().references(() => clients.id, { onDelete: "set null" }),
+    /** Distinguishes the booking of a client who deleted their account from a walk-in. Neither has a `clientId`. */
+    isClientErased: boolean().notNull().default(false),
     seriesId: uuid(),
     startAt: timestamptz().notNull(),
     endAt: timestamptz().notNull(),

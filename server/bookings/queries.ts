@@ -4,6 +4,7 @@ import { bookings, type BusinessRow } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { getFirstRow } from "@/server/db/get-first-row";
+import { ERASED_CLIENT_NAME } from "@/shared/format/erased-names";
 import type { Booking } from "@/shared/schemas/booking";
 import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from "@/shared/schemas/service";
 import { loadBookingSchedules, serializeBooking } from "./serialize-booking";
@@ -11,12 +12,18 @@ import { loadBookingSchedules, serializeBooking } from "./serialize-booking";
 /** Bounds `start_at` in overlap queries, so that they read a short range of its index instead of all history. */
 export const MAX_OCCUPIED_MIN = MAX_DURATION_MIN + MAX_BUFFER_MIN;
 
+/** Selects the client's name from `bookings`, or null for a walk-in. */
+export const bookingClientName = sql<string | null>`coalesce(
+  (select name from clients where id = bookings.client_id),
+  case when bookings.is_client_erased then ${ERASED_CLIENT_NAME} end
+)`;
+
 /** Selects a `NamedBookingRow` from `bookings`. */
 export const namedBookingColumns = {
   ...getTableColumns(bookings),
   staffName: sql<string>`(select name from staff_members where id = bookings.staff_id)`,
   staffColour: sql<string>`(select colour from staff_members where id = bookings.staff_id)`,
-  clientName: sql<string | null>`(select name from clients where id = bookings.client_id)`,
+  clientName: bookingClientName,
 };
 
 /** Matches confirmed bookings that have not ended at `now`. */

@@ -12,7 +12,7 @@ export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffCol
 
 /** Returns the booking as the team sees it. `schedules` must cover its dates if it is confirmed. */
 export function serializeBooking(row: NamedBookingRow, schedules: WorkSchedule[]): Booking {
-  const { occupiedUntil, ...fields } = row;
+  const { occupiedUntil, isClientErased, ...fields } = row;
   const schedule = schedules.find(({ staffId }) => staffId === row.staffId);
   return {
     ...fields,

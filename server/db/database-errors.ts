@@ -18,6 +18,12 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
   return cause instanceof DatabaseError && cause.constraint === constraintName;
 }
 
+/** Returns true if a write referred to a user whose account was deleted after the request was authenticated. */
+export function isDeletedUserReference(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError && (cause.constraint?.endsWith("_users_id_fk") ?? false);
+}
+
 export function isDatabaseUnavailable(error: unknown): boolean {
   const cause = unwrapQueryError(error);
   if (cause instanceof DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(cause.code ?? "");

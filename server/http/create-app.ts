@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import express, { json, type Express, type RequestHandler } from "express";
 import helmet from "helmet";
+import { createAccountDeletionRouter } from "@/server/account-deletion/routes";
 import { createAccountRouter } from "@/server/account/routes";
 import { requireSession } from "@/server/auth/require-session";
 import { createSessionRouter, createSignInRouter } from "@/server/auth/routes";
@@ -61,6 +62,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(limitRequestRate(context.rateLimits, (request) => request.user.id));
   app.use(createAvailabilityRouter(context));
   app.use(createAccountRouter(context));
+  app.use(createAccountDeletionRouter(context));
   app.use(createBookingsRouter(context));
   app.use(createBusinessesRouter(context));
   app.use(createCalendarRouter(context));

@@ -1,8 +1,8 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { ZodError } from "zod";
-import { isDatabaseUnavailable } from "@/server/db/database-errors";
-import { HttpError, RateLimitError, UnavailableError, ValidationError } from "./errors";
+import { isDatabaseUnavailable, isDeletedUserReference } from "@/server/db/database-errors";
+import { HttpError, RateLimitError, UnauthorizedError, UnavailableError, ValidationError } from "./errors";
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
@@ -27,6 +27,7 @@ function toHttpError(error: unknown): HttpError {
       ? new HttpError(413, "payload_too_large", "request body exceeds the size limit")
       : new ValidationError({ body: error.message });
   }
+  if (isDeletedUserReference(error)) return new UnauthorizedError("user was deleted during the request");
   if (isDatabaseUnavailable(error)) return new UnavailableError("database", error);
   return new HttpError(500, "internal_error", "unexpected server error");
 }

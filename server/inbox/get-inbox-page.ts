@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm";
-import { bookingEvents, bookings, businesses, clients, inboxItems, staffMembers, type UserRow } from "@/drizzle/schema";
+import { bookingEvents, bookings, businesses, inboxItems, staffMembers, type UserRow } from "@/drizzle/schema";
+import { bookingClientName } from "@/server/bookings/queries";
 import type { ServerContext } from "@/server/context";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { PAGE_SIZE, toPage } from "@/server/http/lists";
@@ -44,7 +45,7 @@ const getPageQuery = definePreparedQuery((db) => {
       bookingCount: businessItems.bookingCount,
       before: bookingEvents.before,
       after: bookingEvents.after,
-      clientName: clients.name,
+      clientName: bookingClientName,
       serviceName: bookings.serviceName,
       staffName: selectStaffName<string>(staffIdAfter),
       previousStaffName: selectStaffName<string | null>(replacedStaffId),
@@ -57,7 +58,6 @@ const getPageQuery = definePreparedQuery((db) => {
     .crossJoinLateral(businessItems)
     .innerJoin(bookingEvents, eq(bookingEvents.id, businessItems.eventId))
     .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
-    .leftJoin(clients, eq(clients.id, bookings.clientId))
     .where(isInboxMembership)
     .orderBy(desc(businessItems.sequenceNumber))
     .limit(PAGE_SIZE + 1)

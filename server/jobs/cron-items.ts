@@ -5,4 +5,5 @@ export const CRON_ITEMS: CronItem[] = [
   { task: "scan_reminders", match: "* * * * *", options: { maxAttempts: 1, priority: -1 } },
   { task: "clean_up_jobs", match: "* * * * *", options: { maxAttempts: 1, priority: -1 } },
   { task: "purge_expired_rows", match: "* * * * *", options: { maxAttempts: 1, priority: -1 } },
+  { task: "erase_closed_businesses", match: "* * * * *", options: { maxAttempts: 1, priority: -1 } },
 ];

@@ -1,5 +1,6 @@
 import type { TaskList } from "graphile-worker";
 import { z } from "zod";
+import { eraseClosedBusinesses } from "@/server/account-deletion/erase-closed-businesses";
 import type { ServerContext } from "@/server/context";
 import { sendClientEmail, sendClientPush } from "@/server/notifications/client-notice";
 import { sendInviteEmail } from "@/server/notifications/invite-email";
@@ -23,6 +24,7 @@ function createCronTasks(context: ServerContext): TaskList {
     scan_reminders: createTask(context, z.unknown(), scanReminders),
     clean_up_jobs: createTask(context, z.unknown(), cleanUpJobs),
     purge_expired_rows: createTask(context, z.unknown(), purgeExpiredRows),
+    erase_closed_businesses: createTask(context, z.unknown(), eraseClosedBusinesses),
   };
 }
 

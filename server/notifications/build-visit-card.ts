@@ -1,5 +1,6 @@
 import type { BusinessRow } from "@/drizzle/schema";
 import type { EmailCard, EmailDetail } from "@/server/mail/email-content";
+import { isErasedName } from "@/shared/format/erased-names";
 import { formatCount } from "@/shared/format/text";
 import { formatDateTime, formatLongDate, formatTime, formatTimeZone } from "./format-business-time";
 import type { ChangedVisit, Notice, Visit } from "./load-notice";
@@ -13,7 +14,7 @@ export function getCommonValue<Value>(values: Value[]): Value | undefined {
 }
 
 export function describeService({ serviceName, staffName }: Visit): string {
-  return `${serviceName} with ${staffName}`;
+  return isErasedName(staffName) ? serviceName : `${serviceName} with ${staffName}`;
 }
 
 export function buildVisitCard({ startAt, endAt }: Visit, business: BusinessRow): EmailCard {
@@ -47,7 +48,10 @@ export function buildNoticeCard(notice: Notice, describeVisit: (visit: ChangedVi
 export function listNoticeDetails({ type, visits, business }: Notice): EmailDetail[] {
   const details = [
     { label: "Service", value: getCommonValue(visits.map(({ serviceName }) => serviceName)) },
-    { label: "With", value: getCommonValue(visits.map(({ staffName }) => staffName)) },
+    {
+      label: "With",
+      value: getCommonValue(visits.map(({ staffName }) => (isErasedName(staffName) ? null : staffName))),
+    },
   ];
   const [{ before, staffId }] = visits;
   if (type !== "changed" || visits.length > 1 || !before) return details;

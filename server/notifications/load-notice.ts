@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
-import { bookingEvents, bookings, businesses, clients, users, type BusinessRow } from "@/drizzle/schema";
+import { bookingEvents, bookings, businesses, users, type BusinessRow } from "@/drizzle/schema";
+import { bookingClientName } from "@/server/bookings/queries";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import type { BookingEventType, BookingSnapshot } from "@/shared/schemas/booking";
@@ -48,7 +49,7 @@ const getEventsQuery = definePreparedQuery((db) =>
         serviceName: bookings.serviceName,
         staffName: sql<string>`(select name from staff_members where id = (after->>'staffId')::uuid)`,
         currency: bookings.currency,
-        clientName: clients.name,
+        clientName: bookingClientName,
         note: bookings.note,
         currentStaffId: bookings.staffId,
         currentClientId: bookings.clientId,
@@ -57,7 +58,6 @@ const getEventsQuery = definePreparedQuery((db) =>
     .from(bookingEvents)
     .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
     .innerJoin(businesses, eq(businesses.id, bookings.businessId))
-    .leftJoin(clients, eq(clients.id, bookings.clientId))
     .leftJoin(users, eq(users.id, bookingEvents.actorId))
     .where(sql`${bookingEvents.id} = any(${sql.placeholder("eventIds")})`)
     .orderBy(sql`after->>'startAt'`)

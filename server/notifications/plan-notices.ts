@@ -65,13 +65,26 @@ function getClientEventType({ before, after }: RecordedChange, clientId: string,
   return isMove(before, after) ? "changed" : null;
 }
 
+/** A booking that was given to another client is listed under both. */
+function groupByClientId(changes: RecordedChange[]): Map<string, RecordedChange[]> {
+  const groups = new Map<string, RecordedChange[]>();
+  for (const change of changes) {
+    for (const clientId of new Set([change.before?.clientId, change.after.clientId])) {
+      if (clientId) groups.set(clientId, [...(groups.get(clientId) ?? []), change]);
+    }
+  }
+  return groups;
+}
+
 /** Plans one email per client, and one push if somebody else made the change. */
 export function planClientJobs(action: BookingAction, clients: ClientRecipient[]): MessageJob[] {
   const { businessId, actorId, now } = action;
+  const changesByClientId = groupByClientId(action.changes);
   const jobs: MessageJob[] = [];
   for (const client of clients) {
+    const changes = changesByClientId.get(client.id) ?? [];
     for (const type of bookingEventTypeSchema.options) {
-      const eventIds = action.changes
+      const eventIds = changes
         .filter((change) => getClientEventType(change, client.id, now) === type)
         .map(({ eventId }) => eventId);
       if (eventIds.length === 0) continue;

@@ -10,6 +10,7 @@ import {
 import { formatDateTime, formatTime } from "@/server/notifications/format-business-time";
 import type { Visit } from "@/server/notifications/load-notice";
 import type { PushMessage } from "@/server/push/push-gateway";
+import { isErasedName } from "@/shared/format/erased-names";
 import { getShortName } from "@/shared/format/text";
 import { countDaysBetween } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -53,7 +54,7 @@ export function buildReminderEmail(visit: Visit, business: BusinessRow, options:
     card: buildVisitCard(visit, business),
     details: [
       { label: "Service", value: visit.serviceName },
-      { label: "With", value: visit.staffName },
+      { label: "With", value: isErasedName(visit.staffName) ? null : visit.staffName },
       { label: "Price", value: formatPrice(visit, business) },
       ...listContactDetails(business),
     ],

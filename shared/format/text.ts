@@ -1,3 +1,5 @@
+import { isErasedName } from "./erased-names";
+
 /** Returns `1 booking` or `3 bookings`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -7,6 +9,7 @@ const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx)\.?$/i;
 
 /** Returns the short form of a name: `Ana` for `Ana Silva`, and `Dr. Okafor` for `Dr. Ngozi Okafor`. */
 export function getShortName(name: string): string {
+  if (isErasedName(name)) return name;
   const [firstWord = "", ...otherWords] = name.trim().split(/\s+/);
   return HONORIFIC_PATTERN.test(firstWord) ? [firstWord, ...otherWords.slice(-1)].join(" ") : firstWord;
 }
