@@ -36,7 +36,7 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
     },
   });
   const [clientValues, nextDurationMin] = useWatch({ control: form.control, name: ["client", "durationMin"] });
-  const clientName = booking.clientName ?? getChosenClientName(clientValues);
+  const clientName = booking.clientId ? booking.clientName : getChosenClientName(clientValues);
   // A changed price or team note sends no message.
   const affectsClient = booking.clientId === null || nextDurationMin !== durationMin;
 

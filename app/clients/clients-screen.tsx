@@ -24,7 +24,7 @@ function formatPlaceholder(clientCount = 0): string {
 
 export function ClientsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { businessId, role } = useMembership();
+  const { businessId, business, role } = useMembership();
   const clientCount = useCountClientsQuery(businessId).currentData?.clientCount;
   const [searchText, setSearchText] = useState("");
   const query = useDebouncedValue(searchText.trim());
@@ -89,7 +89,7 @@ export function ClientsScreen(): ReactNode {
         </View>
       )}
       <ClientList query={query} sort={sort} emptyState={emptyState} onSelect={openProfile} />
-      <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+      <ExportSheet business={business} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </Screen>
   );
 }

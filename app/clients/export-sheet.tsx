@@ -4,12 +4,12 @@ import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
-import { useMembership } from "@/hooks/use-account";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
 import { useToday } from "@/hooks/use-now";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useDownloadExportMutation } from "@/lib/api/exports";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import type { Business } from "@/shared/schemas/business";
 import type { ExportResource } from "@/shared/schemas/export";
 import { ActionRow } from "./action-row";
 
@@ -20,8 +20,13 @@ const EXPORT_OPTIONS = [
 
 const SHARE_FAILURE_MESSAGE = "The file couldn’t be shared. Check that your phone has free space and try again.";
 
-export function ExportSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
-  const { businessId, business } = useMembership();
+interface ExportSheetProps {
+  business: Business;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ExportSheet({ business, isOpen, onClose }: ExportSheetProps): ReactNode {
   const today = useToday(business.timeZone);
   const { share } = useDeviceAdapters();
   const [downloadExport] = useDownloadExportMutation();
@@ -30,7 +35,7 @@ export function ExportSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () 
   async function shareExport(resource: ExportResource): Promise<void> {
     setPendingResource(resource);
     const decimalSeparator = DEVICE_LOCALE.decimalSeparator === "," ? "," : ".";
-    const download = downloadExport({ businessId, resource, decimalSeparator });
+    const download = downloadExport({ businessId: business.id, resource, decimalSeparator });
     try {
       await share.shareCsvFile(`dayleaf-${resource}-${today}.csv`, await download.unwrap());
       onClose();

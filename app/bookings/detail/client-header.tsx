@@ -36,9 +36,9 @@ export function ClientHeader({ booking: { clientId, clientName }, client }: Clie
   if (!clientId || !clientName) {
     return (
       <View style={styles.identity}>
-        <IconTile icon="directions-walk" />
+        <IconTile icon={clientName ? "person-off" : "directions-walk"} />
         <Text variant="heading" role="heading">
-          {WALK_IN_LABEL}
+          {clientName ?? WALK_IN_LABEL}
         </Text>
       </View>
     );
