@@ -64,6 +64,8 @@ export function buildSampleRequests(booking: Booking): Record<string, SampleRequ
     "POST /auth/logout": {},
     "GET /me": {},
     "PATCH /me": { body: { ...CONTACT, phoneCountry: "DE", reminderOffsetsMin: [60], reminderChannels: ["email"] } },
+    "DELETE /me": {},
+    "GET /me/deletion-preview": {},
     "PUT /me/device": { body: { platform: "ios", pushToken: "token" } },
     "GET /me/bookings": { query: { period: "past", businessId, cursor: booking.id } },
     "GET /me/businesses": {},
