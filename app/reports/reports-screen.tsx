@@ -88,7 +88,7 @@ export function ReportsScreen(): ReactNode {
         requiresNetwork
         onPress={() => setIsExportOpen(true)}
       />
-      <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+      <ExportSheet business={business} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </Screen>
   );
 }
