@@ -59,6 +59,17 @@ it("cancels a first booking with a business that commits during the deletion", a
   });
 });
 
+it("refuses a profile change that reaches the database during the deletion", async () => {
+  const user = await createUser(server);
+
+  const statuses = await sendWhileLocked(sql`select from sessions where user_id = ${user.id} for update`, [
+    user.api.delete("/me"),
+    user.api.patch("/me").send({ name: "Mia Lund" }),
+  ]);
+
+  expect(statuses).toEqual([204, 401]);
+});
+
 it("accepts two simultaneous deletions of one account", async () => {
   const { owner } = await createSalon(server);
 

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { users, type UserRow } from "@/drizzle/schema";
 import type { ServerContext } from "@/server/context";
-import { getFirstRow } from "@/server/db/get-first-row";
+import { UnauthorizedError } from "@/server/http/errors";
 import { parseOptionalPhoneField } from "@/server/http/parse-phone-field";
 import { replaceUserReminders } from "@/server/reminders/replace-reminders";
 import type { UpdateUserInput, User } from "@/shared/schemas/user";
@@ -15,7 +15,8 @@ export async function updateUser(context: ServerContext, user: UserRow, input: U
     reminderOffsetsMin: input.reminderOffsetsMin,
     reminderChannels: input.reminderChannels,
   };
-  const updated = getFirstRow(await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning());
+  const [updated] = await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning();
+  if (!updated) throw new UnauthorizedError(`user ${user.id} was deleted during the request`);
   await propagateProfile(context, { before: user, after: updated });
   if (input.reminderOffsetsMin !== undefined || input.reminderChannels) await replaceUserReminders(context, user.id);
   return serializeUser(updated);
