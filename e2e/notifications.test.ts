@@ -1,4 +1,11 @@
-import { createClientBooking, createEmployee, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
+import {
+  createClientBooking,
+  createEmployee,
+  createSalon,
+  createStaffBooking,
+  createUser,
+  readBody,
+} from "@/dev/testing/fixtures";
 import { registerDevice } from "@/dev/testing/jobs";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { openTimeStep } from "./support/client-booking";
@@ -42,4 +49,22 @@ test("booking tomorrow at 15:00 schedules reminders for today at 15:00 and tomor
     { status: "pending", sendAt: parseBerlinTime("2027-03-08 15:00") },
     { status: "pending", sendAt: parseBerlinTime("2027-03-09 13:00") },
   ]);
+});
+
+test("scrolling the inbox loads the items after its first page", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const booking = await createStaffBooking(salon, "2027-03-09 09:00");
+  for (let version = 1; version <= 50; version += 1) {
+    await readBody(salon.owner.api.patch(`/bookings/${booking.id}`).send({ version, priceMinor: version * 100 }));
+  }
+  await openApp(page, salon.owner);
+  await openTab(page, "Inbox");
+  await getButton(page, /^Booking changed/)
+    .first()
+    .hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    expect(await getButton(page, /^Booking created/).count()).toBe(1);
+  }).toPass();
 });

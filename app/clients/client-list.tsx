@@ -1,4 +1,5 @@
 import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
+import { PagedSectionList } from "@/components/paged-section-list";
 import { QueryContent } from "@/components/query-content";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
@@ -11,7 +12,6 @@ import type { Membership } from "@/shared/schemas/user";
 import { formatVisitDate, getLetterSection, getRecencySection } from "./client-labels";
 import { ClientRow } from "./client-row";
 import { ListPlaceholder } from "./list-placeholder";
-import { PagedSectionList } from "./paged-section-list";
 
 interface ClientListProps {
   /** With a query, the list has no sections and its rows show contact data instead of visits. */

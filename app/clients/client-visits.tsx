@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BookingRow } from "@/components/booking-row";
+import { PagedSectionList } from "@/components/paged-section-list";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -18,7 +19,6 @@ import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { getYear } from "./client-labels";
-import { PagedSectionList } from "./paged-section-list";
 
 const INITIAL_UPCOMING_COUNT = 3;
 const UPCOMING_COUNT_STEP = 20;

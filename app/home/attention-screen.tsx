@@ -2,7 +2,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { useCallback, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { BookingRow } from "@/components/booking-row";
-import { PagedSectionList } from "@/app/clients/paged-section-list";
+import { PagedSectionList } from "@/components/paged-section-list";
 import { QueryContent } from "@/components/query-content";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
@@ -75,7 +75,6 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
     >
       <PagedSectionList
         items={list.items}
-        paging={{ ...query, hasNextPage: false, fetchNextPage: query.refetch }}
         header={<Notice message={list.hasMore ? `${hint} ${overflowHint}` : hint} />}
         getSectionLabel={getDateLabel}
         onRefresh={query.refetch}

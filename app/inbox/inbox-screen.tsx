@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { PagedSectionList } from "@/components/paged-section-list";
 import { QueryContent } from "@/components/query-content";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -13,13 +14,9 @@ import { useNowMs } from "@/hooks/use-now";
 import { useListInboxInfiniteQuery, useMarkInboxReadMutation, useMarkItemReadMutation } from "@/lib/api/inbox";
 import { getTimeZoneLabel } from "@/lib/format/time";
 import type { InboxItem } from "@/shared/schemas/inbox";
-import { DayList } from "./day-list";
 import { InboxNotices } from "./inbox-notices";
 import { InboxRow } from "./inbox-row";
-
-function getCreatedAt(item: InboxItem): string {
-  return item.createdAt;
-}
+import { useDayLabel } from "./use-day-label";
 
 function MarkAllReadButton({ newestItem }: { newestItem: InboxItem }): ReactNode {
   const [markInboxRead, { isLoading }] = useMarkInboxReadMutation();
@@ -53,8 +50,9 @@ export function InboxScreen(): ReactNode {
   const navigation = useNavigation();
   const { business } = useMembership();
   const nowMs = useNowMs();
+  const getDayLabel = useDayLabel("createdAt");
   const inboxQuery = useListInboxInfiniteQuery(business.id);
-  const { currentData, hasNextPage, isFetching, fetchNextPage, refetch } = inboxQuery;
+  const { currentData, refetch } = inboxQuery;
   const [markItemRead] = useMarkItemReadMutation();
   const items = useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? [], [currentData]);
   const [newestItem] = items;
@@ -73,7 +71,7 @@ export function InboxScreen(): ReactNode {
     <Screen
       layout={newestItem ? "fixed" : "scroll"}
       onRefresh={refetch}
-      offlineMessage="New changes appear when you reconnect."
+      offlineMessage="Reconnect to see what’s new."
       header={
         <TabHeader title="Inbox" overline={getTimeZoneLabel(nowMs, business.timeZone) ?? undefined}>
           {newestItem && hasUnreadItems && <MarkAllReadButton newestItem={newestItem} />}
@@ -81,25 +79,17 @@ export function InboxScreen(): ReactNode {
       }
     >
       {newestItem ? (
-        <DayList
+        <PagedSectionList
           items={items}
-          getInstant={getCreatedAt}
-          renderItem={(item) => <InboxRow item={item} nowMs={nowMs} onPress={openItem} />}
-          header={<InboxNotices />}
-          footer={
-            hasNextPage ? (
-              <Button
-                label="Show older"
-                variant="text"
-                requiresNetwork
-                isPending={isFetching}
-                onPress={fetchNextPage}
-                style={styles.olderButton}
-              />
-            ) : undefined
+          paging={inboxQuery}
+          getSectionLabel={getDayLabel}
+          renderRow={(item) => <InboxRow item={item} nowMs={nowMs} onPress={openItem} />}
+          header={
+            <View style={styles.notices}>
+              <InboxNotices />
+            </View>
           }
           onRefresh={refetch}
-          onEndReached={hasNextPage ? fetchNextPage : undefined}
         />
       ) : (
         <>
@@ -111,4 +101,4 @@ export function InboxScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ olderButton: { marginTop: SPACING.smallGap } });
+const styles = StyleSheet.create({ notices: { gap: SPACING.gap, paddingTop: 4 } });

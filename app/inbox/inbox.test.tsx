@@ -126,6 +126,15 @@ describe("texts to send", () => {
     expect(await listRemainingTexts(salon)).toMatchObject([{ clientName: "Iris Lund" }]);
   });
 
+  it("says so when the phone fails to send", async () => {
+    const { smsComposer } = await renderDueText("sent");
+    smsComposer.composeMessage = () => Promise.reject(new Error("SMS sending failed"));
+
+    await pressButton("Text Iris Lund");
+
+    expect(await screen.findByText("Your phone couldn’t send the text. Please try again.")).toBeOnTheScreen();
+  });
+
   it("removes the row when the phone reports no result and the user confirms", async () => {
     await renderDueText("unknown");
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
+import { PagedSectionList } from "@/components/paged-section-list";
 import { QueryContent } from "@/components/query-content";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,14 +13,10 @@ import { useMembership } from "@/hooks/use-account";
 import { defineStyles } from "@/hooks/use-theme";
 import type { DueText } from "@/shared/schemas/due-text";
 import { buildReminderText } from "./build-reminder-text";
-import { DayList } from "./day-list";
 import { DueTextRow } from "./due-text-row";
+import { useDayLabel } from "./use-day-label";
 import { useDueTexts } from "./use-due-texts";
 import { useTextSender } from "./use-text-sender";
-
-function getStartAt(text: DueText): string {
-  return text.startAt;
-}
 
 function MessagePreview({ text }: { text: DueText }): ReactNode {
   const styles = useStyles();
@@ -37,6 +34,7 @@ function MessagePreview({ text }: { text: DueText }): ReactNode {
 }
 
 export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): ReactNode {
+  const getDayLabel = useDayLabel("startAt");
   const textsQuery = useDueTexts();
   const { pendingTextId, sendText } = useTextSender();
   const texts = textsQuery.currentData?.items ?? [];
@@ -50,10 +48,10 @@ export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): R
       header={<Header title="Texts to send" />}
     >
       {firstText ? (
-        <DayList
+        <PagedSectionList
           items={texts}
-          getInstant={getStartAt}
-          renderItem={(text) => <DueTextRow text={text} isPending={text.id === pendingTextId} onSend={sendText} />}
+          getSectionLabel={getDayLabel}
+          renderRow={(text) => <DueTextRow text={text} isPending={text.id === pendingTextId} onSend={sendText} />}
           header={<MessagePreview text={firstText} />}
           onRefresh={textsQuery.refetch}
         />

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { showErrorToast } from "@/components/ui/toast";
+import { showToast } from "@/components/ui/toast";
 import { useContactActions } from "@/components/use-contact-actions";
 import { useMembership } from "@/hooks/use-account";
 import { useConfirm } from "@/hooks/use-confirm";
@@ -53,8 +53,8 @@ export function useTextSender(): TextSender {
     setPendingTextId(text.id);
     try {
       if (await composeText(text)) await recordSentText(text);
-    } catch (error) {
-      showErrorToast(error);
+    } catch {
+      showToast({ message: "Your phone couldn’t send the text. Please try again.", isError: true });
     }
     setPendingTextId(null);
   }

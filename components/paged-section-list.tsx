@@ -3,12 +3,12 @@ import { FlashList } from "@shopify/flash-list";
 import { use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ListGroupCell } from "@/components/ui/list-group-cell";
-import { Notice } from "@/components/ui/notice";
-import { PullToRefresh } from "@/components/ui/pull-to-refresh";
-import { SectionLabel } from "@/components/ui/section-title";
-import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { SPACING } from "@/constants/theme";
+import { ListGroupCell } from "./ui/list-group-cell";
+import { Notice } from "./ui/notice";
+import { PullToRefresh } from "./ui/pull-to-refresh";
+import { SectionLabel } from "./ui/section-title";
+import { Skeleton, SkeletonRows } from "./ui/skeleton";
 
 interface Paging {
   hasNextPage: boolean;
@@ -17,9 +17,12 @@ interface Paging {
   fetchNextPage: () => unknown;
 }
 
+const SINGLE_PAGE: Paging = { hasNextPage: false, isFetching: false, isError: false, fetchNextPage: () => {} };
+
 interface PagedSectionListProps<Item> {
   items: Item[];
-  paging: Paging;
+  /** Omit it for a complete list. */
+  paging?: Paging;
   /** Consecutive items with the same label form a section. An empty label shows no heading. */
   getSectionLabel: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
@@ -45,7 +48,7 @@ function PagingFooter({ hasNextPage, isFetching, isError, fetchNextPage }: Pagin
 /** A virtualized list of grouped rows that loads its next page before the user reaches the end. */
 export function PagedSectionList<Item extends { id: string }>({
   items,
-  paging,
+  paging = SINGLE_PAGE,
   getSectionLabel,
   renderRow,
   header,
