@@ -178,12 +178,14 @@ describe("a change of attendance", () => {
     expect(push).toMatchObject({ title: "Booking completed", data: { isMinorChange: true } });
   });
 
-  it("causes no email if the push fails", async () => {
+  it("is emailed if the push fails", async () => {
     server.pushGateway.setFailing(true);
 
     const owner = await markCompletedAsEmployee();
 
-    expect(await readSubjects(server, owner)).toEqual([]);
+    expect(await readSubjects(server, owner)).toEqual([
+      "Booking completed: Walk-in · Cut with Ben Adler, Mon, Mar 8 at 09:00",
+    ]);
   });
 });
 

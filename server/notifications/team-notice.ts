@@ -26,7 +26,7 @@ const getMemberQuery = definePreparedQuery((db) =>
     .prepare("team_notice_member"),
 );
 
-/** Falls back to email, except for the recipient's own change and for a minor one. Both are still in the inbox. */
+/** Falls back to email, except for the recipient's own change. */
 export async function sendTeamPush(context: ServerContext, payload: TeamNoticePayload): Promise<void> {
   const [member] = await getMemberQuery(context.db).execute(payload);
   const notice = await loadNotice(context.db, payload.eventIds);
@@ -44,7 +44,7 @@ export async function sendTeamPush(context: ServerContext, payload: TeamNoticePa
   };
   const message = { title: buildTeamTitle(notice), body: buildTeamSummary(notice), data };
   const isDelivered = await trySendPush(context, payload.userId, message);
-  if (isDelivered || data.isOwnChange || data.isMinorChange) return;
+  if (isDelivered || data.isOwnChange) return;
   await enqueueJobs(context.db, [{ task: "send_team_email", payload }]);
 }
 
