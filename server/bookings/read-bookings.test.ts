@@ -3,6 +3,7 @@ import { createClientBooking, createSalon, createStaffBooking, createUser } from
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { addDaysToDate } from "@/shared/scheduling/local-date";
+import { bookingDetailSchema } from "@/shared/schemas/booking";
 
 const server = await setUpTestServer();
 
@@ -25,6 +26,15 @@ describe("GET /bookings/:id", () => {
       },
       { type: "cancelled", actorName: "Mia Kranz", after: { status: "cancelled" } },
     ]);
+  });
+
+  it("matches the response schema for a booking that ends after the last supported year", async () => {
+    const salon = await createSalon(server);
+    const { id } = await createStaffBooking(salon, "2100-01-01 00:45", { allowOutsideHours: true });
+
+    const response = await salon.owner.api.get(`/bookings/${id}`);
+
+    expect(bookingDetailSchema.parse(response.body).endAt).toBe("2100-01-01T00:15:00.000Z");
   });
 
   it("keeps names and notes out of the event snapshots", async () => {

@@ -8,7 +8,7 @@ import { loadStaffSchedules } from "@/server/schedule/load-schedules";
 import { findBookingConflict, type BookingConflict } from "@/shared/scheduling/booking-conflict";
 import { listRecurringStarts } from "@/shared/scheduling/recurrence";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
-import { instantSchema } from "@/shared/schemas/common";
+import { instantInputSchema } from "@/shared/schemas/common";
 import type { PreviewSeriesInput } from "@/shared/schemas/series";
 import type { Service } from "@/shared/schemas/service";
 
@@ -30,7 +30,7 @@ export async function planSeries(
   const { timeZone } = member.business;
   const starts = listRecurringStarts(Date.parse(input.startAt), input.recurrence, timeZone);
   const lastStartMs = Math.max(...starts);
-  if (!instantSchema.safeParse(new Date(lastStartMs).toISOString()).success) {
+  if (!instantInputSchema.safeParse(new Date(lastStartMs).toISOString()).success) {
     throw new ValidationError({ "recurrence.visitCount": "The last visit must be before 2100" });
   }
 

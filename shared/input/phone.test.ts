@@ -17,6 +17,10 @@ it("reads a foreign number by its calling code", () => {
   expect(parsePhone("+1 503 555 0142", "GB")).toBe("+15035550142");
 });
 
+it.each(["US", undefined])("reads the international prefix 00 with country %s", (country) => {
+  expect(parsePhone("0044 20 7946 0123", country)).toBe("+442079460123");
+});
+
 it.each(["", "123", "call me", "020 7946 0123 4567 890"])("rejects %j", (text) => {
   expect(parsePhone(text, "GB")).toBeNull();
 });

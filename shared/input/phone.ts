@@ -7,6 +7,8 @@ export function parsePhone(text: string, country: string | undefined): string | 
   // Numbers copied from a contacts app carry invisible bidirectional formatting characters.
   const visibleText = text.replace(/\p{Cf}/gu, "");
   const defaultCountry = country !== undefined && isSupportedCountry(country) ? country : undefined;
-  const phoneNumber = parsePhoneNumberFromString(visibleText, defaultCountry);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  // A number is often written with the international prefix 00, also where `country` dials another prefix.
+  const candidates = [visibleText, visibleText.replace(/^00/, "+")];
+  const phoneNumbers = candidates.map((candidate) => parsePhoneNumberFromString(candidate, defaultCountry));
+  return phoneNumbers.find((phoneNumber) => phoneNumber?.isPossible())?.number ?? null;
 }

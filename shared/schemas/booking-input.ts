@@ -5,7 +5,7 @@ import {
   buildLineSchema,
   emailSchema,
   idSchema,
-  instantSchema,
+  instantInputSchema,
   nameSchema,
   noteSchema,
   phoneTextSchema,
@@ -22,8 +22,9 @@ export const newClientSchema = contactSchema.extend({ email: allowBlank(emailSch
 /** The fields that only the owner and staff may send. */
 export const staffBookingOptionsSchema = z
   .object({
-    clientId: idSchema,
-    client: newClientSchema,
+    /** Null for a walk-in, as in a response. */
+    clientId: idSchema.nullable(),
+    client: newClientSchema.nullable(),
     staffNote: noteSchema,
     allowOutsideHours: z.boolean(),
     notifyClient: z.boolean(),
@@ -37,7 +38,7 @@ export const createBookingSchema = staffBookingOptionsSchema.extend({
   source: bookingSourceSchema.optional(),
   serviceId: idSchema,
   staffId: staffSelectionSchema,
-  startAt: instantSchema,
+  startAt: instantInputSchema,
   note: noteSchema.optional(),
   contact: contactSchema.optional(),
 });
@@ -48,7 +49,7 @@ const versionSchema = z.int32().min(0);
 
 export const updateBookingSchema = staffBookingOptionsSchema.extend({
   version: versionSchema,
-  startAt: instantSchema.optional(),
+  startAt: instantInputSchema.optional(),
   staffId: staffSelectionSchema.optional(),
   note: noteSchema.optional(),
   status: bookingStatusSchema.exclude(["cancelled"]).optional(),

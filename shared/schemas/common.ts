@@ -17,9 +17,9 @@ export const localDateSchema = z.iso.date("Choose a valid date").refine(hasSuppo
 export const localTimeSchema = z
   .string()
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, "Choose a time from 00:00 to 24:00");
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: "Choose a valid date and time" })
-  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+export const instantSchema = z.iso.datetime({ offset: true, error: "Choose a valid date and time" });
+/** Only requests are limited: a booking that starts in the last supported year can end after it. */
+export const instantInputSchema = instantSchema.refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const instantRangeSchema = z.object({ startAt: instantSchema, endAt: instantSchema });
 export const dayCountSchema = z.coerce.number().int().min(1).max(MAX_DAY_COUNT).default(1);
 
@@ -36,9 +36,9 @@ export function buildTextSchema(maxLength: number): z.ZodString {
     .refine(isStorableText, "This text contains a character that can’t be saved");
 }
 
-/** Text of one line: pasted line breaks and repeated spaces become a single space. */
+/** Text of one line: pasted line breaks, control characters and repeated spaces become a single space. */
 export function buildLineSchema(maxLength: number): z.ZodString {
-  return buildTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, " "));
+  return buildTextSchema(maxLength).overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim());
 }
 
 /** Makes a text field clearable: both null and blank text parse to null. */
@@ -50,11 +50,19 @@ export function allowBlank(schema: z.ZodType<string, string>): z.ZodType<string 
     .pipe(schema.nullable());
 }
 
-export const nameSchema = buildLineSchema(MAX_NAME_LENGTH).min(1, "Enter a name");
+/** Unlike zod's default, this accepts `&` before the `@` and an international domain such as `müller.de`. */
+const EMAIL_PATTERN =
+  /^[\w'+&=-]+(\.[\w'+&=-]+)*@([\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+([\p{L}\p{M}]{2,}|xn--[a-z\d-]+)$/u;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+
+export const nameSchema = buildLineSchema(MAX_NAME_LENGTH).regex(VISIBLE_CHARACTER_PATTERN, "Enter a name");
 export const noteSchema = allowBlank(buildTextSchema(MAX_NOTE_LENGTH));
 export const emailSchema = buildTextSchema(254)
+  // A pasted address can carry invisible formatting characters, and an East Asian keyboard types full-width ones.
+  .overwrite((text) => text.replace(/\p{Cf}/gu, "").normalize("NFKC"))
+  .trim()
   .toLowerCase()
-  .pipe(z.email("Enter an email address like name@example.com"));
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: "Enter an email address like name@example.com" }));
 
 /** A phone number as typed. The operation that knows the country converts it with `parsePhone`. */
 export const phoneTextSchema = buildLineSchema(40);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { staffBookingOptionsSchema } from "./booking-input";
-import { idSchema, instantSchema } from "./common";
+import { idSchema, instantInputSchema, instantSchema } from "./common";
 import { conflictCodeSchema } from "./error";
 import { durationMinSchema } from "./service";
 
@@ -26,7 +26,7 @@ export const previewSeriesSchema = z.object({
   serviceId: idSchema,
   staffId: idSchema,
   /** The earliest date, and the local time of every visit. */
-  startAt: instantSchema,
+  startAt: instantInputSchema,
   durationMin: durationMinSchema.optional(),
   recurrence: recurrenceSchema,
 });
@@ -34,7 +34,7 @@ export const previewSeriesSchema = z.object({
 export const createSeriesSchema = previewSeriesSchema.extend({
   ...staffBookingOptionsSchema.shape,
   /** The `startAt` of each visit of the preview that is not to be booked. */
-  skippedStarts: z.array(instantSchema).max(MAX_VISIT_COUNT).optional(),
+  skippedStarts: z.array(instantInputSchema).max(MAX_VISIT_COUNT).optional(),
 });
 
 export const seriesVisitSchema = z.object({

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
-import { allowBlank, buildLineSchema, idSchema, instantRangeSchema } from "./common";
+import { allowBlank, buildLineSchema, idSchema, instantInputSchema, instantRangeSchema } from "./common";
 import { acknowledgementSchema } from "./hours";
 
 export const MAX_REASON_LENGTH = 200;
@@ -16,8 +16,13 @@ export const timeOffSchema = instantRangeSchema.extend({
   reason: z.string().nullable(),
 });
 
-export const saveTimeOffSchema = instantRangeSchema
-  .extend({ reason: reasonSchema.default(null), ...acknowledgementSchema.shape })
+export const saveTimeOffSchema = z
+  .object({
+    startAt: instantInputSchema,
+    endAt: instantInputSchema,
+    reason: reasonSchema.default(null),
+    ...acknowledgementSchema.shape,
+  })
   .superRefine(({ startAt, endAt }, context) => {
     const durationMs = Date.parse(endAt) - Date.parse(startAt);
     if (durationMs <= 0) {
