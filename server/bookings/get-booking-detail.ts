@@ -1,5 +1,5 @@
 import { and, count, eq, getTableColumns, max } from "drizzle-orm";
-import { bookingEvents, bookings, reminders, users, type ClientRow, type UserRow } from "@/drizzle/schema";
+import { bookingEvents, bookings, reminders, type ClientRow, type UserRow } from "@/drizzle/schema";
 import type { Member } from "@/server/access/membership";
 import { serializeBusiness } from "@/server/businesses/serialize-business";
 import { isVisibleBooking } from "@/server/clients/client-figures";
@@ -8,17 +8,24 @@ import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
 import type { BookingClient, BookingDetail, BookingEvent } from "@/shared/schemas/booking";
 import type { Reminder } from "@/shared/schemas/reminder";
-import { loadVisibleBooking, requireBookingAccess } from "./booking-access";
+import { actorName, actorStaffName } from "./actor-name";
+import { loadVisibleBooking, requireBookingAccess, type BookingAccess } from "./booking-access";
 
-async function listEvents(db: Database, bookingId: string): Promise<BookingEvent[]> {
+/** A client does not learn who had the booking before them. */
+async function listEvents(db: Database, user: UserRow, { booking, member }: BookingAccess): Promise<BookingEvent[]> {
   const { bookingVersion, ...eventColumns } = getTableColumns(bookingEvents);
   const rows = await db
-    .select({ ...eventColumns, actorName: users.name })
+    .select({ ...eventColumns, actorName, actorStaffName })
     .from(bookingEvents)
-    .leftJoin(users, eq(users.id, bookingEvents.actorId))
-    .where(eq(bookingEvents.bookingId, bookingId))
+    .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
+    .where(eq(bookingEvents.bookingId, booking.id))
     .orderBy(bookingVersion);
-  return rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+
+  return rows.map(({ actorStaffName: staffName, ...row }) => {
+    const event = { ...row, at: row.at.toISOString() };
+    const isActorVisible = member !== undefined || staffName !== null || row.actorId === user.id;
+    return isActorVisible ? event : { ...event, actorId: null, actorName: null };
+  });
 }
 
 async function listReminders(db: Database, bookingId: string): Promise<Reminder[]> {
@@ -58,7 +65,7 @@ export async function getBookingDetail(
   const access = await requireBookingAccess(db, user, bookingId);
   const [booking, events, bookingReminders, client] = await Promise.all([
     loadVisibleBooking(db, access),
-    listEvents(db, bookingId),
+    listEvents(db, user, access),
     listReminders(db, bookingId),
     access.member && access.client ? getClientSummary(db, access.client, access.member) : null,
   ]);

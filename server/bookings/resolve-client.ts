@@ -5,6 +5,7 @@ import { findUserClient, getClientRow, insertClientRow, updateClientRow } from "
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from "@/server/http/errors";
 import { parseOptionalPhoneField } from "@/server/http/parse-phone-field";
+import { replacePendingReminders } from "@/server/reminders/replace-reminders";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import {
   MAX_UPCOMING_CLIENT_BOOKING_COUNT,
@@ -46,19 +47,21 @@ export async function resolveOwnClientId(
 ): Promise<string> {
   const { db, business, now } = transaction;
   const phone = parseOptionalPhoneField("contact.phone", contact?.phone, business.country);
-  const client = (await findUserClient(db, user.id, business.id)) ?? (await linkMatchingClient(transaction, user));
+  const client =
+    (await findUserClient(db, user.id, business.id)) ?? (await linkMatchingClient(transaction, user, contact?.name));
 
   if (!client) {
     const name = contact?.name ?? user.name;
     if (!name) throw new ValidationError({ "contact.name": "Enter your name" });
-    const values = { businessId: business.id, userId: user.id, name, phone: phone ?? user.phone, email: user.email };
-    return (await insertClientRow(db, { ...values, createdAt: now })).id;
+    const values = { businessId: business.id, userId: user.id, name, email: user.email, createdAt: now };
+    return (await insertClientRow(db, { ...values, phone: phone === undefined ? user.phone : phone })).id;
   }
 
   rejectBlockedClient(client);
   await enforceBookingLimit(transaction, client.id);
   const changes = { name: contact?.name ?? client.name, phone: phone ?? client.phone };
   if (changes.name !== client.name || changes.phone !== client.phone) await updateClientRow(db, client, changes);
+  if (changes.phone !== client.phone) await replacePendingReminders(transaction, client.id);
   return client.id;
 }
 

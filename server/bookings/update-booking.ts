@@ -66,6 +66,18 @@ async function validateStatusChange(
   }
 }
 
+/** The note belongs to the client who wrote it, so it does not pass to another client with the booking. */
+async function resolveClientChange(
+  transaction: ScheduleTransaction,
+  booking: BookingRow,
+  input: UpdateBookingInput,
+): Promise<Partial<BookingRow>> {
+  if (input.clientId === undefined && !input.client) return {};
+  const clientId = await resolveChosenClientId(transaction, input);
+  const replacesClient = booking.clientId !== null && clientId !== booking.clientId;
+  return replacesClient ? { clientId, note: input.note ?? null } : { clientId };
+}
+
 async function recountNoShows(db: Database, changedRows: BookingRow[]): Promise<void> {
   const clientIds = changedRows.flatMap(({ status, clientId }) => (status === "no_show" && clientId ? [clientId] : []));
   if (clientIds.length === 0) return;
@@ -88,15 +100,15 @@ export function updateBooking(
     if (!access.member) rejectStaffOnlyFields(input);
     const move = await resolveMove(transaction, access, input);
     await validateStatusChange(transaction, { ...access, booking: { ...before, ...move } }, input);
-    const clientId = (await resolveChosenClientId(transaction, input)) ?? before.clientId;
+    const clientChange = await resolveClientChange(transaction, before, input);
 
     const after = await updateBookingRow(transaction, before, {
       ...move,
-      clientId,
       status,
       note,
       staffNote,
       priceMinor,
+      ...clientChange,
     });
     await recountNoShows(transaction.db, [before, after]);
     await recordBookingChanges(transaction, {

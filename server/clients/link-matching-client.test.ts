@@ -1,7 +1,9 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { createClient, getClient } from "@/dev/testing/client-fixtures";
 import { createClientBooking, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { users } from "@/drizzle/schema";
 
 const server = await setUpTestServer();
 
@@ -24,6 +26,17 @@ describe("linking a user to a client record", () => {
     await user.api.put(`/me/businesses/${salon.business.id}`);
 
     expect((await getClient(salon, client.id)).userId).toBe(user.id);
+  });
+
+  it("links by the booking's contact name if the account has no name yet", async () => {
+    const salon = await createSalon(server);
+    const user = await createUser(server);
+    await server.context.db.update(users).set({ name: "" }).where(eq(users.id, user.id));
+    const client = await createClient(salon, { name: "Mia Kranz", email: user.email });
+
+    const booking = await createClientBooking(salon, user, "2027-03-09 10:00", { contact: { name: "Mia Kranz" } });
+
+    expect(booking.clientId).toBe(client.id);
   });
 
   it("links neither of two matching records", async () => {

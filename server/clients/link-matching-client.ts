@@ -8,10 +8,12 @@ import { updateClientRow } from "./queries";
 /**
  * Links `user` to an unlinked client record if exactly one has their verified email and their name.
  * The name is required because family members often share an email address.
+ * `contactName` is used if the account has no name yet.
  */
 export async function linkMatchingClient(
   transaction: ScheduleTransaction,
   user: UserRow,
+  contactName = "",
 ): Promise<ClientRow | undefined> {
   const { db, business } = transaction;
   const [match, secondMatch] = await db
@@ -21,7 +23,7 @@ export async function linkMatchingClient(
       and(
         eq(clients.businessId, business.id),
         eq(clients.email, user.email),
-        eq(clients.searchName, normalizeSearchText(user.name)),
+        eq(clients.searchName, normalizeSearchText(user.name || contactName)),
         isNull(clients.userId),
       ),
     );

@@ -4,12 +4,21 @@ import { sendEmail } from "@/server/mail/send-email";
 import { trySendPush } from "@/server/push/try-send-push";
 import { buildCalendarFile } from "./build-calendar-file";
 import { buildClientEmail, buildClientPush } from "./client-messages";
-import { loadNotice, type Notice } from "./load-notice";
+import { loadNotice, type ChangedVisit, type Notice } from "./load-notice";
 import { listClientRecipients } from "./recipients";
+
+function toPreviousState(visit: ChangedVisit): ChangedVisit {
+  return { ...visit, ...visit.before };
+}
 
 async function loadClientNotice({ db }: ServerContext, payload: ClientNoticePayload): Promise<Notice | undefined> {
   const notice = await loadNotice(db, payload.eventIds);
-  return notice && { ...notice, type: payload.type };
+  if (!notice) return undefined;
+  if (payload.type !== "cancelled") return { ...notice, type: payload.type };
+
+  // One change can move a booking and give it to another client. The previous client knows only the previous time.
+  const [firstVisit, ...otherVisits] = notice.visits;
+  return { ...notice, type: "cancelled", visits: [toPreviousState(firstVisit), ...otherVisits.map(toPreviousState)] };
 }
 
 /** A failed push needs no fallback, because the client always gets the email too. */
