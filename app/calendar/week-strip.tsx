@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -14,6 +13,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { RADII } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
 import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { addDaysToDate, countDaysBetween, listDates, type LocalDate } from "@/shared/scheduling/local-date";
@@ -58,7 +58,7 @@ function WeekPage(props: WeekPageProps): ReactNode {
   }));
 
   function handlePress(date: LocalDate): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onDatePress(date);
   }
 

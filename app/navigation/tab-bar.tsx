@@ -1,17 +1,17 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
 
   function selectTab(route: (typeof state.routes)[number]): void {
-    void selectionAsync();
+    playSelectionHaptic();
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
     // Returning to a tab keeps its parameters, such as the calendar's date. Pressing the active tab resets them.
     const params = route === state.routes[state.index] ? undefined : route.params;

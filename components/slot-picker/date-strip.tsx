@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -6,6 +5,7 @@ import { Text, type TextProps } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
 import { getMonthStart } from "@/shared/scheduling/calendar-period";
 import { countDaysBetween, listDates, type LocalDate } from "@/shared/scheduling/local-date";
@@ -50,7 +50,7 @@ function DateCell({
   const color = isSelected ? "onPrimary" : unselectedColor;
 
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onSelect(date);
   }
 

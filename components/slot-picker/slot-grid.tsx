@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { Children, Fragment, useMemo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatTime, getTimeZoneLabel } from "@/lib/format/time";
 import { toLocalTime } from "@/shared/scheduling/time-zone";
 
@@ -64,7 +64,7 @@ export function SlotGrid({ slots, timeZone, currentStartAt, onSelect }: SlotGrid
   const zoneLabel = slots[0] && getTimeZoneLabel(slots[0], timeZone);
 
   function handlePress(startAt: string): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onSelect(startAt);
   }
 

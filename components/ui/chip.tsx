@@ -1,9 +1,9 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import type { IconName } from "@/constants/icon-name";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -34,7 +34,7 @@ export function Chip({
   const color = isSelected ? "onPrimary" : "text";
 
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onPress();
   }
 

@@ -1,6 +1,6 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { Icon } from "./icon";
 import { getRowLabel, RowContent, type RowContentProps } from "./list-row";
 import { Touchable } from "./touchable";
@@ -24,7 +24,7 @@ export function ChoiceRow({
   ...content
 }: ChoiceRowProps): ReactNode {
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onPress();
   }
 

@@ -1,8 +1,8 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
 
   function handlePress(nextValue: Value): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onChange(nextValue);
   }
 

@@ -1,9 +1,9 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { RADII, SIZES } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { RowContent, type RowContentProps } from "./list-row";
 import { Touchable } from "./touchable";
 
@@ -23,7 +23,7 @@ export function Switch({ label, isOn, isDisabled, onChange }: SwitchProps): Reac
   }));
 
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onChange(!isOn);
   }
 

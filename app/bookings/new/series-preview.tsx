@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { QueryContent } from "@/components/query-content";
@@ -11,6 +10,7 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
 import { formatCount } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -31,7 +31,7 @@ function VisitTile({ visit, dateLabel, onToggle }: VisitTileProps): ReactNode {
   const skippedIcon = conflict === "slot_taken" ? "block" : "radio-button-unchecked";
 
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onToggle(visit);
   }
 

@@ -1,5 +1,4 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
@@ -7,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatPrice } from "@/lib/format/price";
 import { formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
@@ -46,7 +46,7 @@ export function ServiceOption({
   const priceLabel = formatPrice(service.priceMinor, service.currency);
 
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onPress();
   }
 

@@ -1,10 +1,11 @@
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from "expo-haptics";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { GridScroll } from "@/app/calendar/grid/use-grid-scroll";
 import type { GridColumn } from "@/app/calendar/layout/grid-columns";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import type { Booking } from "@/shared/schemas/booking";
 import { isSamePosition, snapToGrid, type GridPosition, type Point } from "./drag-geometry";
 import { resolveDropTarget } from "./resolve-drop-target";
@@ -96,7 +97,7 @@ export function useBookingDrag(columns: GridColumn[], metrics: GridMetrics, scro
   }, []);
 
   const reportPosition = useCallback((nextPosition: GridPosition) => {
-    void selectionAsync();
+    playSelectionHaptic();
     setTargetPosition(nextPosition);
   }, []);
 

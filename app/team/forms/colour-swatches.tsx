@@ -1,10 +1,10 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
 
 const COLOUR_NAMES: Record<(typeof STAFF_COLOURS)[number], string> = {
@@ -27,7 +27,7 @@ export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps
   const { tintAlpha } = useTheme();
 
   function selectColour(colour: string): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onChange(colour);
   }
 
