@@ -5,7 +5,6 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useIsFocused } from "@react-navigation/native";
 import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -72,8 +71,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling `dismiss` on a closed sheet blocks the next `present`.
   const isPresentedRef = useRef(false);
-  const isScreenFocused = useIsFocused();
-  useAndroidBack(isOpen && isScreenFocused, onClose);
+  useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
