@@ -7,9 +7,21 @@ import { useAppSelector } from "./use-store";
 
 const TICK_INTERVAL_MS = 1000;
 
+const tickListeners = new Set<() => void>();
+let tickTimer: ReturnType<typeof setInterval> | undefined;
+
+function emitTick(): void {
+  for (const listener of tickListeners) listener();
+}
+
+/** Every row of a list can subscribe, so all subscribers share one timer. */
 function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
+  if (tickListeners.size === 0) tickTimer = setInterval(emitTick, TICK_INTERVAL_MS);
+  tickListeners.add(onTick);
+  return () => {
+    tickListeners.delete(onTick);
+    if (tickListeners.size === 0) clearInterval(tickTimer);
+  };
 }
 
 /** Returns the server's time, rounded down to the minute. The caller re-renders once a minute. */
