@@ -1,6 +1,7 @@
 import { toast, ToastPosition, Toasts } from "@backpackapp-io/react-native-toast";
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { getErrorMessage } from "@/lib/api/api-error";
@@ -9,7 +10,7 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 /** Lifts toasts above a tab bar or a footer button. */
-const BOTTOM_INSET = 16;
+const BOTTOM_INSET = 32;
 
 interface ToastContent {
   message: string;
@@ -69,7 +70,10 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function ToastHost(): ReactNode {
-  return <Toasts preventScreenReaderFromHiding extraInsets={{ bottom: BOTTOM_INSET }} />;
+  const insets = useSafeAreaInsets();
+  // The library moves a bottom toast down by the top inset, and counts the bottom inset twice.
+  const extraInsets = { top: -insets.top, bottom: BOTTOM_INSET - insets.bottom };
+  return <Toasts preventScreenReaderFromHiding fixAndroidInsets={false} extraInsets={extraInsets} />;
 }
 
 const useStyles = defineStyles((colors) => ({
