@@ -44,6 +44,10 @@ export function Input({ label, isInvalid, leading, trailing, onFocus, onBlur, ..
         cursorColor={theme.colors.primary}
         keyboardAppearance={theme.name}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // A number pad on iOS has no return key. With `enterKeyHint` it gets a toolbar that has one.
+        enterKeyHint={props.multiline ? undefined : "done"}
+        // By default the keyboard would close and reopen between two fields.
+        submitBehavior={props.enterKeyHint === "next" ? "submit" : undefined}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
