@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View, type ViewProps } from "react-native";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/device/haptics";
+
+/** iOS ignores the `tablist` and `tab` roles. VoiceOver announces tabs inside a `tabbar`, which Android rejects. */
+const TAB_LIST_PROPS: ViewProps = Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -20,7 +23,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
           const isSelected = index === state.index;

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { FlatList, Modal, StyleSheet, View } from "react-native";
+import { FlatList, Keyboard, Modal, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChoiceRow } from "@/components/ui/choice-row";
@@ -92,36 +93,43 @@ export function SelectField<Values extends FieldValues, Output>({
   options,
   ...picker
 }: SelectFieldProps<Values, Output>): ReactNode {
+  const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = options.find(({ value }) => value === field.value)?.label;
 
+  const closeList = useCallback(() => setIsOpen(false), []);
+
+  // A link or a notification can open another screen, which the list would cover on Android.
+  useEffect(() => navigation.addListener("blur", closeList), [navigation, closeList]);
+
+  function openList(): void {
+    // iOS would return the focus to the previous field when the list closes.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function handleSelect(value: string): void {
     field.onChange(value);
-    setIsOpen(false);
+    closeList();
   }
 
   return (
     <>
-      <PickerField
-        {...picker}
-        valueLabel={valueLabel}
-        error={fieldState.error?.message}
-        onPress={() => setIsOpen(true)}
-      />
+      <PickerField {...picker} valueLabel={valueLabel} error={fieldState.error?.message} onPress={openList} />
       <Modal
         visible={isOpen}
         animationType="slide"
         statusBarTranslucent
         navigationBarTranslucent
-        onRequestClose={() => setIsOpen(false)}
+        onRequestClose={closeList}
       >
         <OptionList
           title={picker.label}
           options={options}
           selectedValue={field.value}
           onSelect={handleSelect}
-          onClose={() => setIsOpen(false)}
+          onClose={closeList}
         />
       </Modal>
     </>

@@ -70,7 +70,7 @@ export function MonthGrid({
           isDisabled={monthStart <= minDate}
           onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
         />
-        <Text variant="button" role="heading" aria-live="polite">
+        <Text variant="button" role="heading" aria-live="polite" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
           {formatDate(monthStart, "monthYear")}
         </Text>
         <IconButton

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
+    maxWidth: "45%",
     alignItems: "flex-end",
     justifyContent: "center",
   },

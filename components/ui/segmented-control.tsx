@@ -41,7 +41,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => handlePress(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            {/* On Android, a collapsed view that later gets a background loses its border radius. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? "onPrimary" : "textSecondary"} maxFontSizeMultiplier={1.4}>
                 {option.label}
               </Text>
