@@ -71,6 +71,8 @@ const config: ExpoConfig = {
       "expo-calendar",
       { calendarPermission: "Dayleaf adds your appointments to your calendar.", remindersPermission: false },
     ],
+    // The app is in English. Android would mirror it for a right-to-left system language, but not its drag geometry.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
   ],
 };
