@@ -13,6 +13,9 @@ jest.mock("@react-native-community/netinfo", () => require("@react-native-commun
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
+// The preset's native module lacks the function behind `performAndroidHapticsAsync`.
+jest.mock("expo-haptics");
+
 // FlashList renders no rows until it has measured itself. The library's own Jest setup is broken in version 2.0.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 
