@@ -7,6 +7,7 @@ import { nativeContactPicker } from "@/lib/device/contact-picker";
 import { nativeDateTimePicker } from "@/lib/device/date-time-picker";
 import type { DeviceAdapters } from "@/lib/device/device-adapters";
 import { nativeDeviceCalendar } from "@/lib/device/device-calendar";
+import { nativePasskeys } from "@/lib/device/passkeys";
 import { nativePhotoPicker } from "@/lib/device/photo-picker";
 import { nativePrinter } from "@/lib/device/printer";
 import { nativePush } from "@/lib/device/push";
@@ -24,6 +25,7 @@ const adapters: DeviceAdapters = {
   dateTimePicker: nativeDateTimePicker,
   deviceCalendar: nativeDeviceCalendar,
   printer: nativePrinter,
+  passkeys: nativePasskeys,
   push: nativePush,
   qrScanner: nativeQrScanner,
   photoPicker: nativePhotoPicker,

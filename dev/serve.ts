@@ -11,7 +11,11 @@ async function main(): Promise<void> {
     host: "0.0.0.0",
     port: Number(process.env.PORT),
     toolsPort: Number(process.env.TOOLS_PORT),
-    config: { publicUrl: String(process.env.PUBLIC_URL) },
+    config: {
+      publicUrl: String(process.env.PUBLIC_URL),
+      // WebAuthn requires HTTPS or localhost, so passkeys work in the preview and not at the LAN address.
+      passkeyOrigin: `http://localhost:${process.env.PREVIEW_PORT}`,
+    },
     onEmail: ({ to, subject }) => console.log(`Email to ${to}: ${subject}`),
   });
   if ((await context.db.$count(users)) === 0) await seedDemoData(context);

@@ -18,6 +18,8 @@ const DEV_RATE_LIMITS: RateLimits = {
   hourly: {
     signInCodesPerEmail: 100_000,
     signInCodesPerIp: 100_000,
+    passkeyChallengesPerIp: 100_000,
+    passkeyChallengesPerUser: 100_000,
     emailsPerUser: 100_000,
     invitesPerUser: 100_000,
     inviteResendsPerStaffMember: 100_000,
@@ -27,6 +29,9 @@ const DEV_RATE_LIMITS: RateLimits = {
 
 export const DEV_CONFIG: ServerConfig = {
   publicUrl: "https://dayleaf.example",
+  passkeyOrigin: "https://dayleaf.example",
+  appId: "app.dayleaf",
+  androidCertFingerprints: [],
   authSecret: "development-secret-that-protects-no-real-data",
   mailFrom: "Dayleaf <hello@dayleaf.example>",
   trustedProxyCount: 0,

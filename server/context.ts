@@ -10,8 +10,15 @@ export interface Clock {
 }
 
 export interface ServerConfig {
-  /** The origin of links and passkeys, without a trailing slash. */
+  /** The origin of links, without a trailing slash. */
   publicUrl: string;
+  /** The origin that passkeys are bound to. Changing its host invalidates every passkey. */
+  passkeyOrigin: string;
+  /** The iOS bundle identifier and the Android package name. */
+  appId: string;
+  appleTeamId?: string;
+  /** The SHA-256 fingerprints of the Android signing certificates, as `AB:CD:…`. */
+  androidCertFingerprints: string[];
   authSecret: string;
   mailFrom: string;
   /** The number of reverse proxies in front of the server. */

@@ -21,12 +21,23 @@ it("removes the trailing slash of PUBLIC_URL", () => {
   expect(parseEnvironment(VALID_VARIABLES).PUBLIC_URL).toBe("https://dayleaf.example");
 });
 
+it("splits ANDROID_CERT_FINGERPRINTS into uppercase fingerprints", () => {
+  const variables = { ...VALID_VARIABLES, ANDROID_CERT_FINGERPRINTS: `${"ab:".repeat(31)}01, ${"CD:".repeat(31)}02` };
+
+  expect(parseEnvironment(variables).ANDROID_CERT_FINGERPRINTS).toEqual([
+    `${"AB:".repeat(31)}01`,
+    `${"CD:".repeat(31)}02`,
+  ]);
+});
+
 it.each(Object.keys(VALID_VARIABLES))("names %s when it is missing", (name) => {
   expect(() => parseEnvironment({ ...VALID_VARIABLES, [name]: undefined })).toThrow(`invalid environment: ${name} `);
 });
 
 it.each([
   ["AUTH_SECRET", "short", "AUTH_SECRET must have at least 32 characters"],
+  ["APPLE_TEAM_ID", "app.dayleaf", "APPLE_TEAM_ID must have 10 uppercase letters or digits"],
+  ["ANDROID_CERT_FINGERPRINTS", "AB:CD", "ANDROID_CERT_FINGERPRINTS must be comma-separated SHA-256 fingerprints"],
   ["TRUST_PROXY", "true", "TRUST_PROXY must be a non-negative integer"],
   ["DATABASE_URL", "mysql://localhost/dayleaf", "DATABASE_URL must be a postgres:// URL"],
   ["PUBLIC_URL", "dayleaf.example", "PUBLIC_URL must be an http:// or https:// URL"],

@@ -3,6 +3,13 @@ import { DEFAULT_RATE_LIMITS } from "./http/rate-limits";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: "must be an http:// or https:// URL" });
 const countSchema = z.string("is required").regex(/^\d+$/, "must be a non-negative integer").transform(Number);
+const fingerprintListSchema = z
+  .string()
+  .transform((text) => text.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .refine(
+    (fingerprints) => fingerprints.every((fingerprint) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(fingerprint)),
+    "must be comma-separated SHA-256 fingerprints of the form AB:CD:…",
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// URL" }),
@@ -21,6 +28,13 @@ const environmentSchema = z.object({
     .string()
     .regex(/^[\w-]+(\.[\w-]+)+$/, "must be a reverse-DNS identifier")
     .default("app.dayleaf"),
+  /** Without it, passkeys and links do not work in the iOS app. */
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must have 10 uppercase letters or digits")
+    .optional(),
+  /** Without it, passkeys and links do not work in the Android app. */
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.default([]),
   TRUST_PROXY: countSchema,
   RATE_LIMIT_PER_MIN: countSchema
     .pipe(z.number().min(1, "must be at least 1"))

@@ -18,6 +18,10 @@ async function main(): Promise<void> {
   const server = createServer({
     config: {
       publicUrl: environment.PUBLIC_URL,
+      passkeyOrigin: environment.PUBLIC_URL,
+      appId: environment.APP_ID,
+      appleTeamId: environment.APPLE_TEAM_ID,
+      androidCertFingerprints: environment.ANDROID_CERT_FINGERPRINTS,
       authSecret: environment.AUTH_SECRET,
       mailFrom: environment.MAIL_FROM,
       trustedProxyCount: environment.TRUST_PROXY,

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { PasskeyOfferCard } from "@/app/passkeys/passkey-offer-card";
 import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { QueryContent } from "@/components/query-content";
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -134,6 +135,7 @@ export function ClientHomeScreen(): ReactNode {
       <QueryContent query={homeQuery} skeleton={SKELETON}>
         {(home) => <HomeContent {...home} />}
       </QueryContent>
+      <PasskeyOfferCard />
     </Screen>
   );
 }

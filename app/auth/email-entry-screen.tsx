@@ -8,12 +8,15 @@ import { Button } from "@/components/ui/button";
 import { useRequestCodeMutation } from "@/lib/api/auth";
 import { requestCodeSchema } from "@/shared/schemas/auth";
 import { OnboardingStep } from "./onboarding-layout";
-import type { SignInIntent } from "./screens";
+import type { PasskeyFallback, SignInIntent } from "./screens";
 
-const DESCRIPTIONS: Record<SignInIntent, string> = {
+const DESCRIPTIONS: Record<SignInIntent | PasskeyFallback, string> = {
   owner: "We’ll email you a code to open your business, or to set up a new one. No password needed.",
   staff: "Use the address that your invite was sent to. We’ll email you a code.",
   client: "We’ll email you a code to sign in, and later your booking confirmations. No password needed.",
+  passkeyUnused: "No passkey on this phone? We’ll email you a code to sign in instead.",
+  passkeyRefused:
+    "That passkey didn’t work. It may have been removed from your account. We’ll email you a code instead.",
 };
 
 export function EmailEntryScreen({ navigation, route }: ScreenProps<"EmailEntry">): ReactNode {

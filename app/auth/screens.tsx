@@ -7,9 +7,12 @@ import { WelcomeScreen } from "./welcome-screen";
 
 export type SignInIntent = "owner" | "staff" | "client";
 
+/** Why sign-in with a passkey fell back to the email code. */
+export type PasskeyFallback = "passkeyUnused" | "passkeyRefused";
+
 export type AuthParamList = {
   Welcome: undefined;
-  EmailEntry: { intent: SignInIntent };
+  EmailEntry: { intent: SignInIntent | PasskeyFallback };
   CodeEntry: { email: string };
   AccountLoading: undefined;
   NameEntry: undefined;

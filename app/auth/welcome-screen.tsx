@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
+import { PasskeySignInButton } from "@/app/passkeys/passkey-sign-in-button";
 import { Divider } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -17,7 +18,7 @@ import { OnboardingBackground, OnboardingCard } from "./onboarding-layout";
 import type { SignInIntent } from "./screens";
 
 /** On a shorter screen the illustration would push the choices out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 720;
+const MIN_ILLUSTRATED_HEIGHT = 780;
 
 function SampleNotification({ icon, title, message }: { icon: IconName; title: string; message: string }): ReactNode {
   const styles = useStyles();
@@ -99,6 +100,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             subtitle="Pick a time in three steps"
             onPress={() => startSignIn("client")}
           />
+          <PasskeySignInButton />
           <Touchable
             label="Invited to a team? Sign in to join"
             onPress={() => startSignIn("staff")}

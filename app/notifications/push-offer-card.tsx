@@ -1,10 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/theme";
+import { OptInCard } from "@/components/ui/opt-in-card";
 import type { PushData } from "@/shared/schemas/push";
 import { usePushPermission } from "./use-push-permission";
 
@@ -23,36 +18,12 @@ const OFFER_TEXTS = {
 export function PushOfferCard({ audience }: Pick<PushData, "audience">): ReactNode {
   const { status, enablePush, declinePush } = usePushPermission();
   if (status !== "undecided") return null;
-  const { title, message } = OFFER_TEXTS[audience];
   return (
-    <Card>
-      <View style={styles.explanation}>
-        <IconTile icon="notifications-active" />
-        <View style={styles.text}>
-          <Text variant="bodyStrong" role="heading">
-            {title}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {message}
-          </Text>
-        </View>
-      </View>
-      <View style={styles.actions}>
-        <Button label="Not now" variant="text" size="pill" onPress={declinePush} />
-        <Button
-          label="Turn on"
-          accessibilityLabel="Turn on notifications"
-          variant="secondary"
-          size="pill"
-          onPress={enablePush}
-        />
-      </View>
-    </Card>
+    <OptInCard
+      icon="notifications-active"
+      {...OFFER_TEXTS[audience]}
+      acceptButton={{ label: "Turn on", accessibilityLabel: "Turn on notifications", onPress: enablePush }}
+      declineButton={{ label: "Not now", onPress: declinePush }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { flexDirection: "row", gap: SPACING.gap },
-  text: { flex: 1, gap: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 4, marginTop: -4 },
-});

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
+import { PasskeysMenuRow } from "@/app/passkeys/passkeys-menu-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { SignOutSheet } from "./sign-out-sheet";
@@ -10,6 +11,7 @@ export function AccountSection(): ReactNode {
   return (
     <>
       <ListGroup>
+        <PasskeysMenuRow />
         <ListRow
           icon="logout"
           title="Sign out"

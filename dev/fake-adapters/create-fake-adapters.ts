@@ -10,6 +10,7 @@ import { createFakeQrScanner, type FakeQrScanner } from "./fake-qr-scanner";
 import { createFakeShare, type FakeShare } from "./fake-share";
 import { createFakeSmsComposer, type FakeSmsComposer } from "./fake-sms-composer";
 import { createFakeSystemAppearance, type FakeSystemAppearance } from "./fake-system-appearance";
+import { unsupportedPasskeys } from "./unsupported-passkeys";
 
 /** The fakes that record calls or have a result to set expose that state as plain properties. */
 export interface FakeAdapters extends DeviceAdapters {
@@ -30,6 +31,7 @@ export function createFakeAdapters(): FakeAdapters {
     dateTimePicker: fakeDateTimePicker,
     deviceCalendar: createFakeDeviceCalendar(),
     printer: createFakePrinter(),
+    passkeys: unsupportedPasskeys,
     push: createFakePush(),
     qrScanner: createFakeQrScanner(),
     photoPicker: createFakePhotoPicker(),

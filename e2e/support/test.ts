@@ -16,9 +16,10 @@ export const test = base.extend<object, { server: TestServer }>({
   server: [
     async ({}, provide) => {
       const port = await findFreePort();
+      const origin = `http://localhost:${port}`;
       const server = await startTestServer({
         port,
-        config: { publicUrl: `http://localhost:${port}` },
+        config: { publicUrl: origin, passkeyOrigin: origin },
         extraMiddleware: [serveStatic(PREVIEW_OUTPUT_DIRECTORY)],
       });
       await provide(server);

@@ -1,6 +1,7 @@
 import type { ContactPickerAdapter } from "./contact-picker";
 import type { DateTimePickerAdapter } from "./date-time-picker";
 import type { DeviceCalendarAdapter } from "./device-calendar";
+import type { PasskeysAdapter } from "./passkeys";
 import type { PhotoPickerAdapter } from "./photo-picker";
 import type { PrinterAdapter } from "./printer";
 import type { PushAdapter } from "./push";
@@ -16,6 +17,7 @@ export interface DeviceAdapters {
   dateTimePicker: DateTimePickerAdapter;
   deviceCalendar: DeviceCalendarAdapter;
   printer: PrinterAdapter;
+  passkeys: PasskeysAdapter;
   push: PushAdapter;
   qrScanner: QrScannerAdapter;
   photoPicker: PhotoPickerAdapter;

@@ -18,6 +18,7 @@ import { bookingDraftSlice } from "./booking-draft-slice";
 import { calendarSlice } from "./calendar-slice";
 import { clientCacheSlice } from "./client-cache-slice";
 import { clockSlice, connectionSlice } from "./connection-slice";
+import { passkeyOfferSlice } from "./passkey-offer-slice";
 import { pendingLinkSlice } from "./pending-link-slice";
 import { preferencesSlice } from "./preferences-slice";
 import { pushOfferSlice, pushPermissionSlice } from "./push-slice";
@@ -31,6 +32,7 @@ const PERSISTED_SLICES = [
   accountSlice,
   clientCacheSlice,
   clockSlice,
+  passkeyOfferSlice,
   pendingLinkSlice,
   preferencesSlice,
   pushOfferSlice,

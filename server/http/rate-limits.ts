@@ -18,6 +18,8 @@ export const DEFAULT_RATE_LIMITS = {
   hourly: {
     signInCodesPerEmail: 5,
     signInCodesPerIp: 60,
+    passkeyChallengesPerIp: 300,
+    passkeyChallengesPerUser: 30,
     /** Emails that one user causes through bookings and invites. Further ones are postponed, not refused. */
     emailsPerUser: 500,
     invitesPerUser: 100,

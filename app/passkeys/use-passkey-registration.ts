@@ -1,0 +1,33 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useTransition } from "react";
+import { showErrorToast, showToast } from "@/components/ui/toast";
+import { useDeviceAdapters } from "@/hooks/use-app-environment";
+import { useAppDispatch } from "@/hooks/use-store";
+import { useCreateRegistrationOptionsMutation, useRegisterPasskeyMutation } from "@/lib/api/passkeys";
+import { dismissPasskeyOffer } from "@/lib/store/passkey-offer-slice";
+
+const FAILURE_MESSAGES = {
+  duplicate: "This phone already has a passkey for your account.",
+  unavailable: "Your phone couldn’t create a passkey. Check that face or fingerprint unlock is set up.",
+};
+
+export function usePasskeyRegistration(): { addPasskey: () => void; isAdding: boolean } {
+  const { passkeys } = useDeviceAdapters();
+  const dispatch = useAppDispatch();
+  const [createOptions] = useCreateRegistrationOptionsMutation();
+  const [registerPasskey] = useRegisterPasskeyMutation();
+  const [isAdding, startTransition] = useTransition();
+
+  async function runRegistration(): Promise<void> {
+    const result = await passkeys.createCredential(await createOptions().unwrap());
+    if (result.status === "cancelled") return;
+    if (result.status !== "completed") return showToast({ message: FAILURE_MESSAGES[result.status], isError: true });
+
+    await registerPasskey(result.credential).unwrap();
+    dispatch(dismissPasskeyOffer());
+    void notificationAsync(NotificationFeedbackType.Success);
+    showToast({ message: "Passkey added. Use it the next time you sign in." });
+  }
+
+  return { addPasskey: () => startTransition(() => runRegistration().catch(showErrorToast)), isAdding };
+}
