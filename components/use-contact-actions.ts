@@ -18,7 +18,11 @@ export function useContactActions(): ContactActions {
       );
     },
     async textPhone(phone, message = "") {
-      const result = await smsComposer.composeMessage(phone, message);
+      // The composer rejects on Android without a default SMS app, and on iOS if sending fails.
+      const result = await smsComposer.composeMessage(phone, message).catch((): SmsResult => {
+        showToast({ message: `The text wasn’t sent. The number is ${phone}.`, isError: true });
+        return "cancelled";
+      });
       if (result === "unavailable")
         showToast({ message: `This device can’t send texts. The number is ${phone}.`, isError: true });
       return result;
