@@ -9,7 +9,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { useAppDispatch } from "@/hooks/use-store";
 import { api } from "@/lib/api/api";
 import { useCheckHealthQuery } from "@/lib/api/health";
-import { setOnline } from "@/lib/store/connection-slice";
+import { setInBackground, setOnline } from "@/lib/store/connection-slice";
 
 const HEALTH_POLLING_INTERVAL_MS = 3000;
 
@@ -42,6 +42,7 @@ export function useConnectionMonitor(): void {
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (status) => {
+      dispatch(setInBackground(status === "background"));
       dispatch(status === "active" ? api.internalActions.onFocus() : api.internalActions.onFocusLost());
     });
     return () => subscription.remove();

@@ -1,12 +1,15 @@
 import type { BaseQueryApi, QueryReturnValue } from "@reduxjs/toolkit/query";
 import { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import { selectIsOnline, setOnline, synchronizeClock } from "@/lib/store/connection-slice";
+import { selectIsOnline, selectResumeCount, setOnline, synchronizeClock } from "@/lib/store/connection-slice";
 import { clearSession, selectToken, setToken } from "@/lib/store/session-slice";
 import type { RootState } from "@/lib/store/store";
 import { REFRESH_TOKEN_KEY, type StoreDependencies } from "@/lib/store/store-dependencies";
 import { sessionTokenSchema } from "@/shared/schemas/auth";
 import { errorResponseSchema } from "@/shared/schemas/error";
 import type { ApiError } from "./api-error";
+
+/** The `Date` header of a slower response is out of date: a suspended app receives its response when it resumes. */
+const MAX_CLOCK_SAMPLE_LATENCY_MS = 10_000;
 
 type ApiResult = QueryReturnValue<unknown, ApiError, undefined>;
 
@@ -21,6 +24,10 @@ function getToken(api: BaseQueryApi): string | null {
   return selectToken(api.getState() as RootState);
 }
 
+function getResumeCount(api: BaseQueryApi): number {
+  return selectResumeCount(api.getState() as RootState);
+}
+
 function reportConnection(api: BaseQueryApi, isOnline: boolean): void {
   if (selectIsOnline(api.getState() as RootState) !== isOnline) api.dispatch(setOnline(isOnline));
 }
@@ -29,15 +36,23 @@ async function sendRequest(request: AxiosRequestConfig, api: BaseQueryApi): Prom
   const { httpClient } = api.extra as StoreDependencies;
   const token = getToken(api);
   const headers = { ...request.headers, Authorization: token && `Bearer ${token}` };
+  const sentAtMs = Date.now();
+  const initialResumeCount = getResumeCount(api);
   try {
     const response = await httpClient.request({ ...request, headers });
     reportConnection(api, true);
-    api.dispatch(synchronizeClock(Date.parse(response.headers.date) - Date.now()));
+    if (Date.now() - sentAtMs <= MAX_CLOCK_SAMPLE_LATENCY_MS) {
+      api.dispatch(synchronizeClock(Date.parse(response.headers.date) - Date.now()));
+    }
     return { data: response.status === 204 ? null : response.data };
   } catch (cause) {
     if (!isAxiosError(cause)) throw cause;
     const error = toApiError(cause.response);
-    if (error.code === "network_error") reportConnection(api, false);
+    if (error.code !== "network_error") return { error };
+    // The system closes the sockets of a suspended app, which says nothing about the network.
+    const wasSuspended = getResumeCount(api) !== initialResumeCount;
+    if (wasSuspended) return api.type === "query" ? sendRequest(request, api) : { error };
+    reportConnection(api, false);
     return { error };
   }
 }

@@ -5,13 +5,18 @@ const MIN_CLOCK_CORRECTION_MS = 20_000;
 
 export const connectionSlice = createSlice({
   name: "connection",
-  initialState: { isOnline: true },
+  initialState: { isOnline: true, isInBackground: false, resumeCount: 0 },
   reducers: {
-    setOnline(state, action: PayloadAction<boolean>) {
-      state.isOnline = action.payload;
+    /** The system cuts off the network of an app in the background, so a failure there does not count. */
+    setOnline(state, { payload: isOnline }: PayloadAction<boolean>) {
+      if (isOnline || !state.isInBackground) state.isOnline = isOnline;
+    },
+    setInBackground(state, { payload: isInBackground }: PayloadAction<boolean>) {
+      if (state.isInBackground && !isInBackground) state.resumeCount += 1;
+      state.isInBackground = isInBackground;
     },
   },
-  selectors: { selectIsOnline: (state) => state.isOnline },
+  selectors: { selectIsOnline: (state) => state.isOnline, selectResumeCount: (state) => state.resumeCount },
 });
 
 /** How far the server's clock is ahead of the phone's. */
@@ -26,7 +31,7 @@ export const clockSlice = createSlice({
   selectors: { selectClockOffsetMs: (state) => state.offsetMs },
 });
 
-export const { setOnline } = connectionSlice.actions;
-export const { selectIsOnline } = connectionSlice.selectors;
+export const { setOnline, setInBackground } = connectionSlice.actions;
+export const { selectIsOnline, selectResumeCount } = connectionSlice.selectors;
 export const { synchronizeClock } = clockSlice.actions;
 export const { selectClockOffsetMs } = clockSlice.selectors;
