@@ -9,6 +9,7 @@ import { BOOKING_FLOW_SCREENS } from "@/app/booking-flow/screens";
 import { BOOKINGS_SCREENS } from "@/app/bookings/screens";
 import { BUSINESS_SCREENS } from "@/app/business/screens";
 import { CLIENTS_SCREENS } from "@/app/clients/screens";
+import { useExportCleanup } from "@/app/clients/use-export-cleanup";
 import { HOME_SCREENS } from "@/app/home/screens";
 import { HOURS_SCREENS } from "@/app/hours/screens";
 import { INBOX_SCREENS } from "@/app/inbox/screens";
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactNode {
   const businessId = useAppSelector((state) => selectMembership(state)?.businessId);
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   useConnectionMonitor();
+  useExportCleanup();
   useIncomingLinks();
   useNotificationCleanup();
 

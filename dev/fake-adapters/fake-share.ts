@@ -18,6 +18,9 @@ export function createFakeShare(): FakeShare {
       share.sharedFiles.push({ fileName, content });
       showToast({ title: "A phone opens its share sheet", message: fileName });
     },
+    async deleteSharedFiles() {
+      share.sharedFiles = [];
+    },
   };
   return share;
 }

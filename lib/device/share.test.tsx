@@ -12,7 +12,7 @@ function readSharedFile(): Promise<string> {
 it("shares a CSV file from the cache directory with its type for Android and iOS", async () => {
   await nativeShare.shareCsvFile("clients.csv", "Name\r\n");
 
-  expect(shareAsync).toHaveBeenLastCalledWith(new File(Paths.cache, "clients.csv").uri, {
+  expect(shareAsync).toHaveBeenLastCalledWith(new File(Paths.cache, "shared-files", "clients.csv").uri, {
     mimeType: "text/csv",
     UTI: "public.comma-separated-values-text",
   });
@@ -24,4 +24,12 @@ it("overwrites an earlier file with the same name", async () => {
   await nativeShare.shareCsvFile("bookings.csv", "Name\r\nZoë\r\n");
 
   expect(await readSharedFile()).toBe("Name\r\nZoë\r\n");
+});
+
+it("deletes the files that were shared", async () => {
+  await nativeShare.shareCsvFile("clients.csv", "Name\r\n");
+
+  await nativeShare.deleteSharedFiles();
+
+  expect(new File(Paths.cache, "shared-files", "clients.csv").exists).toBe(false);
 });
