@@ -35,7 +35,7 @@ export function InvitationCard({ invitation, onDeclined }: InvitationCardProps):
     if (!staffMember) return showErrorToast(error);
     await dispatch(openNewBusiness(staffMember.businessId));
     void notificationAsync(NotificationFeedbackType.Success);
-    navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
+    navigation.navigate("Tabs", { screen: "HomeTab" }, { pop: true });
     showToast({ message: `Welcome to ${businessName}.` });
   }
 

@@ -51,7 +51,8 @@ export function BusinessSetupScreen({ navigation }: ScreenProps<"BusinessSetup">
     const business = await createBusiness(values).unwrap();
     await dispatch(openNewBusiness(business.id));
     void notificationAsync(NotificationFeedbackType.Success);
-    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "SetupComplete", params: { business } }] });
+    navigation.popTo("Tabs", { screen: "HomeTab" });
+    navigation.navigate("SetupComplete", { business });
   });
 
   return (
