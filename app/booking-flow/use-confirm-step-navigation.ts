@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { hideToast, showToast } from "@/components/ui/toast";
 import { formatTime } from "@/lib/format/time";
 import type { Booking } from "@/shared/schemas/booking";
@@ -23,8 +24,7 @@ export function useConfirmStepNavigation(business: Business): ConfirmStepNavigat
       navigation.navigate("BookingSuccess", { appointment: { ...booking, business }, outcome });
     },
     showSlotTaken(startAt) {
-      // The user can have gone back while the request was pending.
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused(navigation);
       const message = `Someone just booked ${formatTime(startAt, business.timeZone)}. Please choose another time.`;
       showToast({ title: "Slot taken", message, isError: true });
     },

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -43,7 +44,7 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
   const submit = createSubmitHandler(form, async ({ client, ...details }) => {
     try {
       const savedBooking = await saveChanges({ ...client, ...details });
-      if (savedBooking) navigation.goBack();
+      if (savedBooking) goBackIfFocused(navigation);
     } catch (error) {
       if (!isApiError(error, "slot_taken")) throw error;
       form.setError("durationMin", { message: "That runs into the next booking. Choose a shorter duration." });

@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState, type ReactNode } from "react";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { BookingRow } from "@/components/booking-row";
 import { QueryContent } from "@/components/query-content";
@@ -60,7 +61,7 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
     );
     if (!movedBooking) return;
     void notificationAsync(NotificationFeedbackType.Success);
-    navigation.goBack();
+    goBackIfFocused(navigation);
   }
 
   return (

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { useMembership } from "@/hooks/use-account";
 import { useUpdateBusinessMutation } from "@/lib/api/businesses";
@@ -25,7 +26,7 @@ export function useEditBusinessForm(): { form: BusinessForm; submit: () => Promi
     // Resending an unchanged national number would give it the calling code of a newly chosen country.
     const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
     await updateBusiness({ ...changes, businessId: business.id }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
   return { form, submit };
 }

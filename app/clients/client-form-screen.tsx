@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -49,10 +50,10 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
       // Only edited fields are sent, so that a colleague's change to another field is kept.
       const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
       await updateClient({ ...changes, clientId: client.id }).unwrap();
-      navigation.goBack();
+      goBackIfFocused(navigation);
     } else if (duplicates.length === 0 || (await confirmDuplicate())) {
       const { id } = await createClient({ ...values, businessId }).unwrap();
-      navigation.replace("ClientProfile", { clientId: id });
+      if (navigation.isFocused()) navigation.replace("ClientProfile", { clientId: id });
     }
   });
 

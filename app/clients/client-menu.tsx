@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
@@ -68,7 +69,7 @@ export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
     const { error } = await eraseClient({ clientId, cancelUpcomingBookings: client.upcomingBookingCount > 0 });
     if (error) return showErrorToast(error);
     setIsOpen(false);
-    navigation.goBack();
+    goBackIfFocused(navigation);
     showToast({ message: `${name} is erased.` });
   }
 

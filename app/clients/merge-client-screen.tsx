@@ -1,6 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -53,7 +54,7 @@ export function MergeClientScreen({ navigation, route }: ScreenProps<"MergeClien
 
   function closeScreen(): void {
     setIsPreviewOpen(false);
-    navigation.goBack();
+    goBackIfFocused(navigation);
   }
 
   return (

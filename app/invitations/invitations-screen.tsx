@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { ErrorState } from "@/components/ui/error-state";
 import { Header } from "@/components/ui/header";
@@ -30,7 +31,7 @@ export function InvitationsScreen({ navigation }: ScreenProps<"Invitations">): R
   const { error, isFetching, refetch } = useGetAccountQuery(undefined, { refetchOnMountOrArgChange: true });
 
   function handleDeclined(): void {
-    if (invitations.length === 1) navigation.goBack();
+    if (invitations.length === 1) goBackIfFocused(navigation);
   }
 
   function renderContent(): ReactNode {

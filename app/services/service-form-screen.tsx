@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -53,7 +54,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
   const submit = createSubmitHandler(form, async (values) => {
     if (service) await updateService({ ...values, serviceId: service.id }).unwrap();
     else await createService({ ...values, businessId: business.id }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   return (

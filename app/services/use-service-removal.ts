@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
@@ -21,7 +22,7 @@ export function useServiceRemoval(): ServiceRemoval {
 
   function finishRemoval(error: unknown, successMessage: string): void {
     if (error) return showErrorToast(error);
-    navigation.goBack();
+    goBackIfFocused(navigation);
     showToast({ message: successMessage });
   }
 

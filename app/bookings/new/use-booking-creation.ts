@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { nanoid } from "@reduxjs/toolkit";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
@@ -34,7 +35,7 @@ export function useBookingCreation(): (input: BookingInput, seriesPlan: SeriesPl
   function closeWithConfirmation(firstBooking: Booking, visitCount: number): void {
     const startLabel = formatStart(firstBooking.startAt, timeZone);
     void notificationAsync(NotificationFeedbackType.Success);
-    navigation.goBack();
+    goBackIfFocused(navigation);
     showToast({
       message: visitCount > 1 ? `Booked ${visitCount} visits from ${startLabel}.` : `Booked for ${startLabel}.`,
     });
@@ -46,7 +47,9 @@ export function useBookingCreation(): (input: BookingInput, seriesPlan: SeriesPl
     }
     const earlierBooking = isApiError(error, "idempotency_conflict") && error.details.bookings?.[0];
     if (!earlierBooking) throw error;
-    navigation.dispatch(StackActions.replace("BookingDetail", { bookingId: earlierBooking.id }));
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace("BookingDetail", { bookingId: earlierBooking.id }));
+    }
     showToast({ message: getErrorMessage(error) });
   }
 

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -37,7 +38,7 @@ export function AddEmployeeScreen({ navigation }: ScreenProps<"AddEmployee">): R
 
   const submit = createSubmitHandler(form, async (values) => {
     const { name, email } = await createStaffMember({ ...values, businessId }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
     showToast({ message: email ? `Invite sent to ${email}.` : `${getShortName(name)} is on your team.` });
   });
 

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
@@ -35,7 +36,7 @@ export function useEditStaffForm(
     // A staff member may send only their contact details.
     const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
     const saved = await updateStaffMember({ ...changes, staffId: staffMember.id }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
     const isInviteSent = saved.userId === null && saved.email !== null && saved.email !== email;
     if (isInviteSent) showToast({ message: `Invite sent to ${saved.email}.` });
   });
