@@ -1,9 +1,10 @@
 import { and, eq, gte, type SQL } from "drizzle-orm";
 import { shiftOverrides, type UserRow } from "@/drizzle/schema";
 import { requireStaffAccess } from "@/server/access/require-staff-access";
+import { runStaffTransaction } from "@/server/access/run-staff-transaction";
 import type { ServerContext } from "@/server/context";
 import { ValidationError } from "@/server/http/errors";
-import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Acknowledgement, ShiftOverride } from "@/shared/schemas/hours";
@@ -52,8 +53,7 @@ export async function saveShiftOverride(
   staffId: string,
   { acknowledgedBookingIds, ...shiftOverride }: ShiftOverride & Acknowledgement,
 ): Promise<ShiftOverride> {
-  const { business } = await requireStaffAccess(context.db, user, staffId);
-  await runScheduleTransaction(context, business.id, (transaction) =>
+  await runStaffTransaction(context, user, staffId, (transaction) =>
     changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, () =>
       upsertShiftOverride(transaction, staffId, shiftOverride),
     ),
@@ -68,8 +68,7 @@ export async function deleteShiftOverride(
   staffId: string,
   { date, acknowledgedBookingIds }: { date: LocalDate } & Acknowledgement,
 ): Promise<void> {
-  const { business } = await requireStaffAccess(context.db, user, staffId);
-  await runScheduleTransaction(context, business.id, (transaction) =>
+  await runStaffTransaction(context, user, staffId, (transaction) =>
     changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, async () => {
       await transaction.db
         .delete(shiftOverrides)

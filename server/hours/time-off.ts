@@ -1,12 +1,13 @@
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import { timeOff, type TimeOffRow, type UserRow } from "@/drizzle/schema";
-import { canManageStaffMember, findMember, type Member } from "@/server/access/membership";
+import { canManageStaffMember, findMember } from "@/server/access/membership";
 import { requireStaffAccess } from "@/server/access/require-staff-access";
+import { runStaffTransaction } from "@/server/access/run-staff-transaction";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { NotFoundError, ValidationError } from "@/server/http/errors";
-import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { getStaffMemberRow } from "@/server/staff/queries";
 import { getDayInterval, toLocalDate } from "@/shared/scheduling/time-zone";
 import { MAX_UPCOMING_TIME_OFF_COUNT, type SaveTimeOffInput, type TimeOff } from "@/shared/schemas/time-off";
@@ -34,17 +35,13 @@ async function assertTimeOffLimit({ db, business, now }: ScheduleTransaction, st
 }
 
 /** Throws `NotFoundError` unless `user` is the staff member who takes the time off, or the owner. */
-async function requireTimeOffAccess(
-  db: Database,
-  user: UserRow,
-  timeOffId: string,
-): Promise<{ member: Member; row: TimeOffRow }> {
+async function requireTimeOffAccess(db: Database, user: UserRow, timeOffId: string): Promise<TimeOffRow> {
   const [row] = await db.select().from(timeOff).where(eq(timeOff.id, timeOffId));
   if (!row) throw new NotFoundError("time off", timeOffId);
   const { businessId } = await getStaffMemberRow(db, row.staffId);
   const member = await findMember(db, user, businessId);
   if (!member || !canManageStaffMember(member, row.staffId)) throw new NotFoundError("time off", timeOffId);
-  return { member, row };
+  return row;
 }
 
 export async function listTimeOff({ db, clock }: ServerContext, user: UserRow, staffId: string): Promise<TimeOff[]> {
@@ -63,8 +60,7 @@ export async function createTimeOff(
   staffId: string,
   { acknowledgedBookingIds, ...input }: SaveTimeOffInput,
 ): Promise<TimeOff> {
-  const { business } = await requireStaffAccess(context.db, user, staffId);
-  return runScheduleTransaction(context, business.id, (transaction) =>
+  return runStaffTransaction(context, user, staffId, (transaction) =>
     changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, async () => {
       const values = { ...toColumnValues(input), staffId };
       const row = getFirstRow(await transaction.db.insert(timeOff).values(values).returning());
@@ -80,9 +76,9 @@ export async function updateTimeOff(
   timeOffId: string,
   { acknowledgedBookingIds, ...input }: SaveTimeOffInput,
 ): Promise<TimeOff> {
-  const { member, row } = await requireTimeOffAccess(context.db, user, timeOffId);
-  return runScheduleTransaction(context, member.business.id, (transaction) =>
-    changeWorkingTime(transaction, { staffId: row.staffId, acknowledgedBookingIds }, async () => {
+  const { staffId } = await requireTimeOffAccess(context.db, user, timeOffId);
+  return runStaffTransaction(context, user, staffId, (transaction) =>
+    changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, async () => {
       const values = toColumnValues(input);
       const [updatedRow] = await transaction.db
         .update(timeOff)
@@ -90,7 +86,7 @@ export async function updateTimeOff(
         .where(eq(timeOff.id, timeOffId))
         .returning();
       if (!updatedRow) throw new NotFoundError("time off", timeOffId);
-      await assertTimeOffLimit(transaction, row.staffId);
+      await assertTimeOffLimit(transaction, staffId);
       return serializeTimeOff(updatedRow);
     }),
   );
@@ -98,8 +94,8 @@ export async function updateTimeOff(
 
 /** Only adds working time, so no booking can be affected. */
 export async function deleteTimeOff(context: ServerContext, user: UserRow, timeOffId: string): Promise<void> {
-  const { member } = await requireTimeOffAccess(context.db, user, timeOffId);
-  await runScheduleTransaction(context, member.business.id, async ({ db }) => {
+  const { staffId } = await requireTimeOffAccess(context.db, user, timeOffId);
+  await runStaffTransaction(context, user, staffId, async ({ db }) => {
     await db.delete(timeOff).where(eq(timeOff.id, timeOffId));
   });
 }

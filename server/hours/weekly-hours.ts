@@ -1,7 +1,7 @@
 import type { UserRow } from "@/drizzle/schema";
 import { requireStaffAccess } from "@/server/access/require-staff-access";
+import { runStaffTransaction } from "@/server/access/run-staff-transaction";
 import type { ServerContext } from "@/server/context";
-import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { Hours, UpdateHoursInput } from "@/shared/schemas/hours";
 import { changeWorkingTime } from "./change-working-time";
 import { loadHours, replaceHours } from "./queries";
@@ -17,8 +17,7 @@ export async function updateHours(
   staffId: string,
   { acknowledgedBookingIds, ...hours }: UpdateHoursInput,
 ): Promise<Hours> {
-  const { business } = await requireStaffAccess(context.db, user, staffId);
-  return runScheduleTransaction(context, business.id, async (transaction) => {
+  return runStaffTransaction(context, user, staffId, async (transaction) => {
     await changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, () =>
       replaceHours(transaction.db, staffId, hours),
     );

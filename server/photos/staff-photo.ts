@@ -1,9 +1,9 @@
 import type { UserRow } from "@/drizzle/schema";
 import { requireStaffAccess } from "@/server/access/require-staff-access";
+import { runStaffTransaction } from "@/server/access/run-staff-transaction";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { consumeHourlyLimit } from "@/server/http/rate-limits";
-import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { getStaffMemberRow, updateStaffMemberRow } from "@/server/staff/queries";
 import { serializeStaffMember } from "@/server/staff/serialize-staff-member";
 import type { StaffMember } from "@/shared/schemas/staff";
@@ -24,13 +24,12 @@ export async function setStaffPhoto(
   staffId: string,
   upload: unknown,
 ): Promise<StaffMember> {
-  const { business } = await requireStaffAccess(context.db, user, staffId);
+  await requireStaffAccess(context.db, user, staffId);
   await consumeHourlyLimit(context, "photoUploadsPerUser", user.id);
   const content = await normalizePhoto(upload);
-  return runScheduleTransaction(context, business.id, ({ db }) => replacePhoto(db, staffId, content));
+  return runStaffTransaction(context, user, staffId, ({ db }) => replacePhoto(db, staffId, content));
 }
 
 export async function deleteStaffPhoto(context: ServerContext, user: UserRow, staffId: string): Promise<void> {
-  const { business } = await requireStaffAccess(context.db, user, staffId);
-  await runScheduleTransaction(context, business.id, ({ db }) => replacePhoto(db, staffId, null));
+  await runStaffTransaction(context, user, staffId, ({ db }) => replacePhoto(db, staffId, null));
 }
