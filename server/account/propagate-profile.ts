@@ -39,7 +39,8 @@ async function renameStaffMember(
       and(
         eq(staffMembers.userId, after.id),
         eq(staffMembers.businessId, business.id),
-        eq(staffMembers.name, before.name),
+        // An owner without a name was given that of the business.
+        eq(staffMembers.name, before.name || business.name),
         isNull(staffMembers.removedAt),
       ),
     );

@@ -10,7 +10,8 @@ import { serializeUser } from "./serialize-user";
 
 export async function updateUser(context: ServerContext, user: UserRow, input: UpdateUserInput): Promise<User> {
   const changes = {
-    name: input.name ?? user.name,
+    // An update needs one column. Setting it to itself, not to `user.name`, keeps a simultaneous change of the name.
+    name: input.name ?? users.name,
     phone: parseOptionalPhoneField("phone", input.phone, input.phoneCountry),
     reminderOffsetsMin: input.reminderOffsetsMin,
     reminderChannels: input.reminderChannels,

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { updateBooking } from "@/dev/testing/change-booking";
 import { getClient, listPendingReminderChannels } from "@/dev/testing/client-fixtures";
 import { createClientBooking, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
-import { readSubjects } from "@/dev/testing/messages";
+import { readEmails, readSubjects } from "@/dev/testing/messages";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 
@@ -64,6 +64,15 @@ describe("the contact data of a client's booking", () => {
     const { id } = await createClientBooking(salon, user, "2027-03-09 09:00", { contact: { name: "M. K." } });
 
     expect((await salon.owner.api.get(`/bookings/${id}`)).body.events).toMatchObject([{ actorName: "M. K." }]);
+  });
+
+  it("names the client as entered in the team's email", async () => {
+    const [salon, user] = [await createSalon(server), await createUser(server)];
+
+    await createClientBooking(salon, user, "2027-03-09 09:00", { contact: { name: "M. K." } });
+
+    const [email] = await readEmails(server, salon.owner);
+    expect(email.text).toContain("This booking was made by M. K.");
   });
 
   it("withholds the account's phone number if the client has cleared the field", async () => {

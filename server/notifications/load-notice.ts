@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
-import { bookingEvents, bookings, businesses, users, type BusinessRow } from "@/drizzle/schema";
+import { bookingEvents, bookings, businesses, type BusinessRow } from "@/drizzle/schema";
+import { actorName } from "@/server/bookings/actor-name";
 import { bookingClientName } from "@/server/bookings/queries";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
@@ -41,7 +42,7 @@ const getEventsQuery = definePreparedQuery((db) =>
     .select({
       event: bookingEvents,
       business: businesses,
-      actorName: users.name,
+      actorName,
       previousStaffName: sql<string>`(select name from staff_members where id = (before->>'staffId')::uuid)`,
       visit: {
         bookingId: bookings.id,
@@ -58,7 +59,6 @@ const getEventsQuery = definePreparedQuery((db) =>
     .from(bookingEvents)
     .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
     .innerJoin(businesses, eq(businesses.id, bookings.businessId))
-    .leftJoin(users, eq(users.id, bookingEvents.actorId))
     .where(sql`${bookingEvents.id} = any(${sql.placeholder("eventIds")})`)
     .orderBy(sql`after->>'startAt'`)
     .prepare("notice_events"),
@@ -74,11 +74,11 @@ export async function loadNotice(db: Database, eventIds: string[]): Promise<Noti
     ...event.after,
     before: event.before && { ...event.before, staffName: previousStaffName },
   });
-  const { event, actorName, business } = firstRow;
+  const { event, business } = firstRow;
   return {
     type: event.type,
     at: event.at,
-    actorName,
+    actorName: firstRow.actorName,
     business,
     visits: [toVisit(firstRow), ...otherRows.map(toVisit)],
   };

@@ -33,7 +33,11 @@ async function answerInvite(
   });
 }
 
+/** A repeated request succeeds, so that the app can retry after a lost response. */
 export async function acceptInvite(context: ServerContext, user: UserRow, staffId: string): Promise<StaffMember> {
+  const current = await getStaffMemberRow(context.db, staffId);
+  if (current.userId === user.id && current.role === "staff") return serializeStaffMember(current);
+
   const staffMember = await answerInvite(context, user, staffId, { inviteStatus: "accepted", userId: user.id });
   return serializeStaffMember(staffMember);
 }

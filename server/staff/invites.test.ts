@@ -137,6 +137,15 @@ describe("answering an invite", () => {
     });
   });
 
+  it("succeeds when the invitee accepts again", async () => {
+    const { invitee, staffId } = await createInvite();
+    await readBody(invitee.api.post(`/staff/${staffId}/accept`));
+
+    const response = await invitee.api.post(`/staff/${staffId}/accept`);
+
+    expect(response.body).toMatchObject({ inviteStatus: "accepted", userId: invitee.id });
+  });
+
   it("shows a declined invite to the owner", async () => {
     const { salon, invitee, staffId } = await createInvite();
 

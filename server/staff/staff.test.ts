@@ -1,16 +1,20 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import {
+  buildBusinessInput,
   buildEmail,
   createEmployee,
   createSalon,
   createService,
   createStaffBooking,
+  createUser,
   readBody,
   type TestSalon,
 } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { buildStaffInput, createStaffMember, listStaffMembers } from "@/dev/testing/staff-fixtures";
 import { formatSlotTimes, parseBerlinTime } from "@/dev/testing/test-time";
+import { users } from "@/drizzle/schema";
 
 const server = await setUpTestServer();
 
@@ -22,6 +26,31 @@ async function listSlotTimes({ owner, service }: TestSalon, staffId: string) {
 async function listServices({ owner, business }: TestSalon) {
   return (await owner.api.get(`/businesses/${business.id}/services`)).body.items;
 }
+
+describe("GET /businesses/:id/staff", () => {
+  it("gives a staff member only their own contact details", async () => {
+    const salon = await createSalon(server);
+    await readBody(salon.owner.api.patch(`/staff/${salon.owner.staffId}`).send({ phone: "030 23125002" }));
+    const employee = await createEmployee(salon, { phone: "030 23125001" });
+
+    const response = await employee.api.get(`/businesses/${salon.business.id}/staff`);
+
+    expect(response.body.items).toMatchObject([
+      { name: "Ana Silva", email: null, phone: null },
+      { name: "Ben Adler", email: employee.email, phone: "+493023125001" },
+    ]);
+  });
+
+  it("has the name that an owner enters after creating the business", async () => {
+    const owner = await createUser(server);
+    await server.context.db.update(users).set({ name: "" }).where(eq(users.id, owner.id));
+    const business = (await owner.api.post("/businesses").send(buildBusinessInput())).body;
+
+    await readBody(owner.api.patch("/me").send({ name: "Ana Silva" }));
+
+    expect((await owner.api.get(`/businesses/${business.id}/staff`)).body.items).toMatchObject([{ name: "Ana Silva" }]);
+  });
+});
 
 describe("POST /businesses/:id/staff", () => {
   it("normalizes the email, phone and colour", async () => {
