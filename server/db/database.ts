@@ -9,6 +9,9 @@ const JOB_POOL_SIZE = 5;
 /** Shorter than the app's 8 s request timeout, so that the app receives a 503 instead of no response. */
 const CONNECTION_TIMEOUT_MS = 5000;
 
+/** PostgreSQL ends a transaction that is idle for this long, so a host that dies does not keep a business locked. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
 /** Runs queries on a pool or inside a transaction. */
 export type Database = NodePgDatabase & { $client: Pool | PoolClient | Client };
 
@@ -25,6 +28,7 @@ function createPool(databaseUrl: string, size: number, logger: Logger): Pool {
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // Without listeners, a dropped connection is an uncaught exception. The pool replaces it on the next query.
   pool.on("connect", (client) => client.on("error", (error) => logger.warn({ error }, "database connection lost")));
