@@ -26,6 +26,8 @@ interface RelayResponse {
   status?: number;
   counts?: number;
   error?: string;
+  /** Replaces the whole response body. */
+  body?: object;
 }
 
 /** Starts an HTTP server that answers as gorush does in its synchronous mode, and a gateway that posts to it. */
@@ -33,9 +35,9 @@ async function startRelay(selectResponse: (token: string) => RelayResponse = () 
   const notifications: unknown[] = [];
   const app = express().post("/api/push", json(), (request, response) => {
     notifications.push(...request.body.notifications);
-    const { status = 200, counts = 1, error } = selectResponse(request.body.notifications[0].tokens[0]);
+    const { status = 200, counts = 1, error, body } = selectResponse(request.body.notifications[0].tokens[0]);
     const logs = error ? [{ type: "failed-push", platform: "ios", token: "********", message: "Cut", error }] : [];
-    response.status(status).json({ success: "ok", counts, logs });
+    response.status(status).json(body ?? { success: "ok", counts, logs });
   });
   const relay = app.listen(0, "127.0.0.1");
   await once(relay, "listening");
@@ -165,6 +167,13 @@ describe("send", () => {
     await expect(sendPush(user)).rejects.toThrow(error);
 
     expect(await listTokenValues(user)).toEqual([]);
+  });
+
+  it("resolves if the relay reports neither counts nor logs", async () => {
+    const { user } = await createUserWithDevice();
+    const { sendPush } = await startRelay(() => ({ body: { success: "ok" } }));
+
+    await expect(sendPush(user)).resolves.toBeUndefined();
   });
 
   it("resolves if one of two devices accepts the push", async () => {

@@ -18,8 +18,8 @@ const EXPIRED_TOKEN_PATTERN = /Unregistered|ExpiredToken|NotRegistered|Requested
  * local queue. It drops a push for a disabled platform, which shows only as a `counts` of 0.
  */
 const relayResponseSchema = z.object({
-  counts: z.int(),
-  logs: z.array(z.object({ type: z.string(), error: z.string() })),
+  counts: z.int().optional(),
+  logs: z.array(z.object({ type: z.string(), error: z.string().default("") })).nullish(),
 });
 
 export interface RelayOptions {
@@ -47,7 +47,7 @@ async function postNotification(relayUrl: string, notification: RelayNotificatio
     { baseURL: relayUrl, timeout: RELAY_TIMEOUT_MS },
   );
   const { counts, logs } = relayResponseSchema.parse(response.data);
-  return counts === 0 ? "PlatformDisabled" : logs.find(({ type }) => type === "failed-push")?.error;
+  return counts === 0 ? "PlatformDisabled" : logs?.find(({ type }) => type === "failed-push")?.error;
 }
 
 export function createRelayPushGateway(db: Database, { relayUrl, appId }: RelayOptions): PushGateway {
