@@ -1,5 +1,6 @@
 import { Router } from "express";
 import type { ServerContext } from "@/server/context";
+import { getAddressKey } from "@/server/http/get-address-key";
 import { refreshSessionSchema, requestCodeSchema, verifyCodeSchema } from "@/shared/schemas/auth";
 import { deleteAllSessions, deleteSession, refreshSession } from "./sessions";
 import { requestSignInCode, verifySignInCode } from "./sign-in-codes";
@@ -10,7 +11,7 @@ export function createSignInRouter(context: ServerContext): Router {
 
   router.post("/auth/code/request", async (request, response) => {
     const { email } = requestCodeSchema.parse(request.body);
-    await requestSignInCode(context, email, request.ip ?? "");
+    await requestSignInCode(context, email, getAddressKey(request.ip));
     response.sendStatus(204);
   });
 

@@ -87,6 +87,13 @@ describe("GET /me/bookings", () => {
     expect((await listDates(client, {})).dates).toEqual(["2027-03-09", "2027-03-11"]);
   });
 
+  it("treats empty query parameters as absent", async () => {
+    const [salon, client] = [await createSalon(server), await createUser(server)];
+    await createClientBooking(salon, client, "2027-03-09 09:00");
+
+    expect((await listDates(client, { period: "", cursor: "" })).dates).toEqual(["2027-03-09"]);
+  });
+
   it("lists ended and cancelled bookings as past, latest first", async () => {
     const [salon, client] = [await createSalon(server), await createUser(server)];
     await createClientBooking(salon, client, "2027-03-09 09:00");

@@ -28,6 +28,8 @@ import { createTextsRouter } from "@/server/texts/routes";
 import { createErrorHandler } from "./create-error-handler";
 import { createRequestLogger } from "./create-request-logger";
 import { NotFoundError } from "./errors";
+import { getAddressKey } from "./get-address-key";
+import { parseQueryString } from "./parse-query-string";
 import { limitRequestRate } from "./rate-limits";
 
 const MAX_JSON_BODY_SIZE = "256kb";
@@ -36,6 +38,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   const app = express();
   app.set("trust proxy", context.config.trustedProxyCount);
   app.set("etag", false);
+  app.set("query parser", parseQueryString);
 
   app.use(...extraMiddleware, createRequestLogger(context.logger), helmet());
   app.use((_request, response, next) => {
@@ -52,7 +55,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
 
   app.use(
     "/auth",
-    limitRequestRate(context.rateLimits, (request) => request.ip ?? ""),
+    limitRequestRate(context.rateLimits, (request) => getAddressKey(request.ip)),
   );
   app.use(createSignInRouter(context));
   app.use(createLinkPagesRouter(context));

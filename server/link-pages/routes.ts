@@ -2,6 +2,7 @@ import { Router, type ErrorRequestHandler } from "express";
 import { findBusinessByCode } from "@/server/businesses/queries";
 import type { ServerContext } from "@/server/context";
 import { RateLimitError } from "@/server/http/errors";
+import { getAddressKey } from "@/server/http/get-address-key";
 import { limitRequestRate } from "@/server/http/rate-limits";
 import { idSchema } from "@/shared/schemas/common";
 import {
@@ -24,7 +25,7 @@ export function createLinkPagesRouter(context: ServerContext): Router {
   const router = Router();
   router.use(
     ["/b", "/invite", "/appointments"],
-    limitRequestRate(context.rateLimits, (request) => request.ip ?? ""),
+    limitRequestRate(context.rateLimits, (request) => getAddressKey(request.ip)),
     handleRateLimitError,
   );
 

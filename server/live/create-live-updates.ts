@@ -3,6 +3,7 @@ import { secondsInMinute } from "date-fns/constants";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { WebSocketServer } from "ws";
 import type { ServerContext } from "@/server/context";
+import { getAddressKey } from "@/server/http/get-address-key";
 import { LIVE_UPDATES_PATH } from "@/shared/schemas/live";
 import { acceptSocket } from "./accept-socket";
 import { createBroadcaster } from "./broadcaster";
@@ -38,7 +39,8 @@ export function createLiveUpdates(
 
   httpServer.on("upgrade", (request, stream, head) => {
     stream.on("error", (error) => context.logger.debug({ error }, "upgrade connection failed"));
-    rateLimiter.consume(getClientAddress(request, context.config.trustedProxyCount)).then(
+    const ipAddress = getClientAddress(request, context.config.trustedProxyCount);
+    rateLimiter.consume(getAddressKey(ipAddress)).then(
       () =>
         socketServer.handleUpgrade(request, stream, head, (socket) =>
           acceptSocket(context, socket, broadcaster, limits),

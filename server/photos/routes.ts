@@ -1,5 +1,6 @@
 import { raw, Router } from "express";
 import type { ServerContext } from "@/server/context";
+import { getAddressKey } from "@/server/http/get-address-key";
 import { limitRequestRate } from "@/server/http/rate-limits";
 import { idParamsSchema } from "@/shared/schemas/common";
 import { MAX_PHOTO_SIZE_MB } from "@/shared/schemas/staff";
@@ -15,7 +16,7 @@ const PHOTO_HEADERS = {
 /** Needs no token: clients see staff photos, and a photo's id is random. */
 export function createPublicPhotosRouter(context: ServerContext): Router {
   const router = Router();
-  const limitByAddress = limitRequestRate(context.rateLimits, (request) => request.ip ?? "");
+  const limitByAddress = limitRequestRate(context.rateLimits, (request) => getAddressKey(request.ip));
 
   router.get("/photos/:id", limitByAddress, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
