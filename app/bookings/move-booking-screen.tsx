@@ -99,7 +99,7 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
         <Text variant="secondary" color="textSecondary">
           {`Instead of ${formatStart(booking.startAt, timeZone)} with ${getShortName(booking.staffName)}`}
         </Text>
-        {booking.clientName ? (
+        {booking.clientId && booking.clientName ? (
           <ListGroup>
             <NotifyClientSwitch
               clientName={booking.clientName}

@@ -77,7 +77,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
           />
         </ListGroup>
       )}
-      {clientName ? (
+      {booking.clientId && clientName ? (
         <ListGroup>
           <NotifyClientSwitch
             clientName={clientName}
