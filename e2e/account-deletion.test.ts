@@ -14,7 +14,7 @@ test("a client's deletion cancels their appointment and tells the business", asy
   await createClientBooking(salon, client, "2027-03-09 09:00");
   await openApp(page, client);
   await openDeleteAccount(page, "Settings");
-  await page.getByText("1 appointment is cancelled").waitFor();
+  await page.getByText("1 appointment will be cancelled").waitFor();
 
   await confirmDeletion(page);
 
@@ -44,7 +44,7 @@ test("an owner's deletion closes the business for its clients", async ({ page, s
   const booking = await createClientBooking(salon, client, "2027-03-09 09:00");
   await openApp(page, salon.owner);
   await openDeleteAccount(page, "Business");
-  await page.getByText("1 booking is cancelled").waitFor();
+  await page.getByText("1 booking will be cancelled").waitFor();
 
   await confirmDeletion(page);
 

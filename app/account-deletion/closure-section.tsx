@@ -19,7 +19,7 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
         <ListRow
           icon="file-download"
           title="Export your records first"
-          subtitle="Keep your clients and bookings as spreadsheets"
+          subtitle="Clients and bookings, as CSV files"
           onPress={() => setIsExportOpen(true)}
         />
       </ListGroup>
@@ -27,8 +27,8 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
         <ListRow
           icon="storefront"
           tone="danger"
-          title="Your business closes on Dayleaf"
-          subtitle={`The code ${business.bookingCode} stops working and your client list is erased.`}
+          title="Your business will close"
+          subtitle={`The code ${business.bookingCode} stops working and your client list is erased. Clients still see the business’s name on their past appointments.`}
         />
         {bookingCount > 0 && (
           <ListRow
@@ -42,7 +42,7 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
           <ListRow
             icon="group-off"
             tone="danger"
-            title={`${formatCount(employeeCount, "team member loses", "team members lose")} access`}
+            title={`${formatCount(employeeCount, "team member")} will lose access`}
             subtitle="Their own Dayleaf accounts stay."
           />
         )}

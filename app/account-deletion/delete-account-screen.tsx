@@ -25,7 +25,7 @@ function EmploymentSection({ employments }: { employments: AffectedBusiness[] })
             key={employment.businessId}
             icon="badge"
             tone="warning"
-            title={`You leave ${employment.businessName}`}
+            title={`You’ll leave ${employment.businessName}`}
             subtitle={describeEmployment(employment)}
           />
         ))}
@@ -76,14 +76,14 @@ function DeletionConsequences({ preview }: { preview: DeletionPreview }): ReactN
         <ListRow
           icon="person-off"
           tone="neutral"
-          title="Your details are erased"
+          title="Your details will be erased"
           subtitle="Name, email, phone, photo and notes. Businesses keep past bookings, without your name."
         />
         <ListRow
           icon="logout"
           tone="neutral"
-          title="You’re signed out everywhere"
-          subtitle="You can sign up again later with the same email."
+          title="You’ll be signed out everywhere"
+          subtitle="You can sign up again any time."
         />
       </ListGroup>
     </>

@@ -30,7 +30,7 @@ describe("describeEmployment", () => {
 describe("summarizeDeletion", () => {
   it("mentions no cancellations if there are none", () => {
     expect(summarizeDeletion({ appointments: [], closures: [] })).toBe(
-      "Your details are erased, and this can’t be undone.",
+      "Your details will be erased, and this can’t be undone.",
     );
   });
 
@@ -41,7 +41,7 @@ describe("summarizeDeletion", () => {
     };
 
     expect(summarizeDeletion(preview)).toBe(
-      "Willow Studio closes. 5 bookings are cancelled. Your details are erased, and this can’t be undone.",
+      "Willow Studio will close. 5 bookings will be cancelled. Your details will be erased, and this can’t be undone.",
     );
   });
 });

@@ -1,9 +1,8 @@
 import { formatCount } from "@/shared/format/text";
 import type { AffectedBusiness, Closure, DeletionPreview } from "@/shared/schemas/account-deletion";
 
-/** Returns `1 booking is cancelled` or `3 bookings are cancelled`. */
 export function describeCancellations(count: number, noun: string): string {
-  return `${formatCount(count, `${noun} is`, `${noun}s are`)} cancelled`;
+  return `${formatCount(count, noun)} will be cancelled`;
 }
 
 /** Says who is told about the cancellations and how. Returns null if no booking has a client. */
@@ -28,9 +27,9 @@ export function summarizeDeletion({ appointments, closures }: DeletionPreview): 
   const cancelledCount = [...appointments, ...closures].reduce((sum, { bookingCount }) => sum + bookingCount, 0);
   const noun = closures.length > 0 ? "booking" : "appointment";
   const sentences = [
-    ...closures.map(({ business }) => `${business.name} closes.`),
+    ...closures.map(({ business }) => `${business.name} will close.`),
     cancelledCount > 0 && `${describeCancellations(cancelledCount, noun)}.`,
-    "Your details are erased, and this can’t be undone.",
+    "Your details will be erased, and this can’t be undone.",
   ];
   return sentences.filter(Boolean).join(" ");
 }

@@ -44,7 +44,7 @@ test("owner", async ({ page, server }) => {
   await getButton(page, "Text Tess Moran").tap();
   await page.getByRole("alert").tap();
   await page.context().setOffline(true);
-  await page.getByText("You’re signed out everywhere").scrollIntoViewIfNeeded();
+  await page.getByText("You’ll be signed out everywhere").scrollIntoViewIfNeeded();
   await captureScreen(page, "account-deletion/phone-only-clients-offline");
 });
 
