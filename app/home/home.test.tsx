@@ -1,0 +1,136 @@
+import { screen } from "@testing-library/react-native";
+import { updateBooking } from "@/dev/testing/change-booking";
+import { createBusiness, createEmployee, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
+import { pressButton, renderApp, server } from "@/dev/testing/render-app";
+import { createMarkedBooking } from "@/dev/testing/report-fixtures";
+
+describe("a day with bookings", () => {
+  it("shows the expected revenue and the share of time booked", async () => {
+    const salon = await createSalon(server);
+    await createStaffBooking(salon, "2027-03-08 11:00", { durationMin: 110, priceMinor: 6500 });
+
+    await renderApp(salon.owner);
+
+    expect(await screen.findByLabelText("Expected: €65")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Time booked: 25%")).toBeOnTheScreen();
+  });
+
+  it("flags a client's no-shows and a note", async () => {
+    const salon = await createSalon(server);
+    const { clientId } = await createMarkedBooking(salon, "2027-03-01 09:00", "no_show", { client: { name: "Kai" } });
+    await createStaffBooking(salon, "2027-03-08 11:00", { clientId, staffNote: "Call first" });
+
+    await renderApp(salon.owner);
+
+    expect(await screen.findByLabelText("Kai, Cut, 11:00 AM, 30 min, 1 no-show, Has a note")).toBeOnTheScreen();
+  });
+
+  it("shows a staff member their own next booking", async () => {
+    const salon = await createSalon(server);
+    const employee = await createEmployee(salon);
+    await createStaffBooking(salon, "2027-03-08 10:30");
+    await createStaffBooking(salon, "2027-03-08 11:00", { staffId: employee.staffId, client: { name: "Sam Ortiz" } });
+
+    await renderApp(employee);
+
+    expect(await screen.findByLabelText(/^Next · .*Sam Ortiz, 11:00 AM · Cut$/)).toBeOnTheScreen();
+  });
+
+  it("draws more than 20 rows only on request", async () => {
+    const salon = await createSalon(server);
+    for (const hour of [11, 12, 13, 14, 15, 16]) {
+      for (const minute of ["00", "15", "30", "45"]) {
+        await createStaffBooking(salon, `2027-03-08 ${hour}:${minute}`, { durationMin: 5 });
+      }
+    }
+    await renderApp(salon.owner);
+    expect(await screen.findAllByLabelText(/^Walk-in/)).toHaveLength(20);
+
+    await pressButton("Show more (4 left)");
+
+    expect(screen.getByLabelText("Walk-in, Cut, 4:45 PM, 5 min")).toBeOnTheScreen();
+  });
+
+  it("shows tomorrow once today is finished", async () => {
+    const salon = await createSalon(server);
+    await createStaffBooking(salon, "2027-03-08 09:00");
+    await createStaffBooking(salon, "2027-03-09 14:00");
+
+    await renderApp(salon.owner);
+
+    expect(await screen.findByText("All done for today")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Walk-in, Cut, 2:00 PM, 30 min")).toBeOnTheScreen();
+  });
+});
+
+describe("a day without bookings", () => {
+  it("shows a staff member the empty state instead of the checklist", async () => {
+    await renderApp(await createEmployee(await createSalon(server)));
+
+    expect(await screen.findByText("No bookings today")).toBeOnTheScreen();
+  });
+
+  it("names a day off", async () => {
+    const employee = await createEmployee(await createSalon(server));
+    await createTimeOff(employee, "2027-03-08 00:00", "2027-03-09 00:00");
+
+    await renderApp(employee);
+
+    expect(await screen.findByText("Enjoy your day off")).toBeOnTheScreen();
+  });
+
+  it("names a closed date", async () => {
+    const salon = await createSalon(server);
+    await createClosedPeriod(salon, "2027-03-08", "2027-03-08");
+
+    await renderApp(await createEmployee(salon));
+
+    expect(await screen.findByText("Closed today")).toBeOnTheScreen();
+  });
+});
+
+describe("bookings that need attention", () => {
+  it("lists those outside hours", async () => {
+    const salon = await createSalon(server);
+    await createStaffBooking(salon, "2027-03-12 18:00", { allowOutsideHours: true });
+    await renderApp(salon.owner);
+
+    await pressButton(/^1 outside hours/);
+
+    expect(await screen.findByLabelText("Walk-in, Cut · Ana, 6:00 PM, 30 min")).toBeOnTheScreen();
+  });
+
+  it("explains why none were marked if one has just changed", async () => {
+    const salon = await createSalon(server);
+    const booking = await createStaffBooking(salon, "2027-03-01 09:00");
+    await renderApp(salon.owner);
+    await pressButton(/^1 to mark/);
+    await pressButton("Mark all completed");
+
+    await updateBooking(salon.owner, booking, { priceMinor: 100 });
+    await pressButton("Mark completed");
+
+    expect(await screen.findByText(/was just changed, so none were marked/)).toBeOnTheScreen();
+  });
+});
+
+it("counts sharing the code as a step of the checklist", async () => {
+  await renderApp((await createBusiness(server)).owner);
+  await pressButton("Share your code, to do");
+
+  await pressButton("Share");
+  await pressButton("Back");
+
+  expect(await screen.findByText("1 of 3 done")).toBeOnTheScreen();
+});
+
+it("reports a poster that fails to print", async () => {
+  const { printer } = await renderApp((await createBusiness(server)).owner);
+  jest.spyOn(printer, "printHtml").mockRejectedValue(new Error("printer is unavailable"));
+  await pressButton("Show QR code");
+
+  await pressButton("Poster");
+
+  expect(await screen.findByText(/^The poster couldn’t be printed/)).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import { expect, it } from "vitest";
+import { buildCalendarBooking, buildColumn } from "@/dev/testing/build-calendar";
+import { parseBerlinTime, TEST_TIME_ZONE } from "@/dev/testing/test-time";
+import type { Booking } from "@/shared/schemas/booking";
+import { summarizeDay } from "./summarize-day";
+
+function summarizeDayAt(time: string, ...bookingsPerColumn: Booking[][]) {
+  const columns = bookingsPerColumn.map((bookings) => buildColumn({ bookings }));
+  return summarizeDay(columns, Date.parse(parseBerlinTime(`2027-03-09 ${time}`)), TEST_TIME_ZONE);
+}
+
+const NINE = buildCalendarBooking("2027-03-09 09:00", 60);
+const TEN = buildCalendarBooking("2027-03-09 10:00", 60);
+const ELEVEN = buildCalendarBooking("2027-03-09 11:00", 60);
+
+it("lists the bookings that have not ended in order of time across staff members", () => {
+  expect(summarizeDayAt("10:00", [NINE, ELEVEN], [TEN]).remainingBookings).toEqual([TEN, ELEVEN]);
+});
+
+it("prefers the next booking to one in progress", () => {
+  expect(summarizeDayAt("10:20", [TEN, ELEVEN]).nextBooking).toBe(ELEVEN);
+});
+
+it("keeps the last booking as the next one until it ends", () => {
+  expect(summarizeDayAt("11:59", [TEN, ELEVEN]).nextBooking).toBe(ELEVEN);
+});
+
+it("omits a booking in progress that is already completed", () => {
+  expect(summarizeDayAt("10:20", [{ ...TEN, status: "completed" }]).remainingBookings).toEqual([]);
+});
+
+it("expects no revenue from a no-show", () => {
+  expect(summarizeDayAt("10:20", [{ ...NINE, status: "no_show" }, TEN]).expectedMinor).toBe(2500);
+});
+
+it("lists but does not count a booking that started the day before", () => {
+  const overnight = buildCalendarBooking("2027-03-08 23:30", 60);
+
+  expect(summarizeDayAt("00:10", [overnight])).toMatchObject({ bookingCount: 0, remainingBookings: [overnight] });
+});

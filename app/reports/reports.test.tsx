@@ -1,0 +1,62 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { createMarkedBooking } from "@/dev/testing/report-fixtures";
+
+async function renderMonthReport({ owner }) {
+  const adapters = await renderApp(owner);
+  await pressControl("tab", "Business");
+  await pressButton(/^Reports/);
+  await pressControl("radio", "Month");
+  return adapters;
+}
+
+it("shows the figures of the selected bar", async () => {
+  const salon = await createSalon(server);
+  await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { priceMinor: 9000 });
+  await createMarkedBooking(salon, "2027-03-02 09:00", "completed");
+  await renderMonthReport(salon);
+
+  await pressControl("radio", /^Tuesday, March 2:/);
+
+  expect(screen.getByText("€25 · 1 visit")).toBeOnTheScreen();
+});
+
+it("compares a past month with the one before it", async () => {
+  const salon = await createSalon(server);
+  await createMarkedBooking(salon, "2027-01-29 09:00", "completed", { priceMinor: 5000 });
+  await createMarkedBooking(salon, "2027-02-01 09:00", "completed", { priceMinor: 4000 });
+  await renderMonthReport(salon);
+
+  await pressButton("Previous month");
+
+  expect(await screen.findByText("vs €50 the month before")).toBeOnTheScreen();
+  expect(screen.getByText("−20%")).toBeOnTheScreen();
+});
+
+it("bases the no-show rate on past bookings, marked or not", async () => {
+  const salon = await createSalon(server);
+  await createMarkedBooking(salon, "2027-03-01 09:00", "no_show");
+  await createStaffBooking(salon, "2027-03-02 09:00");
+  await createStaffBooking(salon, "2027-03-08 15:00");
+
+  await renderMonthReport(salon);
+
+  expect(await screen.findByLabelText("No-shows: 50%")).toBeOnTheScreen();
+});
+
+it("offers no month after the current one", async () => {
+  await renderMonthReport(await createSalon(server));
+  await screen.findByText("No visits yet this month");
+
+  expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();
+});
+
+it("exports the bookings", async () => {
+  const { share } = await renderMonthReport(await createSalon(server));
+
+  await pressButton("Export to a spreadsheet");
+  await pressButton(/^All bookings/);
+
+  await waitFor(() => expect(share.sharedFiles).toMatchObject([{ fileName: "dayleaf-bookings-2027-03-08.csv" }]));
+});

@@ -1,0 +1,56 @@
+import { createBusiness, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
+
+test("Home opens the next booking", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 14:00");
+  await createStaffBooking(salon, "2027-03-08 10:30", { client: { name: "Noor Haddad" }, staffNote: "Short fringe" });
+  await openApp(page, salon.owner);
+
+  await getButton(page, /^Next · .*Noor Haddad/).tap();
+
+  await expect(page.getByText("Short fringe")).toBeVisible();
+});
+
+test("marking all past bookings completed adds them to the month's revenue", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-05 09:00");
+  await createStaffBooking(salon, "2027-03-08 09:00");
+  await openApp(page, salon.owner);
+
+  await getButton(page, /^2 to mark/).tap();
+  await getButton(page, "Mark all completed").tap();
+  await getButton(page, "Mark completed").tap();
+  await getButton(page, "Done").tap();
+
+  await openTab(page, "Business");
+  await expect(getButton(page, "Reports, €50 so far in March")).toBeVisible();
+});
+
+test("the checklist of a new business disappears after its three steps", async ({ page, server }) => {
+  await openApp(page, (await createBusiness(server)).owner);
+
+  await getButton(page, "Check your hours, to do").tap();
+  await getButton(page, "Back").tap();
+  await getButton(page, "Share your code, to do").tap();
+  await Promise.all([page.waitForEvent("popup"), getButton(page, "Poster").tap()]);
+  await getButton(page, "Back").tap();
+  await getButton(page, "Add a service, to do").tap();
+  await getTextbox(page, "Name").fill("Cut");
+  await getTextbox(page, "Price").fill("25");
+  await getButton(page, "Save").tap();
+
+  await expect(page.getByRole("heading", { name: "No bookings today" })).toBeVisible();
+});
+
+test("the poster shows the business's name as text, with its QR and booking code", async ({ page, server }) => {
+  const { owner, business } = await createBusiness(server, { name: "Cut & <b>Co</b>" });
+  await openApp(page, owner);
+  await getButton(page, "Show QR code").tap();
+
+  const [poster] = await Promise.all([page.waitForEvent("popup"), getButton(page, "Poster").tap()]);
+
+  await expect(poster.getByRole("heading")).toHaveText("Cut & <b>Co</b>");
+  await expect(poster.getByRole("figure", { name: "QR code for booking" })).toBeVisible();
+  await expect(poster.getByRole("definition")).toHaveText(business.bookingCode);
+});
