@@ -1,6 +1,7 @@
 import { createSalon } from "@/dev/testing/fixtures";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { getCenter, startTouch } from "./support/touch";
 
 test("the month in progress is compared with the same days of the previous month", async ({ page, server }) => {
   const salon = await createSalon(server);
@@ -15,4 +16,18 @@ test("the month in progress is compared with the same days of the previous month
 
   await expect(page.getByText("vs €50 by this time last month")).toBeVisible();
   await expect(page.getByText("+20%")).toBeVisible();
+});
+
+test("dragging across the chart selects the bar under the touch", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createMarkedBooking(salon, "2027-03-08 09:00", "completed");
+  await openApp(page, salon.owner);
+  await openTab(page, "Business");
+  await getButton(page, /^Reports/).tap();
+  const friday = page.getByRole("radio", { name: /^Friday/ });
+
+  const touch = await startTouch(page, await getCenter(page.getByRole("radio", { name: /^Monday/ })));
+  await touch.moveTo(await getCenter(friday));
+
+  await expect(friday).toBeChecked();
 });

@@ -10,6 +10,7 @@ import { formatDuration } from "@/shared/format/duration";
 import { formatCount } from "@/shared/format/text";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientFlags } from "@/shared/schemas/home";
+import type { StaffRole } from "@/shared/schemas/staff";
 
 /** On a narrower screen, or with larger text, a trailing badge leaves too little room for the name. */
 const MIN_TRAILING_BADGE_WIDTH = 375;
@@ -21,23 +22,29 @@ interface AgendaRowProps {
   showsStaffName: boolean;
 }
 
-function selectBadge(booking: Booking, flags: ClientFlags | undefined): ComponentProps<typeof Badge> | null {
+function selectBadge(
+  booking: Booking,
+  flags: ClientFlags | undefined,
+  role: StaffRole,
+): ComponentProps<typeof Badge> | null {
   if (booking.isOutsideHours) return { label: "Outside hours", tone: "warning" };
   if (flags?.noShowCount) return { label: formatCount(flags.noShowCount, "no-show"), tone: "warning" };
-  return flags?.isNew ? { label: "New client" } : null;
+  // A staff member cannot see visits to colleagues.
+  if (flags?.isNew) return { label: role === "owner" ? "New client" : "New to you" };
+  return null;
 }
 
 export function AgendaRow({ booking, clientFlags, hasStarted, showsStaffName }: AgendaRowProps): ReactNode {
   const navigation = useNavigation();
-  const { timeZone } = useMembership().business;
+  const { business, role } = useMembership();
   const { width, fontScale } = useWindowDimensions();
   const duration = formatDuration(differenceInMinutes(booking.endAt, booking.startAt));
   return (
     <BookingRow
       booking={booking}
-      timeLabels={[formatTime(booking.startAt, timeZone), hasStarted ? "Started" : duration]}
+      timeLabels={[formatTime(booking.startAt, business.timeZone), hasStarted ? "Started" : duration]}
       subtitle={showsStaffName ? undefined : booking.serviceName}
-      badge={selectBadge(booking, clientFlags)}
+      badge={selectBadge(booking, clientFlags, role)}
       isBadgeTrailing={width / fontScale >= MIN_TRAILING_BADGE_WIDTH}
       hasNote={Boolean(booking.note ?? booking.staffNote ?? clientFlags?.hasNote)}
       hasChevron={false}

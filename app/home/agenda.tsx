@@ -14,7 +14,8 @@ const ROW_BATCH_SIZE = 20;
 
 interface AgendaProps {
   title: string;
-  date: LocalDate;
+  /** The date on which the calendar opens. Defaults to today. */
+  date?: LocalDate;
   bookings: Booking[];
   nowMs: number;
   clientFlags?: ClientFlags[];

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
 import type { ReactNode } from "react";
+import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { FloatingAddButton } from "@/components/ui/floating-add-button";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
-import { useMembership } from "@/hooks/use-account";
+import { useAccount, useMembership } from "@/hooks/use-account";
 import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNowMs } from "@/hooks/use-now";
@@ -25,6 +26,7 @@ const POLLING_OPTIONS = { pollingInterval: millisecondsInMinute, skipPollingIfUn
 export function BusinessHomeScreen(): ReactNode {
   const { navigate } = useNavigation();
   const { id: businessId, name, timeZone } = useMembership().business;
+  const hasSeveralBusinesses = useAccount().memberships.length > 1;
   const isOnline = useIsOnline();
   const nowMs = useNowMs();
   const today = toLocalDate(nowMs, timeZone);
@@ -32,7 +34,8 @@ export function BusinessHomeScreen(): ReactNode {
   const summaryQuery = useGetHomeSummaryQuery(businessId, POLLING_OPTIONS);
   const refreshHome = useRefreshTags(["Schedule"]);
 
-  const overline = [formatDate(today, "long"), getTimeZoneLabel(nowMs, timeZone)].filter(Boolean).join(" · ");
+  const timeZoneLabel = getTimeZoneLabel(nowMs, timeZone);
+  const overline = timeZoneLabel ? `${formatDate(today, "short")} · ${timeZoneLabel}` : formatDate(today, "long");
   const fetchTimeLabel = calendar.fetchedAtMs ? formatFetchTime(calendar.fetchedAtMs, today, timeZone) : undefined;
   const hasRefreshFailed = isOnline && [calendar, summaryQuery].some(({ error, isFetching }) => error && !isFetching);
   // On a day without bookings, the summary decides between the checklist and the empty state.
@@ -42,6 +45,7 @@ export function BusinessHomeScreen(): ReactNode {
     <Screen
       header={
         <TabHeader title={name} overline={overline}>
+          {hasSeveralBusinesses && <WorkspaceSwitcherButton />}
           <IconButton icon="qr-code-2" label="Show QR code" onPress={() => navigate("BookingCode")} />
         </TabHeader>
       }

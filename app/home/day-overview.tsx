@@ -16,7 +16,7 @@ export function DayOverview({ day, nowMs }: { day: DaySummary; nowMs: number }):
       {day.nextBooking ? (
         <NextBookingCard booking={day.nextBooking} nowMs={nowMs} />
       ) : (
-        <HeroCard overline="Nice work" title="All done for today" detail="No one else is booked in." icon="check" />
+        <HeroCard overline="Nice work" title="All done for today" detail="No one else is booked in." icon="done-all" />
       )}
       <EqualColumns>
         <StatTile label={day.bookingCount === 1 ? "Booking" : "Bookings"} value={String(day.bookingCount)} />

@@ -11,7 +11,8 @@ interface HeroCardProps {
   overline: string;
   title: string;
   detail: string;
-  icon: IconName;
+  /** Replaces the chevron on a card that cannot be pressed. */
+  icon?: IconName;
 }
 
 export function HeroCard({ overline, title, detail, icon }: HeroCardProps): ReactNode {
@@ -27,9 +28,13 @@ export function HeroCard({ overline, title, detail, icon }: HeroCardProps): Reac
         </Text>
         <Text color="onForest">{detail}</Text>
       </View>
-      <View style={styles.icon}>
-        <Icon name={icon} color="onForest" />
-      </View>
+      {icon ? (
+        <Icon name={icon} size={36} color="leaf" />
+      ) : (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="onForest" />
+        </View>
+      )}
     </ForestCard>
   );
 }
@@ -37,5 +42,5 @@ export function HeroCard({ overline, title, detail, icon }: HeroCardProps): Reac
 const useStyles = defineStyles((colors) => ({
   card: { flexDirection: "row", alignItems: "center" },
   text: { flex: 1, gap: 2 },
-  icon: { padding: 9, borderRadius: RADII.pill, backgroundColor: colors.onForestFill },
+  chevron: { padding: 9, borderRadius: RADII.pill, backgroundColor: colors.onForestFill },
 }));

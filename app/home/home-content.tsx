@@ -37,7 +37,6 @@ export function HomeContent({ today, nowMs, columns, summary }: HomeContentProps
       {hasRemainingBookings && (
         <Agenda
           title="Rest of today"
-          date={today}
           bookings={day.remainingBookings}
           nowMs={nowMs}
           clientFlags={summary?.clientFlags}

@@ -27,7 +27,7 @@ export function NextBookingCard({ booking, nowMs }: { booking: Booking; nowMs: n
       label={`${overline}, ${title}, ${detail}`}
       onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
     >
-      <HeroCard overline={overline} title={title} detail={detail} icon="chevron-right" />
+      <HeroCard overline={overline} title={title} detail={detail} />
     </Touchable>
   );
 }

@@ -31,7 +31,7 @@ export function useSetupSteps(setup: SetupStatus | undefined): SetupStep[] | nul
     {
       icon: "spa",
       title: "Add a service",
-      subtitle: "What you offer, and who does it",
+      subtitle: "What clients can book",
       isDone: setup.hasService,
       onPress: () => navigate("ServiceForm", {}),
     },
@@ -45,7 +45,7 @@ export function useSetupSteps(setup: SetupStatus | undefined): SetupStep[] | nul
     {
       icon: "qr-code-2",
       title: "Share your code",
-      subtitle: "Send it, or print a door poster",
+      subtitle: "Send it, or print a poster",
       isDone: hasSharedCode,
       onPress: () => navigate("BookingCode"),
     },

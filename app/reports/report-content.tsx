@@ -44,7 +44,7 @@ export function ReportContent({ report, period, isInProgress, onShowPrevious }: 
         />
       )}
       <EqualColumns>
-        <StatTile label="Visits" value={String(visitCount)} />
+        <StatTile label={visitCount === 1 ? "Visit" : "Visits"} value={String(visitCount)} />
         <StatTile label="No-shows" value={formatPercentage(noShowCount, visitCount + noShowCount + unmarkedCount)} />
         <StatTile label="Self-booked" value={formatPercentage(clientBookedCount, bookingCount)} />
       </EqualColumns>

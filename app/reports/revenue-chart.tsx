@@ -22,6 +22,12 @@ const BAR_WIDTH_FRACTION = 0.78;
 /** A horizontal drag of this distance selects bars, and a shorter one can still become a tap or a scroll. */
 const DRAG_THRESHOLD = 8;
 
+/** The selected bar has the greater contrast with the card in each theme. */
+const BAR_COLORS = {
+  light: { selected: "primary", unselected: "highlight" },
+  dark: { selected: "onForestAccent", unselected: "primary" },
+} as const;
+
 function formatAxisLabel(period: ReportPeriod, date: LocalDate, index: number): string {
   if (period === "week") return formatDate(date, "weekdayInitial");
   return index % 7 === 0 ? formatDate(date, "day") : "";
@@ -39,7 +45,7 @@ interface RevenueChartProps {
 
 /** One bar per date. The highest is selected until the user taps another or drags across the chart. */
 export function RevenueChart({ period, days, currency }: RevenueChartProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, name: themeName } = useTheme();
   const [width, setWidth] = useState(0);
   const [chosenDate, setChosenDate] = useState<LocalDate>();
   const maxRevenueMinor = Math.max(...days.map(({ revenueMinor }) => revenueMinor));
@@ -55,8 +61,8 @@ export function RevenueChart({ period, days, currency }: RevenueChartProps): Rea
   }
 
   function getBarColor(day: ReportDay): string {
-    if (day === selectedDay) return colors.primary;
-    return day.revenueMinor > 0 ? `${colors.highlight}99` : colors.neutralFill;
+    if (day === selectedDay) return colors[BAR_COLORS[themeName].selected];
+    return day.revenueMinor > 0 ? colors[BAR_COLORS[themeName].unselected] : colors.neutralFill;
   }
 
   const dragGesture = Gesture.Pan()

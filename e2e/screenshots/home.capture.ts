@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { eq } from "drizzle-orm";
 import { DEMO_LOGINS } from "@/dev/demo/demo-logins";
 import { seedDemoData } from "@/dev/demo/seed-demo-data";
 import {
@@ -11,15 +12,16 @@ import {
 } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
+import { staffMembers } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton, openApp, openTab, test } from "../support/test";
 
 const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
 
-/** A Thursday at 10:20 and at 21:00 in the demo salon's zone. */
-const DEMO_MORNING = "2027-03-11T18:20:00.000Z";
-const DEMO_EVENING = "2027-03-12T05:00:00.000Z";
+/** A Thursday at 10:20 and at 21:00 in the zone of this process, which the demo salon uses. */
+const DEMO_MORNING = new Date("2027-03-25T10:20").toISOString();
+const DEMO_EVENING = new Date("2027-03-25T21:00").toISOString();
 
 async function openReports(page: Page) {
   await openTab(page, "Business");
@@ -62,11 +64,11 @@ test("busy salon", async ({ page, server }) => {
 
 test("attention and long names", async ({ page, server, context }) => {
   const salon = await createSalon(server, { name: `The Studio of ${LONG_NAME}` });
-  const { api, staffId } = await createEmployee(salon);
+  const { staffId } = await createEmployee(salon);
   await createStaffBooking(salon, "2027-03-08 09:00");
   await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: LONG_NAME }, staffNote: "Allergic" });
   await createStaffBooking(salon, "2027-03-08 18:00", { staffId, allowOutsideHours: true, priceMinor: 123_450 });
-  await readBody(api.delete("/me"));
+  await server.context.db.update(staffMembers).set({ userId: null }).where(eq(staffMembers.id, staffId));
   await openApp(page, salon.owner);
   await getButton(page, /^1 outside hours/).waitFor();
   await captureScreen(page, "home/attention");

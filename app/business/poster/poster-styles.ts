@@ -10,11 +10,12 @@ export const POSTER_STYLES = `
   }
   main {
     display: flex; flex-direction: column; justify-content: space-between; width: 660px; height: 900px;
-    margin: 0 auto; padding-bottom: 24px; overflow: hidden;
-    border: 2px solid ${LIGHT_COLORS.forest}; border-radius: 36px;
+    margin: 0 auto; padding-bottom: 24px;
+    border: 2px solid ${LIGHT_COLORS.primaryText}; border-radius: 36px;
   }
   header {
-    display: flex; flex-direction: column; justify-content: center; gap: 8px; height: 190px; padding: 0 36px;
+    display: flex; flex-direction: column; justify-content: center; gap: 8px; min-height: 190px;
+    margin: -2px; padding: 12px 36px; border-radius: 35px 35px 0 0;
     color: ${LIGHT_COLORS.onForest}; background: linear-gradient(135deg, ${FOREST_GRADIENT.join(", ")});
   }
   header p { color: ${LIGHT_COLORS.onForestAccent}; font-size: 24px; font-weight: 600; }

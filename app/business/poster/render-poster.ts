@@ -7,6 +7,7 @@ import { POSTER_STYLES } from "./poster-styles";
 /** A longer name needs a smaller font to fit the header. */
 const MAX_LARGE_NAME_LENGTH = 32;
 
+/** The approximate printed height, which centres the poster on the paper. */
 const POSTER_HEIGHT_PT = 700;
 
 export type PosterContent = Pick<Business, "name" | "address" | "bookingCode" | "bookingUrl"> & { phoneLabel: string };
