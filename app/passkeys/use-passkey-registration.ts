@@ -8,7 +8,7 @@ import { dismissPasskeyOffer } from "@/lib/store/passkey-offer-slice";
 
 const FAILURE_MESSAGES = {
   duplicate: "This phone already has a passkey for your account.",
-  unavailable: "Your phone couldn’t create a passkey. Check that face or fingerprint unlock is set up.",
+  unavailable: "Your phone couldn’t add a passkey. It may have one already, or need face or fingerprint unlock set up.",
 };
 
 export function usePasskeyRegistration(): { addPasskey: () => void; isAdding: boolean } {

@@ -13,6 +13,7 @@ const START_AT = "2027-03-10T09:00:00Z";
 const CONTACT = { name: "Tom Reyes", phone: "030 23125001", email: "tom@example.com" };
 const SHIFT = buildShift("09:00-17:00", ["12:00-13:00"]);
 const PERIOD = { firstDate: DATE, lastDate: DATE };
+const CREDENTIAL = { id: "aWQ", type: "public-key" };
 const STAFF_OPTIONS = {
   staffNote: "Regular",
   allowOutsideHours: true,
@@ -57,11 +58,27 @@ export function buildSampleRequests(booking: Booking): Record<string, SampleRequ
     "GET /invite": {},
     "GET /appointments/:id": forUnknownId,
     "GET /photos/:id": forUnknownId,
+    "GET /.well-known/apple-app-site-association": {},
+    "GET /.well-known/assetlinks.json": {},
 
     "POST /auth/code/request": { body: { email: CONTACT.email } },
     "POST /auth/code/verify": { body: { email: CONTACT.email, code: "123456" } },
     "POST /auth/refresh": { body: { refreshToken: "token" } },
     "POST /auth/logout": {},
+    "POST /auth/logout/all": {},
+    "POST /auth/passkey/register/options": {},
+    "POST /auth/passkey/register": {
+      body: { ...CREDENTIAL, response: { clientDataJSON: "e30", attestationObject: "oA" } },
+    },
+    "POST /auth/passkey/login/options": {},
+    "POST /auth/passkey/login": {
+      body: {
+        ...CREDENTIAL,
+        response: { clientDataJSON: "e30", authenticatorData: "AA", signature: "AA", userHandle: "AA" },
+      },
+    },
+    "GET /me/passkeys": {},
+    "DELETE /me/passkeys/:id": forUnknownId,
     "GET /me": {},
     "PATCH /me": { body: { ...CONTACT, phoneCountry: "DE", reminderOffsetsMin: [60], reminderChannels: ["email"] } },
     "DELETE /me": {},

@@ -23,8 +23,8 @@ export interface PasskeysAdapter {
 function classifyError({ name, code, message }: Error & { code?: string }): PromptFailure {
   const description = `${name} ${code} ${message}`;
   if (/ERR_USER_CANCELLED|UserCancelled|NotAllowedError/.test(description)) return "cancelled";
-  // 1006 is ASAuthorizationError.matchedExcludedCredential, which the library does not map.
-  return /InvalidStateError|\b1006\b/.test(description) ? "duplicate" : "unavailable";
+  // On iOS the library reports a duplicate as an unknown error.
+  return description.includes("InvalidStateError") ? "duplicate" : "unavailable";
 }
 
 function toPromptResult<Credential>(

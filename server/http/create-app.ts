@@ -16,6 +16,7 @@ import { createHomeRouter } from "@/server/home/routes";
 import { createHoursRouter } from "@/server/hours/routes";
 import { createInboxRouter } from "@/server/inbox/routes";
 import { createLinkPagesRouter } from "@/server/link-pages/routes";
+import { createPasskeysRouter, createPublicPasskeysRouter } from "@/server/passkeys/routes";
 import { createPublicPhotosRouter, createStaffPhotosRouter } from "@/server/photos/routes";
 import { createPushRouter } from "@/server/push/routes";
 import { createReassignmentRouter } from "@/server/reassignment/routes";
@@ -59,6 +60,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   );
   app.use(createSignInRouter(context));
   app.use(createLinkPagesRouter(context));
+  app.use(createPublicPasskeysRouter(context));
   app.use(createPublicPhotosRouter(context));
 
   app.use(requireSession(context));
@@ -74,6 +76,7 @@ export function createApp(context: ServerContext, extraMiddleware: RequestHandle
   app.use(createHomeRouter(context));
   app.use(createHoursRouter(context));
   app.use(createInboxRouter(context));
+  app.use(createPasskeysRouter(context));
   app.use(createPushRouter(context));
   app.use(createReassignmentRouter(context));
   app.use(createReportsRouter(context));

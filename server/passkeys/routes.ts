@@ -1,5 +1,6 @@
 import { Router } from "express";
 import type { ServerContext } from "@/server/context";
+import { getAddressKey } from "@/server/http/get-address-key";
 import { toList } from "@/server/http/lists";
 import { idParamsSchema } from "@/shared/schemas/common";
 import { authenticationResponseSchema, registrationResponseSchema } from "@/shared/schemas/passkey";
@@ -21,7 +22,7 @@ export function createPublicPasskeysRouter(context: ServerContext): Router {
   });
 
   router.post("/auth/passkey/login/options", async (request, response) => {
-    response.json(await createAuthenticationOptions(context, request.ip ?? ""));
+    response.json(await createAuthenticationOptions(context, getAddressKey(request.ip)));
   });
 
   router.post("/auth/passkey/login", async (request, response) => {
