@@ -21,6 +21,14 @@ const importZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowed]) => (
   from: SOURCE_DIRECTORIES.filter((directory) => directory !== target && !allowed.includes(directory)),
 }));
 
+/** TypeScript, Node and Chromium have these, so only a phone would fail. */
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  ...["Map", "Object"].map((object) => ({ object, property: "groupBy" })),
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"] },
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
+
 export default defineConfig([
   globalIgnores(["**/dist", ".cache", "**/.expo", "android", "ios", "screenshots", "test-results"]),
   expoConfig,
@@ -42,6 +50,11 @@ export default defineConfig([
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "import/no-restricted-paths": ["error", { zones: [...importZones, { target: "index.ts", from: "dev" }] }],
     },
+  },
+  {
+    files: ["{app,components,constants,hooks,lib,shared}/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-properties": ["error", ...PROPERTIES_MISSING_IN_HERMES] },
   },
   {
     files: ["e2e/**"],
