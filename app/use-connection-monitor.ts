@@ -3,7 +3,7 @@ import {
   configure as configureNetworkInfo,
 } from "@react-native-community/netinfo";
 import { useEffect } from "react";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
 import { useAppEnvironment } from "@/hooks/use-app-environment";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useAppDispatch } from "@/hooks/use-store";
@@ -39,6 +39,11 @@ export function useConnectionMonitor(): void {
   useEffect(() => {
     dispatch(isOnline ? api.internalActions.onOnline() : api.internalActions.onOffline());
   }, [isOnline, dispatch]);
+
+  useEffect(() => {
+    // The banner is a live region, which iOS does not support.
+    if (!isOnline && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility("You’re offline.");
+  }, [isOnline]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (status) => {
