@@ -30,6 +30,13 @@ it("splits ANDROID_CERT_FINGERPRINTS into uppercase fingerprints", () => {
   ]);
 });
 
+it.each([
+  "postgres:///dayleaf?host=/var/run/postgresql",
+  "postgres://dayleaf:secret@/dayleaf?host=/var/run/postgresql",
+])("accepts the Unix socket URL %s", (url) => {
+  expect(parseEnvironment({ ...VALID_VARIABLES, DATABASE_URL: url }).DATABASE_URL).toBe(url);
+});
+
 it.each(Object.keys(VALID_VARIABLES))("names %s when it is missing", (name) => {
   expect(() => parseEnvironment({ ...VALID_VARIABLES, [name]: undefined })).toThrow(`invalid environment: ${name} `);
 });
@@ -40,6 +47,9 @@ it.each([
   ["ANDROID_CERT_FINGERPRINTS", "AB:CD", "ANDROID_CERT_FINGERPRINTS must be comma-separated SHA-256 fingerprints"],
   ["TRUST_PROXY", "true", "TRUST_PROXY must be a non-negative integer"],
   ["DATABASE_URL", "mysql://localhost/dayleaf", "DATABASE_URL must be a postgres:// URL"],
+  ["DATABASE_URL", "postgres://dayleaf:a/b#c@localhost/dayleaf", "DATABASE_URL must have its special characters"],
+  ["SMTP_URL", "smtp:localhost", "SMTP_URL must be an smtp:// or smtps:// URL"],
+  ["MAIL_FROM", "Dayleaf @", "MAIL_FROM must contain an email address"],
   ["PUBLIC_URL", "dayleaf.example", "PUBLIC_URL must be an http:// or https:// URL"],
   ["PUBLIC_URL", "https://dayleaf.example/app", "PUBLIC_URL must be an origin without a path"],
 ])("rejects %s=%s", (name, value, expectedMessage) => {

@@ -3,6 +3,11 @@ import { DEFAULT_RATE_LIMITS } from "./http/rate-limits";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: "must be an http:// or https:// URL" });
 const countSchema = z.string("is required").regex(/^\d+$/, "must be a non-negative integer").transform(Number);
+const databaseUrlSchema = z
+  .string("is required")
+  .regex(/^postgres(ql)?:\/\//, { error: "must be a postgres:// URL", abort: true })
+  // `URL` rejects a user without a host, which is how a Unix socket is given: `postgres://user@/name?host=/run`.
+  .refine((url) => URL.canParse(url.replace("@/", "@localhost/")), "must have its special characters percent-encoded");
 const fingerprintListSchema = z
   .string()
   .transform((text) => text.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
@@ -12,9 +17,9 @@ const fingerprintListSchema = z
   );
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// URL" }),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// URL" }),
-  MAIL_FROM: z.string("is required").includes("@", "must contain an email address"),
+  DATABASE_URL: databaseUrlSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: "must be an smtp:// or smtps:// URL" }),
+  MAIL_FROM: z.string("is required").regex(/\S@\S/, "must contain an email address"),
   PUBLIC_URL: httpUrlSchema
     .transform((url) => new URL(url))
     .refine((url) => url.pathname === "/", "must be an origin without a path")
