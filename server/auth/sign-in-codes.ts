@@ -6,7 +6,7 @@ import { findOrCreateUser } from "@/server/account/find-or-create-user";
 import type { ServerContext } from "@/server/context";
 import { runTransaction } from "@/server/db/run-transaction";
 import { HttpError } from "@/server/http/errors";
-import { consumeHourlyLimit } from "@/server/http/rate-limits";
+import { consumeHourlyLimit, refundHourlyLimit } from "@/server/http/rate-limits";
 import { sendSignInCodeEmail } from "@/server/mail/send-sign-in-code-email";
 import {
   SIGN_IN_CODE_LENGTH,
@@ -29,6 +29,14 @@ export async function requestSignInCode(context: ServerContext, email: string, i
   await consumeHourlyLimit(context, "signInCodesPerEmail", email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
+  try {
+    await sendSignInCodeEmail(context, email, code);
+  } catch (error) {
+    // Retries during an SMTP outage must not lock the address out. The code is not stored, so it cannot be guessed.
+    await refundHourlyLimit(context, "signInCodesPerEmail", email);
+    throw error;
+  }
+
   const values = {
     email,
     codeHash: hashCode(context, { email, code }),
@@ -36,7 +44,6 @@ export async function requestSignInCode(context: ServerContext, email: string, i
     expiresAt: addMinutes(context.clock.getNow(), SIGN_IN_CODE_LIFETIME_MIN),
   };
   await context.db.insert(signInCodes).values(values).onConflictDoUpdate({ target: signInCodes.email, set: values });
-  await sendSignInCodeEmail(context, email, code);
 }
 
 /** Counts one attempt and deletes the code if it matches. The row lock serializes concurrent guesses. */

@@ -1,10 +1,15 @@
+import { pino } from "pino";
 import { describe, expect, it } from "vitest";
 import { buildAnonymousApi, buildEmail } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { sessions, signInCodes } from "@/drizzle/schema";
 import { DEFAULT_RATE_LIMITS } from "@/server/http/rate-limits";
 
-const server = await setUpTestServer({ rateLimits: DEFAULT_RATE_LIMITS, config: { trustedProxyCount: 1 } });
+const server = await setUpTestServer({
+  rateLimits: DEFAULT_RATE_LIMITS,
+  config: { trustedProxyCount: 1 },
+  logger: pino({ level: "silent" }),
+});
 const api = buildAnonymousApi(server);
 
 async function requestCode(email = buildEmail()) {
@@ -103,6 +108,28 @@ describe("a sign-in code", () => {
     await sendWrongCodes(input, attemptCount);
 
     expect((await verifyCode(input)).status).toBe(expectedStatus);
+  });
+});
+
+describe("code requests that fail during an SMTP outage", () => {
+  async function sendFailingRequests(email, requestCount) {
+    server.mailbox.setState("down");
+    await Promise.all(Array.from({ length: requestCount }, () => api.post("/auth/code/request").send({ email })));
+    server.mailbox.setState("up");
+  }
+
+  it("leave the earlier code valid", async () => {
+    const input = await requestCode();
+    await sendFailingRequests(input.email, 1);
+
+    expect((await verifyCode(input)).status).toBe(200);
+  });
+
+  it("do not count towards the limit of the address", async () => {
+    const email = buildEmail();
+    await sendFailingRequests(email, 5);
+
+    expect((await api.post("/auth/code/request").send({ email })).status).toBe(204);
   });
 });
 

@@ -29,6 +29,7 @@ export const DEFAULT_RATE_LIMITS = {
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
+type HourlyLimitName = keyof RateLimits["hourly"];
 
 async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
@@ -47,16 +48,8 @@ export function limitRequestRate(rateLimits: RateLimits, getKey: (request: Reque
   };
 }
 
-/**
- * Counts one use of an hourly limit, or throws `RateLimitError`. The count is in PostgreSQL, shared by all processes,
- * under a hash of `key`. It uses the general pool, so call it outside transactions.
- */
-export async function consumeHourlyLimit(
-  context: ServerContext,
-  limitName: keyof RateLimits["hourly"],
-  key: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createHourlyLimiter(context: ServerContext, limitName: HourlyLimitName): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: context.pools.general,
     storeType: "pool",
     tableName: getTableName(rateLimitCounters),
@@ -66,5 +59,25 @@ export async function consumeHourlyLimit(
     points: context.rateLimits.hourly[limitName],
     duration: secondsInHour,
   });
-  await consumePoint(limiter, computeKeyedHash(context.config.authSecret, key));
+}
+
+/**
+ * Counts one use of an hourly limit, or throws `RateLimitError`. The count is in PostgreSQL, shared by all processes,
+ * under a hash of `key`. It uses the general pool, so call it outside transactions.
+ */
+export async function consumeHourlyLimit(
+  context: ServerContext,
+  limitName: HourlyLimitName,
+  key: string,
+): Promise<void> {
+  await consumePoint(createHourlyLimiter(context, limitName), computeKeyedHash(context.config.authSecret, key));
+}
+
+/** Reverses `consumeHourlyLimit` for an operation that had no effect. */
+export async function refundHourlyLimit(
+  context: ServerContext,
+  limitName: HourlyLimitName,
+  key: string,
+): Promise<void> {
+  await createHourlyLimiter(context, limitName).reward(computeKeyedHash(context.config.authSecret, key));
 }
