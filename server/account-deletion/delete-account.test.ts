@@ -14,7 +14,7 @@ import {
 import { registerDevice, runMinuteCron, waitForJobs } from "@/dev/testing/jobs";
 import { readEmails, readPushes } from "@/dev/testing/messages";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import { listStaffMembers } from "@/dev/testing/staff-fixtures";
+import { createStaffMember, listStaffMembers } from "@/dev/testing/staff-fixtures";
 
 const server = await setUpTestServer();
 
@@ -160,6 +160,28 @@ describe("a staff member", () => {
     await deleteAccount(employee);
 
     expect((await buildAnonymousApi(server).get(`/photos/${photoId}`)).status).toBe(404);
+  });
+});
+
+describe("the recipient of an invite", () => {
+  it("is erased from an invite that has only their first name", async () => {
+    const salon = await createSalon(server);
+    const user = await createUser(server, { name: "Mia Kranz" });
+    await createStaffMember(salon, { name: "mia", email: user.email });
+
+    await deleteAccount(user);
+
+    expect((await listStaffMembers(salon))[1]).toMatchObject({ name: "Former staff", email: null });
+  });
+
+  it("has only their email removed from an invite for somebody else", async () => {
+    const salon = await createSalon(server);
+    const user = await createUser(server, { name: "Mia Kranz" });
+    await createStaffMember(salon, { name: "Dev Patel", email: user.email });
+
+    await deleteAccount(user);
+
+    expect((await listStaffMembers(salon))[1]).toMatchObject({ name: "Dev Patel", email: null, bookable: true });
   });
 });
 
