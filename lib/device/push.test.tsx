@@ -14,6 +14,7 @@ jest.mock("expo-notifications", () => ({
   setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const PUSH_DATA = {
@@ -95,4 +96,13 @@ it("clears the badge and the delivered notifications", async () => {
 
   expect(Notifications.setBadgeCountAsync).toHaveBeenCalledWith(0);
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ["succeeds", () => Promise.resolve(), true],
+  ["fails", () => Promise.reject(new Error("SERVICE_NOT_AVAILABLE")), false],
+])("reports whether the token is invalidated when unregistering %s", async (_description, unregister, expected) => {
+  jest.mocked(Notifications.unregisterForNotificationsAsync).mockImplementation(unregister);
+
+  expect(await nativePush.invalidateToken()).toBe(expected);
 });
