@@ -33,7 +33,7 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
         onPress={signOutEverywhere}
       />
       <Text variant="secondary" color="textSecondary" align="center">
-        Lost a phone? Remove its passkey first, then sign out everywhere.
+        Lost a phone? Remove your passkeys first.
       </Text>
     </Sheet>
   );

@@ -40,7 +40,7 @@ export function ReminderChannelsScreen({ navigation }: ScreenProps<"ReminderChan
   return (
     <Screen header={<FormHeader title="Remind me by" formState={form.formState} onSave={submit} />}>
       <Text color="textSecondary">
-        This is for reminders. Confirmations, changes and cancellations come by email whatever you choose.
+        Confirmations, changes and cancellations come by email, whatever you choose here.
       </Text>
       <ListGroup>
         {reminderChannelSchema.options.map((channel) => (
