@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { TYPOGRAPHY, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { insertNoBreakSpaces } from "@/lib/format/no-break-spaces";
 
 export const MAX_FONT_SCALE = 2;
 
@@ -11,13 +12,15 @@ export interface TextProps extends NativeTextProps {
   align?: "center" | "right";
 }
 
-export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
+export function Text({ variant = "body", color = "text", align, style, children, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
-    />
+    >
+      {typeof children === "string" ? insertNoBreakSpaces(children) : children}
+    </NativeText>
   );
 }

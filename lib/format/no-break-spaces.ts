@@ -1,0 +1,13 @@
+const NO_BREAK_SPACE = "\u00A0";
+
+/** Each pattern captures the text on both sides of a space at which a line must not break. */
+const UNBREAKABLE_PATTERNS = [
+  /(\d) (AM|PM|h|min)\b/g,
+  /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) (\d)/g,
+  /(\S) ([·–])/g,
+];
+
+/** Prevents a line break inside `2:30 PM`, `45 min` or `Mar 8`, and before a separator. */
+export function insertNoBreakSpaces(text: string): string {
+  return UNBREAKABLE_PATTERNS.reduce((result, pattern) => result.replace(pattern, `$1${NO_BREAK_SPACE}$2`), text);
+}
