@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ChipGrid } from "@/components/ui/chip-grid";
 import { Field } from "@/components/ui/field";
 import { ListGroup } from "@/components/ui/list-group";
 import { RowContent } from "@/components/ui/list-row";
@@ -15,8 +15,8 @@ import type { AutoBreakRule } from "@/shared/schemas/hours";
 
 const TITLE = "Automatic break";
 const DEFAULT_RULE: AutoBreakRule = { afterMin: 180, breakMin: 15 };
-const AFTER_PRESETS_MIN = [60, 90, 120, 150, 180, 240, 300, 360];
-const BREAK_PRESETS_MIN = [5, 10, 15, 20, 30, 45, 60];
+const AFTER_PRESETS_MIN = [60, 90, 120, 150, 180, 210, 240, 300, 360];
+const BREAK_PRESETS_MIN = [5, 10, 15, 20, 25, 30, 45, 60];
 
 interface DurationChipsProps {
   label: string;
@@ -29,17 +29,14 @@ function DurationChips({ label, presetsMin, valueMin, onChange }: DurationChipsP
   const optionsMin = [...new Set([...presetsMin, valueMin])].sort((first, second) => first - second);
   return (
     <Field label={label}>
-      <ChipGroup>
-        {optionsMin.map((optionMin) => (
-          <Chip
-            key={optionMin}
-            label={formatDuration(optionMin)}
-            accessibilityLabel={`${label}: ${formatDuration(optionMin)}`}
-            isSelected={optionMin === valueMin}
-            onPress={() => onChange(optionMin)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGrid
+        chips={optionsMin.map((optionMin) => ({
+          label: formatDuration(optionMin),
+          accessibilityLabel: `${label}: ${formatDuration(optionMin)}`,
+          isSelected: optionMin === valueMin,
+          onPress: () => onChange(optionMin),
+        }))}
+      />
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ChipGrid } from "@/components/ui/chip-grid";
 import { Field } from "@/components/ui/field";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
@@ -38,27 +38,22 @@ export function PresetField<Values extends FieldValues, Output>({
     onChange(text.trim() === "" ? NaN : Number(text));
   }
 
+  const presetChips = presets.map((preset) => ({
+    label: formatPreset(preset),
+    accessibilityLabel: `${label}: ${formatPreset(preset)}`,
+    isSelected: !isCustom && preset === value,
+    onPress: () => selectPreset(preset),
+  }));
+  const customChip = {
+    label: "Other",
+    accessibilityLabel: `${label}: Other`,
+    isSelected: isCustom,
+    onPress: () => changeCustomText(customText ?? ""),
+  };
+
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <ChipGroup>
-        {presets.map((preset) => (
-          <Chip
-            key={preset}
-            label={formatPreset(preset)}
-            accessibilityLabel={`${label}: ${formatPreset(preset)}`}
-            isSelected={!isCustom && preset === value}
-            onPress={() => selectPreset(preset)}
-          />
-        ))}
-        {customUnit && (
-          <Chip
-            label="Other"
-            accessibilityLabel={`${label}: Other`}
-            isSelected={isCustom}
-            onPress={() => changeCustomText(customText ?? "")}
-          />
-        )}
-      </ChipGroup>
+      <ChipGrid chips={customUnit ? [...presetChips, customChip] : presetChips} />
       {isCustom && customUnit && (
         <Input
           ref={ref}

@@ -6,9 +6,9 @@ import { defineStyles } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/device/haptics";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import { Touchable } from "./touchable";
+import { Touchable, type TouchableProps } from "./touchable";
 
-interface ChipProps {
+export interface ChipProps extends Pick<TouchableProps, "hitSlop" | "style"> {
   label: string;
   onPress: () => void;
   role?: "radio" | "checkbox" | "button";
@@ -29,6 +29,8 @@ export function Chip({
   isDisabled,
   icon,
   leading,
+  hitSlop,
+  style,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? "onPrimary" : "text";
@@ -45,11 +47,13 @@ export function Chip({
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={isDisabled}
       onPress={handlePress}
+      hitSlop={hitSlop}
       style={[
         styles.chip,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
         Boolean(leading) && styles.withLeading,
+        style,
       ]}
     >
       {leading ? <View style={styles.leading}>{leading}</View> : icon && <Icon name={icon} size={18} color={color} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { PresetField } from "@/components/form/preset-field";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ChipGrid } from "@/components/ui/chip-grid";
 import { Field } from "@/components/ui/field";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDate } from "@/lib/format/date";
@@ -31,18 +31,15 @@ export function RecurrenceFields({ startDate }: { startDate: LocalDate }): React
         customUnit="weeks"
       />
       <Field label="On" hint={`The first visit is on a ${formatDate(startDate, "weekday")}, so that day stays on.`}>
-        <ChipGroup>
-          {listDates(getWeekRange(startDate, DEVICE_LOCALE.firstWeekday)).map((date) => (
-            <Chip
-              key={date}
-              role="checkbox"
-              label={formatDate(date, "shortWeekday")}
-              accessibilityLabel={formatDate(date, "weekday")}
-              isSelected={date === startDate || extraWeekdays.includes(getWeekday(date))}
-              onPress={() => toggleWeekday(getWeekday(date))}
-            />
-          ))}
-        </ChipGroup>
+        <ChipGrid
+          chips={listDates(getWeekRange(startDate, DEVICE_LOCALE.firstWeekday)).map((date) => ({
+            role: "checkbox",
+            label: formatDate(date, "shortWeekday"),
+            accessibilityLabel: formatDate(date, "weekday"),
+            isSelected: date === startDate || extraWeekdays.includes(getWeekday(date)),
+            onPress: () => toggleWeekday(getWeekday(date)),
+          }))}
+        />
       </Field>
       <PresetField
         control={control}

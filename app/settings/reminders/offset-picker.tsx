@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Card } from "@/components/ui/card";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ChipGrid } from "@/components/ui/chip-grid";
 import { Text } from "@/components/ui/text";
 import { formatLongDuration } from "@/shared/format/duration";
 import { MAX_REMINDER_OFFSET_COUNT } from "@/shared/schemas/reminder";
@@ -33,19 +33,16 @@ export function OffsetPicker({ offsetsMin, onChange }: OffsetPickerProps): React
       <Text variant="bodyStrong" aria-live="polite">
         {summarizeOffsets(offsetsMin)}
       </Text>
-      <ChipGroup>
-        {optionsMin.map((offsetMin) => (
-          <Chip
-            key={offsetMin}
-            role="checkbox"
-            label={formatLongDuration(offsetMin)}
-            accessibilityLabel={summarizeOffsets([offsetMin])}
-            isSelected={offsetsMin.includes(offsetMin)}
-            isDisabled={isAtLimit && !offsetsMin.includes(offsetMin)}
-            onPress={() => toggleOffset(offsetMin)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGrid
+        chips={optionsMin.map((offsetMin) => ({
+          role: "checkbox",
+          label: formatLongDuration(offsetMin),
+          accessibilityLabel: summarizeOffsets([offsetMin]),
+          isSelected: offsetsMin.includes(offsetMin),
+          isDisabled: isAtLimit && !offsetsMin.includes(offsetMin),
+          onPress: () => toggleOffset(offsetMin),
+        }))}
+      />
       <Text variant="secondary" color="textSecondary">
         {`Choose up to ${MAX_REMINDER_OFFSET_COUNT}. They also apply to appointments that are already booked.`}
       </Text>
