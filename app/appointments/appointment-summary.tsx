@@ -35,8 +35,7 @@ export function AppointmentSummary({ appointment, isUpcoming = true }: Appointme
   const nowMs = useNowMs();
   const date = getStartDate(appointment);
   const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, "weekday");
-  // A no-break space keeps AM or PM on the line of its time.
-  const timeRange = formatTimeRange(startAt, endAt, timeZone).replace(/ (?=[AP]M)/g, "\u00A0");
+  const timeRange = formatTimeRange(startAt, endAt, timeZone);
   const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
 
   return (

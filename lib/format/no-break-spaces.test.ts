@@ -5,10 +5,15 @@ describe("insertNoBreakSpaces", () => {
   it.each([
     ["a time and its day period", "until 2:30 PM", "until 2:30\u00A0PM"],
     ["a duration and its unit", "1 h 30 min", "1\u00A0h 30\u00A0min"],
-    ["a month and its day", "Mon, Mar 8", "Mon, Mar\u00A08"],
+    ["the parts of a short date", "Mon, Mar 8", "Mon,\u00A0Mar\u00A08"],
     ["a separator and the word before it", "Cut · Ana", "Cut\u00A0· Ana"],
+    ["the last two words of a sentence", "Choose a time.", "Choose a\u00A0time."],
   ])("joins %s", (_description, text, expected) => {
     expect(insertNoBreakSpaces(text)).toBe(expected);
+  });
+
+  it("leaves two long last words separable", () => {
+    expect(insertNoBreakSpaces("They are reminded automatically.")).toBe("They are reminded automatically.");
   });
 
   it("ignores a word that only starts like a unit", () => {
