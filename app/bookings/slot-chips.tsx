@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { StaffAvatar } from "@/components/staff-avatar";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Chip, ChipScroller } from "@/components/ui/chip";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { DateTimePicker } from "@/components/ui/date-time-picker";
 import { ListGroup } from "@/components/ui/list-group";
@@ -77,7 +77,7 @@ export function SlotChips({ slot, staffMembers, onChange }: SlotChipsProps): Rea
   }
 
   return (
-    <ChipGroup>
+    <ChipScroller>
       <DateTimePicker title="Date" mode="date" value={date} onChange={(nextDate) => changeStart(nextDate, time)}>
         {(openPicker) => (
           <Chip
@@ -101,6 +101,6 @@ export function SlotChips({ slot, staffMembers, onChange }: SlotChipsProps): Rea
         )}
       </DateTimePicker>
       {staffMembers.length > 1 && <StaffChip slot={slot} staffMembers={staffMembers} onChange={onChange} />}
-    </ChipGroup>
+    </ChipScroller>
   );
 }

@@ -64,7 +64,7 @@ export function CalendarHeader({
         </View>
         {timeZoneLabel !== null && <GridText color="textSecondary">{timeZoneLabel}</GridText>}
       </Touchable>
-      <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={onModeChange} />
+      <SegmentedControl isCompact label="View" options={MODE_OPTIONS} value={mode} onChange={onModeChange} />
       <Sheet title="Go to date" isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
         <MonthGrid selectedDate={date} today={today} onSelect={handleSelect} />
       </Sheet>

@@ -25,7 +25,7 @@ export function ReasonCard<Values extends FieldValues, Output>({
         control={control}
         name={name}
         label="Reason (optional)"
-        hint="Clients never see it."
+        hint="Only your team sees this."
         enterKeyHint="done"
       />
       <ChipGroup>

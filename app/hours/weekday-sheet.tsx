@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipScroller } from "@/components/ui/chip";
+import { ChipGrid } from "@/components/ui/chip-grid";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { getShortWeekdayName, getWeekdayName, ORDERED_WEEKDAYS } from "@/lib/format/weekly-hours";
@@ -47,18 +47,15 @@ export function WeekdaySheet({ isOpen, weekday, weeklyShifts, onChange, onClose 
         onChange={(dayShifts) => onChange(replaceWeekdayShifts(weeklyShifts, [weekday], dayShifts))}
       />
       <Field label="Copy these hours to">
-        <ChipScroller>
-          {ORDERED_WEEKDAYS.filter((target) => target !== weekday).map((target) => (
-            <Chip
-              key={target}
-              role="checkbox"
-              label={getShortWeekdayName(target).slice(0, 2)}
-              accessibilityLabel={`Copy to ${getWeekdayName(target)}`}
-              isSelected={targetWeekdays.includes(target)}
-              onPress={() => toggleTarget(target)}
-            />
-          ))}
-        </ChipScroller>
+        <ChipGrid
+          chips={ORDERED_WEEKDAYS.filter((target) => target !== weekday).map((target) => ({
+            role: "checkbox",
+            label: getShortWeekdayName(target),
+            accessibilityLabel: `Copy to ${getWeekdayName(target)}`,
+            isSelected: targetWeekdays.includes(target),
+            onPress: () => toggleTarget(target),
+          }))}
+        />
       </Field>
       <Button
         label={targetWeekdays.length > 0 ? `Copy to ${formatCount(targetWeekdays.length, "day")}` : "Done"}

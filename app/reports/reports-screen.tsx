@@ -53,7 +53,7 @@ export function ReportsScreen(): ReactNode {
     <Screen
       header={
         <Header title="Reports">
-          <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={period} onChange={changePeriod} />
+          <SegmentedControl isCompact label="Period" options={PERIOD_OPTIONS} value={period} onChange={changePeriod} />
         </Header>
       }
       offlineMessage="Reports update when you reconnect."

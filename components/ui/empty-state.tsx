@@ -12,10 +12,10 @@ interface EmptyStateProps extends IllustrationProps {
 }
 
 /** Fills the free height of a screen and centres itself in it. */
-export function EmptyState({ shape, icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ title, message, action, ...illustration }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <Illustration shape={shape} icon={icon} />
+      <Illustration {...illustration} />
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingBottom: 48,
   },
   message: { maxWidth: 310 },
-  action: { marginTop: SPACING.smallGap, paddingHorizontal: 24 },
+  action: { minWidth: 160, marginTop: SPACING.smallGap, paddingHorizontal: 24 },
 });

@@ -14,6 +14,7 @@ export function ErrorState({ error, isRetrying, onRetry }: ErrorStateProps): Rea
     <EmptyState
       shape="list"
       icon={isOffline ? "cloud-off" : "priority-high"}
+      isWarning
       title={isOffline ? "No connection" : "This didn’t load"}
       message={getErrorMessage(error)}
       action={{ label: "Retry", icon: "refresh", variant: "secondary", isPending: isRetrying, onPress: onRetry }}

@@ -70,18 +70,20 @@ function CalendarShape(): ReactNode {
 export interface IllustrationProps {
   shape: "list" | "people" | "calendar";
   icon: IconName;
+  /** Uses the warning colours, so that a failure does not look like an empty list. */
+  isWarning?: boolean;
 }
 
-export function Illustration({ shape, icon }: IllustrationProps): ReactNode {
+export function Illustration({ shape, icon, isWarning }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View aria-hidden>
       <Svg width={160} height={128} viewBox="0 0 160 128">
-        <Circle cx={80} cy={64} r={62} fill={colors.fill} />
+        <Circle cx={80} cy={64} r={62} fill={isWarning ? colors.warningFill : colors.fill} />
         {shape === "calendar" ? <CalendarShape /> : <RowsShape hasAvatar={shape === "people"} />}
       </Svg>
-      <View style={styles.badge}>
+      <View style={[styles.badge, isWarning && styles.warningBadge]}>
         <Icon name={icon} size={20} color="onPrimary" />
       </View>
     </View>
@@ -97,4 +99,5 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
   },
+  warningBadge: { backgroundColor: colors.warning },
 }));

@@ -31,8 +31,8 @@ export function OptInCard({ icon, title, message, acceptButton, declineButton }:
         </View>
       </View>
       <View style={styles.actions}>
-        <Button variant="text" size="pill" {...declineButton} />
         <Button variant="secondary" size="pill" {...acceptButton} />
+        <Button variant="text" size="pill" {...declineButton} />
       </View>
     </Card>
   );
@@ -41,5 +41,6 @@ export function OptInCard({ icon, title, message, acceptButton, declineButton }:
 const styles = StyleSheet.create({
   explanation: { flexDirection: "row", gap: SPACING.gap },
   text: { flex: 1, gap: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 4, marginTop: -4 },
+  // At the trailing edge, a floating button would cover them.
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
 });

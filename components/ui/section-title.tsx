@@ -4,13 +4,10 @@ import { SIZES, SPACING } from "@/constants/theme";
 import { Button, type ButtonProps } from "./button";
 import { Text } from "./text";
 
-interface SectionTitleProps {
-  title: string;
-  action?: Pick<ButtonProps, "label" | "onPress" | "accessibilityLabel" | "requiresNetwork">;
-}
+type SectionAction = Pick<ButtonProps, "label" | "onPress" | "accessibilityLabel" | "requiresNetwork">;
 
 /** The heading of a part of a screen, with an optional text button. */
-export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
+export function SectionTitle({ title, action }: { title: string; action?: SectionAction }): ReactNode {
   return (
     <View style={styles.titleRow}>
       <Text variant="heading" role="heading" style={styles.title}>
@@ -21,12 +18,15 @@ export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
   );
 }
 
-/** The small capitalized label above a group. */
-export function SectionLabel({ label }: { label: string }): ReactNode {
+/** The small capitalized label above a group, with an optional text button. */
+export function SectionLabel({ label, action }: { label: string; action?: SectionAction }): ReactNode {
   return (
-    <Text variant="captionStrong" color="textSecondary" role="heading" style={styles.label}>
-      {label}
-    </Text>
+    <View style={[styles.labelRow, action && styles.labelRowWithAction]}>
+      <Text variant="captionStrong" color="textSecondary" role="heading" style={styles.label}>
+        {label}
+      </Text>
+      {action && <Button variant="text" size="inline" {...action} />}
+    </View>
   );
 }
 
@@ -40,5 +40,8 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.smallGap,
   },
   title: { flex: 1 },
-  label: { marginTop: SPACING.smallGap, letterSpacing: 0.5, textTransform: "uppercase" },
+  labelRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, marginTop: SPACING.smallGap },
+  // The button's touch target extends into the gaps above and below the row.
+  labelRowWithAction: { marginTop: -6, marginBottom: -SPACING.gap },
+  label: { flex: 1, letterSpacing: 0.5, textTransform: "uppercase" },
 });

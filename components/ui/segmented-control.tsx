@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Sizes each segment to its label, for a header. Otherwise the segments share the width equally. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isCompact,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
@@ -39,11 +42,19 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => handlePress(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.equalWidth]}
           >
             {/* On Android, a collapsed view that later gets a background loses its border radius. */}
-            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? "onPrimary" : "textSecondary"} maxFontSizeMultiplier={1.4}>
+            <View
+              collapsable={false}
+              style={[styles.segment, isCompact && styles.compactSegment, isSelected && styles.selected]}
+            >
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? "onPrimary" : "textSecondary"}
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>
@@ -56,13 +67,14 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = defineStyles((colors) => ({
   control: { flexDirection: "row", paddingHorizontal: INSET, borderRadius: RADII.input, backgroundColor: colors.fill },
-  target: { flexGrow: 1, minHeight: SIZES.touchTarget, paddingVertical: INSET },
+  equalWidth: { flex: 1 },
+  target: { minHeight: SIZES.touchTarget, paddingVertical: INSET },
   segment: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.gap,
     borderRadius: RADII.input - INSET,
   },
+  compactSegment: { paddingHorizontal: SPACING.gap },
   selected: { backgroundColor: colors.primary },
 }));

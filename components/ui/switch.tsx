@@ -8,6 +8,8 @@ import { RowContent, type RowContentProps } from "./list-row";
 import { Touchable } from "./touchable";
 
 const THUMB_TRAVEL = 20;
+const OFF_THUMB_SCALE = 0.7;
+const TIMING = { duration: 150 };
 
 interface SwitchProps {
   label: string;
@@ -19,7 +21,10 @@ interface SwitchProps {
 export function Switch({ label, isOn, isDisabled, onChange }: SwitchProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, TIMING) },
+    ],
   }));
 
   function handlePress(): void {
@@ -37,7 +42,7 @@ export function Switch({ label, isOn, isDisabled, onChange }: SwitchProps): Reac
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
       </View>
     </Touchable>
   );
@@ -60,7 +65,15 @@ export function SwitchRow({
 const useStyles = defineStyles((colors) => ({
   target: { minHeight: SIZES.touchTarget, justifyContent: "center" },
   disabled: { opacity: 0.5 },
-  track: { width: 50, padding: 2, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
-  trackOn: { backgroundColor: colors.primary },
-  thumb: { width: 26, height: 26, borderRadius: RADII.pill, backgroundColor: colors.onForest },
+  track: {
+    width: 50,
+    padding: 1,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.background,
+  },
+  trackOn: { borderColor: colors.primary, backgroundColor: colors.primary },
+  thumb: { width: 26, height: 26, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
+  thumbOn: { backgroundColor: colors.onForest },
 }));

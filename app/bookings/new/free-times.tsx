@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SIZES } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useGetAvailabilityQuery } from "@/lib/api/availability";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -40,7 +38,7 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
   function renderSlots(): ReactNode {
     if (!slots && query.error) {
       return (
-        <Notice tone="neutral" message="Free times didn’t load." action={{ label: "Retry", onPress: query.refetch }} />
+        <Notice tone="warning" message="Free times didn’t load." action={{ label: "Retry", onPress: query.refetch }} />
       );
     }
     if (!slots) {
@@ -62,17 +60,10 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
 
   return (
     <>
-      <View style={styles.header}>
-        <SectionLabel label="Free times" />
-        <Button
-          label="See all"
-          accessibilityLabel="See all free times"
-          variant="text"
-          size="inline"
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.button}
-        />
-      </View>
+      <SectionLabel
+        label="Free times"
+        action={{ label: "See all", accessibilityLabel: "See all free times", onPress: () => setIsSheetOpen(true) }}
+      />
       {renderSlots()}
       <Sheet title="Free times" isOpen={isSheetOpen} isContentDraggable={false} onClose={() => setIsSheetOpen(false)}>
         <StaffSlotPicker
@@ -85,13 +76,3 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    marginVertical: -SPACING.card,
-  },
-  button: { marginTop: SPACING.smallGap },
-});

@@ -5,7 +5,7 @@ import { ChoiceRow } from "@/components/ui/choice-row";
 import { FieldError } from "@/components/ui/field";
 import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
-import { SectionTitle } from "@/components/ui/section-title";
+import { SectionLabel } from "@/components/ui/section-title";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
 import { formatPrice } from "@/lib/format/price";
@@ -30,8 +30,8 @@ function ServiceChoices({ form, services }: { form: StaffForm; services: Service
 
   return (
     <>
-      <SectionTitle
-        title="Services offered"
+      <SectionLabel
+        label="Services offered"
         action={{
           label: areAllSelected ? "Clear" : "Select all",
           onPress: () => setSelected(listedIds, !areAllSelected),
