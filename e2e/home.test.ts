@@ -54,3 +54,15 @@ test("the poster shows the business's name as text, with its QR and booking code
   await expect(poster.getByRole("figure", { name: "QR code for booking" })).toBeVisible();
   await expect(poster.getByRole("definition")).toHaveText(business.bookingCode);
 });
+
+test("Home starts from the stored day if its requests fail", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: "Noor Haddad" } });
+  await openApp(page, salon.owner);
+  await page.waitForFunction((key) => key in localStorage, `dayleaf.calendar.2027-03-08.${salon.business.id}`);
+
+  await page.route("**/businesses/**", (route) => route.abort());
+  await page.reload();
+
+  await expect(getButton(page, /^Noor Haddad, Cut/)).toBeVisible();
+});
