@@ -95,9 +95,11 @@ test("days without bookings", async ({ page, server }) => {
 
   await createTimeOff(salon.owner, "2027-03-08 00:00", "2027-03-09 00:00");
   await openApp(page, salon.owner);
+  await page.getByText("Enjoy your day off").waitFor();
   await captureScreen(page, "home/day-off");
   await createClosedPeriod(salon, "2027-03-08", "2027-03-08");
   await openApp(page, salon.owner);
+  await page.getByText("Closed today").waitFor();
   await captureScreen(page, "home/closed");
 });
 

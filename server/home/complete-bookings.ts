@@ -16,9 +16,11 @@ export async function completeBookings(
   businessId: string,
   batch: BookingBatch,
 ): Promise<void> {
-  const member = await requireMember(context.db, user, businessId);
+  await requireMember(context.db, user, businessId);
 
   async function completeBatch(transaction: ScheduleTransaction): Promise<void> {
+    // `user` can have been removed from the team while waiting for the lock.
+    const member = await requireMember(transaction.db, user, businessId);
     const rows = await loadConfirmedBookings(transaction, batch, isVisibleBooking(member));
     const futureRow = rows.find(({ startAt }) => startAt > transaction.now);
     if (futureRow) {
