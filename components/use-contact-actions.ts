@@ -20,7 +20,7 @@ export function useContactActions(): ContactActions {
     async textPhone(phone, message = "") {
       // The composer rejects on Android without a default SMS app, and on iOS if sending fails.
       const result = await smsComposer.composeMessage(phone, message).catch((): SmsResult => {
-        showToast({ message: `The text wasn’t sent. The number is ${phone}.`, isError: true });
+        showToast({ message: "Your phone couldn’t send the text. Please try again.", isError: true });
         return "cancelled";
       });
       if (result === "unavailable")

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { showToast } from "@/components/ui/toast";
 import { useContactActions } from "@/components/use-contact-actions";
 import { useMembership } from "@/hooks/use-account";
 import { useConfirm } from "@/hooks/use-confirm";
@@ -51,11 +50,7 @@ export function useTextSender(): TextSender {
   async function sendText(text: DueText): Promise<void> {
     if (pendingTextId !== null) return;
     setPendingTextId(text.id);
-    try {
-      if (await composeText(text)) await recordSentText(text);
-    } catch {
-      showToast({ message: "Your phone couldn’t send the text. Please try again.", isError: true });
-    }
+    if (await composeText(text)) await recordSentText(text);
     setPendingTextId(null);
   }
 
