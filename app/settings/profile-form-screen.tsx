@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -29,7 +30,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): R
     // A phone's region can be one without a calling code, such as 001 (World), which the API would refuse.
     const phoneCountry = updateUserSchema.shape.phoneCountry.safeParse(DEVICE_LOCALE.country).data;
     await updateUser({ ...values, phoneCountry }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
@@ -20,7 +21,7 @@ export function ClientRemindersScreen({ navigation }: ScreenProps<"ClientReminde
 
   const submit = createSubmitHandler(form, async (values) => {
     await updateBusiness({ ...values, businessId: business.id }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   return (

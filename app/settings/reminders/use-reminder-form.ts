@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { useAccount } from "@/hooks/use-account";
 import { useUpdateUserMutation } from "@/lib/api/account";
@@ -19,7 +20,7 @@ export function useReminderForm(fieldName: keyof ReminderValues): {
 
   const submit = createSubmitHandler(form, async (values) => {
     await updateUser({ [fieldName]: values[fieldName] }).unwrap();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
   return { form, submit };
 }
