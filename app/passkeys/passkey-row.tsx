@@ -1,3 +1,4 @@
+import { formatISO } from "date-fns/formatISO";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -5,14 +6,12 @@ import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useDeletePasskeyMutation } from "@/lib/api/passkeys";
-import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDate } from "@/lib/format/date";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Passkey } from "@/shared/schemas/passkey";
 
-/** A passkey belongs to no business, so its dates are in the phone's time zone. */
+/** A passkey belongs to no business, so its dates are in the phone's zone, which the Intl polyfill may not know. */
 function formatDeviceDate(instant: string): string {
-  return formatDate(toLocalDate(Date.parse(instant), DEVICE_LOCALE.timeZone), "monthDayYear");
+  return formatDate(formatISO(instant, { representation: "date" }), "monthDayYear");
 }
 
 export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {
