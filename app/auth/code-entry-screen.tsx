@@ -13,6 +13,7 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from "@/shared/schemas
 import { OnboardingStep } from "./onboarding-layout";
 
 const RESEND_DELAY_SEC = 30;
+const SECURE_STORAGE_FAILURE_MESSAGE = "Your phone couldn’t save the sign-in. Send a new code and try again.";
 
 /** Counts down against the clock, because timers pause while the user is in their mail app. */
 function useResendCountdown(): { remainingSec: number; restart: () => void } {
@@ -35,6 +36,11 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  function showError(message: string): void {
+    setErrorMessage(message);
+    setCode("");
+  }
+
   async function handleChange(text: string): Promise<void> {
     if (verification.isLoading) return;
     const digits = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
@@ -43,9 +49,8 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
     if (digits.length < SIGN_IN_CODE_LENGTH) return;
 
     const { data, error } = await verifyCode({ email, code: digits });
-    if (data) return dispatch(startSession(data));
-    setErrorMessage(getErrorMessage(error));
-    setCode("");
+    if (!data) return showError(getErrorMessage(error));
+    await dispatch(startSession(data)).catch(() => showError(SECURE_STORAGE_FAILURE_MESSAGE));
   }
 
   async function resendCode(): Promise<void> {

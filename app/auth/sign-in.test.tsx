@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { agent } from "supertest";
+import { createFakeAdapters } from "@/dev/fake-adapters/create-fake-adapters";
 import { buildEmail, createSalon } from "@/dev/testing/fixtures";
 import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
 
-async function requestCode(roleLabel, email, typedEmail = email) {
-  await renderApp();
+async function requestCode(roleLabel, email, { typedEmail = email, adapters } = {}) {
+  await renderApp(undefined, { adapters });
   await pressButton(roleLabel);
   await enterText("Email", typedEmail);
   await pressButton("Send code");
@@ -26,7 +27,7 @@ it("shows an error under an incomplete email address", async () => {
 
 it("accepts an address with capitals and a code pasted with a space", async () => {
   const email = buildEmail();
-  const code = await requestCode(/^I book appointments/, email, ` ${email.toUpperCase()} `);
+  const code = await requestCode(/^I book appointments/, email, { typedEmail: ` ${email.toUpperCase()} ` });
 
   await enterText("Sign-in code", `${code.slice(0, 3)} ${code.slice(3)}`);
 
@@ -40,6 +41,16 @@ it("explains a wrong code and clears the boxes", async () => {
 
   expect(await screen.findByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
+});
+
+it("explains a failure of the phone's secure storage", async () => {
+  const secureStorage = { ...AsyncStorage, setItem: () => Promise.reject(new Error("keystore unavailable")) };
+  const adapters = { ...createFakeAdapters(), secureStorage };
+  const code = await requestCode(/^I book appointments/, buildEmail(), { adapters });
+
+  await enterText("Sign-in code", code);
+
+  expect(await screen.findByText(/^Your phone couldn’t save the sign-in/)).toBeOnTheScreen();
 });
 
 it.each([
