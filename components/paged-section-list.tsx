@@ -35,7 +35,7 @@ function PagingFooter({ hasNextPage, isFetching, isError, fetchNextPage }: Pagin
   return (
     <View style={styles.footer}>
       {isError && !isFetching ? (
-        <Notice tone="neutral" message="The rest didn’t load." action={{ label: "Retry", onPress: fetchNextPage }} />
+        <Notice tone="warning" message="The rest didn’t load." action={{ label: "Retry", onPress: fetchNextPage }} />
       ) : (
         <Skeleton>
           <SkeletonRows rowCount={2} />

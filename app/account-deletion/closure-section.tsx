@@ -17,7 +17,7 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
       <SectionLabel label={business.name} />
       <ListGroup>
         <ListRow
-          icon="file-download"
+          icon="ios-share"
           title="Export your records first"
           subtitle="Clients and bookings, as CSV files"
           onPress={() => setIsExportOpen(true)}

@@ -118,7 +118,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
           date={firstDate}
           columns={gridColumns}
           metrics={metrics}
-          missingDataLabel={status === "notCached" ? "Not saved" : "Not loaded"}
+          missingDataLabel={status === "notCached" ? "Offline" : "Not loaded"}
           onRefresh={calendar.refetch}
           onStaffPress={showWeek}
         />

@@ -4,6 +4,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { RowContent } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useMembership } from "@/hooks/use-account";
 import { formatCount } from "@/shared/format/text";
@@ -29,7 +30,6 @@ export function ClientRow({ client, subtitle, onPress }: ClientRowProps): ReactN
     >
       <RowContent
         title={client.name}
-        subtitle={secondLine}
         leading={<Avatar name={client.name} />}
         trailing={
           <View style={styles.trailing}>
@@ -38,9 +38,13 @@ export function ClientRow({ client, subtitle, onPress }: ClientRowProps): ReactN
             {!blockedLabel && !noShowLabel && <Icon name="chevron-right" color="textSecondary" />}
           </View>
         }
-      />
+      >
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          {secondLine}
+        </Text>
+      </RowContent>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: "flex-end", gap: 4 } });
+const styles = StyleSheet.create({ trailing: { alignItems: "flex-end", gap: 4, marginRight: -4 } });

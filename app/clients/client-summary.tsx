@@ -12,22 +12,12 @@ import { Text } from "@/components/ui/text";
 import { useContactActions } from "@/components/use-contact-actions";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { formatPrice } from "@/lib/format/price";
-import { getCurrencyDecimalCount } from "@/shared/input/price";
+import { formatRoundedTotal } from "@/lib/format/price";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
 import { TeamNoteCard } from "./team-note-card";
 
 export const PROFILE_AVATAR_SIZE = 76;
-
-const MAX_EXACT_SPENT_AMOUNT = 1000;
-
-/** Rounds a large total to whole units, so that it fits its tile. */
-function formatSpent(spentMinor: number, currency: string): string {
-  const minorPerUnit = 10 ** getCurrencyDecimalCount(currency);
-  const amount = spentMinor / minorPerUnit;
-  return formatPrice(amount > MAX_EXACT_SPENT_AMOUNT ? Math.round(amount) * minorPerUnit : spentMinor, currency);
-}
 
 /** The top of a profile: who the client is, how to reach them, their figures and the team's note. */
 export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
@@ -68,9 +58,9 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
         />
       )}
       <EqualColumns>
-        <StatTile value={String(client.visitCount)} label="Visits" />
-        <StatTile value={formatSpent(client.spentMinor, business.currency)} label="Spent" />
-        <StatTile value={String(client.noShowCount)} label="No-shows" />
+        <StatTile value={String(client.visitCount)} label={client.visitCount === 1 ? "Visit" : "Visits"} />
+        <StatTile value={formatRoundedTotal(client.spentMinor, business.currency)} label="Spent" />
+        <StatTile value={String(client.noShowCount)} label={client.noShowCount === 1 ? "No-show" : "No-shows"} />
       </EqualColumns>
       {role === "staff" && (
         <Text variant="caption" color="textSecondary" align="center">
@@ -82,7 +72,7 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
           <ListRow
             icon="edit-note"
             title="Add a note"
-            subtitle="Only your team sees it"
+            subtitle="Only your team sees this"
             onPress={() => navigation.navigate("ClientForm", { client, isNoteFocused: true })}
           />
         </ListGroup>

@@ -60,7 +60,7 @@ export function MergeClientScreen({ navigation, route }: ScreenProps<"MergeClien
   return (
     <Screen layout="fixed" header={<Header title="Merge clients" navigationButton="close" />}>
       <View style={[styles.search, query !== "" && styles.searchAboveResults]}>
-        <Text color="textSecondary" numberOfLines={3}>{`Who is the same person as ${client.name}?`}</Text>
+        <Text color="textSecondary" numberOfLines={3}>{`Which client is a duplicate of ${client.name}?`}</Text>
         <SearchInput
           label="Search for the duplicate"
           maxLength={MAX_CLIENT_QUERY_LENGTH}

@@ -12,8 +12,9 @@ import type { Booking } from "@/shared/schemas/booking";
 import type { ClientFlags } from "@/shared/schemas/home";
 import type { StaffRole } from "@/shared/schemas/staff";
 
-/** On a narrower screen, or with larger text, a trailing badge leaves too little room for the name. */
+/** A trailing badge leaves too little room on a narrower screen, with larger text, or for a longer name. */
 const MIN_TRAILING_BADGE_WIDTH = 375;
+const MAX_TRAILING_BADGE_NAME_LENGTH = 20;
 
 interface AgendaRowProps {
   booking: Booking;
@@ -39,13 +40,14 @@ export function AgendaRow({ booking, clientFlags, hasStarted, showsStaffName }: 
   const { business, role } = useMembership();
   const { width, fontScale } = useWindowDimensions();
   const duration = formatDuration(differenceInMinutes(booking.endAt, booking.startAt));
+  const isNameShort = (booking.clientName?.length ?? 0) <= MAX_TRAILING_BADGE_NAME_LENGTH;
   return (
     <BookingRow
       booking={booking}
       timeLabels={[formatTime(booking.startAt, business.timeZone), hasStarted ? "Started" : duration]}
       subtitle={showsStaffName ? undefined : booking.serviceName}
       badge={selectBadge(booking, clientFlags, role)}
-      isBadgeTrailing={width / fontScale >= MIN_TRAILING_BADGE_WIDTH}
+      isBadgeTrailing={isNameShort && width / fontScale >= MIN_TRAILING_BADGE_WIDTH}
       hasNote={Boolean(booking.note ?? booking.staffNote ?? clientFlags?.hasNote)}
       hasChevron={false}
       onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { ChipScroller } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { getRowLabel, ListRow } from "@/components/ui/list-row";
@@ -25,16 +26,18 @@ export function AttentionSection({ summary, isCompact }: AttentionSectionProps):
   if (isCompact) {
     return (
       <View style={styles.chips}>
-        {items.map((item) => (
-          <Touchable key={item.id} label={getRowLabel(item)} onPress={item.onPress} style={styles.target}>
-            <View style={styles.chip}>
-              <Icon name={item.icon} size={16} color="warning" />
-              <Text variant="label" color="warning">
-                {item.title}
-              </Text>
-            </View>
-          </Touchable>
-        ))}
+        <ChipScroller>
+          {items.map((item) => (
+            <Touchable key={item.id} label={getRowLabel(item)} onPress={item.onPress} style={styles.target}>
+              <View style={styles.chip}>
+                <Icon name={item.icon} size={16} color="warning" />
+                <Text variant="label" color="warning">
+                  {item.title}
+                </Text>
+              </View>
+            </Touchable>
+          ))}
+        </ChipScroller>
       </View>
     );
   }
@@ -51,7 +54,7 @@ export function AttentionSection({ summary, isCompact }: AttentionSectionProps):
 }
 
 const useStyles = defineStyles((colors) => ({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.smallGap, marginVertical: -4 },
+  chips: { marginVertical: -4 },
   target: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: 4 },
   chip: {
     flexDirection: "row",

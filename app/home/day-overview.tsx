@@ -3,7 +3,7 @@ import { EqualColumns } from "@/components/ui/equal-columns";
 import { StatTile } from "@/components/ui/stat-tile";
 import { useMembership } from "@/hooks/use-account";
 import { formatPercentage } from "@/lib/format/percentage";
-import { formatPrice } from "@/lib/format/price";
+import { formatRoundedTotal } from "@/lib/format/price";
 import { HeroCard } from "./hero-card";
 import { NextBookingCard } from "./next-booking-card";
 import type { DaySummary } from "./summarize-day";
@@ -20,7 +20,7 @@ export function DayOverview({ day, nowMs }: { day: DaySummary; nowMs: number }):
       )}
       <EqualColumns>
         <StatTile label={day.bookingCount === 1 ? "Booking" : "Bookings"} value={String(day.bookingCount)} />
-        <StatTile label="Expected" value={formatPrice(day.expectedMinor, currency)} />
+        <StatTile label="Expected" value={formatRoundedTotal(day.expectedMinor, currency)} />
         <StatTile label="Time booked" value={formatPercentage(day.bookedMin, day.workingMin)} />
       </EqualColumns>
     </>

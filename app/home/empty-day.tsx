@@ -13,7 +13,7 @@ export function EmptyDay({ day: { isClosed, workingMin } }: { day: DaySummary })
         title="No bookings today"
         message="Add one with the + button, or let clients book themselves."
         action={{
-          label: "Invite clients",
+          label: "Share with clients",
           icon: "qr-code-2",
           variant: "secondary",
           onPress: () => navigation.navigate("BookingCode"),

@@ -80,7 +80,7 @@ export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm"
       <ReasonCard control={control} name="reason" presets={REASON_PRESETS} />
       {savedRange && (
         <Button
-          label="Remove from closed days"
+          label="Delete closed days"
           variant="dangerText"
           requiresNetwork
           isDisabled={change.isPending}

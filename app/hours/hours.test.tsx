@@ -206,7 +206,7 @@ describe("closed days", () => {
     await renderBusinessRow(testBusiness, /^Closed days/);
 
     await pressButton(/^Mar 26 – 29/);
-    await pressButton("Remove from closed days");
+    await pressButton("Delete closed days");
     await pressButton("Reopen");
     await pressButton("Back");
 

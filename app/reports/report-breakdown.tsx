@@ -1,3 +1,4 @@
+import { minutesInHour } from "date-fns/constants";
 import type { ReactNode } from "react";
 import { StaffAvatar } from "@/components/staff-avatar";
 import { ListGroup } from "@/components/ui/list-group";
@@ -9,11 +10,19 @@ import { formatCount } from "@/shared/format/text";
 import type { Report, ReportStaffMember } from "@/shared/schemas/report";
 import { BreakdownRow } from "./breakdown-row";
 
+const MAX_EXACT_DURATION_MIN = 10 * minutesInHour;
+
+/** Rounds a long total to whole hours: `113 h` for 112 h 35 min. */
+function formatRoundedDuration(durationMin: number): string {
+  if (durationMin <= MAX_EXACT_DURATION_MIN) return formatDuration(durationMin);
+  return formatDuration(Math.round(durationMin / minutesInHour) * minutesInHour);
+}
+
 function describeBookedTime({ bookedMin, workingMin, isRemoved }: ReportStaffMember): string {
-  const duration = formatDuration(bookedMin);
+  const duration = formatRoundedDuration(bookedMin);
   if (isRemoved) return `${duration} · no longer on the team`;
   if (workingMin === 0) return `${duration} · no working hours`;
-  return `${formatPercentage(bookedMin, workingMin)} · ${duration} of ${formatDuration(workingMin)}`;
+  return `${formatPercentage(bookedMin, workingMin)} · ${duration} of ${formatRoundedDuration(workingMin)}`;
 }
 
 /** The figures per staff member and per service. */

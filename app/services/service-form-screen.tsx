@@ -115,7 +115,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
             <SwitchRow
               icon="inventory-2"
               title="Archived"
-              subtitle="Hidden from clients. Its bookings stay."
+              subtitle="Clients can’t book it. Existing bookings stay."
               isOn={archived.field.value ?? false}
               onChange={archived.field.onChange}
             />

@@ -89,7 +89,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
         )}
         {!detail && query.error && isOnline && (
           <Notice
-            tone="neutral"
+            tone="warning"
             message="The history and contact details didn’t load."
             action={{ label: "Retry", onPress: query.refetch }}
           />

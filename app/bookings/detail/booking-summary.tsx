@@ -6,6 +6,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { BOOKING_STATUSES } from "@/constants/booking-statuses";
+import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import type { IconName } from "@/constants/icon-name";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
@@ -40,7 +41,7 @@ function NoteRow({ icon, label, note }: { icon: IconName; label: string; note: s
 }
 
 export function BookingSummary({ booking, clientNote }: BookingSummaryProps): ReactNode {
-  const { timeZone } = useMembership().business;
+  const { timeZone, category } = useMembership().business;
   const today = useToday(timeZone);
   const { startAt, endAt, bufferMin, note, staffNote } = booking;
   const visits = useSeriesVisits(booking);
@@ -71,7 +72,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
         )}
       </ListRow>
       <ListRow
-        leading={<Icon name="spa" />}
+        leading={<Icon name={BUSINESS_CATEGORIES[category].icon} />}
         title={booking.serviceName}
         subtitle={serviceDetails.filter(Boolean).join(" · ")}
         trailing={<Text variant="bodyStrong">{formatPrice(booking.priceMinor, booking.currency)}</Text>}

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { BookingRow } from "@/components/booking-row";
 import { Button } from "@/components/ui/button";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { ListGroup } from "@/components/ui/list-group";
@@ -11,7 +12,6 @@ import { useCancelFollowingBookingsMutation } from "@/lib/api/series";
 import { formatDate } from "@/lib/format/date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
-import { formatStart } from "../format-start";
 import { NotifyClientSwitch } from "../notify-client-switch";
 import { useClientHasEmail } from "../use-client-has-email";
 import { useStaleBookingPrompt } from "../use-stale-booking-prompt";
@@ -33,7 +33,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
   const [includesFollowing, setIncludesFollowing] = useState(false);
   const [notifyClient, setNotifyClient] = useState(true);
 
-  const { id: bookingId, version, startAt, serviceName, clientName } = booking;
+  const { id: bookingId, version, startAt, clientName } = booking;
   const [sendCancellation, { isLoading }] = includesFollowing ? seriesCancellation : singleCancellation;
   const followingVisits = useSeriesVisits(booking).filter(
     (visit) => visit.status === "confirmed" && visit.startAt > startAt,
@@ -58,8 +58,11 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
         Cancel this booking?
       </Text>
       <Text color="textSecondary">
-        {`${serviceName} for ${clientName ?? "a walk-in"} on ${formatStart(startAt, timeZone)} comes off the calendar, and the time can be booked again. This can’t be undone.`}
+        It comes off the calendar, and the time can be booked again. This can’t be undone.
       </Text>
+      <ListGroup>
+        <BookingRow booking={booking} />
+      </ListGroup>
       {lastVisit && (
         <ListGroup>
           <ChoiceRow

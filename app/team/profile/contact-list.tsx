@@ -22,8 +22,8 @@ export function ContactList({ staffMember: { name, phone, email } }: { staffMemb
             subtitle={formatPhone(phone, country)}
             trailing={
               <>
-                <IconButton icon="sms" label={`Text ${name}`} iconSize={20} onPress={() => textPhone(phone)} />
                 <IconButton icon="call" label={`Call ${name}`} iconSize={20} onPress={() => callPhone(phone)} />
+                <IconButton icon="sms" label={`Text ${name}`} iconSize={20} onPress={() => textPhone(phone)} />
               </>
             }
           />

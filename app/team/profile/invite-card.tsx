@@ -62,6 +62,9 @@ export function InviteCard({ staffMember }: { staffMember: StaffMember }): React
       </View>
       {getStaffStatus(staffMember) !== "accountDeleted" && (
         <EqualColumns>
+          {staffMember.email !== null && (
+            <Button label="Resend invite" size="compact" requiresNetwork isPending={isLoading} onPress={handleResend} />
+          )}
           <Button
             label={staffMember.email ? "Change email" : "Add email"}
             variant="secondary"
@@ -69,9 +72,6 @@ export function InviteCard({ staffMember }: { staffMember: StaffMember }): React
             requiresNetwork
             onPress={() => navigation.navigate("StaffContactForm", { staffMember })}
           />
-          {staffMember.email !== null && (
-            <Button label="Resend invite" size="compact" requiresNetwork isPending={isLoading} onPress={handleResend} />
-          )}
         </EqualColumns>
       )}
     </Card>

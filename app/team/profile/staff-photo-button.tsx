@@ -70,7 +70,7 @@ export function StaffPhotoButton({ staffMember }: { staffMember: StaffMember }):
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Photo">
         <Text color="textSecondary">Clients see it when they book.</Text>
         <Button label="Choose another photo" icon="photo-library" requiresNetwork onPress={choosePhoto} />
-        <Button label="Remove photo" variant="danger" requiresNetwork onPress={removePhoto} />
+        <Button label="Remove photo" variant="dangerText" requiresNetwork onPress={removePhoto} />
       </Sheet>
     </>
   );
