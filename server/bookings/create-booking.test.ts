@@ -199,6 +199,19 @@ describe("an Idempotency-Key", () => {
     expect(second.body.error).toMatchObject({ code: "idempotency_conflict", details: { bookings: [first.body] } });
   });
 
+  it("books only one of two businesses that receive it simultaneously", async () => {
+    const [salons, client] = [[await createSalon(server), await createSalon(server)], await createUser(server)];
+
+    const responses = await Promise.all(
+      salons.map((salon) => requestWithKey(client, buildBookingInput(salon, "2027-03-09 09:00"))),
+    );
+
+    expect(responses.map(({ body }) => body.error?.code ?? body.status).sort()).toEqual([
+      "confirmed",
+      "idempotency_conflict",
+    ]);
+  });
+
   it("is separate for each user", async () => {
     const salon = await createSalon(server);
     await requestWithKey(await createUser(server), buildBookingInput(salon, "2027-03-09 09:00"));

@@ -7,13 +7,15 @@ import { runScheduleTransaction, type ScheduleTransaction } from "@/server/sched
 import { getServiceOffer } from "@/server/services/queries";
 import type { Booking } from "@/shared/schemas/booking";
 import type { CreateBookingInput } from "@/shared/schemas/booking-input";
-import { loadVisibleBooking, rejectStaffOnlyFields } from "./booking-access";
+import { rejectStaffOnlyFields } from "./booking-access";
 import { buildBookingTimes } from "./booking-times";
 import { createBookingOnce } from "./idempotency";
 import { listCandidateStaffIds } from "./list-candidate-staff-ids";
+import { loadBooking, loadNamedBookingRow } from "./queries";
 import { recordBookingChanges } from "./record-booking-changes";
 import { resolveChosenClientId, resolveOwnClientId } from "./resolve-client";
 import { selectFreeStaffMember } from "./select-free-staff-member";
+import { omitStaffNote, serializeBooking } from "./serialize-booking";
 import { insertBookingRow } from "./write-booking-row";
 
 /** Returns the membership of `user` if they book as staff, or undefined if they book as a client. */
@@ -60,7 +62,9 @@ async function bookSlot(transaction: ScheduleTransaction, user: UserRow, input: 
   });
   const changes = [{ before: null, after: booking }];
   await recordBookingChanges(transaction, { type: "created", changes, actorId: user.id, notifyClient });
-  return loadVisibleBooking(db, { booking, business, member });
+  if (member) return loadBooking(db, business, booking.id);
+  // A client can book only inside working hours, so no schedule is needed to derive `isOutsideHours`.
+  return omitStaffNote(serializeBooking(await loadNamedBookingRow(db, booking.id), []));
 }
 
 export async function createBooking(

@@ -27,8 +27,22 @@ const getInsertKeyQuery = definePreparedQuery((db) =>
   db
     .insert(idempotencyKeys)
     .values(buildPlaceholders("userId", "key", "requestHash", "bookingId"))
+    .onConflictDoNothing()
     .prepare("insert_idempotency_key"),
 );
+
+type KeyValues = Omit<typeof idempotencyKeys.$inferSelect, "bookingId">;
+
+/** Returns the booking of an earlier request with the same key, or throws if that request had another body. */
+async function findEarlierBooking(db: Database, user: UserRow, values: KeyValues): Promise<Booking | undefined> {
+  const [earlierRequest] = await getKeyQuery(db).execute(values);
+  if (!earlierRequest) return undefined;
+  const booking = await loadVisibleBooking(db, await requireBookingAccess(db, user, earlierRequest.bookingId));
+  if (earlierRequest.requestHash === values.requestHash) return booking;
+  throw new ConflictError("idempotency_conflict", `Idempotency-Key ${values.key} was used with another body`, [
+    booking,
+  ]);
+}
 
 /** Runs `createBooking` unless the user has sent `idempotencyKey` before, in which case it returns that booking. */
 export async function createBookingOnce(
@@ -38,20 +52,14 @@ export async function createBookingOnce(
 ): Promise<Booking> {
   if (key === undefined) return createBooking();
 
-  // The business lock does not serialize one key that is sent to two businesses.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${user.id}), hashtext(${key}))`);
   const requestHash = createHash("sha256").update(JSON.stringify(input)).digest("base64url");
-  const [previous] = await getKeyQuery(transaction).execute({ userId: user.id, key });
-  if (previous) {
-    const booking = await loadVisibleBooking(
-      transaction,
-      await requireBookingAccess(transaction, user, previous.bookingId),
-    );
-    if (previous.requestHash === requestHash) return booking;
-    throw new ConflictError("idempotency_conflict", `Idempotency-Key ${key} was used with a different body`, [booking]);
-  }
+  const values = { userId: user.id, key, requestHash };
+  const earlierBooking = await findEarlierBooking(transaction, user, values);
+  if (earlierBooking) return earlierBooking;
 
   const booking = await createBooking();
-  await getInsertKeyQuery(transaction).execute({ userId: user.id, key, requestHash, bookingId: booking.id });
+  const { rowCount } = await getInsertKeyQuery(transaction).execute({ ...values, bookingId: booking.id });
+  // A simultaneous request to another business has taken the key. Its body differs, so this throws and rolls back.
+  if (rowCount === 0) await findEarlierBooking(transaction, user, values);
   return booking;
 }

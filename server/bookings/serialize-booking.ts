@@ -12,10 +12,26 @@ export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffCol
 
 /** Returns the booking as the team sees it. `schedules` must cover its dates if it is confirmed. */
 export function serializeBooking(row: NamedBookingRow, schedules: WorkSchedule[]): Booking {
-  const { occupiedUntil, isClientErased, ...fields } = row;
   const schedule = schedules.find(({ staffId }) => staffId === row.staffId);
   return {
-    ...fields,
+    id: row.id,
+    businessId: row.businessId,
+    serviceId: row.serviceId,
+    serviceName: row.serviceName,
+    staffId: row.staffId,
+    staffName: row.staffName,
+    staffColour: row.staffColour,
+    clientId: row.clientId,
+    clientName: row.clientName,
+    seriesId: row.seriesId,
+    bufferMin: row.bufferMin,
+    priceMinor: row.priceMinor,
+    currency: row.currency,
+    status: row.status,
+    source: row.source,
+    note: row.note,
+    staffNote: row.staffNote,
+    version: row.version,
     startAt: row.startAt.toISOString(),
     endAt: row.endAt.toISOString(),
     createdAt: row.createdAt.toISOString(),

@@ -5,6 +5,7 @@ import { MAX_OCCUPIED_MIN, namedBookingColumns } from "@/server/bookings/queries
 import type { NamedBookingRow } from "@/server/bookings/serialize-booking";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { Interval } from "@/shared/scheduling/interval";
 
 const getBookingsQuery = definePreparedQuery((db) =>
@@ -13,7 +14,7 @@ const getBookingsQuery = definePreparedQuery((db) =>
     .from(bookings)
     .where(
       and(
-        sql`${bookings.staffId} = any(${sql.placeholder("staffIds")})`,
+        matchesAnyId(bookings.staffId, "staffIds"),
         gt(bookings.startAt, sql.placeholder("earliestStart")),
         lt(bookings.startAt, sql.placeholder("until")),
         gt(bookings.occupiedUntil, sql.placeholder("from")),
@@ -30,7 +31,7 @@ const getTimeOffQuery = definePreparedQuery((db) =>
     .from(timeOff)
     .where(
       and(
-        sql`${timeOff.staffId} = any(${sql.placeholder("staffIds")})`,
+        matchesAnyId(timeOff.staffId, "staffIds"),
         lt(timeOff.startAt, sql.placeholder("until")),
         gt(timeOff.endAt, sql.placeholder("from")),
       ),

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { sessions } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { matchesAnyId } from "@/server/db/matches-any-id";
 
 /** The changes that one session may be told about. */
 export interface Subscription {
@@ -27,7 +28,7 @@ const getSubscriptionsQuery = definePreparedQuery((db) =>
       )`,
     })
     .from(sessions)
-    .where(sql`${sessions.id} = any(${sql.placeholder("sessionIds")})`)
+    .where(matchesAnyId(sessions.id, "sessionIds"))
     .prepare("live_subscriptions"),
 );
 

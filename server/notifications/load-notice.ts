@@ -4,6 +4,7 @@ import { actorName } from "@/server/bookings/actor-name";
 import { bookingClientName } from "@/server/bookings/queries";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { BookingEventType, BookingSnapshot } from "@/shared/schemas/booking";
 
 /** A booking as a message describes it. */
@@ -59,7 +60,7 @@ const getEventsQuery = definePreparedQuery((db) =>
     .from(bookingEvents)
     .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
     .innerJoin(businesses, eq(businesses.id, bookings.businessId))
-    .where(sql`${bookingEvents.id} = any(${sql.placeholder("eventIds")})`)
+    .where(matchesAnyId(bookingEvents.id, "eventIds"))
     .orderBy(sql`after->>'startAt'`)
     .prepare("notice_events"),
 );

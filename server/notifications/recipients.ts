@@ -2,6 +2,7 @@ import { and, eq, isNotNull, isNull, or, sql } from "drizzle-orm";
 import { clients, staffMembers, users } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { ReminderChannel } from "@/shared/schemas/reminder";
 import type { StaffRole } from "@/shared/schemas/staff";
 
@@ -30,7 +31,7 @@ const getTeamRecipientsQuery = definePreparedQuery((db) =>
     .where(
       and(
         eq(staffMembers.businessId, sql.placeholder("businessId")),
-        or(eq(staffMembers.role, "owner"), sql`${staffMembers.id} = any(${sql.placeholder("staffIds")})`),
+        or(eq(staffMembers.role, "owner"), matchesAnyId(staffMembers.id, "staffIds")),
         isNotNull(staffMembers.userId),
         isNull(staffMembers.removedAt),
       ),
@@ -51,7 +52,7 @@ const getClientRecipientsQuery = definePreparedQuery((db) =>
     })
     .from(clients)
     .leftJoin(users, eq(users.id, clients.userId))
-    .where(sql`${clients.id} = any(${sql.placeholder("clientIds")})`)
+    .where(matchesAnyId(clients.id, "clientIds"))
     .prepare("client_recipients"),
 );
 

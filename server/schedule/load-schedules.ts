@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import { staffMembers } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { Interval } from "@/shared/scheduling/interval";
 import { addDaysToDate, type DateRange, type LocalDate } from "@/shared/scheduling/local-date";
 import type { ScheduledBooking, StaffSchedule, WorkSchedule } from "@/shared/scheduling/schedule";
@@ -60,7 +61,7 @@ const staffScheduleColumns = {
   ))`,
 };
 
-const hasRequestedId = sql`${staffMembers.id} = any(${sql.placeholder("staffIds")})`;
+const hasRequestedId = matchesAnyId(staffMembers.id, "staffIds");
 
 const getWorkSchedulesQuery = definePreparedQuery((db) =>
   db
