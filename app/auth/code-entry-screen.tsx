@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { Button } from "@/components/ui/button";
 import { CodeInput } from "@/components/ui/code-input";
 import { FieldError } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
+import { SPACING } from "@/constants/theme";
 import { useAppDispatch } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/api/api-error";
 import { useRequestCodeMutation, useVerifyCodeMutation } from "@/lib/api/auth";
@@ -61,6 +63,7 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
     showToast({ message: "A new code is on its way." });
   }
 
+  const isPending = verification.isLoading || resending.isLoading;
   return (
     <OnboardingStep
       title="Check your email"
@@ -83,14 +86,17 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
         autoFocus
       />
       <FieldError message={errorMessage} />
-      <Button
-        variant="text"
-        size="compact"
-        label={remainingSec > 0 ? `Send a new code in 0:${String(remainingSec).padStart(2, "0")}` : "Send a new code"}
-        isDisabled={remainingSec > 0}
-        isPending={verification.isLoading || resending.isLoading}
-        onPress={resendCode}
-      />
+      {remainingSec > 0 && !isPending ? (
+        <Text
+          color="textSecondary"
+          align="center"
+          style={styles.countdown}
+        >{`Send a new code in 0:${String(remainingSec).padStart(2, "0")}`}</Text>
+      ) : (
+        <Button variant="text" size="compact" label="Send a new code" isPending={isPending} onPress={resendCode} />
+      )}
     </OnboardingStep>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: SPACING.gap } });

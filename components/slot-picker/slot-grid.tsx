@@ -130,7 +130,7 @@ const useStyles = defineStyles((colors) => ({
     justifyContent: "center",
     borderWidth: 1,
     borderRadius: RADII.input,
-    borderColor: colors.divider,
+    borderColor: colors.chipBorder,
     backgroundColor: colors.card,
   },
   currentSlot: { borderColor: colors.fill, backgroundColor: colors.fill },

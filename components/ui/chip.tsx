@@ -99,7 +99,7 @@ const useStyles = defineStyles((colors) => ({
     paddingHorizontal: SPACING.card,
     borderWidth: 1,
     borderRadius: RADII.pill,
-    borderColor: colors.divider,
+    borderColor: colors.chipBorder,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -29,7 +29,7 @@ export function IconButton({
       label={label}
       onPress={() => onPress()}
       disabled={!isEnabled}
-      style={[styles.button, { backgroundColor }, !isEnabled && !backgroundColor && styles.disabled, style]}
+      style={[styles.button, { backgroundColor }, !isEnabled && styles.disabled, style]}
     >
       <Icon name={icon} size={iconSize} color={foreground} />
     </Touchable>
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.5 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { SIZES } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { defineStyles } from "@/hooks/use-theme";
 import { Notice } from "./notice";
@@ -10,9 +11,14 @@ export function OfflineBanner({ message = "Reconnect to make changes." }: { mess
   if (isOnline) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.banner}>
-      <Notice tone="warning" icon="cloud-off" title="You’re offline." message={message} />
+      <View style={styles.content}>
+        <Notice tone="warning" icon="cloud-off" title="You’re offline." message={message} />
+      </View>
     </View>
   );
 }
 
-const useStyles = defineStyles((colors) => ({ banner: { paddingHorizontal: 6, backgroundColor: colors.warningFill } }));
+const useStyles = defineStyles((colors) => ({
+  banner: { alignItems: "center", backgroundColor: colors.warningFill },
+  content: { width: "100%", maxWidth: SIZES.maxContentWidth, paddingHorizontal: 6 },
+}));
