@@ -7,6 +7,7 @@ import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
 import { PhoneField } from "@/components/form/phone-field";
 import { TextField } from "@/components/form/text-field";
+import { Card } from "@/components/ui/card";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
@@ -34,27 +35,29 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): R
   });
 
   return (
-    <Screen header={<FormHeader title="Profile" formState={form.formState} onSave={submit} />}>
-      <TextField
-        control={form.control}
-        name="name"
-        label="Full name"
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("phone")}
-      />
-      <PhoneField
-        control={form.control}
-        name="phone"
-        label="Phone"
-        hint="Optional. The places you book with see it, so they can reach you."
-        country={DEVICE_LOCALE.country}
-        autoComplete="tel"
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+    <Screen header={<FormHeader title="Your profile" formState={form.formState} onSave={submit} />}>
+      <Card>
+        <TextField
+          control={form.control}
+          name="name"
+          label="Full name"
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("phone")}
+        />
+        <PhoneField
+          control={form.control}
+          name="phone"
+          label="Phone (optional)"
+          hint="The places you book with see it, so they can reach you."
+          country={DEVICE_LOCALE.country}
+          autoComplete="tel"
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+      </Card>
       <ListGroup>
         <ListRow
           icon="mail-outline"

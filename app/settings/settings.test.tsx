@@ -38,7 +38,7 @@ describe("the profile", () => {
     await renderClientSettings(user);
 
     await pressButton(/^Profile/);
-    await enterText("Phone", "5035550142");
+    await enterText("Phone (optional)", "5035550142");
     await pressButton("Save");
 
     await waitFor(async () => expect((await readBody(user.api.get("/me"))).user.phone).toBe("+15035550142"));
@@ -48,7 +48,7 @@ describe("the profile", () => {
     await renderClientSettings(await createUser(server));
 
     await pressButton(/^Profile/);
-    await enterText("Phone", "503");
+    await enterText("Phone (optional)", "503");
     await pressButton("Save");
 
     expect(await screen.findByText("Enter a full phone number, with its area code")).toBeOnTheScreen();

@@ -19,7 +19,7 @@ test("a client's settings", async ({ page, server }) => {
   await page.getByRole("switch", { name: "Text message (SMS)" }).tap();
   await captureScreen(page, "settings/reminder-channels");
   await getButton(page, "Add number").tap();
-  await getTextbox(page, "Phone").fill("5035550142");
+  await getTextbox(page, "Phone (optional)").fill("5035550142");
   await captureScreen(page, "settings/profile");
 });
 
