@@ -87,11 +87,9 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
       />
       <FieldError message={errorMessage} />
       {remainingSec > 0 && !isPending ? (
-        <Text
-          color="textSecondary"
-          align="center"
-          style={styles.countdown}
-        >{`Send a new code in 0:${String(remainingSec).padStart(2, "0")}`}</Text>
+        <Text color="textSecondary" align="center" style={styles.countdown}>
+          {`Send a new code in 0:${String(remainingSec).padStart(2, "0")}`}
+        </Text>
       ) : (
         <Button variant="text" size="compact" label="Send a new code" isPending={isPending} onPress={resendCode} />
       )}

@@ -6,8 +6,8 @@ import { Chip, type ChipProps } from "./chip";
 import { MAX_FONT_SCALE } from "./text";
 
 const GAP = 6;
-const CHARACTER_WIDTH = 7;
-const LABEL_MARGIN = 17;
+const CHARACTER_WIDTH = 6.2;
+const LABEL_MARGIN = 18;
 
 /** Estimates how many chips fit across a card. Measuring instead would rearrange them after the first frame. */
 function getMaxRowLength(chips: ChipProps[], windowWidth: number, fontScale: number): number {
@@ -36,5 +36,5 @@ export function ChipGrid({ chips }: { chips: ChipProps[] }): ReactNode {
 const styles = StyleSheet.create({
   grid: { gap: GAP },
   row: { flexDirection: "row", gap: GAP },
-  chip: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
+  chip: { flex: 1, minWidth: 0, maxWidth: "100%", paddingHorizontal: 0 },
 });

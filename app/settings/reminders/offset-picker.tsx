@@ -1,8 +1,9 @@
+import { minutesInHour } from "date-fns/constants";
 import { useState, type ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { ChipGrid } from "@/components/ui/chip-grid";
 import { Text } from "@/components/ui/text";
-import { formatLongDuration } from "@/shared/format/duration";
+import { formatDuration, formatLongDuration } from "@/shared/format/duration";
 import { MAX_REMINDER_OFFSET_COUNT } from "@/shared/schemas/reminder";
 import { summarizeOffsets } from "./reminder-summaries";
 
@@ -36,7 +37,7 @@ export function OffsetPicker({ offsetsMin, onChange }: OffsetPickerProps): React
       <ChipGrid
         chips={optionsMin.map((offsetMin) => ({
           role: "checkbox",
-          label: formatLongDuration(offsetMin),
+          label: offsetMin < minutesInHour ? formatDuration(offsetMin) : formatLongDuration(offsetMin),
           accessibilityLabel: summarizeOffsets([offsetMin]),
           isSelected: offsetsMin.includes(offsetMin),
           isDisabled: isAtLimit && !offsetsMin.includes(offsetMin),
