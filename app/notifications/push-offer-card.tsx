@@ -9,7 +9,7 @@ const OFFER_TEXTS = {
     message: "Get a notification the moment a client books, moves or cancels.",
   },
   client: {
-    title: "Want a reminder?",
+    title: "Reminders on this phone",
     message: "Get a notification before your appointment, and if anything changes.",
   },
 };
