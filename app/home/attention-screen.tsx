@@ -1,5 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { useCallback, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { BookingRow } from "@/components/booking-row";
 import { PagedSectionList } from "@/components/paged-section-list";
@@ -8,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
+import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { useListAttentionBookingsQuery } from "@/lib/api/home";
@@ -18,6 +20,7 @@ import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { OUTSIDE_HOURS_DAY_COUNT } from "@/shared/schemas/home";
 import { CompleteAllButton } from "./complete-all-button";
+import { ReassignmentLinks } from "./reassignment-links";
 
 const SCREEN_TEXTS = {
   unmarked: {
@@ -36,7 +39,8 @@ const SCREEN_TEXTS = {
 
 export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeedingAttention">): ReactNode {
   const { reason } = route.params;
-  const { id: businessId, timeZone } = useMembership().business;
+  const { business, role } = useMembership();
+  const { id: businessId, timeZone } = business;
   const today = useToday(timeZone);
   const query = useListAttentionBookingsQuery({ businessId, reason }, { refetchOnMountOrArgChange: true });
   const list = query.currentData;
@@ -75,7 +79,12 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
     >
       <PagedSectionList
         items={list.items}
-        header={<Notice message={list.hasMore ? `${hint} ${overflowHint}` : hint} />}
+        header={
+          <View style={styles.header}>
+            <Notice message={list.hasMore ? `${hint} ${overflowHint}` : hint} />
+            {reason === "outside_hours" && role === "owner" && <ReassignmentLinks bookings={list.items} />}
+          </View>
+        }
         getSectionLabel={getDateLabel}
         onRefresh={query.refetch}
         renderRow={(booking) => (
@@ -92,3 +101,5 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: SPACING.gap } });

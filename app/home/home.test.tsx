@@ -101,6 +101,23 @@ describe("bookings that need attention", () => {
     expect(await screen.findByLabelText("Walk-in, Cut · Ana, 6:00 PM, 30 min")).toBeOnTheScreen();
   });
 
+  it("reassigns only the bookings of a staff member's time off", async () => {
+    const salon = await createSalon(server);
+    const employee = await createEmployee(salon);
+    await createTimeOff(employee, "2027-03-09 00:00", "2027-03-10 00:00");
+    for (const berlinTime of ["2027-03-09 10:00", "2027-03-09 11:00", "2027-03-10 10:00"]) {
+      await createStaffBooking(salon, berlinTime, { staffId: employee.staffId, allowOutsideHours: true });
+    }
+    await renderApp(salon.owner);
+
+    await pressButton(/^2 outside hours/);
+    await pressButton(/^Ben can’t be there/);
+    await pressButton("Reassign all");
+    await pressButton("Reassign");
+
+    expect(await screen.findByText("2 bookings reassigned.")).toBeOnTheScreen();
+  });
+
   it("explains why none were marked if one has just changed", async () => {
     const salon = await createSalon(server);
     const booking = await createStaffBooking(salon, "2027-03-01 09:00");

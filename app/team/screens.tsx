@@ -5,7 +5,7 @@ import { ContactFormScreen } from "./forms/contact-form-screen";
 import { StaffFormScreen } from "./forms/staff-form-screen";
 import { StaffServicesScreen } from "./forms/staff-services-screen";
 import { StaffProfileScreen } from "./profile/staff-profile-screen";
-import { ReassignBookingsScreen } from "./reassignment/reassign-bookings-screen";
+import { ReassignBookingsScreen, type ReassignmentScope } from "./reassignment/reassign-bookings-screen";
 import { TeamScreen } from "./team-screen";
 
 export type TeamParamList = {
@@ -17,7 +17,7 @@ export type TeamParamList = {
   StaffContactForm: { staffMember: StaffMember };
   StaffServices: { staffMember: StaffMember; serviceIds: string[] };
   /** With `isRemoving`, the screen offers to remove the staff member once no booking is left. */
-  ReassignBookings: { staffId: string; isRemoving?: boolean };
+  ReassignBookings: { staffId: string; isRemoving?: boolean; scope?: ReassignmentScope };
 };
 
 export const TEAM_SCREENS = (

@@ -4,13 +4,13 @@ import { EmptyState } from "@/components/ui/empty-state";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { useStaffRemoval } from "../use-staff-removal";
 
-export function NoBookingsState(): ReactNode {
+export function NoBookingsState({ title }: { title: string }): ReactNode {
   const navigation = useNavigation();
   return (
     <EmptyState
       shape="calendar"
       icon="check"
-      title="No upcoming bookings"
+      title={title}
       message="There’s nothing to reassign or cancel."
       action={{ label: "Done", variant: "secondary", onPress: navigation.goBack }}
     />

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { EqualColumns } from "@/components/ui/equal-columns";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/theme";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
 import { getShortName } from "@/shared/format/text";
@@ -17,6 +18,15 @@ import { NoBookingsState, ReadyToRemoveState } from "./no-bookings-state";
 import { ReassignSheet } from "./reassign-sheet";
 import { ReassignableBookingList } from "./reassignable-booking-list";
 import { useBookingBatchActions } from "./use-booking-batch-actions";
+
+/** `outsideHours` limits the list and its batch actions to the bookings that time off or changed hours affect. */
+export type ReassignmentScope = "outsideHours" | "all";
+
+const SCOPE_OPTIONS = [
+  { value: "outsideHours", label: "Outside hours" },
+  { value: "all", label: "All upcoming" },
+] as const;
+const EMPTY_TITLES = { outsideHours: "No bookings outside hours", all: "No upcoming bookings" };
 
 function getInstructions(leavingMember: StaffMember | undefined): string {
   if (!leavingMember) return "Tap a booking to give it to a colleague or cancel it.";
@@ -31,19 +41,28 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
   const staffMember = useStaffMemberQuery(staffId).currentData;
   const bookingsQuery = useListReassignableBookingsQuery(staffId);
   const actions = useBookingBatchActions(staffId);
+  const [scope, setScope] = useState(route.params.scope ?? "all");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [selectedBookings, setSelectedBookings] = useState<ReassignableBooking[]>([]);
 
-  const bookings = bookingsQuery.currentData?.items ?? [];
+  const allBookings = bookingsQuery.currentData?.items ?? [];
+  const outsideHoursBookings = allBookings.filter(({ isOutsideHours }) => isOutsideHours);
+  const bookings = scope === "all" ? allBookings : outsideHoursBookings;
   const isLeaving = staffMember && (isRemoving || getStaffStatus(staffMember) === "accountDeleted");
   const leavingMember = isLeaving ? staffMember : undefined;
+  const hasScopeControl = scope === "outsideHours" || (!leavingMember && outsideHoursBookings.length > 0);
 
   function openSheet(selection: ReassignableBooking[]): void {
     setSelectedBookings(selection);
     setIsSheetOpen(true);
   }
 
-  const emptyState = leavingMember ? <ReadyToRemoveState staffMember={leavingMember} /> : <NoBookingsState />;
+  const emptyState =
+    leavingMember && scope === "all" ? (
+      <ReadyToRemoveState staffMember={leavingMember} />
+    ) : (
+      <NoBookingsState title={EMPTY_TITLES[scope]} />
+    );
   const footer = bookings.length > 1 && (
     <EqualColumns>
       <Button
@@ -60,6 +79,9 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
   return (
     <Screen layout="fixed" header={<Header title="Reassign bookings" />} footer={footer}>
       <View style={styles.content}>
+        {hasScopeControl && (
+          <SegmentedControl label="Bookings" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+        )}
         <QueryContent query={bookingsQuery}>
           {({ totalCount }) =>
             bookings.length === 0 ? (
@@ -67,7 +89,7 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
             ) : (
               <ReassignableBookingList
                 bookings={bookings}
-                totalCount={totalCount}
+                totalCount={scope === "all" ? totalCount : bookings.length}
                 instructions={getInstructions(leavingMember)}
                 onPressBooking={(booking) => openSheet([booking])}
                 onRefresh={bookingsQuery.refetch}
@@ -87,4 +109,4 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1, paddingHorizontal: SPACING.page } });
+const styles = StyleSheet.create({ content: { flex: 1, gap: SPACING.smallGap, paddingHorizontal: SPACING.page } });

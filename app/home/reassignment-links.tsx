@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { useMembership } from "@/hooks/use-account";
+import { getShortName } from "@/shared/format/text";
+import type { Booking } from "@/shared/schemas/booking";
+
+/** One row for each staff member in `bookings`, which are outside hours. Only an owner can reassign. */
+export function ReassignmentLinks({ bookings }: { bookings: Booking[] }): ReactNode {
+  const navigation = useNavigation();
+  const { staffId: ownStaffId } = useMembership();
+  const staffNameById = new Map(bookings.map(({ staffId, staffName }) => [staffId, staffName]));
+
+  return (
+    <ListGroup>
+      {[...staffNameById].map(([staffId, staffName]) => (
+        <ListRow
+          key={staffId}
+          icon="swap-horiz"
+          title={staffId === ownStaffId ? "Can’t be there?" : `${getShortName(staffName)} can’t be there?`}
+          subtitle="Reassign or cancel these together"
+          onPress={() => navigation.navigate("ReassignBookings", { staffId, scope: "outsideHours" })}
+        />
+      ))}
+    </ListGroup>
+  );
+}
