@@ -75,7 +75,7 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
         </Card>
         {clientName !== null && affectsClient && (
           <ListGroup>
-            <NotifyClientField clientName={clientName} />
+            <NotifyClientField clientName={clientName} bookedClientId={booking.clientId} />
           </ListGroup>
         )}
       </Screen>

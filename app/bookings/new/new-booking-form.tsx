@@ -52,7 +52,7 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
   const { timeZone, currency } = useMembership().business;
   const submitBooking = useBookingCreation();
   const [serviceId, setServiceId] = useState(params.serviceId);
-  const selectedService = services.find(({ id }) => id === serviceId);
+  const selectedService = services.length === 1 ? services[0] : services.find(({ id }) => id === serviceId);
   // Until a service is selected, a time counts as free if any service fits.
   const baseService = selectedService ?? findShortestService(services);
 

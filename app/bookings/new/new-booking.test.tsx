@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { createClient } from "@/dev/testing/client-fixtures";
 import { createBusiness, createEmployee, createSalon, createService, createStaffBooking } from "@/dev/testing/fixtures";
 import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
 
@@ -27,6 +28,30 @@ it("names the buffer if only that does not fit", async () => {
   await renderNewBooking(salon.owner);
 
   expect(await screen.findByText("No room for its 10 min buffer")).toBeOnTheScreen();
+});
+
+it("preselects a business's only service", async () => {
+  await renderNewBooking((await createSalon(server)).owner);
+
+  expect(await screen.findByRole("radio", { name: /^Cut/ })).toBeChecked();
+});
+
+it("warns that a new client without an email address gets no message", async () => {
+  await renderNewBooking((await createSalon(server)).owner);
+
+  await pressButton("New client");
+
+  expect(await screen.findByText(/^No email saved/)).toBeOnTheScreen();
+});
+
+it("warns that a stored client without an email address gets no message", async () => {
+  const salon = await createSalon(server);
+  await createClient(salon, { name: "Tom Reyes", email: null });
+  await renderNewBooking(salon.owner);
+
+  await pressControl("radio", "Tom Reyes");
+
+  expect(await screen.findByText(/^No email saved/)).toBeOnTheScreen();
 });
 
 it("proposes the next time at which the selected service fits", async () => {
