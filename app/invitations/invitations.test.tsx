@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { createBusiness, createUser } from "@/dev/testing/fixtures";
+import { createBusiness, createEmployee, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
+import { enableLiveUpdates, waitForLiveConnection } from "@/dev/testing/live-updates";
 import { pressButton, renderApp, server } from "@/dev/testing/render-app";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 
@@ -31,4 +32,16 @@ it("returns to the client tabs when the only invite is declined", async () => {
   await pressButton("Decline invite");
 
   expect(await screen.findByRole("tab", { name: "Appointments" })).toBeOnTheScreen();
+});
+
+it("tells a staff member that they were removed from the team", async () => {
+  const salon = await createSalon(server);
+  const employee = await createEmployee(salon);
+  enableLiveUpdates();
+  await renderApp(employee);
+  await waitForLiveConnection();
+
+  await readBody(salon.owner.api.delete(`/staff/${employee.staffId}`));
+
+  expect(await screen.findByText("You’re no longer on the team at Willow Studio.")).toBeOnTheScreen();
 });

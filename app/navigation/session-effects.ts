@@ -7,12 +7,14 @@ import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
 import { useLiveUpdates } from "@/app/use-live-updates";
 import { useGetAccountQuery } from "@/lib/api/account";
 import { usePendingLink } from "./use-links";
+import { useMembershipLossToast } from "./use-membership-loss-toast";
 
 /** Runs the background work of a signed-in user. It is mounted once per session, when navigation is ready. */
 export function SessionEffects(): null {
   useGetAccountQuery();
   useSetupPrompt();
   useInvitationPrompt();
+  useMembershipLossToast();
   usePendingLink();
   useCalendarPrefetch();
   useLiveUpdates();
