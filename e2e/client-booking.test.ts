@@ -71,7 +71,6 @@ test("a booking link survives a cold start and sign-in, and opens step 1", async
   );
 
   await page.goto("/");
-  await getButton(page, /I book appointments/).tap();
   await signInWithCode(page, server, buildEmail());
   await getTextbox(page, "Full name").fill("Mia Kranz");
   await getButton(page, "Continue").tap();
@@ -136,4 +135,18 @@ test.describe("on a phone in Los Angeles", () => {
 
     await expect(page.getByText("Tomorrow, 9:00 AM Auckland time")).toBeVisible();
   });
+});
+
+test("an owner who books another business through a link ends on their own appointments", async ({ page, server }) => {
+  const { owner } = await createSalon(server);
+  const { business } = await createSalon(server, { name: "Oak Barbers" });
+  await openApp(page, owner);
+  await openAppLink(page, `/b/${business.bookingCode}`);
+  await getButton(page, /^Cut, 30/).tap();
+  await getSlotButtons(page).first().tap();
+  await getButton(page, "Confirm booking").tap();
+
+  await getButton(page, "Done").tap();
+
+  await expect(getButton(page, "Book at Oak Barbers")).toBeVisible();
 });

@@ -20,6 +20,14 @@ function moveAsOwner({ owner }, { id, version }, berlinTime) {
   return readBody(owner.api.patch(`/bookings/${id}`).send({ version, startAt: parseBerlinTime(berlinTime) }));
 }
 
+it("leads from the empty Home to business setup", async () => {
+  await renderApp(await createUser(server));
+
+  await pressButton("Run a business? Set it up");
+
+  expect(await screen.findByRole("button", { name: /^Time zone/ })).toBeOnTheScreen();
+});
+
 describe("adding a business", () => {
   it("opens step 1 for a code typed in lower case", async () => {
     const { business } = await createSalon(server);

@@ -66,6 +66,7 @@ function UpcomingAppointments({ appointments }: { appointments: Appointment[] })
 
 function HomeContent({ appointments, businesses }: { appointments: Appointment[]; businesses: Business[] }): ReactNode {
   const navigation = useNavigation();
+  const { memberships } = useAccount();
   const addBusinessAction: ButtonProps = {
     label: "Add business",
     icon: "add",
@@ -75,13 +76,23 @@ function HomeContent({ appointments, businesses }: { appointments: Appointment[]
 
   if (appointments.length === 0 && businesses.length === 0) {
     return (
-      <EmptyState
-        shape="list"
-        icon="storefront"
-        title="Add your first place"
-        message="Enter the booking code of your salon, clinic or trainer, or scan their QR code."
-        action={addBusinessAction}
-      />
+      <>
+        <EmptyState
+          shape="list"
+          icon="storefront"
+          title="Add your first place"
+          message="Enter the booking code of your salon, clinic or trainer, or scan their QR code."
+          action={addBusinessAction}
+        />
+        {memberships.length === 0 && (
+          <Button
+            label="Run a business? Set it up"
+            variant="text"
+            size="compact"
+            onPress={() => navigation.navigate("BusinessSetup")}
+          />
+        )}
+      </>
     );
   }
   return (

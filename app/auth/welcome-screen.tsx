@@ -41,12 +41,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
-  const hasInviteLink = useAppSelector(selectPendingLink)?.type === "invite";
+  const linkType = useAppSelector(selectPendingLink)?.type;
 
-  // Someone who followed an invite link has no role to choose.
+  // Someone who followed a link has no role to choose. Going back still offers the passkey.
   useEffect(() => {
-    if (hasInviteLink && navigation.isFocused()) navigation.navigate("EmailEntry", { intent: "staff" });
-  }, [hasInviteLink, navigation]);
+    if (!linkType || !navigation.isFocused()) return;
+    if (linkType === "invite") return navigation.navigate("EmailEntry", { intent: "staff" });
+    dispatch(setWorkspace({ type: "client" }));
+    dispatch(setSetupRequested(false));
+    navigation.navigate("EmailEntry", { intent: "client" });
+  }, [linkType, dispatch, navigation]);
 
   function startSignIn(intent: SignInIntent): void {
     dispatch(setWorkspace({ type: intent === "client" ? "client" : "business" }));
@@ -54,7 +58,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
     navigation.navigate("EmailEntry", { intent });
     // The link opens Invitations after sign-in, even if the address has no invite.
     if (intent === "staff") dispatch(setPendingLink({ type: "invite" }));
-    else if (hasInviteLink) dispatch(setPendingLink(null));
+    else if (linkType === "invite") dispatch(setPendingLink(null));
   }
 
   return (

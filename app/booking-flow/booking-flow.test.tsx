@@ -75,6 +75,17 @@ describe("step 2", () => {
     expect(await screen.findByText("No free times")).toBeOnTheScreen();
   });
 
+  it("labels one person's day off as off, not closed", async () => {
+    const salon = await createSalon(server);
+    await createEmployee(salon);
+    await createTimeOffUntil(salon, "2027-03-09 00:00");
+    await renderTimeStep(salon);
+
+    await pressControl("radio", "Ana Silva");
+
+    expect(await screen.findByRole("radio", { name: "Monday, March 8, Off" })).toBeOnTheScreen();
+  });
+
   it("leads from a closed day to the next free date", async () => {
     await renderTimeStep(await createSalon(server));
 
@@ -86,6 +97,15 @@ describe("step 2", () => {
 });
 
 describe("step 3", () => {
+  it("explains that the service was archived meanwhile", async () => {
+    const { salon } = await renderConfirmStep();
+    await readBody(salon.owner.api.patch(`/services/${salon.service.id}`).send({ archived: true }));
+
+    await pressButton("Confirm booking");
+
+    expect(await screen.findByText("This service is no longer offered")).toBeOnTheScreen();
+  });
+
   it("shows an incomplete phone number's error under its field", async () => {
     await renderConfirmStep();
 

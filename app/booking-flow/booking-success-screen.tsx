@@ -12,8 +12,10 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { RADII, SPACING, TYPOGRAPHY } from "@/constants/theme";
+import { useAppDispatch } from "@/hooks/use-store";
 import { defineStyles } from "@/hooks/use-theme";
 import { useGetBookingQuery } from "@/lib/api/bookings";
+import { setWorkspace } from "@/lib/store/session-slice";
 import type { Appointment } from "@/shared/schemas/booking";
 
 const TITLES = { booked: "You’re booked", alreadyBooked: "You’re already booked", rescheduled: "Your new time is set" };
@@ -45,13 +47,20 @@ function useReminderMessage(appointment: Appointment): string | null {
 export function BookingSuccessScreen({ navigation, route }: ScreenProps<"BookingSuccess">): ReactNode {
   const { appointment, outcome } = route.params;
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const reminderMessage = useReminderMessage(appointment);
+
+  /** A link can start the flow from a business workspace, whose Home does not list the user's own appointments. */
+  function openClientHome(): void {
+    dispatch(setWorkspace({ type: "client" }));
+    navigation.popTo("Tabs", { screen: "HomeTab" });
+  }
   return (
     <Screen
       footer={
         <>
           <AddToCalendarButton appointment={appointment} />
-          <Button label="Done" onPress={() => navigation.popTo("Tabs", { screen: "HomeTab" })} />
+          <Button label="Done" onPress={openClientHome} />
         </>
       }
     >

@@ -26,7 +26,7 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
   const { user } = useAccount();
   const nowMs = useNowMs();
   const form = useBookingForm(business, idempotencyKey);
-  const { showSuccess, showSlotTaken } = useConfirmStepNavigation(business);
+  const { showSuccess, showSlotTaken, showServiceUnavailable } = useConfirmStepNavigation(business);
   const [createBooking, creation] = useCreateBookingMutation();
   const [updateUser] = useUpdateUserMutation();
 
@@ -60,6 +60,7 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
     const earlierBooking = isApiError(error, "idempotency_conflict") && error.details.bookings?.[0];
     if (earlierBooking) return showSuccess(earlierBooking, "alreadyBooked");
     if (isApiError(error, "slot_taken")) return showSlotTaken(startAt);
+    if (isApiError(error, "not_found")) return showServiceUnavailable();
     if (!describeRefusal(error, business)) throw error;
   });
 

@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { hideToast, showToast } from "@/components/ui/toast";
+import { useAppDispatch } from "@/hooks/use-store";
+import { refetchSlots } from "@/lib/api/availability";
 import { formatTime } from "@/lib/format/time";
 import type { Booking } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
@@ -12,10 +14,13 @@ interface ConfirmStepNavigation {
   showSuccess: (booking: Booking, outcome: BookingOutcome) => void;
   /** Returns to the slots, which the rejected mutation has already invalidated. */
   showSlotTaken: (startAt: string) => void;
+  /** Returns to step 2, which explains that the service is archived or the business has closed. */
+  showServiceUnavailable: () => void;
 }
 
 export function useConfirmStepNavigation(business: Business): ConfirmStepNavigation {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   return {
     showSuccess(booking, outcome) {
       hideToast();
@@ -27,6 +32,10 @@ export function useConfirmStepNavigation(business: Business): ConfirmStepNavigat
       goBackIfFocused(navigation);
       const message = `Someone just booked ${formatTime(startAt, business.timeZone)}. Please choose another time.`;
       showToast({ title: "Slot taken", message, isError: true });
+    },
+    showServiceUnavailable() {
+      dispatch(refetchSlots());
+      goBackIfFocused(navigation);
     },
   };
 }

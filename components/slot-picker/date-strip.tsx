@@ -20,12 +20,14 @@ interface DateStripProps {
   search: SlotSearch;
   /** Undefined until the first free date is known. */
   selectedDate: LocalDate | undefined;
+  /** Marks a date without working time. One person can be off while the business is open. */
+  nonWorkingLabel: string;
   onSelect: (date: LocalDate) => void;
 }
 
-function getUnavailableLabel(day: DayAvailability | undefined): string | undefined {
+function getUnavailableLabel(day: DayAvailability | undefined, nonWorkingLabel: string): string | undefined {
   if (!day || day.slots.length > 0) return undefined;
-  return day.isOpen ? "Full" : "Closed";
+  return day.isOpen ? "Full" : nonWorkingLabel;
 }
 
 function CellText(props: TextProps): ReactNode {
@@ -36,13 +38,14 @@ function CellText(props: TextProps): ReactNode {
 function DateCell({
   search,
   selectedDate,
+  nonWorkingLabel,
   onSelect,
   date,
   scale,
 }: DateStripProps & { date: LocalDate; scale: number }): ReactNode {
   const styles = useStyles();
   const day = useDayAvailability(search, date).currentData;
-  const unavailableLabel = getUnavailableLabel(day);
+  const unavailableLabel = getUnavailableLabel(day, nonWorkingLabel);
   const isInOtherMonth = getMonthStart(date) !== getMonthStart(selectedDate ?? search.today);
   const statusLabel = unavailableLabel ?? (isInOtherMonth ? formatDate(date, "shortMonth") : undefined);
   const isSelected = date === selectedDate;

@@ -77,7 +77,12 @@ export function SlotPicker({
         <StaffChips staffMembers={staffMembers} staffId={staffId} onChange={setChosenStaffId} />
       )}
       <MonthTitle search={search} selectedDate={selectedDate ?? today} onSelect={setChosenDate} />
-      <DateStrip search={search} selectedDate={selectedDate} onSelect={setChosenDate} />
+      <DateStrip
+        search={search}
+        selectedDate={selectedDate}
+        nonWorkingLabel={staffMembers.length > 1 && staffId !== "any" ? "Off" : "Closed"}
+        onSelect={setChosenDate}
+      />
       <QueryContent
         query={selectedDate ? dayQuery : { ...firstFreeDateQuery, currentData: undefined }}
         skeleton={<SlotGridSkeleton />}
