@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
 import { formatCount } from "@/shared/format/text";
@@ -56,7 +56,7 @@ export function RevenueChart({ period, days, currency }: RevenueChartProps): Rea
 
   function selectDay(day: ReportDay | undefined): void {
     if (!day || day === selectedDay) return;
-    void selectionAsync();
+    playSelectionHaptic();
     setChosenDate(day.date);
   }
 
