@@ -9,7 +9,7 @@ import { formatTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
-import { Badge } from "./ui/badge";
+import { Badge, type BadgeProps } from "./ui/badge";
 import { Icon } from "./ui/icon";
 import { ListRow } from "./ui/list-row";
 import { Text } from "./ui/text";
@@ -23,7 +23,7 @@ interface BookingRowProps {
   /** Defaults to the service and the staff member. */
   subtitle?: string;
   /** Defaults to the status of a booking that is not confirmed. Null shows no badge. */
-  badge?: Parameters<typeof Badge>[0] | null;
+  badge?: BadgeProps | null;
   /** Shows the badge at the trailing edge instead of under the subtitle. */
   isBadgeTrailing?: boolean;
   hasNote?: boolean;

@@ -1,9 +1,8 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { FlashList } from "@shopify/flash-list";
-import { use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { ListGroupCell } from "./ui/list-group-cell";
 import { Notice } from "./ui/notice";
 import { PullToRefresh } from "./ui/pull-to-refresh";
@@ -54,8 +53,7 @@ export function PagedSectionList<Item extends { id: string }>({
   header,
   onRefresh,
 }: PagedSectionListProps<Item>): ReactNode {
-  const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   const rows = useMemo(() => {
     const labels = items.map(getSectionLabel);
     return items.map((item, index) => {
@@ -99,7 +97,7 @@ export function PagedSectionList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: SPACING.page,
-        paddingBottom: SPACING.page + (isAboveTabBar ? 0 : insets.bottom),
+        paddingBottom: SPACING.page + bottomInset,
       }}
     />
   );

@@ -3,7 +3,7 @@ import { shallowEqual } from "react-redux";
 import { useGetCalendarQuery } from "@/lib/api/calendar";
 import { getDayKey, type CachedDay } from "@/lib/calendar-cache/cached-day";
 import { selectCachedDays } from "@/lib/store/calendar-slice";
-import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import { selectClockOffsetMs } from "@/lib/store/clock-slice";
 import type { RootState } from "@/lib/store/store";
 import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import type { CalendarColumn, CalendarStaffMember } from "@/shared/schemas/calendar";

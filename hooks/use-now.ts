@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { useSyncExternalStore } from "react";
-import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import { selectClockOffsetMs } from "@/lib/store/clock-slice";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { useAppSelector } from "./use-store";

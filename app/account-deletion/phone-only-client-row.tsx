@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatStart } from "@/app/bookings/format-start";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useContactActions } from "@/components/use-contact-actions";
 import { SPACING } from "@/constants/theme";
 import type { SmsResult } from "@/lib/device/sms-composer";
+import { formatDateTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import type { PhoneOnlyClient } from "@/shared/schemas/account-deletion";
 import type { Business } from "@/shared/schemas/business";
@@ -19,7 +19,7 @@ interface PhoneOnlyClientRowProps {
 }
 
 function buildCancellationText({ name, nextStartAt, bookingCount }: PhoneOnlyClient, business: Business): string {
-  const start = formatStart(nextStartAt, business.timeZone);
+  const start = formatDateTime(nextStartAt, business.timeZone);
   const appointments =
     bookingCount === 1 ? `your appointment on ${start}` : `your ${bookingCount} appointments from ${start}`;
   return `Hi ${getShortName(name)}, this is ${business.name}. We’re sorry, but we have to cancel ${appointments}.`;
@@ -29,7 +29,7 @@ export function PhoneOnlyClientRow({ client, business }: PhoneOnlyClientRowProps
   const { name, phone, nextStartAt, bookingCount } = client;
   const { callPhone, textPhone } = useContactActions();
   const [smsLabel, setSmsLabel] = useState<string>();
-  const start = formatStart(nextStartAt, business.timeZone);
+  const start = formatDateTime(nextStartAt, business.timeZone);
 
   async function handleText(): Promise<void> {
     const result = await textPhone(phone, buildCancellationText(client, business));

@@ -1,11 +1,11 @@
-import type { Tone } from "@/constants/theme";
+import type { BadgeProps } from "@/components/ui/badge";
 import { isPastCancelCutoff } from "@/shared/scheduling/cancel-cutoff";
 import type { Appointment } from "@/shared/schemas/booking";
 
 /** `changeable` and `locked` are upcoming appointments before and after the cancellation cutoff. */
-export type AppointmentPhase = "changeable" | "locked" | "past" | "missed" | "cancelled";
+type AppointmentPhase = "changeable" | "locked" | "past" | "missed" | "cancelled";
 
-export const PHASE_BADGES: Record<AppointmentPhase, { label: string; tone: Tone }> = {
+export const PHASE_BADGES: Record<AppointmentPhase, BadgeProps> = {
   changeable: { label: "Confirmed", tone: "primary" },
   locked: { label: "Confirmed", tone: "primary" },
   past: { label: "Past", tone: "neutral" },

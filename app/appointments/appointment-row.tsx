@@ -5,10 +5,11 @@ import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { formatRelativeDate } from "@/lib/format/date";
+import { formatZonedTime } from "@/lib/format/time";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { getAppointmentPhase, PHASE_BADGES } from "./appointment-phase";
-import { formatStart, formatZonedTime, getStartDate } from "./appointment-text";
+import { formatAppointmentStart, getStartDate } from "./appointment-text";
 import { DateTile } from "./date-tile";
 
 export function AppointmentRow({ appointment, nowMs }: { appointment: Appointment; nowMs: number }): ReactNode {
@@ -27,7 +28,7 @@ export function AppointmentRow({ appointment, nowMs }: { appointment: Appointmen
         </View>
       }
       title={serviceName}
-      accessibilityLabel={[serviceName, formatStart(appointment), business.name, badge?.label]
+      accessibilityLabel={[serviceName, formatAppointmentStart(appointment), business.name, badge?.label]
         .filter(Boolean)
         .join(", ")}
       onPress={() => navigation.navigate("Appointment", { bookingId: id })}

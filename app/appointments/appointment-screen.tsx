@@ -18,7 +18,7 @@ import type { Appointment } from "@/shared/schemas/booking";
 import { AddToCalendarButton } from "./add-to-calendar-button";
 import { getAppointmentPhase, isUpcoming, PHASE_BADGES } from "./appointment-phase";
 import { AppointmentSummary } from "./appointment-summary";
-import { describeChangeDeadline, describePassedCutoff, formatStart } from "./appointment-text";
+import { describeChangeDeadline, describePassedCutoff, formatAppointmentStart } from "./appointment-text";
 import { ChangeAppointmentButtons } from "./change-appointment-buttons";
 import { ContactBusinessButtons } from "./contact-business-buttons";
 import { useAppointment } from "./use-appointments";
@@ -69,7 +69,7 @@ function AppointmentDetails({ appointment, nowMs }: AppointmentProps): ReactNode
       {business.active && (
         <ContactBusinessButtons
           business={business}
-          message={`Hi, this is ${user.name}, about my appointment on ${formatStart(appointment)}. `}
+          message={`Hi, this is ${user.name}, about my appointment on ${formatAppointmentStart(appointment)}. `}
         />
       )}
       {isUpcoming(appointment, nowMs) && <AddToCalendarButton appointment={appointment} />}

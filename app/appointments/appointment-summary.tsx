@@ -15,7 +15,7 @@ import { formatCountdown, getStartDate } from "./appointment-text";
 import { DateTile } from "./date-tile";
 
 /** The part of an appointment that is known before it is booked. */
-export interface AppointmentPreview extends Pick<
+interface AppointmentPreview extends Pick<
   Appointment,
   "business" | "serviceName" | "startAt" | "endAt" | "priceMinor" | "currency"
 > {

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
-import { describeChangeDeadline, describeReminders, formatCountdown, formatStart } from "./appointment-text";
+import { describeChangeDeadline, describeReminders, formatCountdown, formatAppointmentStart } from "./appointment-text";
 
 vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: { timeZone: "Europe/Berlin", is24HourClock: false } }));
 
@@ -18,7 +18,7 @@ function buildReminder(berlinTime, overrides) {
 }
 
 it("names the zone of a start whose offset differs from the phone's", () => {
-  expect(formatStart(buildAppointment("2027-03-08 21:00", { timeZone: "Pacific/Auckland" }))).toBe(
+  expect(formatAppointmentStart(buildAppointment("2027-03-08 21:00", { timeZone: "Pacific/Auckland" }))).toBe(
     "Tue, Mar 9 at 9:00 AM Auckland time",
   );
 });

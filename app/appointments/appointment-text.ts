@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { formatDate } from "@/lib/format/date";
-import { formatTime, getTimeZoneLabel } from "@/lib/format/time";
+import { formatList } from "@/lib/format/list";
+import { formatZonedTime } from "@/lib/format/time";
 import { formatDuration, formatLongDuration } from "@/shared/format/duration";
 import { getCancelDeadline } from "@/shared/scheduling/cancel-cutoff";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
@@ -17,13 +18,8 @@ export function getStartDate({ startAt, business }: AppointmentStart): LocalDate
   return toLocalDate(Date.parse(startAt), business.timeZone);
 }
 
-/** Returns `9:00 AM`, or `9:00 AM Auckland time` if the phone's clock differs from `timeZone`. */
-export function formatZonedTime(instant: string | number, timeZone: string): string {
-  return [formatTime(instant, timeZone), getTimeZoneLabel(instant, timeZone)].filter(Boolean).join(" ");
-}
-
 /** Returns `Tue, Mar 9 at 9:00 AM`. */
-export function formatStart(appointment: AppointmentStart): string {
+export function formatAppointmentStart(appointment: AppointmentStart): string {
   const time = formatZonedTime(appointment.startAt, appointment.business.timeZone);
   return `${formatDate(getStartDate(appointment), "short")} at ${time}`;
 }
@@ -62,6 +58,5 @@ export function describeReminders({ startAt, reminders }: BookingDetail): string
     .map(({ sendAt }) => formatLongDuration((Date.parse(startAt) - Date.parse(sendAt)) / millisecondsInMinute));
   const labels = [...new Set(offsetLabels)];
   if (labels.length === 0) return null;
-  const list = labels.length === 1 ? labels[0] : `${labels.slice(0, -1).join(", ")} and ${labels.at(-1)}`;
-  return `We’ll remind you ${list} before.`;
+  return `We’ll remind you ${formatList(labels)} before.`;
 }

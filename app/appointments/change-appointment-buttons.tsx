@@ -4,11 +4,11 @@ import { Button } from "@/components/ui/button";
 import { EqualColumns } from "@/components/ui/equal-columns";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
+import { useReloadPrompt } from "@/hooks/use-reload-prompt";
 import { isApiError } from "@/lib/api/api-error";
 import { useCancelBookingMutation } from "@/lib/api/bookings";
 import type { Appointment } from "@/shared/schemas/booking";
-import { formatStart } from "./appointment-text";
-import { useReloadPrompt } from "./use-reload-prompt";
+import { formatAppointmentStart } from "./appointment-text";
 
 interface ChangeAppointmentButtonsProps {
   appointment: Appointment;
@@ -23,13 +23,13 @@ export function ChangeAppointmentButtons({
 }: ChangeAppointmentButtonsProps): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const promptReload = useReloadPrompt();
+  const confirmReload = useReloadPrompt("appointment");
   const [cancelBooking, { isLoading: isCancelling }] = useCancelBookingMutation();
 
   async function cancelAppointment(): Promise<void> {
     const isConfirmed = await confirm({
       title: "Cancel this appointment?",
-      message: `${appointment.business.name} will be told, and someone else can book ${formatStart(appointment)}.`,
+      message: `${appointment.business.name} will be told, and someone else can book ${formatAppointmentStart(appointment)}.`,
       confirmLabel: "Cancel appointment",
       cancelLabel: "Keep it",
       isDestructive: true,
@@ -39,7 +39,7 @@ export function ChangeAppointmentButtons({
     const { error } = await cancelBooking({ bookingId: appointment.id, version: appointment.version });
     if (!error) return showToast({ message: "Your appointment is cancelled." });
     if (!isApiError(error, "stale")) return showErrorToast(error);
-    if (await promptReload()) onReload();
+    if (await confirmReload()) onReload();
   }
 
   return (

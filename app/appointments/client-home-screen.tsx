@@ -26,7 +26,7 @@ import { NextAppointmentCard } from "./next-appointment-card";
 import { SavedBusinessRow } from "./saved-business-row";
 import { useAppointments } from "./use-appointments";
 
-/** More rows would push the Book buttons off the first screenful. */
+/** More rows would push the Book buttons out of the initial viewport. */
 const MAX_LATER_APPOINTMENT_COUNT = 2;
 
 const SKELETON = (
@@ -64,7 +64,13 @@ function UpcomingAppointments({ appointments }: { appointments: Appointment[] })
   );
 }
 
-function HomeContent({ appointments, businesses }: { appointments: Appointment[]; businesses: Business[] }): ReactNode {
+function ClientHomeContent({
+  appointments,
+  businesses,
+}: {
+  appointments: Appointment[];
+  businesses: Business[];
+}): ReactNode {
   const navigation = useNavigation();
   const { memberships } = useAccount();
   const addBusinessAction: ButtonProps = {
@@ -144,7 +150,7 @@ export function ClientHomeScreen(): ReactNode {
       }
     >
       <QueryContent query={homeQuery} skeleton={SKELETON}>
-        {(home) => <HomeContent {...home} />}
+        {(home) => <ClientHomeContent {...home} />}
       </QueryContent>
       <PasskeyOfferCard />
     </Screen>

@@ -9,11 +9,12 @@ import { useContactActions } from "@/components/use-contact-actions";
 import { SPACING } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { formatRelativeDate } from "@/lib/format/date";
+import { formatZonedTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { getAppointmentPhase } from "./appointment-phase";
-import { formatZonedTime, getStartDate } from "./appointment-text";
+import { getStartDate } from "./appointment-text";
 import { DateTile } from "./date-tile";
 
 export function NextAppointmentCard({ appointment, nowMs }: { appointment: Appointment; nowMs: number }): ReactNode {

@@ -18,7 +18,7 @@ const RESEND_DELAY_SEC = 30;
 const SECURE_STORAGE_FAILURE_MESSAGE = "Your phone couldn’t save the sign-in. Send a new code and try again.";
 
 /** Counts down against the clock, because timers pause while the user is in their mail app. */
-function useResendCountdown(): { remainingSec: number; restart: () => void } {
+function useResendCountdown(): { remainingSec: number; restartCountdown: () => void } {
   const [startMs, setStartMs] = useState(() => Date.now());
   const [nowMs, setNowMs] = useState(startMs);
   useEffect(() => {
@@ -26,7 +26,7 @@ function useResendCountdown(): { remainingSec: number; restart: () => void } {
     return () => clearInterval(timer);
   }, []);
   const elapsedSec = Math.max(0, Math.round((nowMs - startMs) / 1000));
-  return { remainingSec: RESEND_DELAY_SEC - elapsedSec, restart: () => setStartMs(Date.now()) };
+  return { remainingSec: RESEND_DELAY_SEC - elapsedSec, restartCountdown: () => setStartMs(Date.now()) };
 }
 
 export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode {
@@ -34,7 +34,7 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
   const dispatch = useAppDispatch();
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [requestCode, resending] = useRequestCodeMutation();
-  const { remainingSec, restart } = useResendCountdown();
+  const { remainingSec, restartCountdown } = useResendCountdown();
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -59,7 +59,7 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
     const { error } = await requestCode({ email });
     setErrorMessage(error && getErrorMessage(error));
     if (error) return;
-    restart();
+    restartCountdown();
     showToast({ message: "A new code is on its way." });
   }
 

@@ -15,7 +15,7 @@ const DESCRIPTIONS: Record<SignInIntent | PasskeyFallback, string> = {
   staff: "Use the address that your invite was sent to. We’ll email you a code.",
   client: "We’ll email you a code to sign in, and later your booking confirmations. No password needed.",
   passkeyUnused: "No passkey on this phone? We’ll email you a code to sign in instead.",
-  passkeyRefused:
+  passkeyRejected:
     "That passkey didn’t work. It may have been removed from your account. We’ll email you a code instead.",
 };
 

@@ -27,7 +27,6 @@ export function NameEntryScreen(): ReactNode {
         autoComplete="name"
         autoCapitalize="words"
         autoFocus
-        enterKeyHint="done"
         onSubmitEditing={submit}
       />
       <Button label="Continue" isPending={form.formState.isSubmitting} onPress={submit} />

@@ -8,7 +8,7 @@ import { WelcomeScreen } from "./welcome-screen";
 export type SignInIntent = "owner" | "staff" | "client";
 
 /** Why sign-in with a passkey fell back to the email code. */
-export type PasskeyFallback = "passkeyUnused" | "passkeyRefused";
+export type PasskeyFallback = "passkeyUnused" | "passkeyRejected";
 
 export type AuthParamList = {
   Welcome: undefined;

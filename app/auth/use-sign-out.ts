@@ -4,7 +4,7 @@ import { useDeviceAdapters } from "@/hooks/use-app-environment";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useDeleteSessionMutation } from "@/lib/api/auth";
-import { selectPushPermission } from "@/lib/store/push-slice";
+import { selectPushPermission } from "@/lib/store/push-permission-slice";
 import { clearSession } from "@/lib/store/session-slice";
 
 interface SignOutControls {

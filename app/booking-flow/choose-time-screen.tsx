@@ -6,8 +6,7 @@ import { Screen } from "@/components/ui/screen";
 import { useAppDispatch } from "@/hooks/use-store";
 import { refetchSlots } from "@/lib/api/availability";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
-import { formatPrice } from "@/lib/format/price";
-import { formatDuration } from "@/shared/format/duration";
+import { formatDurationAndPrice } from "@/lib/format/service";
 import type { BusinessCatalog } from "@/shared/schemas/business";
 import { CatalogContent } from "./catalog-content";
 import { ClientSlotPicker, ClientSlotPickerSkeleton } from "./client-slot-picker";
@@ -38,7 +37,7 @@ export function ChooseTimeScreen({ navigation, route }: ScreenProps<"ChooseTime"
         business={business}
         serviceId={serviceId}
         serviceName={service.name}
-        serviceDetail={`${formatDuration(service.durationMin)} · ${formatPrice(service.priceMinor, service.currency)}`}
+        serviceDetail={formatDurationAndPrice(service)}
         staffMembers={staff.filter(({ id }) => service.staffIds.includes(id))}
         initialStaffId={staffId}
         onSelect={(slot) => navigation.navigate("ConfirmBooking", { business, service, slot, idempotencyKey })}

@@ -15,7 +15,7 @@ import { isApiError } from "@/lib/api/api-error";
 import { useCreateBookingMutation } from "@/lib/api/bookings";
 import { parsePhone } from "@/shared/input/phone";
 import { ConfirmFooter } from "./confirm-footer";
-import { describeRefusal } from "./describe-refusal";
+import { describeRejection } from "./describe-rejection";
 import { StepHeader } from "./step-header";
 import { useBookingForm } from "./use-booking-form";
 import { useConfirmStepNavigation } from "./use-confirm-step-navigation";
@@ -61,7 +61,7 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
     if (earlierBooking) return showSuccess(earlierBooking, "alreadyBooked");
     if (isApiError(error, "slot_taken")) return showSlotTaken(startAt);
     if (isApiError(error, "not_found")) return showServiceUnavailable();
-    if (!describeRefusal(error, business)) throw error;
+    if (!describeRejection(error, business)) throw error;
   });
 
   return (

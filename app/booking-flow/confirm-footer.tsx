@@ -4,7 +4,7 @@ import { ContactBusinessButtons } from "@/app/appointments/contact-business-butt
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import type { Business } from "@/shared/schemas/business";
-import { describeRefusal } from "./describe-refusal";
+import { describeRejection } from "./describe-rejection";
 
 interface ConfirmFooterProps extends Pick<ButtonProps, "label" | "isPending" | "onPress"> {
   business: Business;
@@ -12,14 +12,14 @@ interface ConfirmFooterProps extends Pick<ButtonProps, "label" | "isPending" | "
   error: unknown;
 }
 
-/** The confirm button. After a refusal, which a retry cannot change, it gives the reason and ways to make contact. */
+/** The confirm button. After a rejection, which a retry cannot change, it shows the reason and contact buttons. */
 export function ConfirmFooter({ business, error, ...button }: ConfirmFooterProps): ReactNode {
-  const refusal = describeRefusal(error, business);
-  if (!refusal) return <Button {...button} requiresNetwork />;
+  const rejection = describeRejection(error, business);
+  if (!rejection) return <Button {...button} requiresNetwork />;
   return (
     <>
       <View accessible role="alert" aria-live="polite">
-        <Notice tone="warning" message={refusal} />
+        <Notice tone="warning" message={rejection} />
       </View>
       <ContactBusinessButtons business={business} />
     </>

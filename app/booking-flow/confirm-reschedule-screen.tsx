@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { AppointmentSummary } from "@/app/appointments/appointment-summary";
-import { describeChangeDeadline, formatStart } from "@/app/appointments/appointment-text";
-import { useReloadPrompt } from "@/app/appointments/use-reload-prompt";
+import { describeChangeDeadline, formatAppointmentStart } from "@/app/appointments/appointment-text";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -10,10 +9,11 @@ import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
 import { showErrorToast } from "@/components/ui/toast";
 import { useNowMs } from "@/hooks/use-now";
+import { useReloadPrompt } from "@/hooks/use-reload-prompt";
 import { useUpdateBookingMutation } from "@/lib/api/bookings";
 import { getShortName } from "@/shared/format/text";
 import { ConfirmFooter } from "./confirm-footer";
-import { describeRefusal } from "./describe-refusal";
+import { describeRejection } from "./describe-rejection";
 import { StepHeader } from "./step-header";
 import { useConfirmStepNavigation } from "./use-confirm-step-navigation";
 
@@ -21,7 +21,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
   const { appointment, slot } = route.params;
   const { id: bookingId, version, business } = appointment;
   const nowMs = useNowMs();
-  const promptReload = useReloadPrompt();
+  const confirmReload = useReloadPrompt("appointment");
   const { showSuccess, showSlotTaken } = useConfirmStepNavigation(business);
   const [updateBooking, update] = useUpdateBookingMutation();
 
@@ -29,7 +29,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
   const preview = { ...appointment, ...slot, endAt: new Date(Date.parse(slot.startAt) + durationMs).toISOString() };
 
   async function offerReload(): Promise<void> {
-    if (!(await promptReload())) return;
+    if (!(await confirmReload())) return;
     navigation.popToTop();
     navigation.navigate("Appointment", { bookingId });
   }
@@ -40,7 +40,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
     if (booking) return showSuccess(booking, "rescheduled");
     if (error.code === "slot_taken") return showSlotTaken(startAt);
     if (error.code === "stale") return offerReload();
-    if (!describeRefusal(error, business)) showErrorToast(error);
+    if (!describeRejection(error, business)) showErrorToast(error);
   }
 
   return (
@@ -61,7 +61,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
         <ListRow
           icon="event-busy"
           tone="neutral"
-          title={formatStart(appointment)}
+          title={formatAppointmentStart(appointment)}
           subtitle={`with ${getShortName(appointment.staffName)}`}
         />
       </ListGroup>

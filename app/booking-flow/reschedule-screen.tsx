@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { formatStart, getStartDate } from "@/app/appointments/appointment-text";
+import { formatAppointmentStart, getStartDate } from "@/app/appointments/appointment-text";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { Screen } from "@/components/ui/screen";
 import { useAppDispatch } from "@/hooks/use-store";
@@ -33,7 +33,7 @@ export function RescheduleScreen({ navigation, route }: ScreenProps<"Reschedule"
             business={catalog.business}
             serviceId={appointment.serviceId}
             serviceName={appointment.serviceName}
-            serviceDetail={`booked for ${formatStart(appointment)}`}
+            serviceDetail={`booked for ${formatAppointmentStart(appointment)}`}
             staffMembers={listStaffChoices(catalog, appointment)}
             initialStaffId={appointment.staffId}
             initialDate={getStartDate(appointment)}

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { hideToast, showToast } from "@/components/ui/toast";
 import { useAppDispatch } from "@/hooks/use-store";
 import { refetchSlots } from "@/lib/api/availability";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatTime } from "@/lib/format/time";
 import type { Booking } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
@@ -24,7 +24,7 @@ export function useConfirmStepNavigation(business: Business): ConfirmStepNavigat
   return {
     showSuccess(booking, outcome) {
       hideToast();
-      void notificationAsync(NotificationFeedbackType.Success);
+      playOutcomeHaptic("success");
       if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
       navigation.navigate("BookingSuccess", { appointment: { ...booking, business }, outcome });
     },

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { differenceInMinutes } from "date-fns";
 import type { ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
+import { BookingRow } from "@/components/booking-row";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
-import { BookingRow } from "@/components/booking-row";
 import { Card } from "@/components/ui/card";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";

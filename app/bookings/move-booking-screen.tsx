@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState, type ReactNode } from "react";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
@@ -8,19 +7,19 @@ import { SlotGridSkeleton } from "@/components/slot-picker/slot-grid";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
+import { Header } from "@/components/ui/header";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
-import { Header } from "@/components/ui/header";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useMembership } from "@/hooks/use-account";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useListStaffQuery } from "@/lib/api/staff";
-import { formatTime } from "@/lib/format/time";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
+import { formatDateTime, formatTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { filterManagedStaff } from "./filter-managed-staff";
-import { formatStart } from "./format-start";
 import { NotifyClientSwitch } from "./notify-client-switch";
 import { SlotChips } from "./slot-chips";
 import { StaffSlotPicker } from "./staff-slot-picker";
@@ -60,7 +59,7 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
       setErrorMessage(getMoveErrorMessage(error)),
     );
     if (!movedBooking) return;
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     goBackIfFocused(navigation);
   }
 
@@ -97,7 +96,7 @@ export function MoveBookingScreen({ navigation, route }: ScreenProps<"MoveBookin
         <SlotChips slot={target} staffMembers={staffMembers} onChange={changeTarget} />
         <FieldError message={errorMessage} />
         <Text variant="secondary" color="textSecondary">
-          {`Instead of ${formatStart(booking.startAt, timeZone)} with ${getShortName(booking.staffName)}`}
+          {`Instead of ${formatDateTime(booking.startAt, timeZone)} with ${getShortName(booking.staffName)}`}
         </Text>
         {booking.clientId && booking.clientName ? (
           <ListGroup>

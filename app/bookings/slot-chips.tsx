@@ -9,7 +9,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
-import { formatTime, getTimeZoneLabel } from "@/lib/format/time";
+import { formatZonedTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { LocalTime } from "@/shared/scheduling/local-time";
@@ -70,7 +70,7 @@ export function SlotChips({ slot, staffMembers, onChange }: SlotChipsProps): Rea
   const date = toLocalDate(startMs, timeZone);
   const time = toLocalTime(startMs, timeZone);
   const dateLabel = formatRelativeDate(date, today);
-  const timeLabel = [formatTime(startMs, timeZone), getTimeZoneLabel(startMs, timeZone)].filter(Boolean).join(" ");
+  const timeLabel = formatZonedTime(startMs, timeZone);
 
   function changeStart(nextDate: LocalDate, nextTime: LocalTime): void {
     onChange({ startAt: new Date(toInstantMs(nextDate, nextTime, timeZone)).toISOString() });

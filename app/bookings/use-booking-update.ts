@@ -17,7 +17,7 @@ interface BookingUpdate {
 export function useBookingUpdate({ id: bookingId, version }: Booking): BookingUpdate {
   const [updateBooking, { isLoading, originalArgs }] = useUpdateBookingMutation();
   const sendWithOutsideHoursPrompt = useOutsideHoursPrompt("Save anyway");
-  const promptReload = useStaleBookingPrompt();
+  const offerReload = useStaleBookingPrompt();
 
   async function saveChanges(changes: BookingChanges): Promise<Booking | null> {
     try {
@@ -26,7 +26,7 @@ export function useBookingUpdate({ id: bookingId, version }: Booking): BookingUp
       );
     } catch (error) {
       if (!isApiError(error, "stale")) throw error;
-      await promptReload(bookingId);
+      await offerReload(bookingId);
       return null;
     }
   }

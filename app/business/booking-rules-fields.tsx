@@ -5,7 +5,7 @@ import { Divider } from "@/components/ui/divider";
 import { formatDuration, formatOptionalDuration } from "@/shared/format/duration";
 import { formatCount } from "@/shared/format/text";
 import { SLOT_STEPS_MIN } from "@/shared/schemas/business";
-import type { BusinessForm } from "./business-form";
+import type { BusinessForm } from "./use-edit-business-form";
 
 export function BookingRulesFields({ form: { control } }: { form: BusinessForm }): ReactNode {
   return (

@@ -3,7 +3,7 @@ import { FormHeader } from "@/components/form/form-header";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { BookingRulesFields } from "./booking-rules-fields";
-import { useEditBusinessForm } from "./business-form";
+import { useEditBusinessForm } from "./use-edit-business-form";
 
 export function BookingRulesScreen(): ReactNode {
   const { form, submit } = useEditBusinessForm();

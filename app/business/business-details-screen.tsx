@@ -3,9 +3,9 @@ import { FormHeader } from "@/components/form/form-header";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
 import { useGetBusinessQuery } from "@/lib/api/businesses";
-import { useEditBusinessForm } from "./business-form";
 import { BusinessIdentityFields } from "./business-identity-fields";
 import { RegionFields } from "./region-fields";
+import { useEditBusinessForm } from "./use-edit-business-form";
 
 export function BusinessDetailsScreen(): ReactNode {
   const { businessId } = useMembership();

@@ -6,7 +6,7 @@ import { EmailField, TextField } from "@/components/form/text-field";
 import { Card } from "@/components/ui/card";
 import { SectionLabel } from "@/components/ui/section-title";
 import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
-import type { BusinessForm } from "./business-form";
+import type { BusinessForm } from "./use-edit-business-form";
 
 const CATEGORY_OPTIONS = Object.entries(BUSINESS_CATEGORIES).map(([value, category]) => ({ value, ...category }));
 
@@ -21,7 +21,6 @@ export function BusinessIdentityFields({ form: { control, setFocus } }: { form: 
           label="Business name"
           autoCapitalize="words"
           autoComplete="organization"
-          enterKeyHint="done"
         />
         <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       </Card>
@@ -50,7 +49,6 @@ export function BusinessIdentityFields({ form: { control, setFocus } }: { form: 
           label="Address (optional)"
           autoComplete="street-address"
           autoCapitalize="words"
-          enterKeyHint="done"
         />
       </Card>
     </>

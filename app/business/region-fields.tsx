@@ -7,7 +7,7 @@ import { SectionLabel } from "@/components/ui/section-title";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useGetRegionOptionsQuery } from "@/lib/api/businesses";
 import { formatTimeZoneCity } from "@/lib/format/time";
-import type { BusinessForm } from "./business-form";
+import type { BusinessForm } from "./use-edit-business-form";
 
 interface RegionFieldsProps {
   form: BusinessForm;

@@ -6,7 +6,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Sheet } from "@/components/ui/sheet";
 import { Touchable } from "@/components/ui/touchable";
 import { SIZES, SPACING } from "@/constants/theme";
-import { formatDate } from "@/lib/format/date";
+import { formatDate, getYear, isSameYear } from "@/lib/format/date";
 import { getTimeZoneLabel } from "@/lib/format/time";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toInstantMs } from "@/shared/scheduling/time-zone";
@@ -29,8 +29,7 @@ interface CalendarHeaderProps {
 
 /** Returns `March`, or `Mar 2028` for a month of another year. */
 function formatMonthTitle(date: LocalDate, today: LocalDate): string {
-  const year = date.slice(0, 4);
-  return today.startsWith(year) ? formatDate(date, "month") : `${formatDate(date, "shortMonth")} ${year}`;
+  return isSameYear(date, today) ? formatDate(date, "month") : `${formatDate(date, "shortMonth")} ${getYear(date)}`;
 }
 
 export function CalendarHeader({

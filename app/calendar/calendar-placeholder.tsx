@@ -41,7 +41,7 @@ function GridSkeleton(): ReactNode {
   );
 }
 
-/** Stands in for the grid while none of its dates has data. */
+/** Replaces the grid while none of its dates has data. */
 export function CalendarPlaceholder({
   calendar,
   mode,

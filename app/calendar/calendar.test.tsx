@@ -70,7 +70,7 @@ describe("the day view", () => {
     expect(await screen.findByText("No bookings on Tuesday")).toBeOnTheScreen();
   });
 
-  it("starts a new booking at the slot under the finger", async () => {
+  it("starts a new booking at the slot under the pointer", async () => {
     await renderCalendar(await createSalon(server));
     const freeTime = await screen.findByLabelText("Free, 9:00 AM – 5:00 PM, Ana");
 

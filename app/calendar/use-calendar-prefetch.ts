@@ -13,10 +13,10 @@ export function useCalendarPrefetch(): void {
   const businessId = membership?.businessId;
   const today = useToday(membership?.business.timeZone ?? "UTC");
   const isOnline = useIsOnline();
-  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const isAppActive = useAppSelector((state) => state.api.config.focused);
 
   useEffect(() => {
-    if (!businessId || !isOnline || !isInForeground) return;
+    if (!businessId || !isOnline || !isAppActive) return;
     const controller = new AbortController();
     const refreshCache = (): void => void dispatch(prefetchCalendar(businessId, today, controller.signal));
     refreshCache();
@@ -25,5 +25,5 @@ export function useCalendarPrefetch(): void {
       controller.abort();
       clearInterval(timer);
     };
-  }, [businessId, today, isOnline, isInForeground, dispatch]);
+  }, [businessId, today, isOnline, isAppActive, dispatch]);
 }

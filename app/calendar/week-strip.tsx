@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -19,10 +20,9 @@ import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { addDaysToDate, countDaysBetween, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import { GridText } from "./grid/grid-text";
 
-const DAYS_PER_WEEK = 7;
 const SWIPE_ACTIVATION_DISTANCE = 12;
 /** A released swipe counts as having continued at its speed for this long. */
-const MOMENTUM_DURATION_S = 0.25;
+const MOMENTUM_DURATION_SEC = 0.25;
 /** The part of the strip's width that a swipe must cover to change the week. */
 const MIN_SWIPE_FRACTION = 0.25;
 
@@ -46,7 +46,7 @@ interface WeekPageProps extends Omit<WeekStripProps, "onSwipe"> {
 /** Returns a number that rises by one from each week to the next. */
 function getWeekIndex(date: LocalDate): number {
   const { firstDate } = getWeekRange(date, DEVICE_LOCALE.firstWeekday);
-  return Math.floor(countDaysBetween("2000-01-01", firstDate) / DAYS_PER_WEEK);
+  return Math.floor(countDaysBetween("2000-01-01", firstDate) / daysInWeek);
 }
 
 function WeekPage(props: WeekPageProps): ReactNode {
@@ -97,7 +97,7 @@ export function WeekStrip({ onSwipe, ...pageProps }: WeekStripProps): ReactNode 
   useEffect(() => scrollPosition.set(withTiming(weekIndex)), [scrollPosition, weekIndex]);
 
   function moveByWeeks(weekCount: number): void {
-    onSwipe(addDaysToDate(date, weekCount * DAYS_PER_WEEK));
+    onSwipe(addDaysToDate(date, weekCount * daysInWeek));
   }
 
   const swipeGesture = Gesture.Pan()
@@ -105,7 +105,7 @@ export function WeekStrip({ onSwipe, ...pageProps }: WeekStripProps): ReactNode 
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => scrollPosition.set(weekIndex - clamp(translationX / width, -1, 1)))
     .onEnd(({ translationX, velocityX }, isReleased) => {
-      const swipeFraction = -(translationX + velocityX * MOMENTUM_DURATION_S) / width;
+      const swipeFraction = -(translationX + velocityX * MOMENTUM_DURATION_SEC) / width;
       const weekCount = isReleased && Math.abs(swipeFraction) > MIN_SWIPE_FRACTION ? Math.sign(swipeFraction) : 0;
       scrollPosition.set(withTiming(weekIndex + weekCount));
       if (weekCount !== 0) scheduleOnRN(moveByWeeks, weekCount);
@@ -118,7 +118,7 @@ export function WeekStrip({ onSwipe, ...pageProps }: WeekStripProps): ReactNode 
           <WeekPage
             key={weekIndex + weekOffset}
             {...pageProps}
-            date={addDaysToDate(date, weekOffset * DAYS_PER_WEEK)}
+            date={addDaysToDate(date, weekOffset * daysInWeek)}
             isCurrent={weekOffset === 0}
             scrollPosition={scrollPosition}
           />

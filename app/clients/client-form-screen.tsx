@@ -13,10 +13,13 @@ import { useMembership } from "@/hooks/use-account";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useCreateClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
 import type { PickedContact } from "@/lib/device/contact-picker";
+import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
 import { createClientSchema } from "@/shared/schemas/client";
-import { buildClientValues, buildNewClientValues } from "./build-form-values";
-import { ContactImportButton, ContactValueChips } from "./contact-import";
-import { DuplicateWarning, useDuplicateClients } from "./duplicate-warning";
+import { buildExistingClientValues, buildNewClientValues } from "./client-form-values";
+import { ContactImportButton } from "./contact-import-button";
+import { ContactValueChips } from "./contact-value-chips";
+import { DuplicateWarning } from "./duplicate-warning";
+import { useDuplicateClients } from "./use-duplicate-clients";
 
 export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm">): ReactNode {
   const { client, searchText, isNoteFocused } = route.params;
@@ -28,7 +31,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
 
   const form = useForm({
     resolver: zodResolver(createClientSchema),
-    defaultValues: client ? buildClientValues(client, country) : buildNewClientValues(searchText),
+    defaultValues: client ? buildExistingClientValues(client, country) : buildNewClientValues(searchText),
   });
   const { control, formState } = form;
   const { isDirty, isSubmitting, isSubmitted, dirtyFields } = formState;
@@ -48,7 +51,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
   const submit = createSubmitHandler(form, async (values) => {
     if (client) {
       // Only edited fields are sent, so that a colleague's change to another field is kept.
-      const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
+      const changes = pickDirtyValues(values, dirtyFields);
       await updateClient({ ...changes, clientId: client.id }).unwrap();
       goBackIfFocused(navigation);
     } else if (duplicates.length === 0 || (await confirmDuplicate())) {
@@ -89,7 +92,6 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone")}
         />
         <PhoneField
@@ -99,7 +101,6 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           country={country}
           autoComplete="off"
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("email")}
         />
         <ContactValueChips
@@ -116,7 +117,6 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           }
           autoComplete="off"
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("note")}
         />
         <ContactValueChips

@@ -1,10 +1,10 @@
-import { formatDate } from "@/lib/format/date";
+import { daysInWeek } from "date-fns/constants";
+import { formatDate, isSameYear } from "@/lib/format/date";
 import { formatPhone } from "@/lib/format/phone";
 import { normalizeSearchText } from "@/shared/input/search-text";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
 import type { Client } from "@/shared/schemas/client";
 
-const DAYS_IN_WEEK = 7;
 const ADJACENT_DAY_NAMES: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
 
 const RECENCY_SECTIONS = [
@@ -17,14 +17,10 @@ const RECENCY_SECTIONS = [
 /** Names a date inside a sentence: `yesterday`, `Monday` within a week, `Nov 20` this year, or `Nov 20, 2025`. */
 export function formatVisitDate(date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, date);
-  if (Math.abs(dayCount) < DAYS_IN_WEEK) {
+  if (Math.abs(dayCount) < daysInWeek) {
     return ADJACENT_DAY_NAMES[dayCount] ?? formatDate(date, dayCount > 0 ? "shortWeekday" : "weekday");
   }
-  return formatDate(date, getYear(date) === getYear(today) ? "monthDay" : "monthDayYear");
-}
-
-export function getYear(date: LocalDate): string {
-  return date.slice(0, 4);
+  return formatDate(date, isSameYear(date, today) ? "monthDay" : "monthDayYear");
 }
 
 /** Returns the letter under which `name` is sorted, or `#` if it starts with no letter. */

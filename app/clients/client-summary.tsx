@@ -19,7 +19,7 @@ import { TeamNoteCard } from "./team-note-card";
 
 export const PROFILE_AVATAR_SIZE = 76;
 
-/** The top of a profile: who the client is, how to reach them, their figures and the team's note. */
+/** The top of a profile: the client's name, contact actions, visit statistics and note. */
 export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
   const navigation = useNavigation();
   const { business, role } = useMembership();

@@ -13,15 +13,15 @@ import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useNowMs, useToday } from "@/hooks/use-now";
 import { useListClientBookingsInfiniteQuery } from "@/lib/api/clients";
+import { getYear } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
 import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientProfile } from "@/shared/schemas/client";
-import { getYear } from "./client-labels";
 
 const INITIAL_UPCOMING_COUNT = 3;
-const UPCOMING_COUNT_STEP = 20;
+const UPCOMING_COUNT_INCREMENT = 20;
 const UNMARKED_BADGE = { label: "Not marked", tone: "neutral" } as const;
 
 interface ClientVisitsProps {
@@ -72,12 +72,12 @@ export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): 
     [currentYear, timeZone],
   );
 
-  function refresh(): Promise<unknown> {
+  function refreshProfile(): Promise<unknown> {
     return Promise.all([onRefresh(), upcomingQuery.refetch(), pastQuery.refetch()]);
   }
 
   function showMoreUpcoming(): void {
-    const limit = upcomingLimit + UPCOMING_COUNT_STEP;
+    const limit = upcomingLimit + UPCOMING_COUNT_INCREMENT;
     setUpcomingLimit(limit);
     if (limit > upcomingBookings.length && upcomingQuery.hasNextPage) void upcomingQuery.fetchNextPage();
   }
@@ -88,12 +88,16 @@ export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): 
       paging={pastQuery}
       getSectionLabel={getSectionLabel}
       renderRow={(booking) => <VisitRow booking={booking} />}
-      onRefresh={refresh}
+      onRefresh={refreshProfile}
       header={
         <View style={styles.header}>
           {header}
           {!isLoaded && hasFailed && (
-            <Notice tone="warning" message="Their visits didn’t load." action={{ label: "Retry", onPress: refresh }} />
+            <Notice
+              tone="warning"
+              message="Their visits didn’t load."
+              action={{ label: "Retry", onPress: refreshProfile }}
+            />
           )}
           {!isLoaded && !hasFailed && (
             <Skeleton>

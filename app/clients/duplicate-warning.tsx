@@ -2,28 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
-import { useMembership } from "@/hooks/use-account";
-import { useDebouncedValue } from "@/hooks/use-debounced-value";
-import { useListDuplicateClientsQuery } from "@/lib/api/clients";
-import type { Client, DuplicateClientQuery } from "@/shared/schemas/client";
+import type { Client } from "@/shared/schemas/client";
 import { ClientRow } from "./client-row";
-
-/** Returns the existing clients that have the name, phone or email that is being entered. */
-export function useDuplicateClients(
-  { name, phone, email }: DuplicateClientQuery,
-  options: { skip: boolean },
-): Client[] {
-  const { data } = useListDuplicateClientsQuery(
-    {
-      businessId: useMembership().businessId,
-      name: useDebouncedValue(name),
-      phone: useDebouncedValue(phone),
-      email: useDebouncedValue(email),
-    },
-    options,
-  );
-  return data?.items ?? [];
-}
 
 export function DuplicateWarning({ duplicates }: { duplicates: Client[] }): ReactNode {
   const navigation = useNavigation();

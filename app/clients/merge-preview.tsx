@@ -22,7 +22,7 @@ interface MergePreviewProps {
   onMerged: () => void;
 }
 
-function formatCombinedFigures(client: ClientProfile, duplicate: ClientProfile): string {
+function formatCombinedCounts(client: ClientProfile, duplicate: ClientProfile): string {
   return [
     formatCount(client.visitCount + duplicate.visitCount, "visit"),
     `${client.upcomingBookingCount + duplicate.upcomingBookingCount} upcoming`,
@@ -66,7 +66,7 @@ export function MergePreview({ client, duplicate, onMerged }: MergePreviewProps)
       )}
       <ListGroup>
         <ListRow title={name} subtitle={formatContactLine(merged, country)} leading={<Avatar name={name} />} />
-        <ListRow icon="event" title="All bookings are kept" subtitle={formatCombinedFigures(client, duplicate)} />
+        <ListRow icon="event" title="All bookings are kept" subtitle={formatCombinedCounts(client, duplicate)} />
         {merged.blocked && <ListRow icon="block" tone="danger" title="Stays blocked from booking online" />}
       </ListGroup>
       {merged.note !== null && <TeamNoteCard note={merged.note} />}

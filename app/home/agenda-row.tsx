@@ -1,12 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { BookingRow } from "@/components/booking-row";
-import type { Badge } from "@/components/ui/badge";
+import type { BadgeProps } from "@/components/ui/badge";
 import { useMembership } from "@/hooks/use-account";
-import { formatTime } from "@/lib/format/time";
-import { formatDuration } from "@/shared/format/duration";
+import { formatRangeDuration, formatTime } from "@/lib/format/time";
 import { formatCount } from "@/shared/format/text";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientFlags } from "@/shared/schemas/home";
@@ -23,11 +21,7 @@ interface AgendaRowProps {
   showsStaffName: boolean;
 }
 
-function selectBadge(
-  booking: Booking,
-  flags: ClientFlags | undefined,
-  role: StaffRole,
-): ComponentProps<typeof Badge> | null {
+function getAgendaBadge(booking: Booking, flags: ClientFlags | undefined, role: StaffRole): BadgeProps | null {
   if (booking.isOutsideHours) return { label: "Outside hours", tone: "warning" };
   if (flags?.noShowCount) return { label: formatCount(flags.noShowCount, "no-show"), tone: "warning" };
   // A staff member cannot see visits to colleagues.
@@ -39,14 +33,14 @@ export function AgendaRow({ booking, clientFlags, hasStarted, showsStaffName }: 
   const navigation = useNavigation();
   const { business, role } = useMembership();
   const { width, fontScale } = useWindowDimensions();
-  const duration = formatDuration(differenceInMinutes(booking.endAt, booking.startAt));
+  const duration = formatRangeDuration(booking);
   const isNameShort = (booking.clientName?.length ?? 0) <= MAX_TRAILING_BADGE_NAME_LENGTH;
   return (
     <BookingRow
       booking={booking}
       timeLabels={[formatTime(booking.startAt, business.timeZone), hasStarted ? "Started" : duration]}
       subtitle={showsStaffName ? undefined : booking.serviceName}
-      badge={selectBadge(booking, clientFlags, role)}
+      badge={getAgendaBadge(booking, clientFlags, role)}
       isBadgeTrailing={isNameShort && width / fontScale >= MIN_TRAILING_BADGE_WIDTH}
       hasNote={Boolean(booking.note ?? booking.staffNote ?? clientFlags?.hasNote)}
       hasChevron={false}

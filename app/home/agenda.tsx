@@ -10,7 +10,7 @@ import type { ClientFlags } from "@/shared/schemas/home";
 import { AgendaRow } from "./agenda-row";
 
 /** Home stays mounted and re-renders every minute, so it draws further rows only on request. */
-const ROW_BATCH_SIZE = 20;
+const ROW_COUNT_INCREMENT = 20;
 
 interface AgendaProps {
   title: string;
@@ -24,7 +24,7 @@ interface AgendaProps {
 export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: AgendaProps): ReactNode {
   const navigation = useNavigation();
   const hasColleagues = useCachedStaff().length > 1;
-  const [rowLimit, setRowLimit] = useState(ROW_BATCH_SIZE);
+  const [rowLimit, setRowLimit] = useState(ROW_COUNT_INCREMENT);
   const hiddenCount = bookings.length - rowLimit;
 
   return (
@@ -53,7 +53,7 @@ export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: Agend
           label={`Show more (${hiddenCount} left)`}
           variant="secondary"
           size="compact"
-          onPress={() => setRowLimit(rowLimit + ROW_BATCH_SIZE)}
+          onPress={() => setRowLimit(rowLimit + ROW_COUNT_INCREMENT)}
         />
       )}
     </>

@@ -1,4 +1,3 @@
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
@@ -14,8 +13,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { useListAttentionBookingsQuery } from "@/lib/api/home";
 import { formatDateRange } from "@/lib/format/date-range";
-import { formatTime } from "@/lib/format/time";
-import { formatDuration } from "@/shared/format/duration";
+import { formatRangeDuration, formatTime } from "@/lib/format/time";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { OUTSIDE_HOURS_DAY_COUNT } from "@/shared/schemas/home";
@@ -90,10 +88,7 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
         renderRow={(booking) => (
           <BookingRow
             booking={booking}
-            timeLabels={[
-              formatTime(booking.startAt, timeZone),
-              formatDuration(differenceInMinutes(booking.endAt, booking.startAt)),
-            ]}
+            timeLabels={[formatTime(booking.startAt, timeZone), formatRangeDuration(booking)]}
             onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
           />
         )}

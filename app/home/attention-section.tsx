@@ -14,7 +14,7 @@ import { useAttentionItems } from "./use-attention-items";
 
 interface AttentionSectionProps {
   summary: HomeSummary;
-  /** Shows chips instead of rows, which keeps today's bookings on the first screenful. */
+  /** Shows chips instead of rows, which keeps today's bookings in the initial viewport. */
   isCompact: boolean;
 }
 

@@ -39,7 +39,8 @@ export function BusinessHomeScreen(): ReactNode {
   const fetchTimeLabel = calendar.fetchedAtMs ? formatFetchTime(calendar.fetchedAtMs, today, timeZone) : undefined;
   const hasRefreshFailed = isOnline && [calendar, summaryQuery].some(({ error, isFetching }) => error && !isFetching);
   // On a day without bookings, the summary decides between the checklist and the empty state.
-  const needsSummary = isOnline && summaryQuery.isLoading && calendar.columns.every(({ bookings }) => !bookings.length);
+  const needsSummary =
+    isOnline && summaryQuery.isLoading && calendar.columns.every(({ bookings }) => bookings.length === 0);
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { toBookingBatch } from "@/app/bookings/to-booking-batch";
 import { Button } from "@/components/ui/button";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
@@ -17,7 +18,7 @@ export function CompleteAllButton({ list: { items, hasMore } }: { list: Attentio
   const confirm = useConfirm();
   const [completeBookings, { isLoading }] = useCompleteBookingsMutation();
 
-  async function completeAll(): Promise<void> {
+  async function completeAllBookings(): Promise<void> {
     const countLabel = formatCount(items.length, "booking");
     const total = formatPrice(sumField(items, "priceMinor"), business.currency);
     const isConfirmed = await confirm({
@@ -27,10 +28,7 @@ export function CompleteAllButton({ list: { items, hasMore } }: { list: Attentio
     });
     if (!isConfirmed) return;
 
-    const { error } = await completeBookings({
-      businessId,
-      bookings: items.map(({ id, version }) => ({ id, version })),
-    });
+    const { error } = await completeBookings({ ...toBookingBatch(items), businessId });
     if (!error) showToast({ message: `${countLabel} marked completed.` });
     else if (isApiError(error, "stale")) showToast({ message: STALE_MESSAGE, isError: true });
     else showErrorToast(error);
@@ -42,7 +40,7 @@ export function CompleteAllButton({ list: { items, hasMore } }: { list: Attentio
       icon="done-all"
       requiresNetwork
       isPending={isLoading}
-      onPress={completeAll}
+      onPress={completeAllBookings}
     />
   );
 }

@@ -5,7 +5,7 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { SkeletonDashboard } from "@/components/ui/skeleton-dashboard";
 import type { CalendarColumnsResult } from "@/hooks/use-calendar-columns";
 
-/** Stands in for the content of Home while today has no data. */
+/** Replaces the content of Home while today has no data. */
 export function HomePlaceholder({
   calendar,
   onRetry,

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { differenceInMinutes } from "date-fns";
 import type { ReactNode } from "react";
 import { Touchable } from "@/components/ui/touchable";
 import { WALK_IN_LABEL } from "@/constants/booking-statuses";
@@ -13,10 +13,10 @@ import { HeroCard } from "./hero-card";
 export function NextBookingCard({ booking, nowMs }: { booking: Booking; nowMs: number }): ReactNode {
   const navigation = useNavigation();
   const { business, staffId } = useMembership();
-  const waitMin = differenceInMinutes(booking.startAt, nowMs);
+  const remainingMin = differenceInMinutes(booking.startAt, nowMs);
   const overline =
-    waitMin > 0
-      ? `Next · in ${formatDuration(waitMin)}`
+    remainingMin > 0
+      ? `Next · in ${formatDuration(remainingMin)}`
       : `Now · until ${formatTime(booking.endAt, business.timeZone)}`;
   const title = booking.clientName ?? WALK_IN_LABEL;
   const staffSuffix = booking.staffId === staffId ? "" : ` with ${getShortName(booking.staffName)}`;

@@ -24,7 +24,7 @@ export function summarizeDay(columns: CalendarColumn[], nowMs: number, timeZone:
   const startingBookings = columns.flatMap(({ bookings, date }) =>
     bookings.filter(({ startAt }) => toLocalDate(Date.parse(startAt), timeZone) === date),
   );
-  const payingBookings = startingBookings.filter(({ status }) => status !== "no_show");
+  const billableBookings = startingBookings.filter(({ status }) => status !== "no_show");
   const remainingBookings = columns
     .flatMap(({ bookings }) => bookings)
     .filter(({ status, endAt }) => status === "confirmed" && Date.parse(endAt) > nowMs)
@@ -32,7 +32,7 @@ export function summarizeDay(columns: CalendarColumn[], nowMs: number, timeZone:
 
   return {
     bookingCount: startingBookings.length,
-    expectedMinor: sumField(payingBookings, "priceMinor"),
+    expectedMinor: sumField(billableBookings, "priceMinor"),
     bookedMin: sumField(loads, "bookedMin"),
     workingMin: sumField(loads, "workingMin"),
     isClosed: columns.some(({ isClosed }) => isClosed),

@@ -4,7 +4,7 @@ import type { IconName } from "@/constants/icon-name";
 import { formatCount } from "@/shared/format/text";
 import { MAX_UNMARKED_COUNT, type HomeSummary } from "@/shared/schemas/home";
 
-export interface AttentionItem {
+interface AttentionItem {
   id: string;
   count: number;
   icon: IconName;

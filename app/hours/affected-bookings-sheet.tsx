@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ComponentProps, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BookingRow } from "@/components/booking-row";
-import type { Badge } from "@/components/ui/badge";
+import type { BadgeProps } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
@@ -15,8 +15,8 @@ import type { WorkingTimeChange } from "./use-working-time-change";
 
 /** Keeps the buttons in view on a phone. */
 const INITIAL_ROW_COUNT = 4;
-const PAGE_SIZE = 20;
-const MOVED_BADGE: ComponentProps<typeof Badge> = { label: "Moved", tone: "success" };
+const ROW_COUNT_INCREMENT = 20;
+const MOVED_BADGE: BadgeProps = { label: "Moved", tone: "success" };
 
 /** Once opened, the booking may be moved or cancelled, so from then on the row shows its current state. */
 function AffectedBookingRow({ booking }: { booking: Booking }): ReactNode {
@@ -41,18 +41,18 @@ function AffectedBookingRow({ booking }: { booking: Booking }): ReactNode {
 
 function AffectedBookingList({ bookings }: { bookings: Booking[] }): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const nextPageSize = Math.min(PAGE_SIZE, bookings.length - rowCount);
+  const addedRowCount = Math.min(ROW_COUNT_INCREMENT, bookings.length - rowCount);
   return (
     <ListGroup>
       {bookings.slice(0, rowCount).map((booking) => (
         <AffectedBookingRow key={booking.id} booking={booking} />
       ))}
-      {nextPageSize > 0 && (
+      {addedRowCount > 0 && (
         <Button
-          label={`Show ${nextPageSize} more`}
+          label={`Show ${addedRowCount} more`}
           variant="text"
           size="compact"
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
         />
       )}
     </ListGroup>

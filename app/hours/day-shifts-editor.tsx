@@ -7,19 +7,12 @@ import { FieldError } from "@/components/ui/field";
 import { SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { formatDayShifts } from "@/lib/format/weekly-hours";
+import { removeItem, replaceItem } from "@/lib/forms/array-edits";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { DayShift } from "@/shared/schemas/hours";
 import { suggestBreak, suggestShift } from "./shift-editing";
 import { applyShiftPreset, SHIFT_PRESETS } from "./shift-presets";
 import { TimeRangeRow } from "./time-range-row";
-
-function replaceItem<Item>(items: Item[], index: number, newItem: Item): Item[] {
-  return items.map((item, itemIndex) => (itemIndex === index ? newItem : item));
-}
-
-function removeItem<Item>(items: Item[], index: number): Item[] {
-  return items.filter((_, itemIndex) => itemIndex !== index);
-}
 
 interface ShiftCardProps {
   label: string;

@@ -4,7 +4,7 @@ import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { TimeOff } from "@/shared/schemas/time-off";
 import { countDays, coversWholeDays, toLocalPeriod, type LocalPeriod } from "./local-period";
 
-function formatExtent(period: LocalPeriod): string {
+function formatPeriodDuration(period: LocalPeriod): string {
   const dayCount = countDays(period);
   if (coversWholeDays(period)) return dayCount === 1 ? "All day" : `${dayCount} days`;
   if (dayCount === 1) return formatShortTimeRange(period);
@@ -20,6 +20,6 @@ export function describeTimeOff(
   const period = toLocalPeriod(timeOff, timeZone);
   return {
     title: formatDateRange(period, today),
-    subtitle: [formatExtent(period), timeOff.reason].filter(Boolean).join(" · "),
+    subtitle: [formatPeriodDuration(period), timeOff.reason].filter(Boolean).join(" · "),
   };
 }

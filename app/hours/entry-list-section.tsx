@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { QueryState } from "@/components/query-content";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow, type RowContentProps } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
@@ -9,8 +10,8 @@ import type { List } from "@/shared/schemas/common";
 
 interface EntryListSectionProps<Entry> {
   title: string;
-  query: { currentData?: List<Entry>; error?: unknown; refetch: () => unknown };
-  /** Stands in for an empty list. Pressing it calls `onAdd`. */
+  query: QueryState<List<Entry>>;
+  /** Replaces an empty list. Pressing it calls `onAdd`. */
   emptyRow: RowContentProps;
   onAdd: () => void;
   renderRow: (entry: Entry) => ReactNode;

@@ -21,13 +21,7 @@ export function ReasonCard<Values extends FieldValues, Output>({
   const { value, onChange } = useController({ control, name }).field;
   return (
     <Card>
-      <TextField
-        control={control}
-        name={name}
-        label="Reason (optional)"
-        hint="Only your team sees this."
-        enterKeyHint="done"
-      />
+      <TextField control={control} name={name} label="Reason (optional)" hint="Only your team sees this." />
       <ChipGroup>
         {presets.map((preset) => (
           <Chip key={preset} label={preset} isSelected={preset === value} onPress={() => onChange(preset)} />

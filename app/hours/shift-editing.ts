@@ -8,7 +8,7 @@ const NEW_SHIFT_MIN = 180;
 const BREAK_GRID_MIN = 15;
 
 export const WHOLE_DAY: TimeRange = { start: "00:00", end: "24:00" };
-export const DEFAULT_DAY_SHIFTS: DayShift[] = [{ start: "09:00", end: "17:00", breaks: [] }];
+const DEFAULT_DAY_SHIFTS: DayShift[] = [{ start: "09:00", end: "17:00", breaks: [] }];
 
 export function getDurationMin({ start, end }: TimeRange): number {
   return toMinuteOfDay(end) - toMinuteOfDay(start);

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect, useState } from "react";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm, type ConfirmOptions } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import type { Booking } from "@/shared/schemas/booking";
 import type { Acknowledgement } from "@/shared/schemas/hours";
 
@@ -52,12 +52,12 @@ export function useWorkingTimeChange(): WorkingTimeChange {
     } catch (error) {
       setStatus("idle");
       if (!isApiError(error, "bookings_affected")) throw error;
-      void notificationAsync(NotificationFeedbackType.Warning);
+      playOutcomeHaptic("warning");
       setWarning({ request, bookings: error.details.bookings ?? [] });
       setIsWarningOpen(true);
       return;
     }
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     setStatus("saved");
     showToast({ message: request.successMessage });
   }

@@ -4,6 +4,7 @@ import { ChipGrid } from "@/components/ui/chip-grid";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { getShortWeekdayName, getWeekdayName, ORDERED_WEEKDAYS } from "@/lib/format/weekly-hours";
+import { toggleItem } from "@/lib/forms/array-edits";
 import { formatCount } from "@/shared/format/text";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { Shift } from "@/shared/schemas/hours";
@@ -23,11 +24,6 @@ export function WeekdaySheet({ isOpen, weekday, weeklyShifts, onChange, onClose 
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
   const dayName = getWeekdayName(weekday);
   const shifts = getWeekdayShifts(weeklyShifts, weekday);
-
-  function toggleTarget(target: number): void {
-    const otherTargets = targetWeekdays.filter((other) => other !== target);
-    setTargetWeekdays(targetWeekdays.includes(target) ? otherTargets : [...otherTargets, target]);
-  }
 
   function handleClose(): void {
     setTargetWeekdays([]);
@@ -53,7 +49,7 @@ export function WeekdaySheet({ isOpen, weekday, weeklyShifts, onChange, onClose 
             label: getShortWeekdayName(target),
             accessibilityLabel: `Copy to ${getWeekdayName(target)}`,
             isSelected: targetWeekdays.includes(target),
-            onPress: () => toggleTarget(target),
+            onPress: () => setTargetWeekdays(toggleItem(targetWeekdays, target)),
           }))}
         />
       </Field>

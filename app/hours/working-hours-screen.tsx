@@ -27,7 +27,7 @@ export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): Reac
   const shiftOverridesQuery = useListShiftOverridesQuery(staffId);
   const [updateHours] = useUpdateHoursMutation();
   const change = useWorkingTimeChange();
-  // The screen follows the server until the first edit. After that, a refetch leaves the draft alone.
+  // `draft` is null until the first edit. After that, a refetch does not overwrite it.
   const [draft, setDraft] = useState<Hours | null>(null);
   const hours = draft ?? hoursQuery.currentData;
 

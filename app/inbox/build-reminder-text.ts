@@ -1,8 +1,6 @@
-import { formatDate } from "@/lib/format/date";
 import { formatPhone } from "@/lib/format/phone";
-import { formatTime } from "@/lib/format/time";
+import { formatDateTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Business } from "@/shared/schemas/business";
 import type { DueText } from "@/shared/schemas/due-text";
 
@@ -11,11 +9,10 @@ import type { DueText } from "@/shared/schemas/due-text";
  * outside the GSM alphabet, such as a curly apostrophe, cuts an SMS segment from 160 characters to 70.
  */
 export function buildReminderText(text: DueText, business: Business): string {
-  const date = formatDate(toLocalDate(Date.parse(text.startAt), business.timeZone), "short");
-  const time = formatTime(text.startAt, business.timeZone);
+  const start = formatDateTime(text.startAt, business.timeZone);
   return [
     `Hi ${getShortName(text.clientName)}, a reminder from ${business.name}:`,
-    `${text.serviceName} with ${getShortName(text.staffName)} on ${date} at ${time}.`,
+    `${text.serviceName} with ${getShortName(text.staffName)} on ${start}.`,
     `Can't make it? Call ${formatPhone(business.phone, business.country)}.`,
   ].join(" ");
 }

@@ -1,14 +1,11 @@
 import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
-import { formatTime } from "@/lib/format/time";
-import { formatDuration } from "@/shared/format/duration";
+import { formatRangeDuration, formatTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
-import type { BookingSnapshot } from "@/shared/schemas/booking";
 import type { InboxItem } from "@/shared/schemas/inbox";
 
 /** One value of a booking, with the value that it replaced if it changed. */
@@ -17,7 +14,7 @@ export interface DetailLine {
   current: string;
 }
 
-export interface InboxItemDescription {
+interface InboxItemDescription {
   title: string;
   summary: string;
   details: DetailLine[];
@@ -42,10 +39,6 @@ function describeStart({ before, after, bookingCount }: InboxItem, { timeZone, t
   return { previous: previousDay === day ? previousTime : `${previousDay}, ${previousTime}`, current };
 }
 
-function formatLength({ startAt, endAt }: BookingSnapshot): string {
-  return formatDuration(differenceInMinutes(endAt, startAt));
-}
-
 /** Lists what changed besides the start. Snapshots hold no notes or clients, so such a change gets a general line. */
 function describeOtherChanges(item: InboxItem, currency: string): DetailLine[] {
   const { type, before, after, staffName, previousStaffName } = item;
@@ -53,7 +46,7 @@ function describeOtherChanges(item: InboxItem, currency: string): DetailLine[] {
   const changes = [
     { previous: previousStaffName ?? staffName, current: staffName },
     { previous: BOOKING_STATUSES[before.status].label, current: BOOKING_STATUSES[after.status].label },
-    { previous: formatLength(before), current: formatLength(after) },
+    { previous: formatRangeDuration(before), current: formatRangeDuration(after) },
     { previous: formatPrice(before.priceMinor, currency), current: formatPrice(after.priceMinor, currency) },
   ].filter(({ previous, current }) => previous !== current);
   return changes.length === 0 && before.startAt === after.startAt ? [{ current: "Details updated" }] : changes;

@@ -7,7 +7,7 @@ import { getRowLabel, RowContent } from "@/components/ui/list-row";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { formatTime, getTimeZoneLabel } from "@/lib/format/time";
+import { formatZonedTime } from "@/lib/format/time";
 import type { DueText } from "@/shared/schemas/due-text";
 
 interface DueTextRowProps {
@@ -20,7 +20,7 @@ export function DueTextRow({ text, isPending, onSend }: DueTextRowProps): ReactN
   const navigation = useNavigation();
   const { timeZone } = useMembership().business;
   const { bookingId, clientName, serviceName, startAt } = text;
-  const time = [formatTime(startAt, timeZone), getTimeZoneLabel(startAt, timeZone)].filter(Boolean).join(" ");
+  const time = formatZonedTime(startAt, timeZone);
   const content = { title: clientName, subtitle: `${time} · ${serviceName}` };
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
-import { formatRelativeDate } from "@/lib/format/date";
+import { formatRelativeDate, isSameYear } from "@/lib/format/date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 
 /** Returns a function that names the day of an item's `instantField` in the business's time zone. */
@@ -11,8 +11,7 @@ export function useDayLabel<Field extends string>(instantField: Field): (item: R
   return useCallback(
     (item) => {
       const date = toLocalDate(Date.parse(item[instantField]), timeZone);
-      const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-      return formatRelativeDate(date, today, isThisYear ? "long" : "monthDayYear");
+      return formatRelativeDate(date, today, isSameYear(date, today) ? "long" : "monthDayYear");
     },
     [instantField, timeZone, today],
   );

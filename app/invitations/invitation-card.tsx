@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -12,6 +11,7 @@ import { SPACING } from "@/constants/theme";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useAcceptInviteMutation, useDeclineInviteMutation } from "@/lib/api/invites";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { openNewBusiness } from "@/lib/store/session-thunks";
 import type { Invitation } from "@/shared/schemas/user";
 
@@ -34,7 +34,7 @@ export function InvitationCard({ invitation, onDeclined }: InvitationCardProps):
     const { data: staffMember, error } = await acceptInvite(staffId);
     if (!staffMember) return showErrorToast(error);
     await dispatch(openNewBusiness(staffMember.businessId));
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     navigation.navigate("Tabs", { screen: "HomeTab" }, { pop: true });
     showToast({ message: `Welcome to ${businessName}.` });
   }

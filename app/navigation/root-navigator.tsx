@@ -26,7 +26,7 @@ import type { Theme } from "@/constants/theme";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useTheme } from "@/hooks/use-theme";
 import { selectAccount, selectMembership } from "@/lib/store/account-slice";
-import { selectToken } from "@/lib/store/session-slice";
+import { selectIsSignedOut } from "@/lib/store/session-slice";
 import { deleteSessionData } from "@/lib/store/session-thunks";
 import type { RootState } from "@/lib/store/store";
 import { SessionEffects } from "./session-effects";
@@ -37,7 +37,7 @@ import { useIncomingLinks } from "./use-links";
 type SessionStage = "signedOut" | "loadingAccount" | "enteringName" | "ready";
 
 function selectSessionStage(state: RootState): SessionStage {
-  if (!selectToken(state)) return "signedOut";
+  if (selectIsSignedOut(state)) return "signedOut";
   const account = selectAccount(state);
   if (!account) return "loadingAccount";
   return account.user.name ? "ready" : "enteringName";

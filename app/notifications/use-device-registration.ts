@@ -5,7 +5,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useRegisterDeviceMutation } from "@/lib/api/device";
 import type { PushAdapter } from "@/lib/device/push";
-import { selectPushPermission, setPushPermission } from "@/lib/store/push-slice";
+import { selectPushPermission, setPushPermission } from "@/lib/store/push-permission-slice";
 
 /** Reports the current token and each different one after it, until the returned function is called. */
 function watchToken(push: PushAdapter, onChange: (pushToken: string | null) => void): () => void {

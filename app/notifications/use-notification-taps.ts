@@ -18,9 +18,9 @@ export function useNotificationTaps(): void {
   const currentBusinessId = useAppSelector((state) => selectMembership(state)?.businessId);
   const [markInboxRead] = useMarkInboxReadMutation();
   /** The screens of a business exist only after the render that switches to it. */
-  const deferredTap = useRef<PushData>(null);
+  const deferredTapRef = useRef<PushData>(null);
 
-  const openAsTeam = useEffectEvent(({ businessId, bookingId }: PushData) => {
+  const openTeamBooking = useEffectEvent(({ businessId, bookingId }: PushData) => {
     if (bookingId === null) return navigation.navigate("Tabs", { screen: "InboxTab" }, { pop: true });
     // `navigate` would reuse an open detail screen, with the state of its previous booking.
     navigation.dispatch(StackActions.push("BookingDetail", { bookingId }));
@@ -32,9 +32,9 @@ export function useNotificationTaps(): void {
     if (audience === "client") {
       if (bookingId !== null) navigation.dispatch(StackActions.push("Appointment", { bookingId }));
     } else if (businessId === currentBusinessId) {
-      openAsTeam(data);
+      openTeamBooking(data);
     } else if (memberships.some((membership) => membership.businessId === businessId)) {
-      deferredTap.current = data;
+      deferredTapRef.current = data;
       dispatch(setWorkspace({ type: "business", businessId }));
     } else {
       showToast({ message: "You’re no longer on the team that has this booking.", isError: true });
@@ -42,8 +42,8 @@ export function useNotificationTaps(): void {
   });
 
   useEffect(() => {
-    if (deferredTap.current) openAsTeam(deferredTap.current);
-    deferredTap.current = null;
+    if (deferredTapRef.current) openTeamBooking(deferredTapRef.current);
+    deferredTapRef.current = null;
   }, [currentBusinessId]);
 
   useEffect(() => push.subscribeToTaps((data) => handleTap(data)), [push]);

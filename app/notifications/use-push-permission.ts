@@ -1,11 +1,7 @@
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import {
-  markPushOfferAnswered,
-  selectIsPushOfferAnswered,
-  selectPushPermission,
-  setPushPermission,
-} from "@/lib/store/push-slice";
+import { markPushOfferAnswered, selectIsPushOfferAnswered } from "@/lib/store/push-offer-slice";
+import { selectPushPermission, setPushPermission } from "@/lib/store/push-permission-slice";
 import type { RootState } from "@/lib/store/store";
 
 /** `undecided` lasts until the user answers the card that explains notifications. */

@@ -9,7 +9,7 @@ import { useCreateAuthenticationOptionsMutation, useSignInWithPasskeyMutation } 
 import { clearSession } from "@/lib/store/session-slice";
 import { startSession } from "@/lib/store/session-thunks";
 
-/** Falls back to the email code if the prompt is unsupported or cancelled, or if the server refuses the passkey. */
+/** Falls back to the email code if the prompt is unsupported or cancelled, or if the server rejects the passkey. */
 export function PasskeySignInButton(): ReactNode {
   const { passkeys } = useDeviceAdapters();
   const dispatch = useAppDispatch();
@@ -25,7 +25,7 @@ export function PasskeySignInButton(): ReactNode {
   }
 
   function handleError(error: unknown): void {
-    if (isApiError(error, "unauthorized")) navigation.navigate("EmailEntry", { intent: "passkeyRefused" });
+    if (isApiError(error, "unauthorized")) navigation.navigate("EmailEntry", { intent: "passkeyRejected" });
     else showErrorToast(error);
   }
 

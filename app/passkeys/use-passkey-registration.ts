@@ -1,9 +1,9 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useTransition } from "react";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useCreateRegistrationOptionsMutation, useRegisterPasskeyMutation } from "@/lib/api/passkeys";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { dismissPasskeyOffer } from "@/lib/store/passkey-offer-slice";
 
 const FAILURE_MESSAGES = {
@@ -25,7 +25,7 @@ export function usePasskeyRegistration(): { addPasskey: () => void; isAdding: bo
 
     await registerPasskey(result.credential).unwrap();
     dispatch(dismissPasskeyOffer());
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     showToast({ message: "Passkey added. Use it the next time you sign in." });
   }
 

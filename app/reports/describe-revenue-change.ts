@@ -1,10 +1,7 @@
-import type { Tone } from "@/constants/theme";
+import type { BadgeProps } from "@/components/ui/badge";
 
 /** Returns the badge for the change from `previousMinor` to `revenueMinor`, or null if there is no base for it. */
-export function describeRevenueChange(
-  revenueMinor: number,
-  previousMinor: number,
-): { label: string; tone: Tone } | null {
+export function describeRevenueChange(revenueMinor: number, previousMinor: number): BadgeProps | null {
   if (previousMinor === 0) return null;
   const percentage = Math.round(((revenueMinor - previousMinor) / previousMinor) * 100);
   if (percentage === 0) return { label: "No change", tone: "neutral" };

@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ExportSheet } from "@/app/clients/export-sheet";
@@ -28,7 +29,7 @@ const PERIOD_OPTIONS = [
 /** `offset` is 0 for the period that contains `today`, and -1 for the one before it. */
 function getPeriodRange(period: ReportPeriod, offset: number, today: LocalDate): DateRange {
   if (period === "month") return getMonthRange(getMonthStart(today, offset));
-  return getWeekRange(addDaysToDate(today, offset * 7), DEVICE_LOCALE.firstWeekday);
+  return getWeekRange(addDaysToDate(today, offset * daysInWeek), DEVICE_LOCALE.firstWeekday);
 }
 
 export function ReportsScreen(): ReactNode {

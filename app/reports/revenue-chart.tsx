@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -30,10 +31,10 @@ const BAR_COLORS = {
 
 function formatAxisLabel(period: ReportPeriod, date: LocalDate, index: number): string {
   if (period === "week") return formatDate(date, "weekdayInitial");
-  return index % 7 === 0 ? formatDate(date, "day") : "";
+  return index % daysInWeek === 0 ? formatDate(date, "day") : "";
 }
 
-function formatEarnings({ revenueMinor, visitCount }: ReportDay, currency: string): string {
+function formatDayRevenue({ revenueMinor, visitCount }: ReportDay, currency: string): string {
   return `${formatPrice(revenueMinor, currency)} · ${formatCount(visitCount, "visit")}`;
 }
 
@@ -95,7 +96,7 @@ export function RevenueChart({ period, days, currency }: RevenueChartProps): Rea
               <Touchable
                 key={day.date}
                 role="radio"
-                label={`${formatDate(day.date, "long")}: ${formatEarnings(day, currency)}`}
+                label={`${formatDate(day.date, "long")}: ${formatDayRevenue(day, currency)}`}
                 aria-checked={day === selectedDay}
                 onPress={() => selectDay(day)}
                 style={styles.column}
@@ -116,7 +117,7 @@ export function RevenueChart({ period, days, currency }: RevenueChartProps): Rea
           <Text variant="secondary" color="textSecondary">
             {formatDate(selectedDay.date, "short")}
           </Text>
-          <Text variant="label">{formatEarnings(selectedDay, currency)}</Text>
+          <Text variant="label">{formatDayRevenue(selectedDay, currency)}</Text>
         </View>
       )}
     </>

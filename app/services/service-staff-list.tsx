@@ -6,6 +6,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useMembership } from "@/hooks/use-account";
 import { useListStaffQuery } from "@/lib/api/staff";
+import { toggleItem } from "@/lib/forms/array-edits";
 
 interface ServiceStaffListProps {
   staffIds: string[];
@@ -14,10 +15,6 @@ interface ServiceStaffListProps {
 
 export function ServiceStaffList({ staffIds, onChange }: ServiceStaffListProps): ReactNode {
   const staffQuery = useListStaffQuery(useMembership().businessId);
-
-  function toggleStaffMember(staffId: string): void {
-    onChange(staffIds.includes(staffId) ? staffIds.filter((id) => id !== staffId) : [...staffIds, staffId]);
-  }
 
   return (
     <QueryContent query={staffQuery} skeleton={<SkeletonRows rowCount={2} />}>
@@ -31,7 +28,7 @@ export function ServiceStaffList({ staffIds, onChange }: ServiceStaffListProps):
               subtitle={staffMember.bookable ? null : "Clients can’t book them"}
               leading={<StaffAvatar staffMember={staffMember} size={32} />}
               isChecked={staffIds.includes(staffMember.id)}
-              onPress={() => toggleStaffMember(staffMember.id)}
+              onPress={() => onChange(toggleItem(staffIds, staffMember.id))}
             />
           ))}
         </ListGroup>

@@ -28,7 +28,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): R
   });
 
   const submit = createSubmitHandler(form, async (values) => {
-    // A phone's region can be one without a calling code, such as 001 (World), which the API would refuse.
+    // A phone's region can be one without a calling code, such as 001 (World), which the API would reject.
     const phoneCountry = updateUserSchema.shape.phoneCountry.safeParse(DEVICE_LOCALE.country).data;
     await updateUser({ ...values, phoneCountry }).unwrap();
     goBackIfFocused(navigation);
@@ -44,7 +44,6 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): R
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone")}
         />
         <PhoneField
@@ -54,7 +53,6 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): R
           hint="The places you book with see it, so they can reach you."
           country={DEVICE_LOCALE.country}
           autoComplete="tel"
-          enterKeyHint="done"
           onSubmitEditing={submit}
         />
       </Card>

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { BookingRulesFields } from "@/app/business/booking-rules-fields";
@@ -17,6 +16,7 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { useCreateBusinessMutation } from "@/lib/api/businesses";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { openNewBusiness } from "@/lib/store/session-thunks";
 import { createBusinessSchema, DEFAULT_MAX_ADVANCE_DAYS } from "@/shared/schemas/business";
 
@@ -50,7 +50,7 @@ export function BusinessSetupScreen({ navigation }: ScreenProps<"BusinessSetup">
   const submit = createSubmitHandler(form, async (values) => {
     const business = await createBusiness(values).unwrap();
     await dispatch(openNewBusiness(business.id));
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     navigation.popTo("Tabs", { screen: "HomeTab" });
     navigation.navigate("SetupComplete", { business });
   });

@@ -1,7 +1,7 @@
 import { MODAL_OPTIONS, Stack } from "@/app/navigation/stack";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { AddEmployeeScreen } from "./forms/add-employee-screen";
-import { ContactFormScreen } from "./forms/contact-form-screen";
+import { StaffContactFormScreen } from "./forms/staff-contact-form-screen";
 import { StaffFormScreen } from "./forms/staff-form-screen";
 import { StaffServicesScreen } from "./forms/staff-services-screen";
 import { StaffProfileScreen } from "./profile/staff-profile-screen";
@@ -27,7 +27,7 @@ export const TEAM_SCREENS = (
     <Stack.Screen name="ReassignBookings" component={ReassignBookingsScreen} />
     <Stack.Screen name="AddEmployee" component={AddEmployeeScreen} options={MODAL_OPTIONS} />
     <Stack.Screen name="StaffForm" component={StaffFormScreen} options={MODAL_OPTIONS} />
-    <Stack.Screen name="StaffContactForm" component={ContactFormScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="StaffContactForm" component={StaffContactFormScreen} options={MODAL_OPTIONS} />
     <Stack.Screen name="StaffServices" component={StaffServicesScreen} options={MODAL_OPTIONS} />
   </>
 );

@@ -1,7 +1,7 @@
-import type { Tone } from "@/constants/theme";
+import type { BadgeProps } from "@/components/ui/badge";
 import type { StaffStatus } from "./staff-status";
 
-export const STAFF_STATUS_BADGES: Record<StaffStatus, { label: string; tone: Tone } | undefined> = {
+export const STAFF_STATUS_BADGES: Record<StaffStatus, BadgeProps | undefined> = {
   owner: { label: "Owner", tone: "primary" },
   joined: undefined,
   invited: { label: "Invite sent", tone: "warning" },

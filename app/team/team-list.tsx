@@ -8,7 +8,7 @@ import { findEarlyFinishMs, getDayLoad } from "@/shared/scheduling/day-load";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
 import type { StaffMember } from "@/shared/schemas/staff";
-import { TeamMemberRow } from "./team-member-row";
+import { StaffMemberRow } from "./staff-member-row";
 import { summarizeAbsence, summarizeLoad } from "./team-summaries";
 
 function hasWork(column: CalendarColumn): boolean {
@@ -21,7 +21,7 @@ function WorkingMemberRow({ staffMember, column }: { staffMember: StaffMember; c
   const load = getDayLoad(column);
   const earlyFinishMs = findEarlyFinishMs(column);
   return (
-    <TeamMemberRow
+    <StaffMemberRow
       staffMember={staffMember}
       summary={summarizeLoad(load, earlyFinishMs ? formatTime(earlyFinishMs, timeZone) : undefined)}
       bookedFraction={load.workingMin > 0 ? load.bookedMin / load.workingMin : undefined}
@@ -33,7 +33,7 @@ function AbsentMemberRow({ staffMember, today }: { staffMember: StaffMember; tod
   const { currentData: nextWorkingDates } = useListNextWorkingDatesQuery(staffMember.businessId);
   const nextWorkingDate = nextWorkingDates?.items.find(({ staffId }) => staffId === staffMember.id);
   const summary = nextWorkingDate ? summarizeAbsence(nextWorkingDate.date, today) : "Off today";
-  return <TeamMemberRow staffMember={staffMember} summary={summary} />;
+  return <StaffMemberRow staffMember={staffMember} summary={summary} />;
 }
 
 function TeamSection({ label, rows }: { label: string; rows: ReactNode[] }): ReactNode {

@@ -5,7 +5,7 @@ import { MonthGrid } from "@/components/ui/month-grid";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
-import { formatDate } from "@/lib/format/date";
+import { formatDate, isSameYear } from "@/lib/format/date";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { SlotSearch } from "./use-availability";
 
@@ -18,7 +18,6 @@ interface MonthTitleProps {
 /** Names the month of the selected date, and opens a month grid for dates that are far along the strip. */
 export function MonthTitle({ search: { today, lastDate }, selectedDate, onSelect }: MonthTitleProps): ReactNode {
   const [isGridOpen, setIsGridOpen] = useState(false);
-  const isCurrentYear = selectedDate.slice(0, 4) === today.slice(0, 4);
 
   function handleSelect(date: LocalDate): void {
     setIsGridOpen(false);
@@ -28,7 +27,7 @@ export function MonthTitle({ search: { today, lastDate }, selectedDate, onSelect
   return (
     <View style={styles.row}>
       <Text variant="heading" role="heading" style={styles.title}>
-        {formatDate(selectedDate, isCurrentYear ? "month" : "monthYear")}
+        {formatDate(selectedDate, isSameYear(selectedDate, today) ? "month" : "monthYear")}
       </Text>
       <IconButton icon="calendar-month" label="Choose a date" variant="text" onPress={() => setIsGridOpen(true)} />
       <Sheet title="Choose a date" isOpen={isGridOpen} onClose={() => setIsGridOpen(false)}>

@@ -4,7 +4,12 @@ import { TONES, type Tone } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { Text } from "./text";
 
-export function Badge({ label, tone = "primary" }: { label: string; tone?: Tone }): ReactNode {
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+}
+
+export function Badge({ label, tone = "primary" }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (

@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { RADII, SIZES } from "@/constants/theme";
@@ -81,7 +82,7 @@ export function MonthGrid({
         />
       </View>
       <View aria-hidden style={styles.cells}>
-        {dates.slice(0, 7).map((date) => (
+        {dates.slice(0, daysInWeek).map((date) => (
           <Text
             key={date}
             variant="caption"

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { IconName } from "@/constants/icon-name";
 import { SPACING } from "@/constants/theme";
 import { Field, type FieldProps } from "./field";
 import { Icon } from "./icon";
@@ -11,19 +10,12 @@ import { Touchable } from "./touchable";
 interface PickerFieldProps extends FieldProps {
   /** Undefined until the user has chosen. */
   valueLabel: string | undefined;
-  icon?: IconName;
   isLocked?: boolean;
   onPress: () => void;
 }
 
 /** Looks like a text field, and opens a picker. */
-export function PickerField({
-  valueLabel,
-  icon = "expand-more",
-  isLocked,
-  onPress,
-  ...field
-}: PickerFieldProps): ReactNode {
+export function PickerField({ valueLabel, isLocked, onPress, ...field }: PickerFieldProps): ReactNode {
   const text = valueLabel ?? "Choose";
   return (
     <Field {...field}>
@@ -32,7 +24,7 @@ export function PickerField({
           <Text color={valueLabel && !isLocked ? "text" : "textSecondary"} style={styles.value}>
             {text}
           </Text>
-          <Icon name={isLocked ? "lock-outline" : icon} size={20} color="textSecondary" />
+          <Icon name={isLocked ? "lock-outline" : "expand-more"} size={20} color="textSecondary" />
         </InputFrame>
       </Touchable>
     </Field>

@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES, SPACING } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { defineStyles } from "@/hooks/use-theme";
 import { FLOATING_BUTTON_CLEARANCE } from "./floating-add-button";
 import { OfflineBanner } from "./offline-banner";
@@ -45,8 +45,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const paddingBottom = (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.page) + (footer ? 0 : bottomInset);
   const widthLimit = layout !== "fullWidth" && styles.widthLimit;
 

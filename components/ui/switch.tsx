@@ -7,7 +7,7 @@ import { playSelectionHaptic } from "@/lib/device/haptics";
 import { RowContent, type RowContentProps } from "./list-row";
 import { Touchable } from "./touchable";
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 const OFF_THUMB_SCALE = 0.7;
 const TIMING = { duration: 150 };
 
@@ -22,7 +22,7 @@ export function Switch({ label, isOn, isDisabled, onChange }: SwitchProps): Reac
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) },
+      { translateX: withTiming(isOn ? THUMB_ON_OFFSET : 0, TIMING) },
       { scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, TIMING) },
     ],
   }));

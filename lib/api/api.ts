@@ -23,3 +23,6 @@ export const api = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** A booking write also changes its client's visit counts and adds an inbox item. */
+export const BOOKING_CHANGE_TAGS = ["Schedule", "Client", "Inbox"] as const;

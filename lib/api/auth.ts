@@ -6,7 +6,7 @@ import {
 } from "@/shared/schemas/auth";
 import { api } from "./api";
 
-/** Signing out can finish without the server, so it waits less than other requests. */
+/** Signing out can finish without the server, so its timeout is shorter than the default. */
 const LOGOUT_TIMEOUT_MS = 3000;
 
 export const authApi = api.injectEndpoints({

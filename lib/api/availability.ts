@@ -13,7 +13,7 @@ export const { useGetAvailabilityQuery, useFindFirstFreeDateQuery } = api.inject
       query: (params) => ({ url: "/availability", params }),
       responseSchema: availabilitySchema,
       providesTags: ["Schedule", "Service"],
-      // Slots that no screen shows go out of date unnoticed.
+      // Cached slots without a subscriber would become stale.
       keepUnusedDataFor: 0,
     }),
     /** Requests the range page by page, and stops at the first date with a slot. Returns null if there is none. */

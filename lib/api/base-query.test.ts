@@ -1,13 +1,8 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { AxiosError } from "axios";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
-import {
-  clockSlice,
-  connectionSlice,
-  selectClockOffsetMs,
-  selectIsOnline,
-  setInBackground,
-} from "@/lib/store/connection-slice";
+import { clockSlice, selectClockOffsetMs } from "@/lib/store/clock-slice";
+import { connectionSlice, selectIsOnline, setInBackground } from "@/lib/store/connection-slice";
 import { sessionSlice } from "@/lib/store/session-slice";
 import { sendAuthorizedRequest } from "./base-query";
 

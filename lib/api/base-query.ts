@@ -1,6 +1,7 @@
 import type { BaseQueryApi, QueryReturnValue } from "@reduxjs/toolkit/query";
 import { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import { selectIsOnline, selectResumeCount, setOnline, synchronizeClock } from "@/lib/store/connection-slice";
+import { synchronizeClock } from "@/lib/store/clock-slice";
+import { selectIsOnline, selectResumeCount, setOnline } from "@/lib/store/connection-slice";
 import { clearSession, selectToken, setToken } from "@/lib/store/session-slice";
 import type { RootState } from "@/lib/store/store";
 import { REFRESH_TOKEN_KEY, type StoreDependencies } from "@/lib/store/store-dependencies";
@@ -63,7 +64,7 @@ async function refreshToken(api: BaseQueryApi): Promise<ApiResult> {
   return sendRequest({ method: "POST", url: "/auth/refresh", data }, api);
 }
 
-/** Sends `request`. On 401 it refreshes the session token once and retries; if that is refused, it signs out. */
+/** Sends `request`. On 401 it refreshes the session token once and retries; if that is rejected, it signs out. */
 export async function sendAuthorizedRequest(request: AxiosRequestConfig, api: BaseQueryApi): Promise<ApiResult> {
   const token = getToken(api);
   const result = await sendRequest(request, api);

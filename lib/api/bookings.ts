@@ -1,6 +1,6 @@
 import { bookingDetailSchema, bookingSchema, type Booking, type BookingDetail } from "@/shared/schemas/booking";
 import type { CancelBookingInput, CreateBookingInput, UpdateBookingInput } from "@/shared/schemas/booking-input";
-import { api } from "./api";
+import { BOOKING_CHANGE_TAGS, api } from "./api";
 
 /** A rejected mutation invalidates too, so `slot_taken` and `stale` refetch the slots and the booking. */
 export const bookingsApi = api.injectEndpoints({
@@ -18,12 +18,12 @@ export const bookingsApi = api.injectEndpoints({
         headers: { "Idempotency-Key": idempotencyKey },
       }),
       responseSchema: bookingSchema,
-      invalidatesTags: ["Schedule", "Client", "Inbox", "SavedBusiness"],
+      invalidatesTags: [...BOOKING_CHANGE_TAGS, "SavedBusiness"],
     }),
     updateBooking: build.mutation<Booking, UpdateBookingInput & { bookingId: string }>({
       query: ({ bookingId, ...data }) => ({ method: "PATCH", url: `/bookings/${bookingId}`, data }),
       responseSchema: bookingSchema,
-      invalidatesTags: ["Schedule", "Client", "Inbox"],
+      invalidatesTags: BOOKING_CHANGE_TAGS,
       // Until the refetch arrives, the open detail would otherwise send the next change with the old `version`.
       async onQueryStarted({ bookingId }, { dispatch, queryFulfilled }) {
         const [result] = await Promise.allSettled([queryFulfilled]);
@@ -38,7 +38,7 @@ export const bookingsApi = api.injectEndpoints({
     cancelBooking: build.mutation<Booking, CancelBookingInput & { bookingId: string }>({
       query: ({ bookingId, ...data }) => ({ method: "POST", url: `/bookings/${bookingId}/cancel`, data }),
       responseSchema: bookingSchema,
-      invalidatesTags: ["Schedule", "Client", "Inbox"],
+      invalidatesTags: BOOKING_CHANGE_TAGS,
     }),
   }),
 });

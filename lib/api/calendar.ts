@@ -1,8 +1,9 @@
 import { current, type Dispatch } from "@reduxjs/toolkit";
 import type { AxiosRequestConfig } from "axios";
 import { applyBooking } from "@/lib/calendar-cache/apply-booking";
-import { cacheCalendar, selectIsMember } from "@/lib/store/calendar-slice";
-import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import { selectIsMember } from "@/lib/store/account-slice";
+import { cacheCalendar } from "@/lib/store/calendar-slice";
+import { selectClockOffsetMs } from "@/lib/store/clock-slice";
 import type { AppThunk, RootState } from "@/lib/store/store";
 import type { Booking } from "@/shared/schemas/booking";
 import { calendarSchema, type Calendar, type CalendarQuery } from "@/shared/schemas/calendar";

@@ -16,6 +16,7 @@ import {
 } from "@/shared/schemas/client";
 import { buildListSchema, type List } from "@/shared/schemas/common";
 import { api } from "./api";
+import { CURSOR_PAGING, type Cursor } from "./cursor-paging";
 
 interface ClientListArgs {
   businessId: string;
@@ -28,13 +29,6 @@ interface ClientBookingListArgs {
   clientId: string;
   period: ClientBookingQuery["period"];
 }
-
-type Cursor = string | null;
-
-const CURSOR_PAGING = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: List<unknown>): Cursor => lastPage.nextCursor,
-};
 
 export const {
   useListClientsInfiniteQuery,

@@ -6,7 +6,7 @@ import {
   type HomeSummary,
 } from "@/shared/schemas/home";
 import type { BookingBatch } from "@/shared/schemas/reassignment";
-import { api } from "./api";
+import { BOOKING_CHANGE_TAGS, api } from "./api";
 
 export const { useGetHomeSummaryQuery, useListAttentionBookingsQuery, useCompleteBookingsMutation } =
   api.injectEndpoints({
@@ -27,7 +27,7 @@ export const { useGetHomeSummaryQuery, useListAttentionBookingsQuery, useComplet
           url: `/businesses/${businessId}/complete-bookings`,
           data,
         }),
-        invalidatesTags: ["Schedule", "Client", "Inbox"],
+        invalidatesTags: BOOKING_CHANGE_TAGS,
       }),
     }),
   });

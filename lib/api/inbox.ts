@@ -7,6 +7,7 @@ import {
   type UnreadCount,
 } from "@/shared/schemas/inbox";
 import { api } from "./api";
+import { CURSOR_PAGING, type Cursor } from "./cursor-paging";
 
 export const {
   useListInboxInfiniteQuery,
@@ -15,8 +16,8 @@ export const {
   useMarkInboxReadMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    listInbox: build.infiniteQuery<InboxPage, string, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
+    listInbox: build.infiniteQuery<InboxPage, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: businessId, pageParam: cursor }) => ({ url: "/inbox", params: { businessId, cursor } }),
       responseSchema: inboxPageSchema,
       providesTags: ["Inbox"],

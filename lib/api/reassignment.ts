@@ -6,7 +6,7 @@ import {
   type ReassignBookingsInput,
   type ReassignmentResult,
 } from "@/shared/schemas/reassignment";
-import { api } from "./api";
+import { BOOKING_CHANGE_TAGS, api } from "./api";
 
 /** The server checks and records the bookings of a batch one at a time. */
 const BATCH_TIMEOUT_MS = 30_000;
@@ -27,7 +27,7 @@ export const { useListReassignableBookingsQuery, useReassignBookingsMutation, us
           timeout: BATCH_TIMEOUT_MS,
         }),
         responseSchema: reassignmentResultSchema,
-        invalidatesTags: ["Schedule", "Client", "Inbox"],
+        invalidatesTags: BOOKING_CHANGE_TAGS,
       }),
       cancelStaffBookings: build.mutation<null, BookingBatch & { staffId: string }>({
         query: ({ staffId, ...data }) => ({
@@ -36,7 +36,7 @@ export const { useListReassignableBookingsQuery, useReassignBookingsMutation, us
           data,
           timeout: BATCH_TIMEOUT_MS,
         }),
-        invalidatesTags: ["Schedule", "Client", "Inbox"],
+        invalidatesTags: BOOKING_CHANGE_TAGS,
       }),
     }),
   });

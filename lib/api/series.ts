@@ -7,7 +7,7 @@ import {
   type PreviewSeriesInput,
   type SeriesPreview,
 } from "@/shared/schemas/series";
-import { api } from "./api";
+import { BOOKING_CHANGE_TAGS, api } from "./api";
 
 export const {
   usePreviewSeriesQuery,
@@ -35,12 +35,12 @@ export const {
         headers: { "Idempotency-Key": idempotencyKey },
       }),
       responseSchema: buildListSchema(bookingSchema),
-      invalidatesTags: ["Schedule", "Client", "Inbox"],
+      invalidatesTags: BOOKING_CHANGE_TAGS,
     }),
     cancelFollowingBookings: build.mutation<Booking, CancelBookingInput & { bookingId: string }>({
       query: ({ bookingId, ...data }) => ({ method: "POST", url: `/bookings/${bookingId}/cancel-following`, data }),
       responseSchema: bookingSchema,
-      invalidatesTags: ["Schedule", "Client", "Inbox"],
+      invalidatesTags: BOOKING_CHANGE_TAGS,
     }),
   }),
 });

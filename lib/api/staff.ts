@@ -15,7 +15,7 @@ const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
 /** Services list their staff, and bookings carry their staff member's name and colour. */
 const TEAM_CHANGE_TAGS = ["Staff", "Service", "Schedule"] as const;
 
-export const staffApi = api.injectEndpoints({
+const staffApi = api.injectEndpoints({
   endpoints: (build) => ({
     listStaff: build.query<List<StaffMember>, string>({
       query: (businessId) => ({ url: `/businesses/${businessId}/staff` }),

@@ -10,7 +10,7 @@ const MAX_TOTAL_BYTES = 4_000_000;
 
 type KeyValueStorage = Pick<AsyncStorageStatic, "getAllKeys" | "getItem" | "setItem" | "removeItem">;
 
-export interface CalendarStorage {
+interface CalendarStorage {
   /** Passes each valid stored day to `onDay`, earliest date first. */
   readDays(onDay: (day: CachedDay) => void): Promise<void>;
   /** Stores `days` and removes every other day. The latest dates are left out if the size limit requires it. */
@@ -25,7 +25,7 @@ function countBytes(day: CachedDay): number {
   return byteCount;
 }
 
-function selectDaysWithinLimits(days: CachedDay[]): Map<string, CachedDay> {
+function filterDaysWithinLimits(days: CachedDay[]): Map<string, CachedDay> {
   const daysByKey = new Map<string, CachedDay>();
   let totalBytes = 0;
   for (const day of [...days].sort((first, second) => Date.parse(first.date) - Date.parse(second.date))) {
@@ -64,7 +64,7 @@ export function createCalendarStorage(storage: KeyValueStorage): CalendarStorage
     },
 
     async replaceDays(days) {
-      const daysByKey = selectDaysWithinLimits(days);
+      const daysByKey = filterDaysWithinLimits(days);
       for (const key of storedDays.keys()) {
         if (daysByKey.has(key)) continue;
         await storage.removeItem(key);

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Store } from "@reduxjs/toolkit";
-import { restoreDay, selectCachedDays, selectIsMember } from "@/lib/store/calendar-slice";
+import { selectIsMember } from "@/lib/store/account-slice";
+import { restoreDay, selectCachedDays } from "@/lib/store/calendar-slice";
 import type { RootState } from "@/lib/store/store";
 import { createCalendarStorage } from "./calendar-storage";
 

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { calendarApi } from "@/lib/api/calendar";
-import { selectCachedDays, selectIsMember } from "@/lib/store/calendar-slice";
-import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import { selectIsMember } from "@/lib/store/account-slice";
+import { selectCachedDays } from "@/lib/store/calendar-slice";
+import { selectClockOffsetMs } from "@/lib/store/clock-slice";
 import type { AppThunk, RootState } from "@/lib/store/store";
 import { addDaysToDate, buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import { getDayKey, getOfflineDateRange } from "./cached-day";

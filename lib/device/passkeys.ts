@@ -10,8 +10,8 @@ import {
 } from "@/shared/schemas/passkey";
 
 /** `duplicate` means that the password manager already holds one of the account's passkeys. */
-export type PromptFailure = "cancelled" | "duplicate" | "unavailable";
-export type PromptResult<Credential> = { status: "completed"; credential: Credential } | { status: PromptFailure };
+type PromptFailure = "cancelled" | "duplicate" | "unavailable";
+type PromptResult<Credential> = { status: "completed"; credential: Credential } | { status: PromptFailure };
 
 export interface PasskeysAdapter {
   isSupported(): boolean;

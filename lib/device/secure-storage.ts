@@ -1,4 +1,5 @@
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+import { removeItem } from "@/lib/forms/array-edits";
 
 export interface SecureStorageAdapter {
   getItem(key: string): Promise<string | null>;
@@ -7,10 +8,10 @@ export interface SecureStorageAdapter {
 }
 
 /** Keeps values out of backups, and readable if a request finishes after the phone is locked. */
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const nativeSecureStorage: SecureStorageAdapter = {
-  getItem: (key) => getItemAsync(key, OPTIONS),
-  setItem: (key, value) => setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => deleteItemAsync(key, OPTIONS),
+  getItem: (key) => getItemAsync(key, KEYCHAIN_OPTIONS),
+  setItem: (key, value) => setItemAsync(key, value, KEYCHAIN_OPTIONS),
+  removeItem: (key) => deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };

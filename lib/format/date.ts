@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
 
 const DATE_PATTERNS = {
   day: "d",
@@ -22,7 +23,7 @@ const DATE_PATTERNS = {
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 export function formatDate(date: LocalDate, style: DateStyle): string {
   return format(parseISO(date), DATE_PATTERNS[style]);
@@ -31,4 +32,17 @@ export function formatDate(date: LocalDate, style: DateStyle): string {
 /** Returns `Yesterday`, `Today` or `Tomorrow`, or else the date in `style`. */
 export function formatRelativeDate(date: LocalDate, today: LocalDate, style: DateStyle = "short"): string {
   return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatDate(date, style);
+}
+
+/** Formats the date of `instant` in `timeZone`. */
+export function formatInstantDate(instant: string, timeZone: string, style: DateStyle): string {
+  return formatDate(toLocalDate(Date.parse(instant), timeZone), style);
+}
+
+export function getYear(date: LocalDate): string {
+  return date.slice(0, 4);
+}
+
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return getYear(firstDate) === getYear(secondDate);
 }

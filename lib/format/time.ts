@@ -1,6 +1,10 @@
+import { differenceInMinutes } from "date-fns";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { formatDuration } from "@/shared/format/duration";
 import type { LocalTime } from "@/shared/scheduling/local-time";
 import { getUtcOffsetMin, toInstantMs, toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";
+import type { InstantRange } from "@/shared/schemas/common";
+import { formatInstantDate } from "./date";
 
 /** An ISO 8601 instant or epoch milliseconds. */
 type Instant = string | number;
@@ -41,4 +45,23 @@ export function getTimeZoneLabel(instant: Instant, timeZone: string): string | n
   const instantMs = new Date(instant).getTime();
   const hasSameOffset = getUtcOffsetMin(instantMs, timeZone) === getUtcOffsetMin(instantMs, DEVICE_LOCALE.timeZone);
   return hasSameOffset ? null : `${formatTimeZoneCity(timeZone)} time`;
+}
+
+/** Returns `9:00 AM`, or `9:00 AM Auckland time` if the phone's clock differs from `timeZone`. */
+export function formatZonedTime(instant: Instant, timeZone: string): string {
+  return [formatTime(instant, timeZone), getTimeZoneLabel(instant, timeZone)].filter(Boolean).join(" ");
+}
+
+/** Returns `Tue, Mar 9 at 9:00 AM`. */
+export function formatDateTime(instant: string, timeZone: string): string {
+  return `${formatInstantDate(instant, timeZone, "short")} at ${formatTime(instant, timeZone)}`;
+}
+
+export function formatRangeDuration({ startAt, endAt }: InstantRange): string {
+  return formatDuration(differenceInMinutes(endAt, startAt));
+}
+
+/** Removes `AM` and `PM` from a formatted time or time range. */
+export function omitDayPeriod(timeLabel: string): string {
+  return timeLabel.replace(/ [AP]M/g, "");
 }

@@ -1,10 +1,11 @@
+import { daysInWeek } from "date-fns/constants";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import type { LocalTime } from "@/shared/scheduling/local-time";
 import { WEEKDAY_NAMES, type DayShift, type Shift, type TimeRange } from "@/shared/schemas/hours";
-import { formatLocalTime, joinTimeRange } from "./time";
+import { formatLocalTime, joinTimeRange, omitDayPeriod } from "./time";
 
 /** The weekday numbers in the order of the phone's week. */
-export const ORDERED_WEEKDAYS = WEEKDAY_NAMES.map((_, index) => (DEVICE_LOCALE.firstWeekday + index) % 7);
+export const ORDERED_WEEKDAYS = WEEKDAY_NAMES.map((_, index) => (DEVICE_LOCALE.firstWeekday + index) % daysInWeek);
 
 export function getWeekdayName(weekday: number): string {
   return WEEKDAY_NAMES[weekday] ?? "";
@@ -36,7 +37,13 @@ export function formatDayBreaks(shifts: DayShift[]): string | null {
   const [firstBreak] = breaks;
   if (!firstBreak) return null;
   if (breaks.length > 1) return `${breaks.length} breaks`;
-  return `break at ${formatLocalTime(firstBreak.start).replace(/ [AP]M$/, "")}`;
+  return `break at ${omitDayPeriod(formatLocalTime(firstBreak.start))}`;
+}
+
+/** `weekdays` must be in the order of `ORDERED_WEEKDAYS`. */
+function areConsecutiveWeekdays(weekdays: number[]): boolean {
+  const indexes = weekdays.map((weekday) => ORDERED_WEEKDAYS.indexOf(weekday));
+  return Math.max(...indexes) - Math.min(...indexes) + 1 === indexes.length;
 }
 
 /** Returns `Mon–Fri, 9 AM – 5 PM`. The time is left out if the shifts differ. */
@@ -45,7 +52,7 @@ export function summarizeWeeklyHours(shifts: Shift[]): string {
   if (weekdays.length === 0) return "No working days yet";
 
   const names = weekdays.map(getShortWeekdayName);
-  const isRange = weekdays.length > 2 && ORDERED_WEEKDAYS.join().includes(weekdays.join());
+  const isRange = weekdays.length > 2 && areConsecutiveWeekdays(weekdays);
   const dayLabel = isRange ? `${names[0]}–${names.at(-1)}` : names.join(", ");
   const timeLabels = [...new Set(shifts.map(formatShortTimeRange))];
   return timeLabels.length === 1 ? `${dayLabel}, ${timeLabels[0]}` : dayLabel;

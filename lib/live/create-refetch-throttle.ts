@@ -2,7 +2,7 @@ import type { LiveResource } from "@/shared/schemas/live";
 
 const MIN_REFETCH_INTERVAL_MS = 800;
 
-export interface RefetchThrottle {
+interface RefetchThrottle {
   requestRefetch(resources: LiveResource[]): void;
   cancel(): void;
 }

@@ -32,3 +32,7 @@ export function selectMembership(state: RootState): Membership | undefined {
   const memberships = selectAccount(state)?.memberships;
   return memberships?.find(({ businessId }) => businessId === workspace.businessId) ?? memberships?.[0];
 }
+
+export function selectIsMember(state: RootState, businessId: string): boolean {
+  return selectAccount(state)?.memberships.some((membership) => membership.businessId === businessId) ?? false;
+}

@@ -7,9 +7,7 @@ import { getDayKey, getOfflineDateRange, type CachedDay } from "@/lib/calendar-c
 import { listDates } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Calendar } from "@/shared/schemas/calendar";
-import { selectAccount } from "./account-slice";
 import { clearSession } from "./session-slice";
-import type { RootState } from "./store";
 
 interface CalendarState {
   /** Keyed by `getDayKey`. */
@@ -93,7 +91,3 @@ export const calendarSlice = createSlice({
 
 export const { cacheCalendar, restoreDay } = calendarSlice.actions;
 export const { selectCachedDays } = calendarSlice.selectors;
-
-export function selectIsMember(state: RootState, businessId: string): boolean {
-  return selectAccount(state)?.memberships.some((membership) => membership.businessId === businessId) ?? false;
-}

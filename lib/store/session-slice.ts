@@ -30,10 +30,11 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectToken: (state) => state.token,
+    selectIsSignedOut: (state) => state.token === null,
     selectWorkspace: (state) => state.workspace,
     selectIsSetupRequested: (state) => state.isSetupRequested,
   },
 });
 
 export const { setToken, setWorkspace, setSetupRequested, clearSession } = sessionSlice.actions;
-export const { selectToken, selectWorkspace, selectIsSetupRequested } = sessionSlice.selectors;
+export const { selectToken, selectIsSignedOut, selectWorkspace, selectIsSetupRequested } = sessionSlice.selectors;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 /** The steps that the server cannot observe. */
-export type LocalSetupStep = "checkHours" | "shareCode";
+type LocalSetupStep = "checkHours" | "shareCode";
 
 /** The steps of the setup checklist that were done on this phone, by business id. */
 export const setupChecklistSlice = createSlice({

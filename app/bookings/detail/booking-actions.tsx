@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { StackParamList } from "@/app/navigation/stack";
@@ -10,6 +9,7 @@ import { showErrorToast, showToast } from "@/components/ui/toast";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useNowMs } from "@/hooks/use-now";
 import { isApiError } from "@/lib/api/api-error";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import type { Booking } from "@/shared/schemas/booking";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
 import { useBookingUpdate } from "../use-booking-update";
@@ -40,7 +40,7 @@ export function BookingActions({ booking, onCancel }: BookingActionsProps): Reac
       async onPress() {
         if (pendingChanges) return;
         const savedBooking = await saveChanges({ status }).catch(showStatusError);
-        if (savedBooking) void notificationAsync(NotificationFeedbackType.Success);
+        if (savedBooking) playOutcomeHaptic("success");
       },
     };
   }

@@ -18,7 +18,7 @@ import { BookingSummary } from "./booking-summary";
 import { CancelBookingPanel } from "./cancel-booking-panel";
 import { ClientHeader } from "./client-header";
 
-function selectLatestVersion(detail: Booking | undefined, cachedBooking: Booking | undefined): Booking | undefined {
+function getLatestVersion(detail: Booking | undefined, cachedBooking: Booking | undefined): Booking | undefined {
   if (!detail || !cachedBooking) return detail ?? cachedBooking;
   return cachedBooking.version > detail.version ? cachedBooking : detail;
 }
@@ -40,7 +40,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   const query = useGetBookingQuery(bookingId, { refetchOnMountOrArgChange: true });
   const detail = query.currentData;
   const cachedBooking = useCachedBooking(bookingId);
-  const booking = selectLatestVersion(detail, cachedBooking);
+  const booking = getLatestVersion(detail, cachedBooking);
   // A copy, so that the cancellation carries the version that the user saw.
   const [bookingToCancel, setBookingToCancel] = useState<Booking | null>(null);
 

@@ -9,8 +9,7 @@ import { useMembership } from "@/hooks/use-account";
 import { isApiError } from "@/lib/api/api-error";
 import { useCancelBookingMutation } from "@/lib/api/bookings";
 import { useCancelFollowingBookingsMutation } from "@/lib/api/series";
-import { formatDate } from "@/lib/format/date";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
+import { formatInstantDate } from "@/lib/format/date";
 import type { Booking } from "@/shared/schemas/booking";
 import { NotifyClientSwitch } from "../notify-client-switch";
 import { useClientHasEmail } from "../use-client-has-email";
@@ -26,7 +25,7 @@ interface CancelBookingPanelProps {
 
 export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBookingPanelProps): ReactNode {
   const { timeZone } = useMembership().business;
-  const promptReload = useStaleBookingPrompt();
+  const offerReload = useStaleBookingPrompt();
   const hasEmail = useClientHasEmail(booking.id);
   const singleCancellation = useCancelBookingMutation();
   const seriesCancellation = useCancelFollowingBookingsMutation();
@@ -45,7 +44,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
     const { error } = await sendCancellation({ bookingId, version, notifyClient });
     if (isApiError(error, "stale")) {
       onClose();
-      return promptReload(bookingId);
+      return offerReload(bookingId);
     }
     if (error) return showErrorToast(error);
     onCancelled();
@@ -74,7 +73,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
           <ChoiceRow
             role="radio"
             title="This and all that follow"
-            subtitle={`${visitsLabel}, until ${formatDate(toLocalDate(Date.parse(lastVisit.startAt), timeZone), "short")}`}
+            subtitle={`${visitsLabel}, until ${formatInstantDate(lastVisit.startAt, timeZone, "short")}`}
             isChecked={includesFollowing}
             onPress={() => setIncludesFollowing(true)}
           />

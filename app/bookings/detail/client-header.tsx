@@ -11,9 +11,8 @@ import { useContactActions } from "@/components/use-contact-actions";
 import { WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { formatDate } from "@/lib/format/date";
+import { formatInstantDate } from "@/lib/format/date";
 import { formatCount } from "@/shared/format/text";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking, BookingClient } from "@/shared/schemas/booking";
 
 interface ClientHeaderProps {
@@ -24,8 +23,7 @@ interface ClientHeaderProps {
 
 function formatVisits({ visitCount, lastVisitAt }: BookingClient, timeZone: string): string {
   if (!lastVisitAt) return "No visits yet";
-  const lastDate = toLocalDate(Date.parse(lastVisitAt), timeZone);
-  return `${formatCount(visitCount, "visit")} · last on ${formatDate(lastDate, "monthDay")}`;
+  return `${formatCount(visitCount, "visit")} · last on ${formatInstantDate(lastVisitAt, timeZone, "monthDay")}`;
 }
 
 export function ClientHeader({ booking: { clientId, clientName }, client }: ClientHeaderProps): ReactNode {

@@ -1,13 +1,12 @@
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { differenceInMinutes } from "date-fns";
 import { formatPrice } from "@/lib/format/price";
-import { formatTime } from "@/lib/format/time";
+import { formatDateTime, formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
 import { getShortName } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking, BookingEvent, BookingSnapshot, BookingStatus } from "@/shared/schemas/booking";
-import { formatStart } from "../format-start";
 
-export interface HistoryContext extends Pick<Booking, "source" | "currency"> {
+interface HistoryContext extends Pick<Booking, "source" | "currency"> {
   timeZone: string;
   /** The signed-in user. */
   userId: string;
@@ -30,7 +29,7 @@ function getActorLabel({ actorId, actorName }: BookingEvent, userId: string): st
 function formatPreviousStart(before: BookingSnapshot, after: BookingSnapshot, timeZone: string): string {
   const isSameDate =
     toLocalDate(Date.parse(before.startAt), timeZone) === toLocalDate(Date.parse(after.startAt), timeZone);
-  return isSameDate ? formatTime(before.startAt, timeZone) : formatStart(before.startAt, timeZone);
+  return isSameDate ? formatTime(before.startAt, timeZone) : formatDateTime(before.startAt, timeZone);
 }
 
 function listChangePhrases(before: BookingSnapshot, after: BookingSnapshot, context: HistoryContext): string[] {

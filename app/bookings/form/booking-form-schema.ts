@@ -61,5 +61,6 @@ export function buildClientValues(existing?: ClientValues["existing"]): ClientVa
 
 /** Returns null for a walk-in. */
 export function getChosenClientName({ kind, existing, name }: ClientValues): string | null {
-  return { walkIn: null, existing: existing.name, new: name }[kind];
+  if (kind === "walkIn") return null;
+  return kind === "existing" ? existing.name : name;
 }

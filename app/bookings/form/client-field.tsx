@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
+import { classifySearchText } from "@/app/clients/classify-search-text";
 import { PhoneField } from "@/components/form/phone-field";
 import { EmailField, TextField } from "@/components/form/text-field";
 import { Avatar } from "@/components/ui/avatar";
@@ -12,12 +13,6 @@ import { useMembership } from "@/hooks/use-account";
 import type { Client } from "@/shared/schemas/client";
 import type { BookingFormValues } from "./booking-form-schema";
 import { ClientSearch } from "./client-search";
-
-/** Returns the field of a new client that `searchText` fills. */
-function classifySearchText(searchText: string): "name" | "phone" | "email" {
-  if (searchText.includes("@")) return "email";
-  return /^[\d\s()+./-]+$/.test(searchText) ? "phone" : "name";
-}
 
 /** Chooses between a walk-in, an existing client and a new one. */
 export function ClientField(): ReactNode {

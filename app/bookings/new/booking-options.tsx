@@ -5,8 +5,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch";
 import { SPACING } from "@/constants/theme";
-import { formatPrice } from "@/lib/format/price";
-import { formatDuration } from "@/shared/format/duration";
+import { formatDurationAndPrice } from "@/lib/format/service";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { Service } from "@/shared/schemas/service";
 import { BookingDetailsFields } from "../form/booking-details-fields";
@@ -42,7 +41,7 @@ export function BookingOptions({ service, startDate, seriesPlan }: BookingOption
         <ListRow
           icon="tune"
           title="Duration, price and note"
-          subtitle={`${formatDuration(service.durationMin)} · ${formatPrice(service.priceMinor, service.currency)}`}
+          subtitle={formatDurationAndPrice(service)}
           onPress={() => setAreDetailsOpen(true)}
         />
       )}

@@ -22,7 +22,7 @@ import { BookingOptions } from "./booking-options";
 import { FreeTimes } from "./free-times";
 import { NewBookingHeader } from "./new-booking-header";
 import { buildNewBookingSchema, buildNewBookingValues } from "./new-booking-schema";
-import { ServiceList } from "./service-list";
+import { ServiceOptionList } from "./service-option-list";
 import { useBookingCreation } from "./use-booking-creation";
 import { useNewBookingSlot } from "./use-new-booking-slot";
 import { useSeriesPlan } from "./use-series-plan";
@@ -65,7 +65,7 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
     control: form.control,
     name: ["durationMin", "priceMinor", "recurrence"],
   });
-  // `selectService` marks no field as dirty: one tap is not worth a question.
+  // `selectService` marks no field as dirty, so selecting a service alone does not enable the guard.
   useUnsavedChangesGuard({ isDirty: Object.keys(dirtyFields).length > 0, isSubmitting });
 
   const service = applyOverrides(baseService, durationMin, priceText);
@@ -117,7 +117,7 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
           <FreeTimes service={service} slot={slot} staffMembers={staffMembers} onSelect={changeSlot} />
         )}
         <SectionLabel label="Service" />
-        <ServiceList
+        <ServiceOptionList
           services={services}
           selectedService={selectedService && service}
           slot={slot}

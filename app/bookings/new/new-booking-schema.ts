@@ -22,7 +22,7 @@ export interface NewBookingValues extends BookingFormValues {
   recurrence: RecurrenceValues;
 }
 
-export interface NewBookingOutput extends BookingFormOutput {
+interface NewBookingOutput extends BookingFormOutput {
   recurrence: { intervalWeeks: number; visitCount: number } | null;
 }
 

@@ -21,7 +21,7 @@ const FORM_SKELETON = (
   </>
 );
 
-function NoServices(): ReactNode {
+function NoServicesState(): ReactNode {
   const navigation = useNavigation();
   const isOwner = useMembership().role === "owner";
   const openServiceForm = (): void => navigation.navigate("ServiceForm", {});
@@ -57,7 +57,7 @@ export function NewBookingScreen({ route: { params } }: ScreenProps<"NewBooking"
       <QueryContent query={servicesQuery} skeleton={FORM_SKELETON}>
         {() => (
           <QueryContent query={staffQuery} skeleton={FORM_SKELETON}>
-            {() => <NoServices />}
+            {() => <NoServicesState />}
           </QueryContent>
         )}
       </QueryContent>

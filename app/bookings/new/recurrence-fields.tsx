@@ -5,6 +5,7 @@ import { ChipGrid } from "@/components/ui/chip-grid";
 import { Field } from "@/components/ui/field";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDate } from "@/lib/format/date";
+import { toggleItem } from "@/lib/forms/array-edits";
 import { formatCount } from "@/shared/format/text";
 import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { getWeekday, listDates, type LocalDate } from "@/shared/scheduling/local-date";
@@ -16,8 +17,7 @@ export function RecurrenceFields({ startDate }: { startDate: LocalDate }): React
 
   function toggleWeekday(weekday: number): void {
     if (weekday === getWeekday(startDate)) return;
-    const otherWeekdays = extraWeekdays.filter((other) => other !== weekday);
-    onChange(extraWeekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
+    onChange(toggleItem(extraWeekdays, weekday));
   }
 
   return (

@@ -11,7 +11,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/device/haptics";
-import { formatDate } from "@/lib/format/date";
+import { formatDate, isSameYear } from "@/lib/format/date";
 import { formatCount } from "@/shared/format/text";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { SeriesPlan, VisitChoice } from "./use-series-plan";
@@ -68,12 +68,12 @@ function VisitTile({ visit, dateLabel, onToggle }: VisitTileProps): ReactNode {
 export function SeriesPreview({ plan }: { plan: SeriesPlan }): ReactNode {
   const styles = useStyles();
   const { timeZone } = useMembership().business;
-  const currentYear = useToday(timeZone).slice(0, 4);
+  const today = useToday(timeZone);
   const { includedStarts, skippedStarts } = plan;
 
   function formatVisitDate(startAt: string): string {
     const date = toLocalDate(Date.parse(startAt), timeZone);
-    return formatDate(date, date.startsWith(currentYear) ? "short" : "monthDayYear");
+    return formatDate(date, isSameYear(date, today) ? "short" : "monthDayYear");
   }
 
   function renderSummary(): ReactNode {

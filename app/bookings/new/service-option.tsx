@@ -42,7 +42,7 @@ export function ServiceOption({
 
   const endTime = formatTime(addMinutes(startAt, service.durationMin).getTime(), timeZone);
   const endLabel = isStartProposed && conflict ? "needs a later start" : `ends ${endTime}`;
-  const lengthLabel = `${formatDuration(service.durationMin)} · ${endLabel}`;
+  const durationLabel = `${formatDuration(service.durationMin)} · ${endLabel}`;
   const priceLabel = formatPrice(service.priceMinor, service.currency);
 
   function handlePress(): void {
@@ -53,7 +53,7 @@ export function ServiceOption({
   return (
     <Touchable
       role="radio"
-      label={[service.name, lengthLabel, blockingConflict?.reason, priceLabel].filter(Boolean).join(", ")}
+      label={[service.name, durationLabel, blockingConflict?.reason, priceLabel].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       onPress={handlePress}
       style={styles.row}
@@ -69,7 +69,7 @@ export function ServiceOption({
         </Text>
         {!isDimmed && (
           <Text variant="secondary" color="textSecondary">
-            {lengthLabel}
+            {durationLabel}
           </Text>
         )}
         {blockingConflict && (

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { nanoid } from "@reduxjs/toolkit";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { showToast } from "@/components/ui/toast";
@@ -8,9 +7,10 @@ import { useMembership } from "@/hooks/use-account";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useCreateBookingMutation } from "@/lib/api/bookings";
 import { useCreateSeriesMutation } from "@/lib/api/series";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
+import { formatDateTime } from "@/lib/format/time";
 import type { Booking } from "@/shared/schemas/booking";
 import type { CreateSeriesInput } from "@/shared/schemas/series";
-import { formatStart } from "../format-start";
 import { useOutsideHoursPrompt } from "../use-outside-hours-prompt";
 import type { SeriesPlan } from "./use-series-plan";
 
@@ -33,8 +33,8 @@ export function useBookingCreation(): (input: BookingInput, seriesPlan: SeriesPl
   }
 
   function closeWithConfirmation(firstBooking: Booking, visitCount: number): void {
-    const startLabel = formatStart(firstBooking.startAt, timeZone);
-    void notificationAsync(NotificationFeedbackType.Success);
+    const startLabel = formatDateTime(firstBooking.startAt, timeZone);
+    playOutcomeHaptic("success");
     goBackIfFocused(navigation);
     showToast({
       message: visitCount > 1 ? `Booked ${visitCount} visits from ${startLabel}.` : `Booked for ${startLabel}.`,

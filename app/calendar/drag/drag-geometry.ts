@@ -4,7 +4,7 @@ import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 const EDGE_ZONE_FRACTION = 0.1;
 /** In points per millisecond. */
 const MAX_EDGE_SCROLL_SPEED = 0.55;
-/** A booking that is picked up near an edge scrolls only once the finger has moved this far along the axis. */
+/** A booking that is picked up near an edge scrolls only once the pointer has moved this far along the axis. */
 const MIN_EDGE_TRANSLATION = 12;
 
 export interface Point {
@@ -28,11 +28,11 @@ export function isSamePosition(first: GridPosition, second: GridPosition): boole
 }
 
 /**
- * Returns the position of a block that started at `originTop` and has moved by `deltaY`, with the finger at `fingerX`.
+ * Returns the position of a block that has moved by `deltaY` from `originTop`, with the pointer at `pointerX`.
  * A move of less than half a step keeps the original time, even if that is off the grid.
  */
 export function snapToGrid(
-  { originTop, deltaY, fingerX }: { originTop: number; deltaY: number; fingerX: number },
+  { originTop, deltaY, pointerX }: { originTop: number; deltaY: number; pointerX: number },
   gridHeight: number,
   { slotStepMin, minuteHeight, columnWidth, columnCount }: GridMetrics,
 ): GridPosition {
@@ -44,12 +44,12 @@ export function snapToGrid(
     Math.round(gridHeight / slotHeight) - 1,
   );
   return {
-    columnIndex: clampValue(Math.floor(fingerX / columnWidth), 0, columnCount - 1),
+    columnIndex: clampValue(Math.floor(pointerX / columnWidth), 0, columnCount - 1),
     top: Math.abs(deltaY) < slotHeight / 2 ? originTop : Math.round(slotIndex * slotHeight),
   };
 }
 
-/** Returns the scroll speed along one axis, in points per millisecond, for a finger at `position` in the viewport. */
+/** Returns the scroll speed along one axis, in points per millisecond, for a pointer at `position` in the viewport. */
 export function getEdgeScrollSpeed(position: number, translation: number, viewportSize: number): number {
   "worklet";
   if (Math.abs(translation) < MIN_EDGE_TRANSLATION) return 0;

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { differenceInMinutes } from "date-fns";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -24,7 +24,7 @@ interface DragPreviewProps {
   scroll: GridScroll;
 }
 
-/** The copy of a booking that follows the finger from slot to slot. */
+/** The copy of a booking that follows the pointer from slot to slot. */
 export function DragPreview({ booking, target, metrics, controller, scroll }: DragPreviewProps): ReactNode {
   const { colors } = useTheme();
   const { pointer, position } = controller;

@@ -18,8 +18,8 @@ describe("snapToGrid", () => {
     ["keeps a time that is off the grid when only the column changes", 5, 150, { columnIndex: 1, top: 580 }],
     ["stops at the first slot and column", -900, -40, { columnIndex: 0, top: 0 }],
     ["stops at the last slot and column", 2000, 900, { columnIndex: 2, top: 1425 }],
-  ])("%s", (_title, deltaY, fingerX, expectedPosition) => {
-    expect(snapToGrid({ originTop: 580, deltaY, fingerX }, 1440, metrics)).toEqual(expectedPosition);
+  ])("%s", (_title, deltaY, pointerX, expectedPosition) => {
+    expect(snapToGrid({ originTop: 580, deltaY, pointerX }, 1440, metrics)).toEqual(expectedPosition);
   });
 });
 

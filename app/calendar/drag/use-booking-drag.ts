@@ -1,11 +1,10 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { GridScroll } from "@/app/calendar/grid/use-grid-scroll";
 import type { GridColumn } from "@/app/calendar/layout/grid-columns";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
-import { playSelectionHaptic } from "@/lib/device/haptics";
+import { playImpactHaptic, playSelectionHaptic } from "@/lib/device/haptics";
 import type { Booking } from "@/shared/schemas/booking";
 import { isSamePosition, snapToGrid, type GridPosition, type Point } from "./drag-geometry";
 import { resolveDropTarget } from "./resolve-drop-target";
@@ -13,8 +12,8 @@ import { useBookingMove } from "./use-booking-move";
 
 export const RETURN_DURATION_MS = 240;
 
-/** The finger that holds a booking. `start` is where it picked the booking up, relative to the viewport. */
-export interface DragPointer {
+/** The pointer that holds a booking. `start` is where it picked the booking up, relative to the viewport. */
+interface DragPointer {
   bookingId: string;
   start: Point;
   startScrollY: number;
@@ -34,7 +33,7 @@ export interface DragController {
   position: SharedValue<GridPosition>;
   scrollX: SharedValue<number>;
   scrollY: SharedValue<number>;
-  /** A worklet that recomputes `position` after the finger or the grid has moved. */
+  /** A worklet that recomputes `position` after the pointer or the grid has moved. */
   updatePosition: () => void;
   startDrag: (drag: ActiveDrag) => void;
   endDrag: (dropPosition: GridPosition) => void;
@@ -84,7 +83,7 @@ export function useBookingDrag(columns: GridColumn[], metrics: GridMetrics, scro
   });
 
   const startDrag = useCallback((drag: ActiveDrag) => {
-    void impactAsync(ImpactFeedbackStyle.Medium);
+    playImpactHaptic();
     heldDragRef.current = drag;
     setActiveDrag(drag);
     setTargetPosition(drag.origin);
@@ -107,8 +106,8 @@ export function useBookingDrag(columns: GridColumn[], metrics: GridMetrics, scro
     if (!currentPointer) return;
     const { start, startScrollY, translation, originTop } = currentPointer;
     const deltaY = translation.y + scrollY.get() - startScrollY;
-    const fingerX = start.x + translation.x + scrollX.get();
-    const nextPosition = snapToGrid({ originTop, deltaY, fingerX }, gridHeight, metrics);
+    const pointerX = start.x + translation.x + scrollX.get();
+    const nextPosition = snapToGrid({ originTop, deltaY, pointerX }, gridHeight, metrics);
     if (isSamePosition(nextPosition, position.get())) return;
     position.set(nextPosition);
     scheduleOnRN(reportPosition, nextPosition);

@@ -1,20 +1,20 @@
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
-import { formatStart } from "@/app/bookings/format-start";
 import { useOutsideHoursPrompt } from "@/app/bookings/use-outside-hours-prompt";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
-import { useConfirm } from "@/hooks/use-confirm";
+import { useReloadPrompt } from "@/hooks/use-reload-prompt";
 import { useAppDispatch } from "@/hooks/use-store";
 import { api } from "@/lib/api/api";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useUpdateBookingMutation } from "@/lib/api/bookings";
 import { updateCalendarQueries } from "@/lib/api/calendar";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
+import { formatDateTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import type { Booking } from "@/shared/schemas/booking";
 import type { DropTarget } from "./resolve-drop-target";
 
-function reportRefusal(message: string): void {
-  void notificationAsync(NotificationFeedbackType.Error);
+function reportRejection(message: string): void {
+  playOutcomeHaptic("error");
   showToast({ title: "Not moved", message, isError: true });
 }
 
@@ -22,39 +22,34 @@ function reportRefusal(message: string): void {
 export function useBookingMove(): (booking: Booking, target: DropTarget) => Promise<boolean> {
   const { timeZone } = useMembership().business;
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const confirmReload = useReloadPrompt("booking", "It wasn’t moved.");
   const sendWithOutsideHoursPrompt = useOutsideHoursPrompt("Move anyway");
   const [updateBooking] = useUpdateBookingMutation({ selectFromResult: () => ({}) });
 
   async function undoMove({ id: bookingId, startAt, staffId }: Booking, version: number): Promise<void> {
     const { error } = await updateBooking({ bookingId, version, startAt, staffId, allowOutsideHours: true });
     if (error) showErrorToast(error);
-    else showToast({ message: `Moved back to ${formatStart(startAt, timeZone)}` });
+    else showToast({ message: `Moved back to ${formatDateTime(startAt, timeZone)}` });
   }
 
   function reportMove(original: Booking, moved: Booking): void {
     const staffSuffix = moved.staffId === original.staffId ? "" : ` with ${getShortName(moved.staffName)}`;
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     showToast({
-      message: `Moved to ${formatStart(moved.startAt, timeZone)}${staffSuffix}`,
+      message: `Moved to ${formatDateTime(moved.startAt, timeZone)}${staffSuffix}`,
       action: { label: "Undo", onPress: () => void undoMove(original, moved.version) },
     });
   }
 
-  async function promptReload(): Promise<void> {
-    const shouldReload = await confirm({
-      title: "This booking was just changed",
-      message: "It wasn’t moved. Reload to see the latest, then try again.",
-      confirmLabel: "Reload",
-      cancelLabel: "Not now",
-    });
+  async function offerReload(): Promise<void> {
+    const shouldReload = await confirmReload();
     if (shouldReload) dispatch(api.util.invalidateTags(["Schedule"]));
   }
 
   return async function moveBooking(booking, { startAt, staffMember, conflict }) {
     const busyMessage = `${getShortName(staffMember.name)} already has a booking at that time.`;
     if (conflict === "slot_taken") {
-      reportRefusal(busyMessage);
+      reportRejection(busyMessage);
       return false;
     }
 
@@ -66,8 +61,8 @@ export function useBookingMove(): (booking: Booking, target: DropTarget) => Prom
       reportMove(booking, moved);
       return true;
     } catch (error) {
-      if (isApiError(error, "stale")) void promptReload();
-      else reportRefusal(isApiError(error, "slot_taken") ? busyMessage : getErrorMessage(error));
+      if (isApiError(error, "stale")) void offerReload();
+      else reportRejection(isApiError(error, "slot_taken") ? busyMessage : getErrorMessage(error));
       return false;
     }
   };

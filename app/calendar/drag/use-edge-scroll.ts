@@ -14,7 +14,7 @@ function scrollAtEdge(axis: ScrollAxis, start: number, translation: number, elap
   scrollTo(ref, isHorizontal ? nextOffset : 0, isHorizontal ? 0 : nextOffset, false);
 }
 
-/** Scrolls the grid while the finger is near an edge. It runs every frame, so mount it only during a drag. */
+/** Scrolls the grid while the pointer is near an edge. It runs every frame, so mount it only during a drag. */
 export function useEdgeScroll({ pointer, updatePosition }: DragController, { horizontal, vertical }: GridScroll): void {
   const handleFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {

@@ -5,10 +5,10 @@ import { Icon } from "@/components/ui/icon";
 import { WALK_IN_LABEL } from "@/constants/booking-statuses";
 import type { IconName } from "@/constants/icon-name";
 import { TYPOGRAPHY, type ColorName } from "@/constants/theme";
-import { formatTimeRange } from "@/lib/format/time";
+import { formatTimeRange, omitDayPeriod } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import type { Booking } from "@/shared/schemas/booking";
-import { GridText, omitDayPeriod } from "./grid-text";
+import { GridText } from "./grid-text";
 
 const VERTICAL_PADDING = 3;
 /** A narrower block shows only the client's first name and an icon. */

@@ -6,9 +6,9 @@ import { getOffsetY } from "@/app/calendar/layout/timeline";
 import { RADII } from "@/constants/theme";
 import { useNowMs } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
-import { formatLocalTime } from "@/lib/format/time";
+import { formatLocalTime, omitDayPeriod } from "@/lib/format/time";
 import { toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";
-import { GridText, omitDayPeriod } from "./grid-text";
+import { GridText } from "./grid-text";
 
 const ROW_HEIGHT = 28;
 const DOT_SIZE = 8;

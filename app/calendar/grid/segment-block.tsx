@@ -8,9 +8,9 @@ import { Icon } from "@/components/ui/icon";
 import { RADII } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { defineStyles, useTheme } from "@/hooks/use-theme";
-import { formatTime, formatTimeRange } from "@/lib/format/time";
+import { formatTime, formatTimeRange, omitDayPeriod } from "@/lib/format/time";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
-import { GridText, omitDayPeriod } from "./grid-text";
+import { GridText } from "./grid-text";
 
 /** Keeps a touch that turns into a scroll from highlighting a slot. */
 const PRESS_DELAY_MS = 80;
@@ -30,7 +30,7 @@ interface SegmentBlockProps {
   metrics: GridMetrics;
 }
 
-/** Free time, a break or non-working time. A tap books the slot under the finger; a screen reader books the start. */
+/** Free time, a break or non-working time. A tap books the slot under the pointer; a screen reader books the start. */
 export const SegmentBlock = memo(function SegmentBlock({
   segment,
   column: { date, staffId },

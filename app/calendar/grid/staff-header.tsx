@@ -9,7 +9,7 @@ import { defineStyles } from "@/hooks/use-theme";
 import { getShortName } from "@/shared/format/text";
 import { GridText } from "./grid-text";
 
-const MIN_WIDTH_FOR_LARGE_AVATAR = 104;
+const MIN_LARGE_AVATAR_COLUMN_WIDTH = 104;
 
 interface StaffHeaderProps {
   columns: GridColumn[];
@@ -43,7 +43,7 @@ export const StaffHeader = memo(function StaffHeader({
                 onPress={() => onPress(staffMember.id)}
                 style={[styles.cell, { width: columnWidth }]}
               >
-                <StaffAvatar staffMember={staffMember} size={columnWidth < MIN_WIDTH_FOR_LARGE_AVATAR ? 22 : 30} />
+                <StaffAvatar staffMember={staffMember} size={columnWidth < MIN_LARGE_AVATAR_COLUMN_WIDTH ? 22 : 30} />
                 <View style={styles.text}>
                   <GridText variant="label">{getShortName(staffMember.name)}</GridText>
                   <GridText color="textSecondary">{summary}</GridText>

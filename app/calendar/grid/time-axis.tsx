@@ -4,7 +4,7 @@ import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { getOffsetY, listHourMarks } from "@/app/calendar/layout/timeline";
 import { useNowMs } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
-import { formatLocalTime } from "@/lib/format/time";
+import { formatShortTime } from "@/lib/format/weekly-hours";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { GridText } from "./grid-text";
 
@@ -30,8 +30,7 @@ export const TimeAxis = memo(function TimeAxis({
       {marks.map(({ top, time }) => (
         <View key={top} style={[styles.mark, { top }]}>
           <GridText color="textSecondary" align="right" style={[styles.label, { width: axisWidth }]}>
-            {(mode === "week" || Math.abs(top - nowY) >= MIN_LABEL_DISTANCE * fontScale) &&
-              formatLocalTime(time).replace(":00 ", " ")}
+            {(mode === "week" || Math.abs(top - nowY) >= MIN_LABEL_DISTANCE * fontScale) && formatShortTime(time)}
           </GridText>
           <View style={styles.line} />
         </View>

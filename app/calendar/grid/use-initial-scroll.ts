@@ -1,11 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import type { PointProp } from "react-native";
-import { getInitialScrollY, type GridColumn } from "@/app/calendar/layout/grid-columns";
+import type { GridColumn } from "@/app/calendar/layout/grid-columns";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectClockOffsetMs } from "@/lib/store/connection-slice";
+import { selectClockOffsetMs } from "@/lib/store/clock-slice";
 import type { LocalDate } from "@/shared/scheduling/local-date";
+import { getInitialScrollY } from "../layout/get-initial-scroll-y";
 import type { ScrollAxis } from "./use-grid-scroll";
 
 /**

@@ -7,7 +7,8 @@ import {
   STAFF_MEMBER,
 } from "@/dev/testing/build-calendar";
 import { TEST_NOW, TEST_TIME_ZONE } from "@/dev/testing/test-time";
-import { getInitialScrollY, listGridColumns, listShownStaff, summarizeColumn } from "./grid-columns";
+import { getInitialScrollY } from "./get-initial-scroll-y";
+import { listGridColumns, listShownStaff, summarizeColumn } from "./grid-columns";
 import { computeGridMetrics } from "./grid-metrics";
 
 describe("computeGridMetrics", () => {

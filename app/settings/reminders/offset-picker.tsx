@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { ChipGrid } from "@/components/ui/chip-grid";
 import { Text } from "@/components/ui/text";
+import { toggleItem } from "@/lib/forms/array-edits";
 import { formatDuration, formatLongDuration } from "@/shared/format/duration";
 import { MAX_REMINDER_OFFSET_COUNT } from "@/shared/schemas/reminder";
 import { summarizeOffsets } from "./reminder-summaries";
@@ -24,11 +25,6 @@ export function OffsetPicker({ offsetsMin, onChange }: OffsetPickerProps): React
   const [optionsMin] = useState(() => normalizeOffsets([...PRESET_OFFSETS_MIN, ...offsetsMin]));
   const isAtLimit = offsetsMin.length >= MAX_REMINDER_OFFSET_COUNT;
 
-  function toggleOffset(offsetMin: number): void {
-    if (offsetsMin.includes(offsetMin)) onChange(offsetsMin.filter((selectedMin) => selectedMin !== offsetMin));
-    else onChange(normalizeOffsets([...offsetsMin, offsetMin]));
-  }
-
   return (
     <Card>
       <Text variant="bodyStrong" aria-live="polite">
@@ -41,7 +37,7 @@ export function OffsetPicker({ offsetsMin, onChange }: OffsetPickerProps): React
           accessibilityLabel: summarizeOffsets([offsetMin]),
           isSelected: offsetsMin.includes(offsetMin),
           isDisabled: isAtLimit && !offsetsMin.includes(offsetMin),
-          onPress: () => toggleOffset(offsetMin),
+          onPress: () => onChange(normalizeOffsets(toggleItem(offsetsMin, offsetMin))),
         }))}
       />
       <Text variant="secondary" color="textSecondary">

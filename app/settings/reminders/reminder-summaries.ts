@@ -1,3 +1,4 @@
+import { formatList } from "@/lib/format/list";
 import { formatLongDuration } from "@/shared/format/duration";
 import { reminderChannelSchema, type ReminderChannel } from "@/shared/schemas/reminder";
 
@@ -6,9 +7,7 @@ const CHANNEL_LABELS: Record<ReminderChannel, string> = { push: "Push", email: "
 /** Returns `24 hours and 2 hours before`, with the earliest reminder first. */
 export function summarizeOffsets(offsetsMin: number[]): string {
   const labels = [...offsetsMin].sort((first, second) => second - first).map(formatLongDuration);
-  const lastLabel = labels.pop();
-  if (!lastLabel) return "No reminders";
-  return labels.length === 0 ? `${lastLabel} before` : `${labels.join(", ")} and ${lastLabel} before`;
+  return labels.length === 0 ? "No reminders" : `${formatList(labels)} before`;
 }
 
 export function summarizeChannels(channels: ReminderChannel[]): string {

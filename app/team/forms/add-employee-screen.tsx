@@ -13,11 +13,11 @@ import { useListServicesQuery } from "@/lib/api/services";
 import { useCreateStaffMemberMutation, useListStaffQuery } from "@/lib/api/staff";
 import { getShortName } from "@/shared/format/text";
 import { createStaffMemberSchema } from "@/shared/schemas/staff";
-import { selectLeastUsedColour } from "./select-least-used-colour";
+import { findLeastUsedColour } from "./find-least-used-colour";
 import { ServiceChecklist } from "./service-checklist";
 import { StaffContactFields, StaffIdentityFields, type StaffForm } from "./staff-fields";
 
-const BLANK_VALUES = { name: "", title: "", email: "", phone: "" };
+const EMPTY_VALUES = { name: "", title: "", email: "", phone: "" };
 
 export function AddEmployeeScreen({ navigation }: ScreenProps<"AddEmployee">): ReactNode {
   const { businessId } = useMembership();
@@ -29,8 +29,8 @@ export function AddEmployeeScreen({ navigation }: ScreenProps<"AddEmployee">): R
   const form: StaffForm = useForm({
     resolver: zodResolver(createStaffMemberSchema),
     values: {
-      ...BLANK_VALUES,
-      colour: selectLeastUsedColour(team.map(({ colour }) => colour)),
+      ...EMPTY_VALUES,
+      colour: findLeastUsedColour(team.map(({ colour }) => colour)),
       serviceIds: services.filter(({ archived }) => !archived).map(({ id }) => id),
     },
     resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },

@@ -8,8 +8,7 @@ import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
-import { formatPrice } from "@/lib/format/price";
-import { formatDuration } from "@/shared/format/duration";
+import { formatDurationAndPrice } from "@/lib/format/service";
 import type { Service } from "@/shared/schemas/service";
 import type { StaffForm } from "./staff-fields";
 
@@ -38,14 +37,14 @@ function ServiceChoices({ form, services }: { form: StaffForm; services: Service
         }}
       />
       <ListGroup>
-        {services.map(({ id, name, durationMin, priceMinor, currency }) => (
+        {services.map((service) => (
           <ChoiceRow
-            key={id}
+            key={service.id}
             role="checkbox"
-            title={name}
-            subtitle={`${formatDuration(durationMin)} · ${formatPrice(priceMinor, currency)}`}
-            isChecked={selectedIds.includes(id)}
-            onPress={() => setSelected([id], !selectedIds.includes(id))}
+            title={service.name}
+            subtitle={formatDurationAndPrice(service)}
+            isChecked={selectedIds.includes(service.id)}
+            onPress={() => setSelected([service.id], !selectedIds.includes(service.id))}
           />
         ))}
       </ListGroup>

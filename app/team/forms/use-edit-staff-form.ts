@@ -7,6 +7,7 @@ import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { useUpdateStaffMemberMutation } from "@/lib/api/staff";
 import { formatPhone } from "@/lib/format/phone";
+import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
 import { createStaffMemberSchema, type StaffMember } from "@/shared/schemas/staff";
 import type { StaffForm } from "./staff-fields";
 
@@ -34,7 +35,7 @@ export function useEditStaffForm(
 
   const submit = createSubmitHandler(form, async (values) => {
     // A staff member may send only their contact details.
-    const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
+    const changes = pickDirtyValues(values, dirtyFields);
     const saved = await updateStaffMember({ ...changes, staffId: staffMember.id }).unwrap();
     goBackIfFocused(navigation);
     const isInviteSent = saved.userId === null && saved.email !== null && saved.email !== email;

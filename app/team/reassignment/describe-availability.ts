@@ -2,7 +2,7 @@ import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 
 type BookingAvailability = Pick<ReassignableBooking, "freeColleagues">;
 
-export interface AvailabilitySummary {
+interface AvailabilitySummary {
   freeCount: number;
   description: string;
 }

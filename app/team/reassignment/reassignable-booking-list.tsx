@@ -2,11 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BookingRow } from "@/components/booking-row";
+import type { BadgeProps } from "@/components/ui/badge";
 import { ListGroupCell } from "@/components/ui/list-group-cell";
 import { Notice } from "@/components/ui/notice";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { SectionLabel } from "@/components/ui/section-title";
-import { SPACING, type Tone } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { formatCount, getShortName } from "@/shared/format/text";
@@ -14,7 +15,7 @@ import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { summarizeNames } from "../team-summaries";
 
-function buildAvailabilityBadge(booking: ReassignableBooking, team: StaffMember[]): { label: string; tone: Tone } {
+function buildAvailabilityBadge(booking: ReassignableBooking, team: StaffMember[]): BadgeProps {
   const names = booking.freeColleagues
     .flatMap(({ staffId }) => team.filter(({ id }) => id === staffId))
     .map(({ name }) => getShortName(name));

@@ -1,11 +1,11 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { toBookingBatch } from "@/app/bookings/to-booking-batch";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
 import { useCancelStaffBookingsMutation, useReassignBookingsMutation } from "@/lib/api/reassignment";
+import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatCount } from "@/shared/format/text";
 import type { Booking } from "@/shared/schemas/booking";
-import type { BookingBatch } from "@/shared/schemas/reassignment";
 
 export interface BookingBatchActions {
   isReassigning: boolean;
@@ -13,10 +13,6 @@ export interface BookingBatchActions {
   reassignBookings: (bookings: Booking[], targetStaffId: string) => Promise<void>;
   /** Asks before it cancels. */
   cancelBookings: (bookings: Booking[]) => Promise<void>;
-}
-
-function toBatch(bookings: Booking[]): BookingBatch {
-  return { bookings: bookings.map(({ id, version }) => ({ id, version })) };
 }
 
 function showBatchError(error: unknown): void {
@@ -34,12 +30,12 @@ export function useBookingBatchActions(staffId: string): BookingBatchActions {
   const [sendCancellation, cancellation] = useCancelStaffBookingsMutation();
 
   async function reassignBookings(bookings: Booking[], targetStaffId: string): Promise<void> {
-    const { data, error } = await sendReassignment({ ...toBatch(bookings), staffId, targetStaffId });
+    const { data, error } = await sendReassignment({ ...toBookingBatch(bookings), staffId, targetStaffId });
     if (!data) return showBatchError(error);
     if (data.reassignedCount === 0) {
       return showToast({ message: "They’re no longer free then. Choose someone else.", isError: true });
     }
-    void notificationAsync(NotificationFeedbackType.Success);
+    playOutcomeHaptic("success");
     const remainder = data.skippedCount > 0 ? ` ${data.skippedCount} left to decide.` : "";
     showToast({ message: `${formatCount(data.reassignedCount, "booking")} reassigned.${remainder}` });
   }
@@ -54,7 +50,7 @@ export function useBookingBatchActions(staffId: string): BookingBatchActions {
       isDestructive: true,
     });
     if (!shouldCancel) return;
-    const { error } = await sendCancellation({ ...toBatch(bookings), staffId });
+    const { error } = await sendCancellation({ ...toBookingBatch(bookings), staffId });
     if (error) showBatchError(error);
     else showToast({ message: `${countLabel} cancelled.` });
   }

@@ -12,7 +12,7 @@ import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "./staff-status";
 import { STAFF_STATUS_BADGES } from "./staff-status-badges";
 
-interface TeamMemberRowProps {
+interface StaffMemberRowProps {
   staffMember: StaffMember;
   /** Today's load, or when the person is back. */
   summary: string;
@@ -25,7 +25,7 @@ function preventDetailWrap(summary: string): string {
   return summary.replace(/· (.*)/, (_match, detail: string) => `· ${detail.replaceAll(" ", "\u00A0")}`);
 }
 
-export function TeamMemberRow({ staffMember, summary, bookedFraction }: TeamMemberRowProps): ReactNode {
+export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMemberRowProps): ReactNode {
   const navigation = useNavigation();
   const { id, name, title, colour, bookable } = staffMember;
   const badge = STAFF_STATUS_BADGES[getStaffStatus(staffMember)];

@@ -13,15 +13,5 @@ export const pushPermissionSlice = createSlice({
   selectors: { selectPushPermission: (state) => state.current },
 });
 
-/** Whether the card that explains notifications has had an answer on this phone. */
-export const pushOfferSlice = createSlice({
-  name: "pushOffer",
-  initialState: { isAnswered: false },
-  reducers: { markPushOfferAnswered: () => ({ isAnswered: true }) },
-  selectors: { selectIsPushOfferAnswered: (state) => state.isAnswered },
-});
-
 export const { setPushPermission } = pushPermissionSlice.actions;
 export const { selectPushPermission } = pushPermissionSlice.selectors;
-export const { markPushOfferAnswered } = pushOfferSlice.actions;
-export const { selectIsPushOfferAnswered } = pushOfferSlice.selectors;

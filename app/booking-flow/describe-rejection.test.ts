@@ -1,5 +1,5 @@
 import { expect, it, vi } from "vitest";
-import { describeRefusal } from "./describe-refusal";
+import { describeRejection } from "./describe-rejection";
 
 vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: {} }));
 
@@ -9,9 +9,9 @@ it.each([
   ["booking_limit_reached", "You already have 20 upcoming appointments here. Contact the business to book more."],
   ["cutoff_passed", "Changes close 2 hours before the start. Call or text Willow Studio if you can’t make it."],
 ])("refers the client to the business after %s", (code, expected) => {
-  expect(describeRefusal({ code, details: {} }, business)).toBe(expected);
+  expect(describeRejection({ code, details: {} }, business)).toBe(expected);
 });
 
 it("returns null for an error that a retry can resolve", () => {
-  expect(describeRefusal({ code: "network_error", details: {} }, business)).toBeNull();
+  expect(describeRejection({ code: "network_error", details: {} }, business)).toBeNull();
 });

@@ -1,7 +1,6 @@
 import { openSettings } from "expo-linking";
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
 import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
@@ -51,23 +50,5 @@ export function ContactImportButton({ onPick }: { onPick: (contact: PickedContac
         />
       )}
     </>
-  );
-}
-
-interface ContactValueChipsProps {
-  values?: string[];
-  selectedValue?: string | null;
-  onSelect: (value: string) => void;
-}
-
-/** Offers the choice among the phone numbers or email addresses of a contact that has several. */
-export function ContactValueChips({ values = [], selectedValue, onSelect }: ContactValueChipsProps): ReactNode {
-  if (values.length < 2) return null;
-  return (
-    <ChipGroup>
-      {values.map((value) => (
-        <Chip key={value} label={value} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
-      ))}
-    </ChipGroup>
   );
 }

@@ -7,6 +7,7 @@ import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { useMembership } from "@/hooks/use-account";
 import { useUpdateBusinessMutation } from "@/lib/api/businesses";
 import { formatPhone } from "@/lib/format/phone";
+import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
 import { createBusinessSchema, type CreateBusinessInput } from "@/shared/schemas/business";
 
 export type BusinessForm = UseFormReturn<z.input<typeof createBusinessSchema>, unknown, CreateBusinessInput>;
@@ -24,7 +25,7 @@ export function useEditBusinessForm(): { form: BusinessForm; submit: () => Promi
 
   const submit = createSubmitHandler(form, async (values) => {
     // Resending an unchanged national number would give it the calling code of a newly chosen country.
-    const changes = Object.fromEntries(Object.entries(values).filter(([fieldName]) => fieldName in dirtyFields));
+    const changes = pickDirtyValues(values, dirtyFields);
     await updateBusiness({ ...changes, businessId: business.id }).unwrap();
     goBackIfFocused(navigation);
   });

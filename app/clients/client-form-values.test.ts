@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { buildNewClientValues } from "./build-form-values";
+import { buildNewClientValues } from "./client-form-values";
 
 it.each([
   ["émile roux", { name: "Émile Roux", phone: "", email: "" }],

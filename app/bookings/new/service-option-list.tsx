@@ -9,11 +9,11 @@ import type { Service } from "@/shared/schemas/service";
 import { ServiceOption } from "./service-option";
 import type { FindSlotConflict } from "./use-slot-conflicts";
 
-/** Keeps the client field on the first screenful. */
+/** Keeps the client field in the initial viewport. */
 const COLLAPSED_SERVICE_COUNT = 5;
 const MIN_SEARCHABLE_SERVICE_COUNT = 10;
 
-interface ServiceListProps {
+interface ServiceOptionListProps {
   services: Service[];
   /** Has the duration and price that the user entered. */
   selectedService: Service | undefined;
@@ -24,14 +24,14 @@ interface ServiceListProps {
 }
 
 /** Lists the services that the slot's staff member offers, and the rest on request. */
-export function ServiceList({
+export function ServiceOptionList({
   services,
   selectedService,
   slot,
   isStartProposed,
   findConflict,
   onSelect,
-}: ServiceListProps): ReactNode {
+}: ServiceOptionListProps): ReactNode {
   const { startAt, staffId } = slot;
   const [isExpanded, setIsExpanded] = useState(false);
   const [searchText, setSearchText] = useState("");

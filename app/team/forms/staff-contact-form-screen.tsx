@@ -5,7 +5,7 @@ import { Screen } from "@/components/ui/screen";
 import { StaffContactFields } from "./staff-fields";
 import { useEditStaffForm } from "./use-edit-staff-form";
 
-export function ContactFormScreen({ route }: ScreenProps<"StaffContactForm">): ReactNode {
+export function StaffContactFormScreen({ route }: ScreenProps<"StaffContactForm">): ReactNode {
   const { staffMember } = route.params;
   const { form, submit } = useEditStaffForm(staffMember);
   return (

@@ -1,0 +1,24 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import type { LocalDate } from "@/shared/scheduling/local-date";
+import { toInstantMs, toLocalDate } from "@/shared/scheduling/time-zone";
+import type { GridColumn } from "./grid-columns";
+import type { GridMetrics } from "./grid-metrics";
+import { getOffsetY } from "./timeline";
+
+const MARGIN_BEFORE_NOW_MS = 90 * millisecondsInMinute;
+const MARGIN_BEFORE_FIRST_START_MS = 15 * millisecondsInMinute;
+const DEFAULT_START_TIME = "09:00";
+
+/** Returns the scroll offset that shows the current time on today's day view, and else the start of the work. */
+export function getInitialScrollY(columns: GridColumn[], nowMs: number, metrics: GridMetrics): number {
+  const today = toLocalDate(nowMs, metrics.timeZone);
+  if (columns.every(({ date }) => date === today)) return getOffsetY(nowMs - MARGIN_BEFORE_NOW_MS, today, metrics);
+
+  const getScrollY = (startMs: number, date: LocalDate): number =>
+    getOffsetY(startMs - MARGIN_BEFORE_FIRST_START_MS, date, metrics);
+  const offsets = columns.flatMap(({ date, data }) =>
+    data ? [...data.shifts, ...data.bookings].map(({ startAt }) => getScrollY(Date.parse(startAt), date)) : [],
+  );
+  if (offsets.length > 0) return Math.min(...offsets);
+  return getScrollY(toInstantMs(today, DEFAULT_START_TIME, metrics.timeZone), today);
+}
