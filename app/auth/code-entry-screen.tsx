@@ -1,3 +1,4 @@
+import { parseDigits } from "libphonenumber-js";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
@@ -45,7 +46,7 @@ export function CodeEntryScreen({ route }: ScreenProps<"CodeEntry">): ReactNode 
 
   async function handleChange(text: string): Promise<void> {
     if (verification.isLoading) return;
-    const digits = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = parseDigits(text).slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
     setErrorMessage(undefined);
     if (digits.length < SIGN_IN_CODE_LENGTH) return;

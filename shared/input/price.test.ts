@@ -20,6 +20,8 @@ it.each([
   ["4,500", "JPY", 4500],
   ["4500.00", "JPY", 4500],
   ["7.250", "KWD", 7250],
+  ["٧٫٢٥٠", "KWD", 7250],
+  ["４５００", "JPY", 4500],
 ])("parses %j in %s as %i", (text, currency, expectedPriceMinor) => {
   expect(parsePrice(text, currency, ",")).toBe(expectedPriceMinor);
 });

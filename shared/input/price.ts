@@ -1,3 +1,5 @@
+import { parseDigits } from "libphonenumber-js";
+
 /** ISO 4217 minor units. `Intl` is not used because its figures differ between the server and phones. */
 const ZERO_DECIMAL_CURRENCIES = "BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF".split(" ");
 const THREE_DECIMAL_CURRENCIES = "BHD IQD JOD KWD LYD OMR TND".split(" ");
@@ -17,8 +19,13 @@ function isWholeNumber(text: string): boolean {
  */
 export function parsePrice(text: string, currency: string, groupSeparator: string): number | null {
   const decimalCount = getCurrencyDecimalCount(currency);
+  // A phone's number pad can type Arabic or full-width digits.
+  const compactText = text
+    .replace(/[\s'’]/g, "")
+    .replace("٫", ".")
+    .replace(/\p{Nd}/gu, (digit) => parseDigits(digit) || digit);
   // Allows a currency symbol or code on either side.
-  const amount = /^[^\d.,−-]*([\d.,]*\d[.,]?)(?:[^\d.,a-z]*|[a-z]{2,3})$/i.exec(text.replace(/[\s'’]/g, ""))?.[1];
+  const amount = /^[^\d.,−-]*([\d.,]*\d[.,]?)(?:[^\d.,a-z]*|[a-z]{2,3})$/i.exec(compactText)?.[1];
   if (amount === undefined) return null;
 
   const [, whole = amount, separator = "", fraction = ""] = /^(.*)([.,])(\d*)$/.exec(amount) ?? [];
