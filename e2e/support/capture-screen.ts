@@ -6,7 +6,7 @@ import sharp from "sharp";
 const PANEL_GAP = 16;
 const SETTLE_DELAY_MS = 450;
 
-const PHONE = { width: 390, height: 844 };
+export const PHONE = { width: 390, height: 844 };
 const VARIANTS = [
   { colorScheme: "light", ...PHONE },
   { colorScheme: "dark", ...PHONE },
@@ -14,15 +14,24 @@ const VARIANTS = [
   { colorScheme: "dark", width: 768, height: 844 },
 ] as const;
 
-/** Saves `screenshots/<name>.png`: the current screen in light and dark, on a small phone and on a tablet. */
-export async function captureScreen(page: Page, name: string) {
+/** Returns a screenshot taken after the running transitions have ended. */
+export async function takeScreenshot(page: Page) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  return page.screenshot();
+}
+
+export function waitUntilLoaded(page: Page) {
+  return page.getByRole("progressbar", { name: "Loading" }).first().waitFor({ state: "hidden" });
+}
+
+/** As `captureScreen`, without waiting for skeletons to disappear. */
+async function captureVariants(page: Page, name: string) {
   const panels = [];
   let left = 0;
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    panels.push({ input: await page.screenshot(), left, top: 0 });
+    panels.push({ input: await takeScreenshot(page), left, top: 0 });
     left += width + PANEL_GAP;
   }
   await page.emulateMedia({ colorScheme: "light" });
@@ -33,6 +42,12 @@ export async function captureScreen(page: Page, name: string) {
   await sharp({ create: { width: left - PANEL_GAP, height: PHONE.height, channels: 3, background: "gray" } })
     .composite(panels)
     .toFile(path);
+}
+
+/** Saves `screenshots/<name>.png`: the loaded screen in light and dark, on a small phone and on a tablet. */
+export async function captureScreen(page: Page, name: string) {
+  await waitUntilLoaded(page);
+  await captureVariants(page, name);
 }
 
 /** Captures the loading and error states of the screen that `openScreen` opens, then lets it load. */
@@ -52,9 +67,11 @@ export async function captureLoadingAndError(
     });
   });
   await openScreen();
-  await captureScreen(page, `${name}-loading`);
+  await captureVariants(page, `${name}-loading`);
   releaseRequest();
-  await captureScreen(page, `${name}-error`);
+  const retryButton = page.getByRole("button", { name: "Retry" }).first();
+  await retryButton.waitFor();
+  await captureVariants(page, `${name}-error`);
   await page.unroute(urlPattern);
-  await page.getByRole("button", { name: "Retry" }).first().tap();
+  await retryButton.tap();
 }
