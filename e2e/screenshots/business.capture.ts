@@ -13,7 +13,12 @@ test("business", async ({ page, server }) => {
   await getButton(page, "Back").tap();
   await getButton(page, /^Booking rules/).tap();
   await captureScreen(page, "business/rules");
+  await page.getByRole("radio", { name: "Notice to book: Other" }).tap();
+  await getButton(page, "Save").tap();
+  await captureScreen(page, "business/rules-invalid");
   await getButton(page, "Close").tap();
+  await captureScreen(page, "business/unsaved-changes");
+  await getButton(page, "Discard").tap();
   await getButton(page, /^Business details/).tap();
   await page.getByText("Fixed once you have a service").scrollIntoViewIfNeeded();
   await page.context().setOffline(true);

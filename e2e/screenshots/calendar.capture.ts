@@ -90,6 +90,15 @@ test("calendar", async ({ page, server }) => {
   await captureScreen(page, "calendar/offline");
 });
 
+test("calendar of a staff member", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const employee = await createEmployee(salon);
+  await createStaffBooking(salon, "2027-03-08 11:00", { staffId: employee.staffId, client: { name: "Mia Kranz" } });
+  await openApp(page, employee);
+  await openTab(page, "Calendar");
+  await captureScreen(page, "calendar/staff");
+});
+
 test("calendar states", async ({ page, server }) => {
   const salon = await createSalon(server, { timeZone: "Europe/London" });
   const names = ["Ben Adler", "Dr. Ngozi Okafor-Williams", "Maximiliane Roth", "Dev Patel", "Eli Stone"];

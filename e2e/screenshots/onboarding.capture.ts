@@ -1,5 +1,6 @@
-import { captureScreen } from "../support/capture-screen";
-import { getButton, getTextbox, signInWithCode, test } from "../support/test";
+import { createUser } from "@/dev/testing/fixtures";
+import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { getButton, getTextbox, openApp, signInWithCode, test } from "../support/test";
 
 test("sign-in", async ({ page }) => {
   await page.goto("/");
@@ -17,6 +18,11 @@ test("sign-in", async ({ page }) => {
   await captureScreen(page, "onboarding/code-wrong");
 });
 
+test("account while loading and failing", async ({ page, server }) => {
+  const user = await createUser(server);
+  await captureLoadingAndError(page, "onboarding/account", "**/me", () => openApp(page, user));
+});
+
 test("business setup", async ({ page, server }) => {
   await page.goto("/");
   await getButton(page, /I run a business/).tap();
@@ -31,7 +37,10 @@ test("business setup", async ({ page, server }) => {
   await captureScreen(page, "onboarding/setup-category");
   await page.getByRole("radio", { name: "Hair salon" }).tap();
   await getTextbox(page, "Phone").fill("5035550142");
-  await page.getByText("How far ahead").scrollIntoViewIfNeeded();
+  await getButton(page, /^Time zone/).tap();
+  await captureScreen(page, "onboarding/setup-time-zone");
+  await getButton(page, "Close").last().tap();
+  await page.getByRole("radio", { name: "How far ahead clients can book: 30 days" }).tap();
   await captureScreen(page, "onboarding/setup-rules");
   await getButton(page, "Create business").tap();
   await getButton(page, "Add your services").waitFor();

@@ -145,12 +145,15 @@ test("me and invitations", async ({ page, server }) => {
   await openApp(page, ben);
   await openTab(page, "Me");
   await captureScreen(page, "team/me");
+  await getButton(page, /^Contact details/).tap();
+  await captureScreen(page, "team/contact-details");
   await openAppLink(page, "/invite");
   await captureScreen(page, "team/invitations-already-joined");
   await createStaffMember(await createSalon(server, { name: "Northside Barbers & Grooming Lounge" }), {
     email: ben.email,
   });
-  await page.reload();
+  await openAppLink(page, "/invite");
+  await getButton(page, /^Decline/).waitFor();
   await captureScreen(page, "team/invitations");
   await openApp(page, await createUser(server));
   await openAppLink(page, "/invite");
