@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { TYPOGRAPHY, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
@@ -20,7 +20,7 @@ export function Text({ variant = "body", color = "text", align, style, children,
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     >
-      {typeof children === "string" ? insertNoBreakSpaces(children) : children}
+      {Children.map(children, (child) => (typeof child === "string" ? insertNoBreakSpaces(child) : child))}
     </NativeText>
   );
 }
