@@ -69,20 +69,20 @@ export function InvitationCard({ invitation, onDeclined }: InvitationCardProps):
       </View>
       <EqualColumns>
         <Button
-          label="Decline"
-          accessibilityLabel={`Decline invite from ${businessName}`}
-          variant="onForestSecondary"
-          requiresNetwork
-          isPending={isDeclining}
-          onPress={handleDecline}
-        />
-        <Button
           label="Accept"
           accessibilityLabel={`Accept invite from ${businessName}`}
           variant="onForest"
           requiresNetwork
           isPending={isJoining}
           onPress={handleAccept}
+        />
+        <Button
+          label="Decline"
+          accessibilityLabel={`Decline invite from ${businessName}`}
+          variant="onForestSecondary"
+          requiresNetwork
+          isPending={isDeclining}
+          onPress={handleDecline}
         />
       </EqualColumns>
     </ForestCard>

@@ -130,7 +130,7 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: RADII.button,
     borderColor: "transparent",
   },
-  outlined: { borderColor: colors.divider, backgroundColor: colors.card },
+  outlined: { borderColor: colors.chipBorder, backgroundColor: colors.card },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   status: { flexGrow: 1, minHeight: 18, justifyContent: "center" },
   dot: { width: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.primary },

@@ -29,7 +29,13 @@ export function BookingDetailsFields({ initialDurationMin, currency }: BookingDe
         />
       )}
       <PriceField control={control} name="priceMinor" label="Price" currency={currency} />
-      <TextField control={control} name="staffNote" label="Team note" hint="The client never sees it." multiline />
+      <TextField
+        control={control}
+        name="staffNote"
+        label="Team note (optional)"
+        hint="Only your team sees this."
+        multiline
+      />
     </>
   );
 }

@@ -66,6 +66,7 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
     );
   const footer = bookings.length > 1 && (
     <EqualColumns>
+      <Button label="Reassign all" requiresNetwork onPress={() => openSheet(bookings)} />
       <Button
         label="Cancel all"
         variant="danger"
@@ -73,7 +74,6 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
         isPending={actions.isCancelling}
         onPress={() => actions.cancelBookings(bookings)}
       />
-      <Button label="Reassign all" requiresNetwork onPress={() => openSheet(bookings)} />
     </EqualColumns>
   );
 
