@@ -21,7 +21,8 @@ const selectCachedBooking = createSelector(
 
 const selectCachedStaff = createSelector(
   [selectDaysNewestFirst, (_state: RootState, businessId: string) => businessId],
-  (days, businessId) => days.find((day) => day.businessId === businessId)?.staff ?? [],
+  (days, businessId) =>
+    days.find((day) => day.businessId === businessId)?.staff.filter(({ isRemoved }) => !isRemoved) ?? [],
 );
 
 /** Returns the booking from the offline calendar, without a request. */
@@ -29,7 +30,7 @@ export function useCachedBooking(bookingId: string): Booking | undefined {
   return useAppSelector((state) => selectCachedBooking(state, bookingId));
 }
 
-/** Returns the staff members whose calendar the user can see, without a request. It is empty before the first one. */
+/** Returns the current staff whose calendar the user can see, without a request. It is empty before the first one. */
 export function useCachedStaff(): CalendarStaffMember[] {
   const { businessId } = useMembership();
   return useAppSelector((state) => selectCachedStaff(state, businessId));

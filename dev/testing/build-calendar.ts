@@ -17,6 +17,7 @@ export const STAFF_MEMBER: CalendarStaffMember = {
   colour: "#8B5CF6",
   photoId: null,
   bookable: true,
+  isRemoved: false,
 };
 
 /** Builds a range from Berlin times such as `09:00-12:00`. */

@@ -16,3 +16,7 @@ export function createStaffMember(
 export async function listStaffMembers({ business, owner }: TestBusiness): Promise<StaffMember[]> {
   return (await readBody<{ items: StaffMember[] }>(owner.api.get(`/businesses/${business.id}/staff`))).items;
 }
+
+export async function removeStaffMember({ owner }: TestBusiness, staffId: string): Promise<void> {
+  await readBody(owner.api.delete(`/staff/${staffId}`));
+}

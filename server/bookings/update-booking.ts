@@ -5,6 +5,7 @@ import type { Database } from "@/server/db/database";
 import { ConflictError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { getServiceOffer } from "@/server/services/queries";
+import { listStaffMemberRows } from "@/server/staff/queries";
 import type { Booking } from "@/shared/schemas/booking";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
 import { rejectStaffOnlyFields, type BookingAccess } from "./booking-access";
@@ -51,6 +52,14 @@ async function resolveMove(
   return { ...times, staffId };
 }
 
+/** A removed staff member must not have an upcoming booking, which would have prevented their removal. */
+async function rejectRemovedStaffMember({ db, business }: ScheduleTransaction, booking: BookingRow): Promise<void> {
+  const team = await listStaffMemberRows(db, business.id);
+  if (!team.some(({ id }) => id === booking.staffId)) {
+    throw new ConflictError("invalid_status", `staff member ${booking.staffId} of booking ${booking.id} is removed`);
+  }
+}
+
 async function validateStatusChange(
   transaction: ScheduleTransaction,
   { booking, member }: BookingAccess,
@@ -58,6 +67,7 @@ async function validateStatusChange(
 ): Promise<void> {
   if (status === undefined || status === booking.status) return;
   if (status === "confirmed") {
+    if (transaction.now < booking.endAt) await rejectRemovedStaffMember(transaction, booking);
     // Another booking can have taken the time while this one was completed or a no-show.
     const request = { staffIds: [booking.staffId], times: booking, member, excludeBookingId: booking.id };
     await selectFreeStaffMember(transaction, { ...request, allowOutsideHours: true });

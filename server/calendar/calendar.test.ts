@@ -3,6 +3,7 @@ import { buildInstantRange } from "@/dev/testing/build-calendar";
 import { createAccessScenario } from "@/dev/testing/create-access-scenario";
 import { createEmployee, createSalon, createStaffBooking, readBody, setDailyHours } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import type { Calendar } from "@/shared/schemas/calendar";
 
 const server = await setUpTestServer();
@@ -108,6 +109,43 @@ describe("GET /businesses/:id/calendar", () => {
   });
 });
 
+describe("a removed staff member", () => {
+  /** Removes Ben, whose only booking is on 2027-03-05. */
+  async function createRemovedEmployee() {
+    const salon = await createSalon(server);
+    const { staffId } = await createEmployee(salon);
+    const booking = await createStaffBooking(salon, "2027-03-05 09:00", { staffId });
+    await removeStaffMember(salon, staffId);
+    return { salon, staffId, booking };
+  }
+
+  it("has a column only on the dates of their bookings", async () => {
+    const { salon, staffId, booking } = await createRemovedEmployee();
+
+    expect(await listColumns(salon, { date: "2027-03-04", dayCount: 2 })).toMatchObject([
+      { date: "2027-03-04", staffId: salon.owner.staffId },
+      { date: "2027-03-05", staffId: salon.owner.staffId },
+      { date: "2027-03-05", staffId, shifts: [], bookings: [booking] },
+    ]);
+  });
+
+  it("is listed as removed on a date with their booking", async () => {
+    const { salon } = await createRemovedEmployee();
+
+    const { body } = await requestCalendar(salon, { date: "2027-03-05" });
+
+    expect(body.staff[1]).toMatchObject({ name: "Ben Adler", bookable: false, isRemoved: true });
+  });
+
+  it("is not listed on another date", async () => {
+    const { salon } = await createRemovedEmployee();
+
+    const { body } = await requestCalendar(salon, { date: "2027-03-04" });
+
+    expect(body.staff).toMatchObject([{ name: "Ana Silva" }]);
+  });
+});
+
 describe("access to the calendar", () => {
   it.each([
     ["no token", 401],
@@ -135,7 +173,15 @@ describe("access to the calendar", () => {
 
     expect(body.columns).toMatchObject([{ staffId, bookings: [] }]);
     expect(body.staff).toEqual([
-      { id: staffId, name: "Ben Adler", title: "Barber", colour: "#3B82F6", photoId: null, bookable: true },
+      {
+        id: staffId,
+        name: "Ben Adler",
+        title: "Barber",
+        colour: "#3B82F6",
+        photoId: null,
+        bookable: true,
+        isRemoved: false,
+      },
     ]);
   });
 

@@ -3,10 +3,8 @@ import { canManageStaffMember, requireMember, type Member } from "@/server/acces
 import { toOccupiedInterval } from "@/server/bookings/booking-times";
 import { serializeBooking, type NamedBookingRow } from "@/server/bookings/serialize-booking";
 import type { ServerContext } from "@/server/context";
-import type { Database } from "@/server/db/database";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import { loadStaffSchedules } from "@/server/schedule/load-schedules";
-import { listStaffMemberRows } from "@/server/staff/queries";
 import { serializePublicStaffMember } from "@/server/staff/serialize-staff-member";
 import { listAutoBreaks } from "@/shared/scheduling/auto-break";
 import { hasOverlap, serializeInterval, sortIntervals } from "@/shared/scheduling/interval";
@@ -15,13 +13,16 @@ import type { StaffSchedule } from "@/shared/scheduling/schedule";
 import { getDateRangeInterval, getDayInterval } from "@/shared/scheduling/time-zone";
 import { getWorkDay } from "@/shared/scheduling/working-time";
 import type { Calendar, CalendarColumn, CalendarQuery } from "@/shared/schemas/calendar";
-import { listOverlappingBookings, listOverlappingTimeOff } from "./queries";
+import { listCalendarStaffRows, listOverlappingBookings, listOverlappingTimeOff } from "./queries";
 
-async function listVisibleStaff(db: Database, member: Member, staffId: string | undefined): Promise<StaffMemberRow[]> {
-  const staffRows = await listStaffMemberRows(db, member.business.id);
+function filterVisibleStaff(
+  staffRows: StaffMemberRow[],
+  member: Member,
+  staffId: string | undefined,
+): StaffMemberRow[] {
   if (!staffId) return staffRows.filter(({ id }) => canManageStaffMember(member, id));
   const staffRow = staffRows.find(({ id }) => id === staffId);
-  if (!staffRow) throw new NotFoundError("staff member", staffId);
+  if (!staffRow || staffRow.removedAt) throw new NotFoundError("staff member", staffId);
   if (!canManageStaffMember(member, staffId)) {
     throw new ForbiddenError(`staff member ${member.staffId} cannot read the calendar of staff member ${staffId}`);
   }
@@ -66,6 +67,17 @@ function buildColumn(
   };
 }
 
+/** A removed staff member has no working time, and a column only on the dates of their bookings. */
+function reduceRemovedStaffToBookings({ timeZone, staff, columns }: Calendar): Calendar {
+  const removedIds = staff.filter(({ isRemoved }) => isRemoved).map(({ id }) => id);
+  const keptColumns = columns.flatMap((column) => {
+    if (!removedIds.includes(column.staffId)) return column;
+    return column.bookings.length > 0 ? { ...column, shifts: [], breaks: [], timeOff: [] } : [];
+  });
+  const keptStaffIds = new Set(keptColumns.map(({ staffId }) => staffId));
+  return { timeZone, staff: staff.filter(({ id }) => keptStaffIds.has(id)), columns: keptColumns };
+}
+
 /** Returns one column per date and visible staff member, ordered by date and then by when the person was added. */
 export async function getCalendar(
   { db }: ServerContext,
@@ -75,10 +87,10 @@ export async function getCalendar(
 ): Promise<Calendar> {
   const member = await requireMember(db, user, businessId);
   const { timeZone } = member.business;
-  const staffRows = await listVisibleStaff(db, member, query.staffId);
-  const staffIds = staffRows.map(({ id }) => id);
   const dateRange = buildDateRange(query.date, query.dayCount);
   const interval = getDateRangeInterval(dateRange, timeZone);
+  const staffRows = filterVisibleStaff(await listCalendarStaffRows(db, businessId, interval), member, query.staffId);
+  const staffIds = staffRows.map(({ id }) => id);
 
   const [schedules, bookingRows, timeOffRows] = await Promise.all([
     loadStaffSchedules(db, { staffIds, timeZone, dateRange }),
@@ -88,6 +100,10 @@ export async function getCalendar(
   const columns = listDates(dateRange).flatMap((date) =>
     schedules.map((schedule) => buildColumn(schedule, date, bookingRows, timeOffRows)),
   );
-  const staff = staffRows.map((row) => ({ ...serializePublicStaffMember(row), bookable: row.bookable }));
-  return { timeZone, staff, columns };
+  const staff = staffRows.map((row) => ({
+    ...serializePublicStaffMember(row),
+    bookable: row.bookable,
+    isRemoved: row.removedAt !== null,
+  }));
+  return reduceRemovedStaffToBookings({ timeZone, staff, columns });
 }

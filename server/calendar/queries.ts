@@ -1,12 +1,26 @@
 import { subMinutes } from "date-fns/subMinutes";
-import { and, gt, lt, ne, sql } from "drizzle-orm";
-import { bookings, timeOff, type TimeOffRow } from "@/drizzle/schema";
+import { and, eq, gt, isNull, lt, ne, or, sql } from "drizzle-orm";
+import { bookings, staffMembers, timeOff, type StaffMemberRow, type TimeOffRow } from "@/drizzle/schema";
 import { MAX_OCCUPIED_MIN, namedBookingColumns } from "@/server/bookings/queries";
 import type { NamedBookingRow } from "@/server/bookings/serialize-booking";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { Interval } from "@/shared/scheduling/interval";
+
+const getStaffQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(staffMembers)
+    .where(
+      and(
+        eq(staffMembers.businessId, sql.placeholder("businessId")),
+        or(isNull(staffMembers.removedAt), gt(staffMembers.removedAt, sql.placeholder("earliestStart"))),
+      ),
+    )
+    .orderBy(staffMembers.sequenceNumber)
+    .prepare("calendar_staff"),
+);
 
 const getBookingsQuery = definePreparedQuery((db) =>
   db
@@ -39,6 +53,15 @@ const getTimeOffQuery = definePreparedQuery((db) =>
     .orderBy(timeOff.startAt)
     .prepare("calendar_time_off"),
 );
+
+/** Returns the current staff, and those who were removed late enough to have a booking that overlaps the interval. */
+export function listCalendarStaffRows(
+  db: Database,
+  businessId: string,
+  { startMs }: Interval,
+): Promise<StaffMemberRow[]> {
+  return getStaffQuery(db).execute({ businessId, earliestStart: subMinutes(startMs, MAX_OCCUPIED_MIN) });
+}
 
 export function listOverlappingBookings(
   db: Database,

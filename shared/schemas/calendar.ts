@@ -21,7 +21,11 @@ export const calendarColumnSchema = z.object({
   bookings: z.array(bookingSchema),
 });
 
-export const calendarStaffMemberSchema = publicStaffMemberSchema.extend({ bookable: z.boolean() });
+export const calendarStaffMemberSchema = publicStaffMemberSchema.extend({
+  bookable: z.boolean(),
+  /** A removed staff member has a column only on the dates of their bookings. */
+  isRemoved: z.boolean(),
+});
 
 export const calendarSchema = z.object({
   timeZone: z.string(),
