@@ -43,7 +43,7 @@ export const inboxItems = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => bookingEvents.id),
-    /** One item stands for all bookings of a series that changed together. `eventId` is the earliest one's event. */
+    /** One item covers all of the user's bookings that one action changed. `eventId` is the earliest one's event. */
     bookingCount: integer().notNull().default(1),
     readAt: timestamptz(),
   },

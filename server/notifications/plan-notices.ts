@@ -26,29 +26,20 @@ function isTeamRecipient({ role, staffId }: TeamRecipient, { before, after }: Re
   return role === "owner" || staffId === after.staffId || staffId === before?.staffId;
 }
 
-/** Reduces the changes of each series to its first event and a count. A single booking counts 1. */
-function groupBySeries(changes: RecordedChange[]): { eventId: string; bookingCount: number }[] {
-  const groups = new Map<string, { eventId: string; bookingCount: number }>();
-  for (const { eventId, after } of changes) {
-    const key = after.seriesId ?? after.id;
-    const group = groups.get(key) ?? { eventId, bookingCount: 0 };
-    groups.set(key, { ...group, bookingCount: group.bookingCount + 1 });
-  }
-  return [...groups.values()];
-}
-
-/** Plans one push per recipient, and one inbox item per recipient and booking or series. */
+/** Plans one inbox item and one push per recipient, however many of their bookings the action changed. */
 export function planTeamNotices(action: BookingAction, team: TeamRecipient[]): TeamNotices {
   const { businessId, actorId, now } = action;
   const notices: TeamNotices = { inboxItems: [], jobs: [] };
   for (const recipient of team) {
-    const changes = action.changes.filter((change) => isTeamRecipient(recipient, change));
-    if (changes.length === 0) continue;
+    const eventIds = action.changes
+      .filter((change) => isTeamRecipient(recipient, change))
+      .map(({ eventId }) => eventId);
+    const [firstEventId] = eventIds;
+    if (!firstEventId) continue;
 
     const { userId } = recipient;
     const readAt = userId === actorId ? now : null;
-    const eventIds = changes.map(({ eventId }) => eventId);
-    notices.inboxItems.push(...groupBySeries(changes).map((group) => ({ ...group, userId, businessId, readAt })));
+    notices.inboxItems.push({ userId, businessId, eventId: firstEventId, bookingCount: eventIds.length, readAt });
     notices.jobs.push({ task: "send_team_push", payload: { businessId, actorId, userId, eventIds } });
   }
   return notices;

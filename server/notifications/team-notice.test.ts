@@ -142,6 +142,37 @@ describe.concurrent("recipients", () => {
   });
 });
 
+describe.each([
+  { action: "complete-bookings", date: "2027-03-05", expectedTitle: "2 bookings completed" },
+  { action: "reassign-bookings", date: "2027-03-09", expectedTitle: "2 bookings reassigned" },
+])("$action with two bookings", ({ action, date, expectedTitle }) => {
+  /** Changes two bookings of the employee as the owner, and returns the employee. */
+  async function changeBatch() {
+    const { salon, owner, employee } = await createTeam();
+    const { staffId } = employee;
+    const bookings = [
+      await createStaffBooking(salon, `${date} 09:00`, { staffId }),
+      await createStaffBooking(salon, `${date} 11:00`, { staffId }),
+    ];
+    await waitForJobs(server);
+    const parentPath = action === "complete-bookings" ? `/businesses/${salon.business.id}` : `/staff/${staffId}`;
+    await readBody(owner.api.post(`${parentPath}/${action}`).send({ bookings, targetStaffId: "any" }));
+    return employee;
+  }
+
+  it("adds one inbox item", async () => {
+    const items = await listInboxItems(await changeBatch());
+
+    expect(items.slice(2)).toEqual([{ type: "changed", bookingCount: 2, isRead: false }]);
+  });
+
+  it("sends one push", async () => {
+    const pushes = await readPushes(server, await changeBatch());
+
+    expect(pushes.slice(2)).toMatchObject([{ title: expectedTitle }]);
+  });
+});
+
 describe.concurrent("the actor's own change", () => {
   it("is already read and flagged in the push", async () => {
     const { salon, owner } = await createTeam();
