@@ -9,8 +9,9 @@ import {
   createUser,
 } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { DEFAULT_RATE_LIMITS } from "@/server/http/rate-limits";
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ rateLimits: DEFAULT_RATE_LIMITS });
 
 describe("POST /businesses", () => {
   it("assigns a booking code without 0, O, 1, I or L", async () => {
@@ -39,6 +40,15 @@ describe("POST /businesses", () => {
     expect(response.body.items).toMatchObject([
       { name: "Ana Silva", role: "owner", bookable: true, inviteStatus: "accepted" },
     ]);
+  });
+
+  it("is limited to 10 an hour for one user", async () => {
+    const { api } = await createUser(server);
+    await Promise.all(Array.from({ length: 10 }, () => api.post("/businesses").send(buildBusinessInput()).expect(201)));
+
+    const response = await api.post("/businesses").send(buildBusinessInput());
+
+    expect(response.body.error.code).toBe("rate_limited");
   });
 
   it.each([

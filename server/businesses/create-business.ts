@@ -4,6 +4,7 @@ import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { runTransaction } from "@/server/db/run-transaction";
 import { parsePhoneField } from "@/server/http/parse-phone-field";
+import { consumeHourlyLimit } from "@/server/http/rate-limits";
 import { insertStaffMember } from "@/server/staff/insert-staff-member";
 import { BOOKING_CODE_ALPHABET, BOOKING_CODE_LENGTH } from "@/shared/input/booking-code";
 import { DEFAULT_MAX_ADVANCE_DAYS, type Business, type CreateBusinessInput } from "@/shared/schemas/business";
@@ -30,9 +31,14 @@ async function insertWithUniqueCode(
 }
 
 /** Creates a business whose only staff member is `user`, its bookable owner. */
-export function createBusiness(context: ServerContext, user: UserRow, input: CreateBusinessInput): Promise<Business> {
+export async function createBusiness(
+  context: ServerContext,
+  user: UserRow,
+  input: CreateBusinessInput,
+): Promise<Business> {
   const regionFields = parseRegionFields(input);
   const phone = parsePhoneField("phone", input.phone, input.country);
+  await consumeHourlyLimit(context, "businessesPerUser", user.id);
 
   return runTransaction(context.pools.general, async (transaction) => {
     const business = await insertWithUniqueCode(transaction, {

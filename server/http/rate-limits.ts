@@ -22,6 +22,7 @@ export const DEFAULT_RATE_LIMITS = {
     passkeyChallengesPerUser: 30,
     /** Emails that one user causes through bookings and invites. Further ones are postponed, not refused. */
     emailsPerUser: 500,
+    businessesPerUser: 10,
     invitesPerUser: 100,
     inviteResendsPerStaffMember: 3,
     photoUploadsPerUser: 100,
