@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import {
   createClientBooking,
   createEmployee,
@@ -8,6 +9,7 @@ import {
   createUser,
 } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { bookings } from "@/drizzle/schema";
 import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
@@ -37,6 +39,14 @@ describe("moving a booking", () => {
     const response = await client.api.patch(path).send({ version: 1, startAt: parseBerlinTime("2027-03-10 09:00") });
 
     expect(response.body.endAt).toBe("2027-03-10T08:30:00.000Z");
+  });
+
+  it("drops the seconds of startAt", async () => {
+    const { owner, path } = await createNoonBooking();
+
+    const response = await owner.api.patch(path).send({ version: 1, startAt: "2027-03-09T14:00:30+01:00" });
+
+    expect(response.body.startAt).toBe("2027-03-09T13:00:00.000Z");
   });
 
   it("returns slot_taken for an occupied time", async () => {
@@ -134,6 +144,23 @@ describe("the status", () => {
 
     expect(response.body.error.code).toBe("slot_taken");
   });
+
+  it.each([
+    ["has not ended", "invalid_status", "2027-03-08 10:00"],
+    ["has ended", "confirmed", "2027-03-08 09:00"],
+  ])(
+    "set back to confirmed for a removed staff member's booking that %s gives %s",
+    async (_description, expectedOutcome, berlinTime) => {
+      const salon = await createSalon(server);
+      const { staffId } = await createEmployee(salon);
+      const { id, version } = await createPastVisit(salon, berlinTime, { staffId, status: "no_show" });
+      await removeStaffMember(salon, staffId);
+
+      const { body } = await salon.owner.api.patch(`/bookings/${id}`).send({ version, status: "confirmed" });
+
+      expect(body.error?.code ?? body.status).toBe(expectedOutcome);
+    },
+  );
 
   it("cannot be set by the client", async () => {
     const { client, path } = await createNoonBooking();

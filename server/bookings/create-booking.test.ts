@@ -145,6 +145,14 @@ describe("the team", () => {
     expect(booking).toMatchObject({ endAt: "2027-03-09T08:50:00.000Z", priceMinor: 0 });
   });
 
+  it("books on whole minutes if startAt has seconds", async () => {
+    const booking = await createStaffBooking(await createSalon(server), "2027-03-09 09:00", {
+      startAt: "2027-03-09T08:00:59.999Z",
+    });
+
+    expect(booking).toMatchObject({ startAt: "2027-03-09T08:00:00.000Z", endAt: "2027-03-09T08:30:00.000Z" });
+  });
+
   it("books outside hours once that is confirmed", async () => {
     const booking = await createStaffBooking(await createSalon(server), "2027-03-09 20:00", {
       allowOutsideHours: true,

@@ -25,6 +25,16 @@ describe("POST /staff/:id/time-off", () => {
     });
   });
 
+  it("drops the seconds of both instants", async () => {
+    const { owner } = await createBusiness(server);
+
+    const response = await owner.api
+      .post(`/staff/${owner.staffId}/time-off`)
+      .send({ startAt: "2027-03-09T08:00:30Z", endAt: "2027-03-09T11:00:00.001Z" });
+
+    expect(response.body).toMatchObject({ startAt: "2027-03-09T08:00:00.000Z", endAt: "2027-03-09T11:00:00.000Z" });
+  });
+
   it("removes the slots from its start to its end, across dates", async () => {
     const salon = await createSalon(server, { slotStepMin: 30 });
     await setDailyHours(salon.owner, { shift: "09:00-12:00" });

@@ -18,8 +18,16 @@ export const localTimeSchema = z
   .string()
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, "Choose a time from 00:00 to 24:00");
 export const instantSchema = z.iso.datetime({ offset: true, error: "Choose a valid date and time" });
+
+/** The app shows no seconds, so they would cause overlaps that nobody can see. */
+function truncateToMinute(instant: string): string {
+  return instant.replace(/(T\d\d:\d\d):[\d.]+/, "$1:00");
+}
+
 /** Only requests are limited: a booking that starts in the last supported year can end after it. */
-export const instantInputSchema = instantSchema.refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+export const instantInputSchema = instantSchema
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
+  .overwrite(truncateToMinute);
 export const instantRangeSchema = z.object({ startAt: instantSchema, endAt: instantSchema });
 export const dayCountSchema = z.coerce.number().int().min(1).max(MAX_DAY_COUNT).default(1);
 
