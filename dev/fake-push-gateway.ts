@@ -1,4 +1,5 @@
-import type { Database } from "@/server/db/database";
+import type { Pool } from "pg";
+import { createDatabase } from "@/server/db/database";
 import { PushUnavailableError, type PushGateway, type PushMessage } from "@/server/push/push-gateway";
 import { listPushTokens, storePushToken } from "@/server/push/push-tokens";
 
@@ -13,12 +14,13 @@ export interface FakePushGateway extends PushGateway {
 }
 
 /** Stores tokens as the production gateway does, and records messages in memory instead of sending them. */
-export function createFakePushGateway(db: Database): FakePushGateway {
+export function createFakePushGateway(pool: Pool): FakePushGateway {
+  const db = createDatabase(pool);
   const pushes: RecordedPush[] = [];
   let shouldFail = false;
 
   return {
-    register: (userId, token) => storePushToken(db, userId, token),
+    register: (userId, token) => storePushToken(pool, userId, token),
 
     async send(userId, title, body, data) {
       if (shouldFail) throw new Error("fake push gateway is set to fail");

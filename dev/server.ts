@@ -4,7 +4,7 @@ import type { CronItem } from "graphile-worker";
 import { pino, stdSerializers, type Logger } from "pino";
 import type { Clock, ServerConfig, ServerContext } from "@/server/context";
 import { createServer } from "@/server/create-server";
-import { closePools, createDatabase, createPools } from "@/server/db/database";
+import { closePools, createPools } from "@/server/db/database";
 import { runMigrations } from "@/server/db/run-migrations";
 import type { RateLimits } from "@/server/http/rate-limits";
 import { CRON_ITEMS } from "@/server/jobs/cron-items";
@@ -21,6 +21,7 @@ const DEV_RATE_LIMITS: RateLimits = {
     passkeyChallengesPerIp: 100_000,
     passkeyChallengesPerUser: 100_000,
     emailsPerUser: 100_000,
+    businessesPerUser: 100_000,
     invitesPerUser: 100_000,
     inviteResendsPerStaffMember: 100_000,
     photoUploadsPerUser: 100_000,
@@ -79,7 +80,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const pools = createPools(databaseUrl, logger);
   const mailbox = await startMailbox(options.onEmail);
   const mailTransport = createMailTransport(mailbox.smtpUrl);
-  const pushGateway = createFakePushGateway(createDatabase(pools.general));
+  const pushGateway = createFakePushGateway(pools.general);
   const allowPreview = cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: "*", maxAge: 600 });
 
   const server = createServer(

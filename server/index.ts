@@ -1,6 +1,6 @@
 import { pino } from "pino";
 import { createServer } from "./create-server";
-import { closePools, createDatabase, createPools } from "./db/database";
+import { closePools, createPools } from "./db/database";
 import { runMigrations } from "./db/run-migrations";
 import { parseEnvironment } from "./environment";
 import { DEFAULT_RATE_LIMITS } from "./http/rate-limits";
@@ -28,7 +28,7 @@ async function main(): Promise<void> {
     },
     pools,
     mailTransport: createMailTransport(environment.SMTP_URL),
-    pushGateway: createRelayPushGateway(createDatabase(pools.general), {
+    pushGateway: createRelayPushGateway(pools.general, {
       relayUrl: environment.PUSH_RELAY_URL,
       appId: environment.APP_ID,
     }),

@@ -81,7 +81,7 @@ export async function startDeployment(nodeArguments = SOURCE_ARGUMENTS): Promise
   const db = createDatabase(pool);
   const mailbox = await startMailbox();
   const sessionContext = { db, config: DEV_CONFIG, clock: { getNow: () => new Date() } };
-  const toolsServer = await startToolsServer(sessionContext, mailbox, createFakePushGateway(db));
+  const toolsServer = await startToolsServer(sessionContext, mailbox, createFakePushGateway(pool));
   const serverProcesses: ServerProcess[] = [];
 
   return {

@@ -70,6 +70,6 @@ async function tryDeleteAccount(context: ServerContext, db: Database, user: User
 
 /** Deletes `user` as a client, staff member and owner in one transaction. */
 export async function deleteAccount(context: ServerContext, user: UserRow): Promise<void> {
-  const isDeleted = await runTransaction(context.pools.schedule, (db) => tryDeleteAccount(context, db, user));
+  const isDeleted = await runTransaction(context.pools.erasure, (db) => tryDeleteAccount(context, db, user));
   if (!isDeleted) await deleteAccount(context, user);
 }

@@ -56,6 +56,6 @@ export async function eraseClosedBusinesses({ db, pools, clock }: ServerContext)
     .innerJoin(staffMembers, eq(staffMembers.businessId, businesses.id))
     .where(and(eq(businesses.active, false), isNull(staffMembers.removedAt)));
   for (const { id } of dueBusinesses) {
-    await runTransaction(pools.schedule, (transaction) => eraseClosedBusiness(transaction, id, clock.getNow()));
+    await runTransaction(pools.erasure, (transaction) => eraseClosedBusiness(transaction, id, clock.getNow()));
   }
 }

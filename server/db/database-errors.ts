@@ -7,7 +7,7 @@ const SOCKET_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHO
 
 /** `pg` reports these failures without an error code. */
 const CONNECTION_FAILURE_MESSAGE_PATTERN =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|not queryable/;
 
 function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;

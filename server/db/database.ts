@@ -4,10 +4,13 @@ import type { Logger } from "pino";
 
 const GENERAL_POOL_SIZE = 8;
 const SCHEDULE_POOL_SIZE = 5;
+const ERASURE_POOL_SIZE = 2;
 const JOB_POOL_SIZE = 5;
 
-/** Shorter than the app's 8 s request timeout, so that the app receives a 503 instead of no response. */
+/** Both are shorter than the app's 8 s request timeout, so that the app receives a 503 instead of no response. */
 const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 6000;
+const ERASURE_QUERY_TIMEOUT_MS = 120_000;
 
 /** PostgreSQL ends a transaction that is idle for this long, so a host that dies does not keep a business locked. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
@@ -19,15 +22,20 @@ export interface DatabasePools {
   general: Pool;
   /** Reserved for transactions that wait for a business's lock, so that they cannot exhaust `general`. */
   schedule: Pool;
+  /** Reserved for deleting accounts and erasing closed businesses, where one statement can rewrite years of bookings. */
+  erasure: Pool;
   /** Reserved for the job queue's own queries. Each runner holds one connection to listen for new jobs. */
   jobs: Pool;
 }
 
-function createPool(databaseUrl: string, size: number, logger: Logger): Pool {
+function createPool(databaseUrl: string, logger: Logger, size: number, queryTimeoutMs?: number): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // The first ends the wait for an unresponsive database. The second stops the abandoned statement in a working one.
+    query_timeout: queryTimeoutMs,
+    statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // Without listeners, a dropped connection is an uncaught exception. The pool replaces it on the next query.
@@ -38,14 +46,15 @@ function createPool(databaseUrl: string, size: number, logger: Logger): Pool {
 
 export function createPools(databaseUrl: string, logger: Logger): DatabasePools {
   return {
-    general: createPool(databaseUrl, GENERAL_POOL_SIZE, logger),
-    schedule: createPool(databaseUrl, SCHEDULE_POOL_SIZE, logger),
-    jobs: createPool(databaseUrl, JOB_POOL_SIZE, logger),
+    general: createPool(databaseUrl, logger, GENERAL_POOL_SIZE, QUERY_TIMEOUT_MS),
+    schedule: createPool(databaseUrl, logger, SCHEDULE_POOL_SIZE, QUERY_TIMEOUT_MS),
+    erasure: createPool(databaseUrl, logger, ERASURE_POOL_SIZE, ERASURE_QUERY_TIMEOUT_MS),
+    jobs: createPool(databaseUrl, logger, JOB_POOL_SIZE),
   };
 }
 
 export async function closePools(pools: DatabasePools): Promise<void> {
-  await Promise.all([pools.general.end(), pools.schedule.end(), pools.jobs.end()]);
+  await Promise.all([pools.general.end(), pools.schedule.end(), pools.erasure.end(), pools.jobs.end()]);
 }
 
 export function createDatabase(client: Pool | PoolClient | Client): Database {

@@ -9,7 +9,6 @@ export const LISTENER_APPLICATION_NAME = "dayleaf_change_listener";
 
 const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 15_000;
-const QUERY_TIMEOUT_MS = 10_000;
 
 interface ChangeHandlers {
   onChange(change: Change): void;
@@ -34,11 +33,7 @@ export function createChangeListener({ pools, logger }: ServerContext, handlers:
   }
 
   async function connect(): Promise<void> {
-    const client = new Client({
-      ...pools.general.options,
-      application_name: LISTENER_APPLICATION_NAME,
-      query_timeout: QUERY_TIMEOUT_MS,
-    });
+    const client = new Client({ ...pools.general.options, application_name: LISTENER_APPLICATION_NAME });
     client.on("error", logFailure);
     client.on("notification", ({ payload = "" }) => {
       const change = parseJson(payload, changeSchema);

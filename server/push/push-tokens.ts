@@ -1,11 +1,13 @@
 import { and, eq, ne, sql } from "drizzle-orm";
+import type { Pool } from "pg";
 import { sessions } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
+import { runTransaction } from "@/server/db/run-transaction";
 import type { PushToken } from "./push-gateway";
 
 /** Stores `token` on its session and removes it from any other, since a device serves one account at a time. */
-export async function storePushToken(db: Database, userId: string, token: PushToken): Promise<void> {
-  await db.transaction(async (transaction) => {
+export async function storePushToken(pool: Pool, userId: string, token: PushToken): Promise<void> {
+  await runTransaction(pool, async (transaction) => {
     // Without the lock, two sessions that register one token at the same time violate its unique constraint.
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${token.value}))`);
     await transaction

@@ -11,7 +11,7 @@ import { listPushTokens } from "./push-tokens";
 import { createRelayPushGateway } from "./relay-push-gateway";
 
 const server = await setUpTestServer();
-const { db } = server.context;
+const { db, pools } = server.context;
 
 const DATA: PushData = {
   audience: "team",
@@ -44,7 +44,7 @@ async function startRelay(selectResponse: (token: string) => RelayResponse = () 
   onTestFinished(() => void relay.close());
 
   const relayUrl = `http://127.0.0.1:${(relay.address() as AddressInfo).port}`;
-  const gateway = createRelayPushGateway(db, { relayUrl, appId: "app.dayleaf" });
+  const gateway = createRelayPushGateway(pools.general, { relayUrl, appId: "app.dayleaf" });
   const sendPush = (user: { id: string }, overrides?: Partial<PushData>) =>
     gateway.send(user.id, "New booking", "Cut", { ...DATA, ...overrides });
   return { notifications, sendPush };
@@ -136,7 +136,7 @@ describe("the request to the relay", () => {
 describe("send", () => {
   it("rejects without a relay URL", async () => {
     const { user } = await createUserWithDevice();
-    const gateway = createRelayPushGateway(db, { appId: "app.dayleaf" });
+    const gateway = createRelayPushGateway(pools.general, { appId: "app.dayleaf" });
 
     await expect(gateway.send(user.id, "New booking", "Cut", DATA)).rejects.toThrow(PushUnavailableError);
   });

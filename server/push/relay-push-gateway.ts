@@ -1,8 +1,9 @@
 import axios from "axios";
 import { eq } from "drizzle-orm";
+import type { Pool } from "pg";
 import { z } from "zod";
 import { sessions } from "@/drizzle/schema";
-import type { Database } from "@/server/db/database";
+import { createDatabase, type Database } from "@/server/db/database";
 import { listUnreadCounts } from "@/server/inbox/list-unread-counts";
 import { buildAndroidNotification, buildIosNotification, type RelayNotification } from "./build-relay-notification";
 import { PushUnavailableError, type PushGateway } from "./push-gateway";
@@ -50,9 +51,10 @@ async function postNotification(relayUrl: string, notification: RelayNotificatio
   return counts === 0 ? "PlatformDisabled" : logs?.find(({ type }) => type === "failed-push")?.error;
 }
 
-export function createRelayPushGateway(db: Database, { relayUrl, appId }: RelayOptions): PushGateway {
+export function createRelayPushGateway(pool: Pool, { relayUrl, appId }: RelayOptions): PushGateway {
+  const db = createDatabase(pool);
   return {
-    register: (userId, token) => storePushToken(db, userId, token),
+    register: (userId, token) => storePushToken(pool, userId, token),
 
     async send(userId, title, body, data) {
       if (!relayUrl) throw new PushUnavailableError("PUSH_RELAY_URL is not set");

@@ -1,8 +1,7 @@
 import { once } from "node:events";
-import { connect, createServer } from "node:net";
-import { pipeline } from "node:stream";
 import { agent } from "supertest";
-import { afterEach, beforeEach, describe, expect, it, onTestFinished } from "vitest";
+import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { startDatabaseProxy } from "@/dev/testing/database-proxy";
 import { buildNumberedBooking, createDailySalon } from "@/dev/testing/load-fixtures";
 import { startDeployment } from "@/dev/testing/start-deployment";
 
@@ -86,49 +85,41 @@ describe("a server that is killed under load", () => {
   });
 });
 
-describe("a server whose database connections are cut", () => {
-  /** Starts a server that reaches PostgreSQL through a local proxy. */
+describe("a server that loses its database", () => {
   async function startProxiedServer() {
-    const url = new URL(deployment.databaseUrl);
-    const { hostname, port } = url;
-    const sockets = new Set();
-    let isReachable = true;
-    const proxy = createServer((socket) => {
-      if (!isReachable) return socket.resetAndDestroy();
-      sockets.add(socket);
-      pipeline(socket, connect(Number(port || 5432), hostname), socket, () => sockets.delete(socket));
-    });
-    await once(proxy.listen(0, "127.0.0.1"), "listening");
-    onTestFinished(() => void proxy.close());
-    url.host = `127.0.0.1:${proxy.address().port}`;
-
-    function setReachable(value) {
-      isReachable = value;
-      if (!isReachable) sockets.forEach((socket) => socket.resetAndDestroy());
-    }
-    return { server: await deployment.startProcess({ DATABASE_URL: url.href }), setReachable };
+    const proxy = await startDatabaseProxy(deployment.databaseUrl);
+    return { server: await deployment.startProcess({ DATABASE_URL: proxy.url }), proxy };
   }
 
+  it("answers with 503 while the database accepts connections but does not respond", async () => {
+    const { server, proxy } = await startProxiedServer();
+    await agent(server.url).get("/health").expect(200);
+
+    proxy.setState("hanging");
+
+    expect((await agent(server.url).get("/health")).status).toBe(503);
+  });
+
   it("answers a booking in progress with 503", async () => {
-    const { server, setReachable } = await startProxiedServer();
+    const { server, proxy } = await startProxiedServer();
     const salon = await createDailySalon(server);
     const releaseLock = await lockBusiness(salon.business);
     const status = sendBooking(salon, 0);
     await waitForBlockedWrites(1);
 
-    setReachable(false);
+    proxy.setState("down");
     releaseLock();
 
     expect(await status).toBe(503);
   });
 
   it("books and sends email again once the database is back", async () => {
-    const { server, setReachable } = await startProxiedServer();
+    const { server, proxy } = await startProxiedServer();
     const salon = await createDailySalon(server);
-    setReachable(false);
+    proxy.setState("down");
     await agent(server.url).get("/health").expect(503);
 
-    setReachable(true);
+    proxy.setState("up");
 
     expect(await sendBooking(salon, 0)).toBe(201);
     await expect.poll(listRecipients, POLL_OPTIONS).toEqual(["client0@example.com"]);
