@@ -1,6 +1,7 @@
+import { addMinutes } from "date-fns/addMinutes";
 import { millisecondsInDay } from "date-fns/constants";
 import { sql } from "drizzle-orm";
-import { staffMembers } from "@/drizzle/schema";
+import { autoBreakRules, staffMembers } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { matchesAnyId } from "@/server/db/matches-any-id";
@@ -9,6 +10,7 @@ import { addDaysToDate, type DateRange, type LocalDate } from "@/shared/scheduli
 import type { ScheduledBooking, StaffSchedule, WorkSchedule } from "@/shared/scheduling/schedule";
 import { getDateRangeInterval } from "@/shared/scheduling/time-zone";
 import type { AutoBreakRule, Shift, ShiftOverride } from "@/shared/schemas/hours";
+import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from "@/shared/schemas/service";
 
 /** Bookings that cross midnight and auto-break sequences make a date depend on the time around it. */
 const MARGIN_MS = millisecondsInDay;
@@ -45,6 +47,10 @@ const workScheduleColumns = {
   ))`,
 };
 
+// Only the auto-break rule needs the other bookings of the margin, and sending them is half the cost of the query.
+const canOverlapSlot = sql`occupied_until > ${sql.placeholder("rangeStart")} and start_at < ${sql.placeholder("lastSlotEnd")}`;
+const hasAutoBreakRule = sql`staff_members.id in (select staff_id from auto_break_rules where ${matchesAnyId(autoBreakRules.staffId, "staffIds")})`;
+
 const staffScheduleColumns = {
   ...workScheduleColumns,
   autoBreakRule: sql<AutoBreakRule | null>`(
@@ -56,6 +62,7 @@ const staffScheduleColumns = {
       select to_epoch_ms(start_at) as "startMs", to_epoch_ms(occupied_until) as "endMs", status from bookings
       where staff_id = staff_members.id and status <> 'cancelled'
         and start_at >= ${sql.placeholder("from")} and start_at < ${sql.placeholder("until")}
+        and (${canOverlapSlot} or ${hasAutoBreakRule})
         and id is distinct from ${sql.placeholder("excludeBookingId")}
     ) booking
   ))`,
@@ -87,6 +94,8 @@ function buildQueryParameters({ staffIds, timeZone, dateRange }: ScheduleQuery):
     staffIds,
     firstDate: addDaysToDate(dateRange.firstDate, -1),
     lastDate: addDaysToDate(dateRange.lastDate, 1),
+    rangeStart: new Date(startMs),
+    lastSlotEnd: addMinutes(endMs, MAX_DURATION_MIN + MAX_BUFFER_MIN),
     from: new Date(startMs - MARGIN_MS),
     until: new Date(endMs + MARGIN_MS),
   };
