@@ -1,12 +1,20 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { millisecondsInDay } from "date-fns/constants";
+import { daysInWeek, millisecondsInDay } from "date-fns/constants";
 import { sql } from "drizzle-orm";
 import { autoBreakRules, staffMembers } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { Interval } from "@/shared/scheduling/interval";
-import { addDaysToDate, type DateRange, type LocalDate } from "@/shared/scheduling/local-date";
+import {
+  addDaysToDate,
+  buildDateRange,
+  countDaysBetween,
+  getWeekday,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from "@/shared/scheduling/local-date";
 import type { ScheduledBooking, StaffSchedule, WorkSchedule } from "@/shared/scheduling/schedule";
 import { getDateRangeInterval } from "@/shared/scheduling/time-zone";
 import type { AutoBreakRule, Shift, ShiftOverride } from "@/shared/schemas/hours";
@@ -29,7 +37,7 @@ const workScheduleColumns = {
         select json_build_object('start', breaks.start_time, 'end', breaks.end_time)
         from breaks where shift_id = shifts.id
       ) as breaks
-      from shifts where staff_id = staff_members.id
+      from shifts where staff_id = staff_members.id and array[weekday] <@ (select ${sql.placeholder("weekdays")}::int[])
     ) shift
   ))`,
   shiftOverrides: sql<ShiftOverride[]>`array_to_json(array(
@@ -47,7 +55,7 @@ const workScheduleColumns = {
   ))`,
 };
 
-// Only the auto-break rule needs the other bookings of the margin, and sending them is half the cost of the query.
+// Only the auto-break rule needs the other bookings of the margin.
 const canOverlapSlot = sql`occupied_until > ${sql.placeholder("rangeStart")} and start_at < ${sql.placeholder("lastSlotEnd")}`;
 const hasAutoBreakRule = sql`staff_members.id in (select staff_id from auto_break_rules where ${matchesAnyId(autoBreakRules.staffId, "staffIds")})`;
 
@@ -90,10 +98,14 @@ const getStaffSchedulesQuery = definePreparedQuery((db) =>
 
 function buildQueryParameters({ staffIds, timeZone, dateRange }: ScheduleQuery): Record<string, unknown> {
   const { startMs, endMs } = getDateRangeInterval(dateRange, timeZone);
+  const firstDate = addDaysToDate(dateRange.firstDate, -1);
+  const lastDate = addDaysToDate(dateRange.lastDate, 1);
+  const weekdayCount = Math.min(countDaysBetween(firstDate, lastDate) + 1, daysInWeek);
   return {
     staffIds,
-    firstDate: addDaysToDate(dateRange.firstDate, -1),
-    lastDate: addDaysToDate(dateRange.lastDate, 1),
+    firstDate,
+    lastDate,
+    weekdays: listDates(buildDateRange(firstDate, weekdayCount)).map(getWeekday),
     rangeStart: new Date(startMs),
     lastSlotEnd: addMinutes(endMs, MAX_DURATION_MIN + MAX_BUFFER_MIN),
     from: new Date(startMs - MARGIN_MS),
