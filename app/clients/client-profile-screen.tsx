@@ -1,29 +1,25 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
+import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SIZES } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { isApiError } from "@/lib/api/api-error";
 import { useGetClientQuery } from "@/lib/api/clients";
 import { ClientMenu } from "./client-menu";
-import { ClientSummary, PROFILE_AVATAR_SIZE } from "./client-summary";
+import { ClientSummary } from "./client-summary";
 import { ClientVisits } from "./client-visits";
 import { ListPlaceholder } from "./list-placeholder";
 
 function ProfileSkeleton(): ReactNode {
   return (
     <>
-      <View style={styles.identity}>
-        <SkeletonBlock width={PROFILE_AVATAR_SIZE} height={PROFILE_AVATAR_SIZE} radius={RADII.pill} />
-        <SkeletonBlock width={140} height={22} />
-        <SkeletonBlock width={220} height={14} />
-      </View>
+      <ProfileHeadingSkeleton />
       <SkeletonBlock height={SIZES.touchTarget} radius={RADII.button} />
       <SkeletonBlock height={68} radius={RADII.card} />
       <SkeletonRows rowCount={3} />
@@ -41,7 +37,7 @@ export function ClientProfileScreen({ navigation, route }: ScreenProps<"ClientPr
     <Screen
       layout="fixed"
       header={
-        <Header title="">
+        <Header title="Client">
           {client && (
             <Button
               label="Edit"
@@ -77,5 +73,3 @@ export function ClientProfileScreen({ navigation, route }: ScreenProps<"ClientPr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ identity: { alignItems: "center", gap: SPACING.gap } });

@@ -1,23 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EqualColumns } from "@/components/ui/equal-columns";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
+import { PROFILE_AVATAR_SIZE, ProfileHeading } from "@/components/ui/profile-heading";
 import { StatTile } from "@/components/ui/stat-tile";
 import { Text } from "@/components/ui/text";
 import { useContactActions } from "@/components/use-contact-actions";
-import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { formatRoundedTotal } from "@/lib/format/price";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
 import { TeamNoteCard } from "./team-note-card";
-
-export const PROFILE_AVATAR_SIZE = 76;
 
 /** The top of a profile: the client's name, contact actions, visit statistics and note. */
 export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
@@ -29,15 +26,11 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
 
   return (
     <>
-      <View style={styles.identity}>
-        <Avatar name={name} size={PROFILE_AVATAR_SIZE} />
-        <Text variant="title" role="heading" align="center" style={[styles.line, styles.name]}>
-          {name}
-        </Text>
-        <Text variant="secondary" color="textSecondary" align="center" selectable style={styles.line}>
-          {formatContactLine(client, business.country)}
-        </Text>
-      </View>
+      <ProfileHeading
+        avatar={<Avatar name={name} size={PROFILE_AVATAR_SIZE} />}
+        name={name}
+        detail={formatContactLine(client, business.country)}
+      />
       <EqualColumns>
         <Button
           label="Book"
@@ -82,9 +75,3 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: "center", gap: 4 },
-  line: { alignSelf: "stretch" },
-  name: { marginTop: SPACING.smallGap },
-});

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { StaffAvatar } from "@/components/staff-avatar";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
+import { PROFILE_AVATAR_SIZE } from "@/components/ui/profile-heading";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
@@ -14,8 +15,6 @@ import { defineStyles, useTheme } from "@/hooks/use-theme";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useDeleteStaffPhotoMutation, useUploadStaffPhotoMutation } from "@/lib/api/staff";
 import { MAX_PHOTO_SIZE_MB, type StaffMember } from "@/shared/schemas/staff";
-
-export const PROFILE_PHOTO_SIZE = 80;
 
 function getUploadErrorMessage(error: unknown): string {
   if (isApiError(error, "payload_too_large")) return `Choose a photo of at most ${MAX_PHOTO_SIZE_MB} MB.`;
@@ -57,7 +56,7 @@ export function StaffPhotoButton({ staffMember }: { staffMember: StaffMember }):
         aria-busy={isPending}
         onPress={staffMember.photoId ? () => setIsSheetOpen(true) : choosePhoto}
       >
-        <StaffAvatar staffMember={staffMember} size={PROFILE_PHOTO_SIZE} />
+        <StaffAvatar staffMember={staffMember} size={PROFILE_AVATAR_SIZE} />
         {isPending && (
           <ActivityIndicator aria-hidden color={colors.onForest} style={[StyleSheet.absoluteFill, styles.progress]} />
         )}

@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
@@ -19,11 +20,11 @@ import { useStaffRemoval } from "../use-staff-removal";
 import { BookingSettings } from "./booking-settings";
 import { ContactList } from "./contact-list";
 import { InviteCard } from "./invite-card";
-import { ProfileSummary, ProfileSummarySkeleton } from "./profile-summary";
+import { ProfileSummary } from "./profile-summary";
 
 const PROFILE_SKELETON = (
   <>
-    <ProfileSummarySkeleton />
+    <ProfileHeadingSkeleton />
     <SkeletonRows rowCount={3} />
     <SkeletonRows rowCount={2} />
   </>
