@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
+import { StaffAvatar } from "@/components/staff-avatar";
+import { Badge } from "@/components/ui/badge";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
@@ -12,9 +15,25 @@ import { SectionLabel } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
+import { useListStaffQuery } from "@/lib/api/staff";
 import { formatPrice } from "@/lib/format/price";
 import { formatDuration } from "@/shared/format/duration";
 import type { Service } from "@/shared/schemas/service";
+
+/** Shows who offers `service`. Renders nothing for an archived service or a team of one. */
+function ServiceStaffAvatars({ service }: { service: Service }): ReactNode {
+  const staffMembers = useListStaffQuery(useMembership().businessId).currentData?.items ?? [];
+  if (service.archived || staffMembers.length <= 1) return null;
+  return (
+    <View style={styles.staffLine}>
+      {staffMembers
+        .filter(({ id }) => service.staffIds.includes(id))
+        .map((staffMember) => (
+          <StaffAvatar key={staffMember.id} staffMember={staffMember} size={26} />
+        ))}
+    </View>
+  );
+}
 
 function ServiceRow({ service }: { service: Service }): ReactNode {
   const navigation = useNavigation();
@@ -34,10 +53,12 @@ function ServiceRow({ service }: { service: Service }): ReactNode {
       }
       onPress={() => navigation.navigate("ServiceForm", { service })}
     >
-      {warning && (
-        <Text variant="label" color="warning">
-          {warning}
-        </Text>
+      {warning ? (
+        <View style={styles.staffLine}>
+          <Badge label={warning} tone="warning" />
+        </View>
+      ) : (
+        <ServiceStaffAvatars service={service} />
       )}
     </ListRow>
   );
@@ -94,3 +115,5 @@ export function ServicesScreen({ navigation }: ScreenProps<"Services">): ReactNo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ staffLine: { flexDirection: "row", flexWrap: "wrap", gap: 4, marginTop: 4 } });
