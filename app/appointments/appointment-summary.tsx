@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -13,6 +14,9 @@ import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { formatCountdown, getStartDate } from "./appointment-text";
 import { DateTile } from "./date-tile";
+
+/** In a narrower window, a full weekday name pushes the end time onto a second line. */
+const MIN_FULL_WEEKDAY_WIDTH = 390;
 
 /** The part of an appointment that is known before it is booked. */
 interface AppointmentPreview extends Pick<
@@ -34,7 +38,8 @@ export function AppointmentSummary({ appointment, isUpcoming = true }: Appointme
   const { timeZone } = business;
   const nowMs = useNowMs();
   const date = getStartDate(appointment);
-  const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, "weekday");
+  const weekdayStyle = useWindowDimensions().width < MIN_FULL_WEEKDAY_WIDTH ? "shortWeekday" : "weekday";
+  const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, weekdayStyle);
   const timeRange = formatTimeRange(startAt, endAt, timeZone);
   const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
 

@@ -35,7 +35,11 @@ export function ClientRow({ client, subtitle, onPress }: ClientRowProps): ReactN
           <View style={styles.trailing}>
             {blockedLabel && <Badge label={blockedLabel} tone="danger" />}
             {noShowLabel && <Badge label={noShowLabel} tone="warning" />}
-            {!blockedLabel && !noShowLabel && <Icon name="chevron-right" color="textSecondary" />}
+            {!blockedLabel && !noShowLabel && (
+              <View style={styles.chevron}>
+                <Icon name="chevron-right" color="textSecondary" />
+              </View>
+            )}
           </View>
         }
       >
@@ -47,4 +51,4 @@ export function ClientRow({ client, subtitle, onPress }: ClientRowProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: "flex-end", gap: 4, marginRight: -4 } });
+const styles = StyleSheet.create({ trailing: { alignItems: "flex-end", gap: 4 }, chevron: { marginRight: -4 } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { IconName } from "@/constants/icon-name";
 import { RADII, SIZES } from "@/constants/theme";
 import { useButtonState, type ButtonStateProps } from "./button";
@@ -29,9 +29,11 @@ export function IconButton({
       label={label}
       onPress={() => onPress()}
       disabled={!isEnabled}
-      style={[styles.button, { backgroundColor }, !isEnabled && styles.disabled, style]}
+      style={[styles.button, { backgroundColor }, style]}
     >
-      <Icon name={icon} size={iconSize} color={foreground} />
+      <View style={!isEnabled && styles.disabled}>
+        <Icon name={icon} size={iconSize} color={foreground} />
+      </View>
     </Touchable>
   );
 }
@@ -44,5 +46,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: 0.4 },
 });

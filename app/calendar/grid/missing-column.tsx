@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { defineStyles } from "@/hooks/use-theme";
-import { GridText } from "./grid-text";
 
-/** The label repeats, so that one is in view at every scroll offset. */
-const LABEL_COUNT = 6;
+/** The icon repeats, so that one is in view at every scroll offset. */
+const ICON_COUNT = 6;
 
 /** Fills the column of a date without data, which must never look free. */
 export function MissingColumn({ label }: { label: string }): ReactNode {
   const styles = useStyles();
+  const icon = useIsOnline() ? "sync" : "cloud-off";
   return (
     <View accessible aria-label={label} style={styles.column}>
-      {Array.from({ length: LABEL_COUNT }, (_, index) => (
-        <GridText key={index} color="textSecondary" align="center" numberOfLines={2} adjustsFontSizeToFit>
-          {label}
-        </GridText>
+      {Array.from({ length: ICON_COUNT }, (_, index) => (
+        <Icon key={index} name={icon} size={18} color="textSecondary" />
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ import { GridText } from "./grid-text";
 
 const MARK_HEIGHT = 24;
 /** An hour label that is closer than this to the current time would be half covered by that time's label. */
-const MIN_LABEL_DISTANCE = 16;
+const MIN_LABEL_DISTANCE = 20;
 
 /** The hour labels, and the hour lines that run behind the columns. */
 export const TimeAxis = memo(function TimeAxis({
