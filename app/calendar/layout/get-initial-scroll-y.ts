@@ -9,11 +9,7 @@ const MARGIN_BEFORE_NOW_MS = 90 * millisecondsInMinute;
 const MARGIN_BEFORE_FIRST_START_MS = 15 * millisecondsInMinute;
 const DEFAULT_START_TIME = "09:00";
 
-/** Returns the scroll offset that shows the current time on today's day view, and else the start of the work. */
-export function getInitialScrollY(columns: GridColumn[], nowMs: number, metrics: GridMetrics): number {
-  const today = toLocalDate(nowMs, metrics.timeZone);
-  if (columns.every(({ date }) => date === today)) return getOffsetY(nowMs - MARGIN_BEFORE_NOW_MS, today, metrics);
-
+function getWorkStartScrollY(columns: GridColumn[], today: LocalDate, metrics: GridMetrics): number {
   const getScrollY = (startMs: number, date: LocalDate): number =>
     getOffsetY(startMs - MARGIN_BEFORE_FIRST_START_MS, date, metrics);
   const offsets = columns.flatMap(({ date, data }) =>
@@ -21,4 +17,12 @@ export function getInitialScrollY(columns: GridColumn[], nowMs: number, metrics:
   );
   if (offsets.length > 0) return Math.min(...offsets);
   return getScrollY(toInstantMs(today, DEFAULT_START_TIME, metrics.timeZone), today);
+}
+
+/** Returns the scroll offset that shows the start of work or, on today's day view, the current time if that is later. */
+export function getInitialScrollY(columns: GridColumn[], nowMs: number, metrics: GridMetrics): number {
+  const today = toLocalDate(nowMs, metrics.timeZone);
+  const workStartY = getWorkStartScrollY(columns, today, metrics);
+  if (columns.some(({ date }) => date !== today)) return workStartY;
+  return Math.max(workStartY, getOffsetY(nowMs - MARGIN_BEFORE_NOW_MS, today, metrics));
 }

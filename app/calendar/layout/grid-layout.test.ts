@@ -63,4 +63,10 @@ describe("getInitialScrollY", () => {
 
     expect(getInitialScrollY(columns, Date.parse(TEST_NOW), buildGridMetrics())).toBe(expectedY);
   });
+
+  it("opens at the first shift today if work has not started", () => {
+    const columns = listGridColumns(["2027-03-09"], [STAFF_MEMBER], [buildColumn()]);
+
+    expect(getInitialScrollY(columns, Date.parse("2027-03-09T06:00+01:00"), buildGridMetrics())).toBe(525);
+  });
 });
