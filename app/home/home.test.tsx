@@ -118,6 +118,20 @@ describe("bookings that need attention", () => {
     expect(await screen.findByText("2 bookings reassigned.")).toBeOnTheScreen();
   });
 
+  it("offers a solo owner to cancel those outside hours, but not to reassign them", async () => {
+    const salon = await createSalon(server);
+    await createStaffBooking(salon, "2027-03-12 18:00", { allowOutsideHours: true });
+    await createStaffBooking(salon, "2027-03-12 19:00", { allowOutsideHours: true });
+    await renderApp(salon.owner);
+
+    await pressButton(/^2 outside hours/);
+    await pressButton("Can’t be there?, Cancel these together");
+    await screen.findByText("Tap a booking to move or cancel it.");
+
+    expect(screen.getByRole("button", { name: "Cancel all" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Reassign all" })).toBeNull();
+  });
+
   it("explains why none were marked if one has just changed", async () => {
     const salon = await createSalon(server);
     const booking = await createStaffBooking(salon, "2027-03-01 09:00");

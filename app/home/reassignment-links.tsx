@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { useMembership } from "@/hooks/use-account";
+import { useCachedStaff } from "@/hooks/use-calendar-cache";
 import { getShortName } from "@/shared/format/text";
 import type { Booking } from "@/shared/schemas/booking";
 
@@ -10,6 +11,7 @@ import type { Booking } from "@/shared/schemas/booking";
 export function ReassignmentLinks({ bookings }: { bookings: Booking[] }): ReactNode {
   const navigation = useNavigation();
   const { staffId: ownStaffId } = useMembership();
+  const hasColleagues = useCachedStaff().length > 1;
   const staffNameById = new Map(bookings.map(({ staffId, staffName }) => [staffId, staffName]));
 
   return (
@@ -19,7 +21,7 @@ export function ReassignmentLinks({ bookings }: { bookings: Booking[] }): ReactN
           key={staffId}
           icon="swap-horiz"
           title={staffId === ownStaffId ? "Can’t be there?" : `${getShortName(staffName)} can’t be there?`}
-          subtitle="Reassign or cancel these together"
+          subtitle={hasColleagues ? "Reassign or cancel these together" : "Cancel these together"}
           onPress={() => navigation.navigate("ReassignBookings", { staffId, scope: "outsideHours" })}
         />
       ))}

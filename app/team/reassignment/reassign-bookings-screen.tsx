@@ -8,7 +8,9 @@ import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
+import { useListStaffQuery } from "@/lib/api/staff";
 import { getShortName } from "@/shared/format/text";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 import type { StaffMember } from "@/shared/schemas/staff";
@@ -29,17 +31,19 @@ const SCOPE_OPTIONS = [
 ] as const;
 const EMPTY_TITLES = { outsideHours: "No bookings outside hours", all: "No upcoming bookings" };
 
-function getInstructions(leavingMember: StaffMember | undefined): string {
-  if (!leavingMember) return "Tap a booking to give it to a colleague or cancel it.";
+function getInstructions(leavingMember: StaffMember | undefined, isSolo: boolean): string {
+  if (isSolo) return "Tap a booking to move or cancel it.";
+  if (!leavingMember) return "Tap a booking to reassign or cancel it.";
   if (getStaffStatus(leavingMember) === "accountDeleted") {
     return "This person deleted their account. Give each booking to a colleague or cancel it.";
   }
   return `Before you remove ${getShortName(leavingMember.name)}, give each booking to a colleague or cancel it.`;
 }
 
-export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings">): ReactNode {
+export function ReassignBookingsScreen({ navigation, route }: ScreenProps<"ReassignBookings">): ReactNode {
   const { staffId, isRemoving } = route.params;
   const staffMember = useStaffMemberQuery(staffId).currentData;
+  const isSolo = useListStaffQuery(useMembership().businessId).currentData?.items.length === 1;
   const bookingsQuery = useListReassignableBookingsQuery(staffId);
   const actions = useBookingBatchActions(staffId);
   const [scope, setScope] = useState(route.params.scope ?? "all");
@@ -58,6 +62,11 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
     setIsSheetOpen(true);
   }
 
+  function openBooking(booking: ReassignableBooking): void {
+    if (isSolo) navigation.navigate("BookingDetail", { bookingId: booking.id });
+    else openSheet([booking]);
+  }
+
   const emptyState =
     leavingMember && scope === "all" ? (
       <ReadyToRemoveState staffMember={leavingMember} />
@@ -66,7 +75,7 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
     );
   const footer = bookings.length > 1 && (
     <EqualColumns>
-      <Button label="Reassign all" requiresNetwork onPress={() => openSheet(bookings)} />
+      {!isSolo && <Button label="Reassign all" requiresNetwork onPress={() => openSheet(bookings)} />}
       <Button
         label="Cancel all"
         variant="danger"
@@ -78,7 +87,7 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
   );
 
   return (
-    <Screen layout="fixed" header={<Header title="Reassign bookings" />} footer={footer}>
+    <Screen layout="fixed" header={<Header title={isSolo ? "Your bookings" : "Reassign bookings"} />} footer={footer}>
       <View style={styles.content}>
         {hasScopeControl && (
           <SegmentedControl label="Bookings" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
@@ -91,8 +100,8 @@ export function ReassignBookingsScreen({ route }: ScreenProps<"ReassignBookings"
               <ReassignableBookingList
                 bookings={bookings}
                 totalCount={scope === "all" ? totalCount : bookings.length}
-                instructions={getInstructions(leavingMember)}
-                onPressBooking={(booking) => openSheet([booking])}
+                instructions={getInstructions(leavingMember, isSolo)}
+                onPressBooking={openBooking}
                 onRefresh={bookingsQuery.refetch}
               />
             )

@@ -61,7 +61,7 @@ export function ReassignableBookingList({
         <ListGroupCell isFirst={index === 0} isLast={index === bookings.length - 1}>
           <BookingRow
             booking={booking}
-            badge={team && buildAvailabilityBadge(booking, team.items)}
+            badge={team && team.items.length > 1 ? buildAvailabilityBadge(booking, team.items) : undefined}
             onPress={() => onPressBooking(booking)}
           />
         </ListGroupCell>
