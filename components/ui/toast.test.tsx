@@ -27,3 +27,13 @@ it.each([
   const safeAreaBottomY = Dimensions.get("window").height - insets.bottom;
   expect(safeAreaBottomY - toastBottomY).toBe(Platform.select({ ios: 64, android: 72 }));
 });
+
+it("hides an expired toast from screen readers while it is still mounted", async () => {
+  render(<ToastHost />);
+  await act(async () => showToast({ message: "Saved." }));
+
+  act(() => jest.advanceTimersByTime(3000));
+
+  expect(screen.getByText("Saved.", { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.queryByRole("alert")).toBeNull();
+});

@@ -19,7 +19,13 @@ interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-function ToastCard({ message, title, isError, action, width }: ToastContent & { width?: number }): ReactNode {
+interface ToastCardProps extends ToastContent {
+  width?: number;
+  /** The library leaves a dismissed toast mounted if the screen changes during its exit animation. */
+  isVisible: boolean;
+}
+
+function ToastCard({ message, title, isError, action, width, isVisible }: ToastCardProps): ReactNode {
   const styles = useStyles();
 
   function handleActionPress(): void {
@@ -28,7 +34,7 @@ function ToastCard({ message, title, isError, action, width }: ToastContent & { 
   }
 
   return (
-    <View accessible role="alert" style={[styles.toast, { width }]}>
+    <View accessible role="alert" aria-hidden={!isVisible} style={[styles.toast, { width }]}>
       <Icon name={isError ? "error-outline" : "check-circle-outline"} color="background" />
       <View style={styles.text}>
         {title ? (
@@ -57,7 +63,7 @@ export function showToast(content: ToastContent): void {
     duration: content.isError || content.action ? 6000 : 3000,
     disableShadow: true,
     onPress: ({ id }) => toast.dismiss(id),
-    customToast: ({ width }) => <ToastCard {...content} width={width} />,
+    customToast: ({ width, visible }) => <ToastCard {...content} width={width} isVisible={visible} />,
   });
 }
 
