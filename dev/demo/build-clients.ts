@@ -3,10 +3,12 @@ import type { ClientRow, clients } from "@/drizzle/schema";
 import { normalizeSearchText } from "@/shared/input/search-text";
 
 /** The lengths of the two lists have no common factor, so names repeat only after every pair is used. */
-const FIRST_NAMES =
-  "Ada Amir Anya Bea Bruno Cora Dina Eva Farid Gus Hana Iris Jon José Kai Lena Liv Max Noor Omar Pia Rosa Rui Sam Tess Tom Uma Yara Zoë".split(
-    " ",
-  );
+const FIRST_NAMES = `Aaron Abby Ada Aiko Alba Alex Ali Amir Anya Arjun Asha Bea Bilal Bo Bruno Carla Chen
+  Chloe Cora Dara Diego Dina Eli Elsa Emeka Emma Eva Ezra Farid Femi Finn Freya Gia Grace
+  Gus Hana Hugo Ida Imani Inês Iris Ivan Jade Jin Jon José Joy Kai Kira Kofi Lars
+  Lena Leo Liv Lucía Luis Mara Max Mei Milo Nadia Nico Nina Noor Olga Omar Oscar Otto
+  Paolo Pia Priya Quinn Ravi Rhea Rosa Rui Sam Sara Sofia Sven Tariq Tess Tia Tom Ugo
+  Uma Vera Vik Wen Will Xavi Yara Yuki Yusuf Zara Zev Zoë`.split(/\s+/);
 const LAST_NAMES =
   "Alves Berg Costa Dwyer Fischer Haddad Ito Jansen Keller Kovač Lindt Lund Moran Mori Müller Novak O’Neill Ortiz Petrov Rao Reyes Santos Sayed".split(
     " ",

@@ -97,7 +97,7 @@ export async function insertDemoClients(
 }
 
 /** Adds what the booking operations would have stored for the directly inserted rows. */
-export async function insertDerivedRows({ db }: ServerContext): Promise<void> {
+export async function insertDerivedRows({ db, clock }: ServerContext): Promise<void> {
   await db.execute(sql`
     insert into booking_events (booking_id, booking_version, type, actor_id, at, after)
     select bookings.id, 1, 'created', case when source = 'staff' then owner_id end, created_at, jsonb_build_object(
@@ -105,6 +105,12 @@ export async function insertDerivedRows({ db }: ServerContext): Promise<void> {
       'status', 'confirmed', 'priceMinor', price_minor)
     from bookings join businesses on businesses.id = business_id
     on conflict do nothing`);
+  await db.execute(sql`
+    insert into reminders (booking_id, offset_min, send_at, channel, status)
+    select bookings.id, 24 * 60, start_at - interval '24 hours', 'sms', 'pending'
+    from bookings join clients on clients.id = client_id
+    where email is null and start_at > ${clock.getNow()}
+      and not exists (select from reminders where booking_id = bookings.id)`);
   await db.execute(sql`
     update clients set no_show_count = (select count(*) from bookings where client_id = clients.id and status = 'no_show')`);
 }
