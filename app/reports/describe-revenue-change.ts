@@ -4,7 +4,7 @@ import type { BadgeProps } from "@/components/ui/badge";
 export function describeRevenueChange(revenueMinor: number, previousMinor: number): BadgeProps | null {
   if (previousMinor === 0) return null;
   const percentage = Math.round(((revenueMinor - previousMinor) / previousMinor) * 100);
-  if (percentage === 0) return { label: "No change", tone: "neutral" };
+  if (percentage === 0) return { label: "Steady", tone: "neutral" };
   return percentage > 0
     ? { label: `+${percentage}%`, tone: "primary" }
     : { label: `−${-percentage}%`, tone: "warning" };

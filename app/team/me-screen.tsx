@@ -49,7 +49,7 @@ export function MeScreen(): ReactNode {
       </QueryContent>
       <BookingCodeBanner />
       <ListGroup>
-        <WorkingHoursMenuRow staffId={staffId} title="Working hours" />
+        <WorkingHoursMenuRow staffId={staffId} title="Your hours" />
         <TextsMenuRow />
         {staffMemberQuery.currentData && <ContactMenuRow staffMember={staffMemberQuery.currentData} />}
       </ListGroup>

@@ -40,20 +40,27 @@ export function formatDayBreaks(shifts: DayShift[]): string | null {
   return `break at ${omitDayPeriod(formatLocalTime(firstBreak.start))}`;
 }
 
-/** `weekdays` must be in the order of `ORDERED_WEEKDAYS`. */
-function areConsecutiveWeekdays(weekdays: number[]): boolean {
-  const indexes = weekdays.map((weekday) => ORDERED_WEEKDAYS.indexOf(weekday));
-  return Math.max(...indexes) - Math.min(...indexes) + 1 === indexes.length;
+/** Returns the working weekdays in the order of the phone's week, grouped into runs of consecutive days. */
+function listWeekdayRuns(shifts: Shift[]): number[][] {
+  const runs: number[][] = [[]];
+  for (const weekday of ORDERED_WEEKDAYS) {
+    if (shifts.some((shift) => shift.weekday === weekday)) runs.at(-1)?.push(weekday);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 0);
+}
+
+/** Returns `Mon, Tue` for two weekdays, and `Mon–Wed` for more. */
+function formatWeekdayRun(weekdays: number[]): string {
+  const names = weekdays.map(getShortWeekdayName);
+  return names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(", ");
 }
 
 /** Returns `Mon–Fri, 9 AM – 5 PM`. The time is left out if the shifts differ. */
 export function summarizeWeeklyHours(shifts: Shift[]): string {
-  const weekdays = ORDERED_WEEKDAYS.filter((weekday) => shifts.some((shift) => shift.weekday === weekday));
-  if (weekdays.length === 0) return "No working days yet";
+  if (shifts.length === 0) return "No working days yet";
 
-  const names = weekdays.map(getShortWeekdayName);
-  const isRange = weekdays.length > 2 && areConsecutiveWeekdays(weekdays);
-  const dayLabel = isRange ? `${names[0]}–${names.at(-1)}` : names.join(", ");
+  const dayLabel = listWeekdayRuns(shifts).map(formatWeekdayRun).join(", ");
   const timeLabels = [...new Set(shifts.map(formatShortTimeRange))];
   return timeLabels.length === 1 ? `${dayLabel}, ${timeLabels[0]}` : dayLabel;
 }

@@ -42,7 +42,11 @@ describe("describeBookingEvent", () => {
   });
 
   it("calls a deleted user Someone", () => {
-    expect(describeEvent({ actorId: null, actorName: null, before: null })).toBe("Someone booked in the app");
+    expect(describeEvent({ actorId: null, actorName: null })).toBe("Someone edited the details");
+  });
+
+  it("attributes a self-made booking without an actor to the client", () => {
+    expect(describeEvent({ actorId: null, actorName: null, before: null })).toBe("The client booked in the app");
   });
 
   it("omits the name of a removed staff member", () => {

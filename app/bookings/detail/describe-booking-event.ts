@@ -54,6 +54,7 @@ function listChangePhrases(before: BookingSnapshot, after: BookingSnapshot, cont
 
 /** Returns a sentence such as `Ana moved it from 2:00 PM`. */
 export function describeBookingEvent(event: BookingEvent, context: HistoryContext): string {
+  if (!event.before && !event.actorName && context.source === "client") return "The client booked in the app";
   const actorLabel = getActorLabel(event, context.userId);
   if (!event.before) return `${actorLabel} ${context.source === "client" ? "booked in the app" : "added the booking"}`;
   // Snapshots hold neither notes nor the client, so a change to those yields no phrase.
