@@ -49,4 +49,7 @@ test("services", async ({ page, server }) => {
   await captureScreen(page, "services/delete-blocked");
   await getButton(page, "Archive service").tap();
   await captureScreen(page, "services/list");
+  await getButton(page, "New service").tap();
+  await getButton(page, "Save").tap();
+  await captureScreen(page, "services/form-errors");
 });
