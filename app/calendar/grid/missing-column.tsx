@@ -21,5 +21,5 @@ export function MissingColumn({ label }: { label: string }): ReactNode {
 }
 
 const useStyles = defineStyles((colors) => ({
-  column: { flex: 1, justifyContent: "space-around", backgroundColor: colors.neutralFill },
+  column: { flex: 1, alignItems: "center", justifyContent: "space-around", backgroundColor: colors.neutralFill },
 }));
