@@ -10,11 +10,12 @@ import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
 import { formatPhone } from "@/lib/format/phone";
 import type { StaffMember } from "@/shared/schemas/staff";
-import { ProfileSummary, ProfileSummarySkeleton } from "./profile/profile-summary";
+import { ProfileSummary } from "./profile/profile-summary";
 import { useStaffMemberQuery } from "./use-staff-member-query";
 
 function ContactMenuRow({ staffMember }: { staffMember: StaffMember }): ReactNode {
@@ -44,7 +45,7 @@ export function MeScreen(): ReactNode {
         </TabHeader>
       }
     >
-      <QueryContent query={staffMemberQuery} skeleton={<ProfileSummarySkeleton />}>
+      <QueryContent query={staffMemberQuery} skeleton={<ProfileHeadingSkeleton />}>
         {(staffMember) => staffMember && <ProfileSummary staffMember={staffMember} />}
       </QueryContent>
       <BookingCodeBanner />

@@ -18,4 +18,3 @@ export function ProfileSummary({ staffMember }: { staffMember: StaffMember }): R
     </ProfileHeading>
   );
 }
-export { ProfileHeadingSkeleton as ProfileSummarySkeleton } from "@/components/ui/profile-heading";

@@ -76,7 +76,7 @@ export function StaffProfileScreen({ navigation, route }: ScreenProps<"StaffProf
     <Screen
       onRefresh={staffMemberQuery.refetch}
       header={
-        <Header title="Profile">
+        <Header title="Team member">
           {staffMember && (
             <Button
               label="Edit"
