@@ -82,6 +82,6 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<Tem
   await runAdminStatement(serverUrl, `create database ${name} template ${escapeIdentifier(templateName)}`);
   return {
     url: replaceDatabaseName(serverUrl, name),
-    drop: () => runAdminStatement(serverUrl, `drop database ${name} with (force)`),
+    drop: () => runStatement(replaceDatabaseName(serverUrl, "postgres"), `drop database ${name} with (force)`),
   };
 }
