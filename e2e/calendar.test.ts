@@ -1,19 +1,13 @@
-import type { Page } from "@playwright/test";
 import {
   createClientBooking,
   createEmployee,
   createSalon,
   createStaffBooking,
   createUser,
-  type TestUser,
 } from "@/dev/testing/fixtures";
+import { openCalendar } from "./support/navigation";
 import { expect, getButton, openApp, openTab, test } from "./support/test";
 import { getCenter, startBookingDrag, startTouch } from "./support/touch";
-
-async function openCalendar(page: Page, user: TestUser) {
-  await openApp(page, user);
-  await openTab(page, "Calendar");
-}
 
 /** Today, Ana has Eva at 11:00 and Ben has Kai at 12:00. */
 async function createTwoBookings(server) {

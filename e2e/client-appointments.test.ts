@@ -1,7 +1,8 @@
 import { createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
-import { restartOffline } from "./support/client-booking";
+import { scrollToRow } from "./support/navigation";
+import { restartOffline } from "./support/restart-offline";
 import { expect, getButton, openApp, openTab, test } from "./support/test";
 
 /** Returns a client with an appointment on Tuesday, 9 March at 09:00. The cutoff is 120 minutes. */
@@ -61,10 +62,9 @@ test("scrolling past the first 50 appointments loads the next page", async ({ pa
   });
   await openApp(page, client);
   await openTab(page, "Appointments");
-  await page.getByRole("heading", { name: "March 2027" }).hover();
+  const lastRow = getButton(page, /^Cut, Tue, Feb 15/);
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 10_000);
-    expect(await getButton(page, /^Cut, Tue, Feb 15/).isVisible()).toBe(true);
-  }).toPass();
+  await scrollToRow(page.getByRole("heading", { name: "March 2027" }), lastRow);
+
+  await expect(lastRow).toBeVisible();
 });

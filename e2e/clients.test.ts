@@ -1,5 +1,6 @@
 import { createClient, createPastVisit } from "@/dev/testing/client-fixtures";
 import { createSalon } from "@/dev/testing/fixtures";
+import { scrollToRow } from "./support/navigation";
 import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
 
 test("an added client is found by the last digits of their phone number", async ({ page, server }) => {
@@ -25,12 +26,11 @@ test("scrolling the client list loads the next page", async ({ page, server }) =
   await createClient(salon, { name: "Zoë O’Dwyer" });
   await openApp(page, salon.owner);
   await openTab(page, "Clients");
-  await getButton(page, /^Ada 0/).hover();
+  const lastRow = getButton(page, /^Zoë O’Dwyer/);
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(getButton(page, /^Zoë O’Dwyer/)).toBeVisible({ timeout: 300 });
-  }).toPass();
+  await scrollToRow(getButton(page, /^Ada 0/), lastRow);
+
+  await expect(lastRow).toBeVisible();
 });
 
 test("merging a duplicate leaves one profile with the visits of both", async ({ page, server }) => {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createEmployee, createSalon, createStaffBooking, readBody, type TestSalon } from "@/dev/testing/fixtures";
 import { getSlotButtons, openTimeStep } from "./support/client-booking";
+import { openBusinessRow } from "./support/navigation";
 import { expect, getButton, openApp, openTab, test } from "./support/test";
 
 test("a staff member's time off tomorrow leaves clients no slots with them", async ({ page, server }) => {
@@ -24,9 +25,7 @@ test.describe("the warning about affected bookings", () => {
   /** Books Tess Moran on a Wednesday, then switches Wednesdays off in the app and taps Save. */
   async function openWarning(page: Page, salon: TestSalon) {
     const booking = await createStaffBooking(salon, "2027-03-10 12:00", { client: { name: "Tess Moran" } });
-    await openApp(page, salon.owner);
-    await openTab(page, "Business");
-    await getButton(page, /^Your hours/).tap();
+    await openBusinessRow(page, salon, /^Your hours/);
     await page.getByRole("switch", { name: "Works on Wednesday" }).tap();
     await getButton(page, "Save").tap();
     await page.getByRole("dialog", { name: "1 booking falls outside these hours" }).waitFor();

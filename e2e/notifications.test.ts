@@ -9,6 +9,7 @@ import {
 import { registerDevice } from "@/dev/testing/jobs";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { openTimeStep } from "./support/client-booking";
+import { scrollToRow } from "./support/navigation";
 import { expect, getButton, openApp, openTab, test } from "./support/test";
 
 test("a client's booking reaches the owner and the staff member as a push and shows in the inbox", async ({
@@ -59,12 +60,9 @@ test("scrolling the inbox loads the items after its first page", async ({ page, 
   }
   await openApp(page, salon.owner);
   await openTab(page, "Inbox");
-  await getButton(page, /^Booking changed/)
-    .first()
-    .hover();
+  const lastRow = getButton(page, /^Booking created/);
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 10_000);
-    expect(await getButton(page, /^Booking created/).count()).toBe(1);
-  }).toPass();
+  await scrollToRow(getButton(page, /^Booking changed/).first(), lastRow);
+
+  await expect(lastRow).toBeVisible();
 });

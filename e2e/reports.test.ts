@@ -1,6 +1,7 @@
 import { createSalon } from "@/dev/testing/fixtures";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { openBusinessRow } from "./support/navigation";
+import { expect, test } from "./support/test";
 import { getCenter, startTouch } from "./support/touch";
 
 test("the month in progress is compared with the same days of the previous month", async ({ page, server }) => {
@@ -8,9 +9,7 @@ test("the month in progress is compared with the same days of the previous month
   await createMarkedBooking(salon, "2027-02-02 09:00", "completed", { priceMinor: 5000 });
   await createMarkedBooking(salon, "2027-02-22 09:00", "completed", { priceMinor: 90_000 });
   await createMarkedBooking(salon, "2027-03-02 09:00", "completed", { priceMinor: 6000 });
-  await openApp(page, salon.owner);
-  await openTab(page, "Business");
-  await getButton(page, /^Reports/).tap();
+  await openBusinessRow(page, salon, /^Reports/);
 
   await page.getByRole("radio", { name: "Month", exact: true }).tap();
 
@@ -21,9 +20,7 @@ test("the month in progress is compared with the same days of the previous month
 test("dragging across the chart selects the bar under the touch", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createMarkedBooking(salon, "2027-03-08 09:00", "completed");
-  await openApp(page, salon.owner);
-  await openTab(page, "Business");
-  await getButton(page, /^Reports/).tap();
+  await openBusinessRow(page, salon, /^Reports/);
   const friday = page.getByRole("radio", { name: /^Friday/ });
 
   const touch = await startTouch(page, await getCenter(page.getByRole("radio", { name: /^Monday/ })));

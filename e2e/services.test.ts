@@ -1,12 +1,11 @@
 import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { openBusinessRow } from "./support/navigation";
+import { expect, getButton, test } from "./support/test";
 
 test("deleting a service with future bookings is blocked and archiving is offered", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-09 09:00");
-  await openApp(page, salon.owner);
-  await openTab(page, "Business");
-  await getButton(page, /^Services/).tap();
+  await openBusinessRow(page, salon, /^Services/);
   await getButton(page, /^Cut/).tap();
 
   await getButton(page, "Delete service").tap();

@@ -2,12 +2,8 @@ import type { Page } from "@playwright/test";
 import { buildEmail, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
 import { formatSlotTimes } from "@/dev/testing/test-time";
-import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
-
-async function openCalendar(page: Page, { owner }: TestSalon) {
-  await openApp(page, owner);
-  await openTab(page, "Calendar");
-}
+import { openCalendar } from "./support/navigation";
+import { expect, getButton, getTextbox, test } from "./support/test";
 
 /** Takes two taps: today's 9:00 slot, then the service. */
 async function selectSlotAndService(page: Page) {
@@ -21,7 +17,7 @@ async function listBookings({ owner, business }: TestSalon) {
 }
 
 test("a walk-in takes three taps from the calendar", async ({ page, server }) => {
-  await openCalendar(page, await createSalon(server));
+  await openCalendar(page, (await createSalon(server)).owner);
 
   await selectSlotAndService(page);
   await getButton(page, "Book 9:00 AM").tap();
@@ -32,7 +28,7 @@ test("a walk-in takes three taps from the calendar", async ({ page, server }) =>
 test("a phone client is found by their number and booked", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-01 09:00", { client: { name: "Tom Reyes", phone: "030 23125001" } });
-  await openCalendar(page, salon);
+  await openCalendar(page, salon.owner);
 
   await selectSlotAndService(page);
   await getTextbox(page, "Name or phone").fill("030 2312");
@@ -44,7 +40,7 @@ test("a phone client is found by their number and booked", async ({ page, server
 
 test("a retry after a lost response books once", async ({ page, server }) => {
   const salon = await createSalon(server);
-  await openCalendar(page, salon);
+  await openCalendar(page, salon.owner);
   await selectSlotAndService(page);
   await page.route("**/bookings", (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await getButton(page, "Book 9:00 AM").tap();
@@ -59,7 +55,7 @@ test("a retry after a lost response books once", async ({ page, server }) => {
 test("a no-show counts against the client until it is undone", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-08 10:00", { client: { name: "Tom Reyes" } });
-  await openCalendar(page, salon);
+  await openCalendar(page, salon.owner);
   await getButton(page, "Tom Reyes, Cut, 10:00 – 10:30 AM, Ana").tap();
   const detail = page.getByRole("dialog", { name: "Booking" });
 
@@ -74,7 +70,7 @@ test("a no-show counts against the client until it is undone", async ({ page, se
 test("offline, the detail shows the cached booking with its actions disabled", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-08 11:00", { staffNote: "Bring the clippers" });
-  await openCalendar(page, salon);
+  await openCalendar(page, salon.owner);
   const booking = getButton(page, /^Walk-in, Cut, 11:00 – 11:30 AM/);
   await booking.waitFor();
   await page.context().setOffline(true);
@@ -91,7 +87,7 @@ test("a cancellation with the notification switched off sends no email", async (
   const salon = await createSalon(server);
   const client = { name: "Tom Reyes", email: buildEmail() };
   await createStaffBooking(salon, "2027-03-08 11:00", { client, notifyClient: false });
-  await openCalendar(page, salon);
+  await openCalendar(page, salon.owner);
   await getButton(page, "Tom Reyes, Cut, 11:00 – 11:30 AM, Ana").tap();
 
   await getButton(page, "Cancel booking").tap();
@@ -105,7 +101,7 @@ test("a cancellation with the notification switched off sends no email", async (
 
 test("a twice-weekly client is booked for six weeks in one form", async ({ page, server }) => {
   const salon = await createSalon(server);
-  await openCalendar(page, salon);
+  await openCalendar(page, salon.owner);
 
   await selectSlotAndService(page);
   await getButton(page, "New client").tap();

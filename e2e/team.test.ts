@@ -1,6 +1,7 @@
 import { buildEmail, createEmployee, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
+import { openBusinessRow } from "./support/navigation";
 import { expect, getButton, getTextbox, openApp, openAppLink, openTab, signInWithCode, test } from "./support/test";
 
 test("a new user joins a team through the emailed link", async ({ page, server }) => {
@@ -40,9 +41,7 @@ test("removing a staff member reassigns their bookings first", async ({ page, se
   const { staffId } = await createEmployee(salon);
   await createStaffBooking(salon, "2027-03-08 14:00", { staffId });
   await createStaffBooking(salon, "2027-03-08 15:00", { staffId });
-  await openApp(page, salon.owner);
-  await openTab(page, "Business");
-  await getButton(page, /^Team/).tap();
+  await openBusinessRow(page, salon, /^Team/);
   await getButton(page, /^Ben Adler/).tap();
   await page.getByText("2 upcoming bookings").waitFor();
 

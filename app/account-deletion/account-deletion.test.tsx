@@ -1,21 +1,16 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { createClientBooking, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
-import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { readStorageText } from "@/dev/testing/read-storage-text";
+import { findButton, pressButton, renderTab, server } from "@/dev/testing/render-app";
 
 const PHONE = "+4915123456789";
 
 /** Uses the client workspace, in which the screen must still cover the user's businesses. */
 async function renderDeleteAccount(user) {
-  const adapters = await renderApp(user, { workspace: { type: "client" } });
-  await pressControl("tab", "Settings");
+  const adapters = await renderTab(user, "Settings", { workspace: { type: "client" } });
   await pressButton("Delete account");
   await screen.findByText("Before you go");
   return adapters;
-}
-
-async function readStorageText() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 it("keeps the account if the final confirmation is declined", async () => {
@@ -78,5 +73,5 @@ it("shows the fourth phone-only client on request", async () => {
 
   await pressButton("Show 1 more");
 
-  expect(await screen.findByRole("button", { name: "Call Tess" })).toBeOnTheScreen();
+  expect(await findButton("Call Tess")).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
+import { moveBooking } from "@/dev/testing/change-booking";
 import { createClientUser } from "@/dev/testing/create-client-user";
 import { createClientBooking, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
-import { parseBerlinTime } from "@/dev/testing/test-time";
+import { enterText, findButton, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openSettings: jest.fn() }));
 
@@ -16,16 +16,12 @@ async function renderAppointment(berlinTime) {
   return { salon, booking, adapters };
 }
 
-function moveAsOwner({ owner }, { id, version }, berlinTime) {
-  return readBody(owner.api.patch(`/bookings/${id}`).send({ version, startAt: parseBerlinTime(berlinTime) }));
-}
-
 it("leads from the empty Home to business setup", async () => {
   await renderApp(await createUser(server));
 
   await pressButton("Run a business? Set it up");
 
-  expect(await screen.findByRole("button", { name: /^Time zone/ })).toBeOnTheScreen();
+  expect(await findButton(/^Time zone/)).toBeOnTheScreen();
 });
 
 describe("adding a business", () => {
@@ -36,7 +32,7 @@ describe("adding a business", () => {
     await pressButton("Add business");
     await enterText("Booking code", business.bookingCode.toLowerCase());
 
-    expect(await screen.findByRole("button", { name: "Cut, 30 min, €25" })).toBeOnTheScreen();
+    expect(await findButton("Cut, 30 min, €25")).toBeOnTheScreen();
   });
 
   it("says that no business has an unknown code", async () => {
@@ -55,7 +51,7 @@ describe("adding a business", () => {
     await pressButton("Scan a QR code");
     await enterText("QR code content", business.bookingUrl);
 
-    expect(await screen.findByRole("button", { name: "Cut, 30 min, €25" })).toBeOnTheScreen();
+    expect(await findButton("Cut, 30 min, €25")).toBeOnTheScreen();
   });
 
   it("says that another QR code is not a booking code", async () => {
@@ -99,9 +95,7 @@ describe("an appointment", () => {
     await pressControl("tab", "Appointments");
     await pressControl("radio", "Past");
 
-    expect(
-      await screen.findByRole("button", { name: "Cut, Tue, Mar 9 at 9:00 AM, Willow Studio, Cancelled" }),
-    ).toBeOnTheScreen();
+    expect(await findButton("Cut, Tue, Mar 9 at 9:00 AM, Willow Studio, Cancelled")).toBeOnTheScreen();
   });
 
   it("opens step 2 with Book again", async () => {
@@ -157,7 +151,7 @@ describe("an appointment", () => {
     const { salon, booking } = await renderAppointment("2027-03-09 09:00");
     await pressButton("Reschedule");
     await pressButton("11:00 AM");
-    await moveAsOwner(salon, booking, "2027-03-10 14:00");
+    await moveBooking(salon.owner, booking, "2027-03-10 14:00");
 
     await pressButton("Confirm new time");
     await pressButton("Reload");
@@ -168,7 +162,7 @@ describe("an appointment", () => {
   it("is not cancelled if the business moved it meanwhile", async () => {
     const { salon, booking } = await renderAppointment("2027-03-09 09:00");
     await pressButton("Cancel");
-    await moveAsOwner(salon, booking, "2027-03-10 14:00");
+    await moveBooking(salon.owner, booking, "2027-03-10 14:00");
 
     await pressButton("Cancel appointment");
 

@@ -1,19 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { agent } from "supertest";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeAdapters } from "@/dev/fake-adapters/create-fake-adapters";
 import { buildEmail, createSalon } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
-
-async function requestCode(roleLabel, email, { typedEmail = email, adapters } = {}) {
-  await renderApp(undefined, { adapters });
-  await pressButton(roleLabel);
-  await enterText("Email", typedEmail);
-  await pressButton("Send code");
-  await screen.findByLabelText("Sign-in code");
-  const response = await agent(server.toolsUrl).get("/emails").query({ to: email });
-  return /\d{6}/.exec(response.body.at(-1).subject)[0];
-}
+import { readStorageText } from "@/dev/testing/read-storage-text";
+import { enterText, pressButton, renderApp, server } from "@/dev/testing/render-app";
+import { requestSignInCode } from "@/dev/testing/request-sign-in-code";
+import { setAppState } from "@/dev/testing/set-app-state";
 
 it("shows an error under an incomplete email address", async () => {
   await renderApp();
@@ -25,9 +17,19 @@ it("shows an error under an incomplete email address", async () => {
   expect(await screen.findByText("Enter an email address like name@example.com")).toBeOnTheScreen();
 });
 
-it("accepts an address with capitals and a code pasted with a space", async () => {
+it("accepts an address with capitals and surrounding spaces", async () => {
   const email = buildEmail();
-  const code = await requestCode(/^I book appointments/, email, { typedEmail: ` ${email.toUpperCase()} ` });
+  await renderApp();
+  const code = await requestSignInCode(/^I book appointments/, email, ` ${email.toUpperCase()} `);
+
+  await enterText("Sign-in code", code);
+
+  expect(await screen.findByText("What’s your name?")).toBeOnTheScreen();
+});
+
+it("accepts a code pasted with a space", async () => {
+  await renderApp();
+  const code = await requestSignInCode(/^I book appointments/, buildEmail());
 
   await enterText("Sign-in code", `${code.slice(0, 3)} ${code.slice(3)}`);
 
@@ -35,7 +37,8 @@ it("accepts an address with capitals and a code pasted with a space", async () =
 });
 
 it("explains a wrong code and clears the boxes", async () => {
-  const code = await requestCode(/^I book appointments/, buildEmail());
+  await renderApp();
+  const code = await requestSignInCode(/^I book appointments/, buildEmail());
 
   await enterText("Sign-in code", code === "000000" ? "000001" : "000000");
 
@@ -46,7 +49,8 @@ it("explains a wrong code and clears the boxes", async () => {
 it("explains a failure of the phone's secure storage", async () => {
   const secureStorage = { ...AsyncStorage, setItem: () => Promise.reject(new Error("keystore unavailable")) };
   const adapters = { ...createFakeAdapters(), secureStorage };
-  const code = await requestCode(/^I book appointments/, buildEmail(), { adapters });
+  await renderApp(undefined, { adapters });
+  const code = await requestSignInCode(/^I book appointments/, buildEmail());
 
   await enterText("Sign-in code", code);
 
@@ -58,8 +62,9 @@ it.each([
   [/^I book appointments/, "Appointments"],
 ])("gives an owner who chose %s the %s tab", async (roleLabel, expectedTab) => {
   const { owner } = await createSalon(server);
+  await renderApp();
 
-  await enterText("Sign-in code", await requestCode(roleLabel, owner.email));
+  await enterText("Sign-in code", await requestSignInCode(roleLabel, owner.email));
 
   expect(await screen.findByRole("tab", { name: expectedTab })).toBeOnTheScreen();
 });
@@ -72,20 +77,20 @@ it("refreshes a rejected session token without asking the user", async () => {
   expect(await screen.findByRole("tab", { name: "Calendar" })).toBeOnTheScreen();
 });
 
-it("returns to sign-in and clears stored data when the session has ended", async () => {
-  const { owner } = await createSalon(server);
-  await renderApp(owner);
-  await pressControl("tab", "Business");
-  await pressButton(/^Booking rules/);
+describe("a session that the server has ended", () => {
+  beforeEach(async () => {
+    const { owner } = await createSalon(server);
+    await renderApp(owner);
+    await screen.findByRole("tab", { name: "Business" });
+    await owner.api.post("/auth/logout");
+    setAppState("active");
+  });
 
-  await owner.api.post("/auth/logout");
-  // A request that was already running can discover the ended session first.
-  const saveButton = screen.queryByRole("button", { name: "Save" });
-  if (saveButton) fireEvent.press(saveButton);
+  it("returns to sign-in when the app enters the foreground", async () => {
+    expect(await screen.findByText("How will you use Dayleaf?")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("How will you use Dayleaf?")).toBeOnTheScreen();
-  await waitFor(async () => {
-    const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-    expect(storedText).not.toMatch(/Willow|Ana|refreshToken/);
+  it("is removed from storage with the account", async () => {
+    await waitFor(async () => expect(await readStorageText()).not.toMatch(/Willow|Ana|refreshToken/));
   });
 });

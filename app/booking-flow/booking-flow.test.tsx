@@ -8,8 +8,8 @@ import {
   createStaffBooking,
   readBody,
 } from "@/dev/testing/fixtures";
+import { createTimeOff } from "@/dev/testing/hours-fixtures";
 import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
-import { parseBerlinTime } from "@/dev/testing/test-time";
 
 async function renderTimeStep(salon) {
   const client = await createClientUser(salon);
@@ -24,11 +24,6 @@ async function renderConfirmStep() {
   const client = await renderTimeStep(salon);
   await pressButton("2:00 PM");
   return { salon, client };
-}
-
-function createTimeOffUntil({ owner }, berlinTime) {
-  const timeOff = { startAt: parseBerlinTime("2027-03-08 00:00"), endAt: parseBerlinTime(berlinTime) };
-  return readBody(owner.api.post(`/staff/${owner.staffId}/time-off`).send(timeOff));
 }
 
 it("says that a business without services has nothing to book", async () => {
@@ -58,7 +53,7 @@ describe("step 2", () => {
 
   it("opens on a first free date that is weeks ahead", async () => {
     const salon = await createSalon(server);
-    await createTimeOffUntil(salon, "2027-05-12 00:00");
+    await createTimeOff(salon.owner, "2027-03-08 00:00", "2027-05-12 00:00");
     await renderTimeStep(salon);
 
     await pressButton("9:00 AM");
@@ -68,7 +63,7 @@ describe("step 2", () => {
 
   it("says that no bookable date is free", async () => {
     const salon = await createSalon(server, { maxAdvanceDays: 30 });
-    await createTimeOffUntil(salon, "2027-05-12 00:00");
+    await createTimeOff(salon.owner, "2027-03-08 00:00", "2027-05-12 00:00");
 
     await renderTimeStep(salon);
 
@@ -78,7 +73,7 @@ describe("step 2", () => {
   it("labels one person's day off as off, not closed", async () => {
     const salon = await createSalon(server);
     await createEmployee(salon);
-    await createTimeOffUntil(salon, "2027-03-09 00:00");
+    await createTimeOff(salon.owner, "2027-03-08 00:00", "2027-03-09 00:00");
     await renderTimeStep(salon);
 
     await pressControl("radio", "Ana Silva");

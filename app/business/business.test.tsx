@@ -1,16 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { createBusiness, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
-
-async function renderBusinessScreen({ owner }, rowLabel) {
-  const adapters = await renderApp(owner);
-  await pressControl("tab", "Business");
-  await pressButton(rowLabel);
-  return adapters;
-}
+import { enterText, findButton, pressButton, pressControl, renderBusinessRow, server } from "@/dev/testing/render-app";
 
 it("shows saved booking rules in the menu", async () => {
-  await renderBusinessScreen(await createBusiness(server), /^Booking rules/);
+  await renderBusinessRow(await createBusiness(server), /^Booking rules/);
 
   await pressControl("radio", "Offer a start time every: 30 min");
   await pressControl("radio", "Notice to cancel or reschedule: 24 h");
@@ -20,7 +13,7 @@ it("shows saved booking rules in the menu", async () => {
 });
 
 it("shows the server's error under the phone field and keeps the other input", async () => {
-  await renderBusinessScreen(await createBusiness(server), /^Business details/);
+  await renderBusinessRow(await createBusiness(server), /^Business details/);
 
   await enterText("Business name", "Alder Studio");
   await enterText("Phone", "12");
@@ -35,10 +28,7 @@ it.each([
   ["+442079460123", "+44 20 7946 0123"],
   ["(503", "(503"],
 ])("masks the typed phone number %s as %s", async (typedText, expectedText) => {
-  await renderBusinessScreen(
-    await createBusiness(server, { country: "US", phone: "503 555 0100" }),
-    /^Business details/,
-  );
+  await renderBusinessRow(await createBusiness(server, { country: "US", phone: "503 555 0100" }), /^Business details/);
 
   await enterText("Phone", typedText);
 
@@ -49,26 +39,26 @@ it("explains why the time zone is fixed", async () => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-09 09:00");
 
-  await renderBusinessScreen(salon, /^Business details/);
+  await renderBusinessRow(salon, /^Business details/);
 
   expect(await screen.findByText(/^Fixed while you have upcoming bookings/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Time zone, Berlin" })).toBeDisabled();
 });
 
 it("finds a time zone by its city", async () => {
-  await renderBusinessScreen(await createBusiness(server), /^Business details/);
+  await renderBusinessRow(await createBusiness(server), /^Business details/);
 
   await pressButton("Time zone, Berlin");
   await enterText("Search", "são paulo");
   await pressControl("radio", /^Sao Paulo/);
 
-  expect(await screen.findByRole("button", { name: "Time zone, Sao Paulo" })).toBeOnTheScreen();
+  expect(await findButton("Time zone, Sao Paulo")).toBeOnTheScreen();
 });
 
 it("shares the booking code and its link", async () => {
   const testBusiness = await createBusiness(server);
   const { bookingCode } = testBusiness.business;
-  const adapters = await renderBusinessScreen(testBusiness, /^Share booking code/);
+  const adapters = await renderBusinessRow(testBusiness, /^Share booking code/);
 
   await pressButton("Share");
 

@@ -4,7 +4,7 @@ import axios, { AxiosError, getAdapter } from "axios";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildCachedDay, buildCalendarBooking, buildLargeCachedDay } from "@/dev/testing/build-calendar";
 import { createSalon, createStaffBooking, readBody } from "@/dev/testing/fixtures";
-import { pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { pressControl, renderTab, server } from "@/dev/testing/render-app";
 import { startPan } from "@/dev/testing/start-pan";
 import { TEST_NOW } from "@/dev/testing/test-time";
 import { BookingText } from "./grid/booking-text";
@@ -32,8 +32,7 @@ async function renderStoredDay(day, { business, owner }) {
   await AsyncStorage.multiSet(
     Object.entries(storedValues).map(([key, value]) => [`dayleaf.${key}`, JSON.stringify(value)]),
   );
-  await renderApp(owner);
-  await pressControl("tab", "Calendar");
+  await renderTab(owner, "Calendar");
 }
 
 function waitForStoredDayCount(expectedCount: number) {
@@ -84,8 +83,7 @@ describe("the prefetched days", () => {
   beforeEach(async () => {
     salon = await createSalon(server);
     booking = await createStaffBooking(salon, "2027-03-08 11:00");
-    await renderApp(salon.owner);
-    await pressControl("tab", "Calendar");
+    await renderTab(salon.owner, "Calendar");
     await waitForStoredDayCount(16);
   });
 

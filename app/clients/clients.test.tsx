@@ -9,12 +9,10 @@ import {
   createUser,
   type TestUser,
 } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { enterText, findButton, pressButton, pressControl, renderTab, server } from "@/dev/testing/render-app";
 
-async function renderClients(user: TestUser): Promise<FakeAdapters> {
-  const adapters = await renderApp(user);
-  await pressControl("tab", "Clients");
-  return adapters;
+function renderClients(user: TestUser): Promise<FakeAdapters> {
+  return renderTab(user, "Clients");
 }
 
 /** Opens the profile of Mia Kranz. */
@@ -33,7 +31,7 @@ describe("the client list", () => {
 
     await renderClients(salon.owner);
 
-    expect(await screen.findByRole("button", { name: "Mia Kranz, Next: Fri, 4:00 PM, 1 no-show" })).toBeOnTheScreen();
+    expect(await findButton("Mia Kranz, Next: Fri, 4:00 PM, 1 no-show")).toBeOnTheScreen();
   });
 
   it("groups clients by their last visit under Recent", async () => {
@@ -134,7 +132,7 @@ describe("the client form", () => {
 });
 
 describe("the client profile", () => {
-  it("shows a staff member only what was spent with them, and no owner actions", async () => {
+  it("shows a staff member only what was spent with them", async () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);
     const { id: clientId } = await createClient(salon);
@@ -144,6 +142,17 @@ describe("the client profile", () => {
     await renderProfile(employee);
 
     expect(await screen.findByLabelText("Spent: €40")).toBeOnTheScreen();
+  });
+
+  it("hides the owner's actions from a staff member", async () => {
+    const salon = await createSalon(server);
+    const employee = await createEmployee(salon);
+    const { id: clientId } = await createClient(salon);
+    await createPastVisit(salon, "2027-03-02 10:00", { clientId, staffId: employee.staffId });
+
+    await renderProfile(employee);
+    await findButton("Edit");
+
     expect(screen.queryByRole("button", { name: "More actions" })).not.toBeOnTheScreen();
   });
 

@@ -5,6 +5,16 @@ import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures"
 import { pressButton, renderApp, server } from "@/dev/testing/render-app";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 
+async function createSalonWith24Bookings() {
+  const salon = await createSalon(server);
+  for (const hour of [11, 12, 13, 14, 15, 16]) {
+    for (const minute of ["00", "15", "30", "45"]) {
+      await createStaffBooking(salon, `2027-03-08 ${hour}:${minute}`, { durationMin: 5 });
+    }
+  }
+  return salon;
+}
+
 describe("a day with bookings", () => {
   it("shows the expected revenue and the share of time booked", async () => {
     const salon = await createSalon(server);
@@ -37,15 +47,15 @@ describe("a day with bookings", () => {
     expect(await screen.findByLabelText(/^Next · .*Sam Ortiz, 11:00 AM · Cut$/)).toBeOnTheScreen();
   });
 
-  it("draws more than 20 rows only on request", async () => {
-    const salon = await createSalon(server);
-    for (const hour of [11, 12, 13, 14, 15, 16]) {
-      for (const minute of ["00", "15", "30", "45"]) {
-        await createStaffBooking(salon, `2027-03-08 ${hour}:${minute}`, { durationMin: 5 });
-      }
-    }
+  it("renders the first 20 rows", async () => {
+    const salon = await createSalonWith24Bookings();
     await renderApp(salon.owner);
     expect(await screen.findAllByLabelText(/^Walk-in/)).toHaveLength(20);
+  });
+
+  it("renders the remaining rows on request", async () => {
+    const salon = await createSalonWith24Bookings();
+    await renderApp(salon.owner);
 
     await pressButton("Show more (4 left)");
 

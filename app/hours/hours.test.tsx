@@ -1,20 +1,18 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildShift, createBusiness, createSalon, createStaffBooking, type TestBusiness } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createShiftOverride, createTimeOff } from "@/dev/testing/hours-fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
-
-async function renderBusinessRow({ owner }: TestBusiness, rowName: RegExp) {
-  await renderApp(owner);
-  await pressControl("tab", "Business");
-  await pressButton(rowName);
-}
+import {
+  enterText,
+  findButton,
+  pressButton,
+  pressControl,
+  renderBusinessRow,
+  renderTab,
+  server,
+} from "@/dev/testing/render-app";
 
 function renderHours(testBusiness: TestBusiness) {
   return renderBusinessRow(testBusiness, /^Your hours/);
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole("button", { name });
 }
 
 async function pickHour(label: string, hour: string) {
@@ -126,8 +124,7 @@ describe("time off", () => {
   });
 
   it("blocks one hour from a time in the calendar without further input", async () => {
-    await renderApp((await createSalon(server)).owner);
-    await pressControl("tab", "Calendar");
+    await renderTab((await createSalon(server)).owner, "Calendar");
     fireEvent.press(await screen.findByLabelText("Free, 9:00 AM – 5:00 PM, Ana"));
     await screen.findByText("Cut");
 

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { updateBooking } from "@/dev/testing/change-booking";
 import {
   createClientBooking,
   createEmployee,
@@ -8,16 +9,15 @@ import {
   readBody,
 } from "@/dev/testing/fixtures";
 import { joinSalon } from "@/dev/testing/join-salon";
-import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { findButton, pressButton, pressControl, renderApp, renderTab, server } from "@/dev/testing/render-app";
 
-async function bookAsClient(salon, berlinTime = "2027-03-09 09:00", overrides?) {
+async function createNewClientBooking(salon, berlinTime = "2027-03-09 09:00", overrides?) {
   return createClientBooking(salon, await createUser(server), berlinTime, overrides);
 }
 
 describe("inbox", () => {
   async function renderInbox(user) {
-    await renderApp(user);
-    await pressControl("tab", /^Inbox/);
+    await renderTab(user, /^Inbox/);
   }
 
   it("explains an empty inbox", async () => {
@@ -28,7 +28,7 @@ describe("inbox", () => {
 
   it("opens the booking of an item", async () => {
     const salon = await createSalon(server);
-    await bookAsClient(salon, "2027-03-09 09:00", { note: "Short at the sides" });
+    await createNewClientBooking(salon, "2027-03-09 09:00", { note: "Short at the sides" });
     await renderInbox(salon.owner);
 
     await pressButton("Unread, Booking created, Mia Kranz · Cut with Ana, Tomorrow, 9:00 AM, Now");
@@ -38,8 +38,8 @@ describe("inbox", () => {
 
   it("lowers the tab badge when an item is opened", async () => {
     const salon = await createSalon(server);
-    await bookAsClient(salon, "2027-03-09 09:00");
-    await bookAsClient(salon, "2027-03-09 11:00");
+    await createNewClientBooking(salon, "2027-03-09 09:00");
+    await createNewClientBooking(salon, "2027-03-09 11:00");
     await renderInbox(salon.owner);
 
     await pressButton(/^Unread.*11:00 AM/);
@@ -49,8 +49,8 @@ describe("inbox", () => {
 
   it("marks all items read", async () => {
     const salon = await createSalon(server);
-    await bookAsClient(salon, "2027-03-09 09:00");
-    await bookAsClient(salon, "2027-03-09 11:00");
+    await createNewClientBooking(salon, "2027-03-09 09:00");
+    await createNewClientBooking(salon, "2027-03-09 11:00");
     await renderInbox(salon.owner);
 
     await pressButton("Mark all read");
@@ -61,8 +61,8 @@ describe("inbox", () => {
   it("says why a reassigned booking does not open", async () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);
-    const { id } = await bookAsClient(salon, "2027-03-09 09:00", { staffId: employee.staffId });
-    await readBody(salon.owner.api.patch(`/bookings/${id}`).send({ version: 1, staffId: salon.owner.staffId }));
+    const booking = await createNewClientBooking(salon, "2027-03-09 09:00", { staffId: employee.staffId });
+    await updateBooking(salon.owner, booking, { staffId: salon.owner.staffId });
     await renderInbox(employee);
 
     await pressButton(/Booking changed.*from Ben Adler to Ana Silva/);
@@ -72,12 +72,12 @@ describe("inbox", () => {
 
   it("switches to another business that has unread items", async () => {
     const [salon, otherSalon] = [await createSalon(server), await createSalon(server)];
-    await bookAsClient(otherSalon, "2027-03-09 11:00", { staffId: await joinSalon(otherSalon, salon.owner) });
+    await createNewClientBooking(otherSalon, "2027-03-09 11:00", { staffId: await joinSalon(otherSalon, salon.owner) });
     await renderInbox(salon.owner);
 
     await pressButton("Switch");
 
-    expect(await screen.findByRole("button", { name: /^Unread.*11:00 AM/ })).toBeOnTheScreen();
+    expect(await findButton(/^Unread.*11:00 AM/)).toBeOnTheScreen();
   });
 });
 
@@ -103,12 +103,11 @@ describe("texts to send", () => {
     return (await readBody(owner.api.get(`/businesses/${business.id}/texts`))).items;
   }
 
-  it("prefills the composer, and removes the row once the text is sent", async () => {
+  it("prefills the composer", async () => {
     const { smsComposer } = await renderDueText("sent");
 
     await pressButton("Text Iris Lund");
 
-    expect(await screen.findByText("No texts to send")).toBeOnTheScreen();
     expect(smsComposer.composedMessages).toEqual([
       {
         phone: "+4915123456789",
@@ -116,6 +115,14 @@ describe("texts to send", () => {
           "Hi Iris, a reminder from Willow Studio: Cut with Ana on Tue, Mar 9 at 10:20 AM. Can't make it? Call 030 23125000.",
       },
     ]);
+  });
+
+  it("removes the row once the text is sent", async () => {
+    await renderDueText("sent");
+
+    await pressButton("Text Iris Lund");
+
+    expect(await screen.findByText("No texts to send")).toBeOnTheScreen();
   });
 
   it("keeps the row when the composer is cancelled", async () => {
@@ -126,7 +133,7 @@ describe("texts to send", () => {
     expect(await listRemainingTexts(salon)).toMatchObject([{ clientName: "Iris Lund" }]);
   });
 
-  it("says so when the phone fails to send", async () => {
+  it("shows an error when the phone fails to send", async () => {
     const { smsComposer } = await renderDueText("sent");
     smsComposer.composeMessage = () => Promise.reject(new Error("SMS sending failed"));
 
@@ -162,6 +169,6 @@ describe("texts to send", () => {
 
     await pressControl("tab", "Me");
 
-    expect(await screen.findByRole("button", { name: "Texts to send, 1 client to remind" })).toBeOnTheScreen();
+    expect(await findButton("Texts to send, 1 client to remind")).toBeOnTheScreen();
   });
 });

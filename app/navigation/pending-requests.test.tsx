@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Axios } from "axios";
 import { createBusiness } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { enterText, findButton, pressButton, renderTab, server } from "@/dev/testing/render-app";
 
 /** Each POST request of the app waits until its function in this list is called. */
 const resumeCallbacks: (() => void)[] = [];
@@ -22,8 +22,7 @@ async function closeFormWhileSaving() {
 }
 
 it("stays on the service list if the form was closed while it was saving", async () => {
-  await renderApp((await createBusiness(server)).owner);
-  await pressControl("tab", "Business");
+  await renderTab((await createBusiness(server)).owner, "Business");
   await pressButton(/^Services/);
   await pressButton("New service");
   await enterText("Name", "Beard trim");
@@ -31,16 +30,15 @@ it("stays on the service list if the form was closed while it was saving", async
 
   await closeFormWhileSaving();
 
-  expect(await screen.findByRole("button", { name: "Beard trim, 30 min, €20" })).toBeOnTheScreen();
+  expect(await findButton("Beard trim, 30 min, €20")).toBeOnTheScreen();
 });
 
 it("stays on the client list if the form was closed while it was saving", async () => {
-  await renderApp((await createBusiness(server)).owner);
-  await pressControl("tab", "Clients");
+  await renderTab((await createBusiness(server)).owner, "Clients");
   await pressButton("New client");
   await enterText("Name", "Mia Kranz");
 
   await closeFormWhileSaving();
 
-  expect(await screen.findByRole("button", { name: "Mia Kranz, No visits yet" })).toBeOnTheScreen();
+  expect(await findButton("Mia Kranz, No visits yet")).toBeOnTheScreen();
 });

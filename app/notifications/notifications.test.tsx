@@ -5,7 +5,7 @@ import { createFakeAdapters } from "@/dev/fake-adapters/create-fake-adapters";
 import { createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
 import { joinSalon } from "@/dev/testing/join-salon";
 import { enableLiveUpdates, waitForLiveConnection } from "@/dev/testing/live-updates";
-import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { findButton, pressButton, pressControl, renderApp, renderTab, server } from "@/dev/testing/render-app";
 import { setAppState } from "@/dev/testing/set-app-state";
 
 const NOTE = "Short at the sides";
@@ -17,7 +17,7 @@ afterEach(() => {
   AppState.currentState = "active";
 });
 
-async function bookAsClient(salon, overrides?) {
+async function createClientWithBooking(salon, overrides?) {
   const client = await createUser(server);
   return {
     client,
@@ -28,8 +28,7 @@ async function bookAsClient(salon, overrides?) {
 describe("permission", () => {
   async function renderInbox(permission, adapters = createFakeAdapters()) {
     await adapters.push.setPermission(permission);
-    await renderApp((await createSalon(server)).owner, { adapters });
-    await pressControl("tab", "Inbox");
+    await renderTab((await createSalon(server)).owner, "Inbox", { adapters });
     return adapters.push;
   }
 
@@ -99,7 +98,7 @@ describe("tapping a notification", () => {
     return { audience: "team", type: "created", businessId, bookingId: id, ...overrides };
   }
 
-  async function launchFromTap(user, data) {
+  async function renderFromNotification(user, data) {
     const adapters = createFakeAdapters();
     adapters.push.tapNotification(data);
     return (await renderApp(user, { adapters })).push;
@@ -107,25 +106,27 @@ describe("tapping a notification", () => {
 
   it("opens the booking from a cold start", async () => {
     const salon = await createSalon(server);
-    const { booking } = await bookAsClient(salon);
+    const { booking } = await createClientWithBooking(salon);
 
-    await launchFromTap(salon.owner, buildPushData(booking));
+    await renderFromNotification(salon.owner, buildPushData(booking));
 
     expect(await screen.findByText(NOTE, { exact: false })).toBeOnTheScreen();
   });
 
   it("opens a booking of the user's other business", async () => {
     const [salon, otherSalon] = [await createSalon(server), await createSalon(server)];
-    const { booking } = await bookAsClient(otherSalon, { staffId: await joinSalon(otherSalon, salon.owner) });
+    const { booking } = await createClientWithBooking(otherSalon, {
+      staffId: await joinSalon(otherSalon, salon.owner),
+    });
 
-    await launchFromTap(salon.owner, buildPushData(booking));
+    await renderFromNotification(salon.owner, buildPushData(booking));
 
     expect(await screen.findByText(NOTE, { exact: false })).toBeOnTheScreen();
   });
 
   it("opens the team's booking from the user's own appointments", async () => {
     const salon = await createSalon(server);
-    const { booking } = await bookAsClient(salon);
+    const { booking } = await createClientWithBooking(salon);
     const { push } = await renderApp(salon.owner, { workspace: { type: "client" } });
     await screen.findByRole("tab", { name: "Appointments" });
 
@@ -135,25 +136,27 @@ describe("tapping a notification", () => {
   });
 
   it("opens a client's appointment", async () => {
-    const { client, booking } = await bookAsClient(await createSalon(server));
+    const { client, booking } = await createClientWithBooking(await createSalon(server));
 
-    await launchFromTap(client, buildPushData(booking, { audience: "client", type: "reminder" }));
+    await renderFromNotification(client, buildPushData(booking, { audience: "client", type: "reminder" }));
 
     expect(await screen.findByRole("heading", { name: "Your appointment" })).toBeOnTheScreen();
   });
 
   it("opens the inbox of the business for a booking that the user can no longer see", async () => {
     const [salon, otherSalon] = [await createSalon(server), await createSalon(server)];
-    const { booking } = await bookAsClient(otherSalon, { staffId: await joinSalon(otherSalon, salon.owner) });
+    const { booking } = await createClientWithBooking(otherSalon, {
+      staffId: await joinSalon(otherSalon, salon.owner),
+    });
 
-    await launchFromTap(salon.owner, buildPushData(booking, { bookingId: null }));
+    await renderFromNotification(salon.owner, buildPushData(booking, { bookingId: null }));
 
-    expect(await screen.findByRole("button", { name: /^Unread, Booking created/ })).toBeOnTheScreen();
+    expect(await findButton(/^Unread, Booking created/)).toBeOnTheScreen();
   });
 
   it("takes the booking off the app icon badge", async () => {
     const salon = await createSalon(server);
-    const { booking } = await bookAsClient(salon);
+    const { booking } = await createClientWithBooking(salon);
     const { push } = await renderApp(salon.owner);
     await waitFor(() => expect(push.badgeCount).toBe(1));
 
@@ -176,16 +179,16 @@ describe("live updates", () => {
     await pressControl("tab", "Inbox");
     await screen.findByText("Nothing here yet");
 
-    await bookAsClient(salon);
+    await createClientWithBooking(salon);
 
     expect(await screen.findByText("Booking created")).toBeOnTheScreen();
   });
 
-  it("connects with the refreshed token after the stored one is refused", async () => {
+  it("connects with the refreshed token after the stored one is rejected", async () => {
     const salon = await createSalon(server);
     await renderConnectedApp({ ...salon.owner, session: { ...salon.owner.session, token: "expired" } });
 
-    await bookAsClient(salon);
+    await createClientWithBooking(salon);
 
     expect(await screen.findByLabelText("Inbox, 1 unread")).toBeOnTheScreen();
   });
@@ -200,7 +203,7 @@ describe("live updates", () => {
 
   it("clears the app icon badge when a dropped socket reveals that the session has ended", async () => {
     const salon = await createSalon(server);
-    await bookAsClient(salon);
+    await createClientWithBooking(salon);
     const { push, socket } = await renderConnectedApp(salon.owner);
     await waitFor(() => expect(push.badgeCount).toBe(1));
 

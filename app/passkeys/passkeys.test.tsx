@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { agent } from "supertest";
 import { createFakeAdapters } from "@/dev/fake-adapters/create-fake-adapters";
 import { unsupportedPasskeys } from "@/dev/fake-adapters/unsupported-passkeys";
 import { createUser, readBody } from "@/dev/testing/fixtures";
 import { buildPasskeysAdapter, createPasskey } from "@/dev/testing/passkey-fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { enterText, findButton, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { requestSignInCode } from "@/dev/testing/request-sign-in-code";
 
 function renderWithPasskeys(passkeys, user?) {
   return renderApp(user, { adapters: { ...createFakeAdapters(), passkeys } });
@@ -19,15 +19,6 @@ async function renderPasskeysScreen(passkeys, user) {
   await renderWithPasskeys(passkeys, user);
   await pressControl("tab", "Settings");
   await pressButton(/^Passkeys/);
-}
-
-async function signInWithCode({ email }) {
-  await pressButton(/^I book appointments/);
-  await enterText("Email", email);
-  await pressButton("Send code");
-  await screen.findByLabelText("Sign-in code");
-  const [{ subject }] = await readBody(agent(server.toolsUrl).get("/emails").query({ to: email }));
-  await enterText("Sign-in code", /\d{6}/.exec(subject)[0]);
 }
 
 describe("signing in with a passkey", () => {
@@ -68,7 +59,8 @@ describe("signing in with a passkey", () => {
 
 it("removes the offer from Home when it is dismissed", async () => {
   await renderWithPasskeys(buildPasskeysAdapter());
-  await signInWithCode(await createUser(server));
+  const { email } = await createUser(server);
+  await enterText("Sign-in code", await requestSignInCode(/^I book appointments/, email));
 
   await pressButton("Not now, skip the passkey");
 
@@ -81,7 +73,7 @@ describe("the passkey list", () => {
 
     await pressButton("Add a passkey");
 
-    expect(await screen.findByRole("button", { name: "Remove Apple Passwords, added Mar 8, 2027" })).toBeOnTheScreen();
+    expect(await findButton("Remove Apple Passwords, added Mar 8, 2027")).toBeOnTheScreen();
   });
 
   it("says that the phone already has a passkey", async () => {

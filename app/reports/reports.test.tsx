@@ -1,12 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
-import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { createSalon, createStaffBooking, type TestBusiness } from "@/dev/testing/fixtures";
+import { pressButton, pressControl, renderBusinessRow, server } from "@/dev/testing/render-app";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 
-async function renderMonthReport({ owner }) {
-  const adapters = await renderApp(owner);
-  await pressControl("tab", "Business");
-  await pressButton(/^Reports/);
+async function renderMonthReport(testBusiness: TestBusiness) {
+  const adapters = await renderBusinessRow(testBusiness, /^Reports/);
   await pressControl("radio", "Month");
   return adapters;
 }

@@ -1,11 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { createBusiness, createSalon, createService } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { createBusiness, createSalon, createService, type TestBusiness } from "@/dev/testing/fixtures";
+import { enterText, findButton, pressButton, pressControl, renderBusinessRow, server } from "@/dev/testing/render-app";
 
-async function renderServices({ owner }) {
-  await renderApp(owner);
-  await pressControl("tab", "Business");
-  await pressButton(/^Services/);
+function renderServices(testBusiness: TestBusiness) {
+  return renderBusinessRow(testBusiness, /^Services/);
 }
 
 it("lists a new service with a price that was typed with a comma", async () => {
@@ -17,7 +15,7 @@ it("lists a new service with a price that was typed with a comma", async () => {
   await pressControl("radio", "Duration: 45 min");
   await pressButton("Save");
 
-  expect(await screen.findByRole("button", { name: "Beard trim, 45 min, €19.99" })).toBeOnTheScreen();
+  expect(await findButton("Beard trim, 45 min, €19.99")).toBeOnTheScreen();
 });
 
 it("shows an error under the duration and keeps the other input", async () => {
@@ -53,7 +51,7 @@ it("restores an archived service", async () => {
   await pressButton("Save");
   await pressButton("Back");
 
-  expect(await screen.findByRole("button", { name: "Services, 1 service" })).toBeOnTheScreen();
+  expect(await findButton("Services, 1 service")).toBeOnTheScreen();
 });
 
 it("deletes a service without bookings after confirmation", async () => {

@@ -8,8 +8,17 @@ import {
   createSalon,
   createUser,
   readBody,
+  type TestUser,
 } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import {
+  enterText,
+  findButton,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderTab,
+  server,
+} from "@/dev/testing/render-app";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 
 let isServerReachable = true;
@@ -22,14 +31,8 @@ beforeEach(() => {
   isServerReachable = true;
 });
 
-async function renderClientSettings(user, adapters = createFakeAdapters()) {
-  await renderApp(user, { adapters, workspace: { type: "client" } });
-  await pressControl("tab", "Settings");
-  return adapters;
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole("button", { name });
+function renderClientSettings(user: TestUser, adapters = createFakeAdapters()) {
+  return renderTab(user, "Settings", { adapters, workspace: { type: "client" } });
 }
 
 describe("the profile", () => {
@@ -172,7 +175,7 @@ describe("signing out", () => {
     expect(push.token).not.toBe(registeredToken);
   });
 
-  it("is refused with a reason if the phone would keep receiving notifications", async () => {
+  it("is rejected with a reason if the phone would keep receiving notifications", async () => {
     const { push } = await renderSignOutSheet(await createUser(server));
     push.canInvalidateToken = false;
     isServerReachable = false;

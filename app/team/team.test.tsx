@@ -8,14 +8,19 @@ import {
   type TestSalon,
 } from "@/dev/testing/fixtures";
 import { enableLiveUpdates, waitForLiveConnection } from "@/dev/testing/live-updates";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import {
+  enterText,
+  findButton,
+  pressButton,
+  pressControl,
+  renderBusinessRow,
+  renderTab,
+  server,
+} from "@/dev/testing/render-app";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 
-async function renderTeam({ owner }: TestSalon) {
-  const adapters = await renderApp(owner);
-  await pressControl("tab", "Business");
-  await pressButton(/^Team/);
-  return adapters;
+function renderTeam(salon: TestSalon) {
+  return renderBusinessRow(salon, /^Team/);
 }
 
 async function renderProfile(salon: TestSalon, name: RegExp) {
@@ -31,9 +36,7 @@ describe("Team", () => {
 
     await renderTeam(salon);
 
-    expect(
-      await screen.findByRole("button", { name: "Ana Silva, Owner, 1 booking · 40 min of 8 h" }),
-    ).toBeOnTheScreen();
+    expect(await findButton("Ana Silva, Owner, 1 booking · 40 min of 8 h")).toBeOnTheScreen();
   });
 
   it("preselects an unused colour and every service for a new employee", async () => {
@@ -57,7 +60,7 @@ describe("Team", () => {
     await pressButton("Save");
 
     const name = `Dev Patel, ${expectedLabel}, No bookings · 8 h free`;
-    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+    expect(await findButton(name)).toBeOnTheScreen();
   });
 
   it("keeps the typed name when a new service is added to the form's suggestions", async () => {
@@ -107,7 +110,7 @@ describe("Staff profile", () => {
     await pressControl("switch", "Bookable");
     await pressButton("Back");
 
-    expect(await screen.findByRole("button", { name: /^Ana Silva, Owner, Not bookable/ })).toBeOnTheScreen();
+    expect(await findButton(/^Ana Silva, Owner, Not bookable/)).toBeOnTheScreen();
   });
 
   it("warns once a person offers no service", async () => {
@@ -120,7 +123,7 @@ describe("Staff profile", () => {
     expect(await screen.findByText("None, so clients can’t book yet")).toBeOnTheScreen();
   });
 
-  it("explains why a file that is no image is refused", async () => {
+  it("explains why a file that is no image is rejected", async () => {
     const { photoPicker } = await renderProfile(await createSalon(server), /^Ana Silva/);
     photoPicker.photo = new ArrayBuffer(16);
 
@@ -149,14 +152,13 @@ describe("Staff profile", () => {
     await pressButton("Cancel booking");
     await pressButton("Cancel 1 booking");
 
-    expect(await screen.findByRole("button", { name: "Finish removing" })).toBeOnTheScreen();
+    expect(await findButton("Finish removing")).toBeOnTheScreen();
   });
 });
 
 describe("Me", () => {
   async function renderMeTab() {
-    await renderApp(await createEmployee(await createSalon(server)));
-    await pressControl("tab", "Me");
+    await renderTab(await createEmployee(await createSalon(server)), "Me");
   }
 
   it("saves a staff member's own phone number", async () => {
@@ -166,15 +168,14 @@ describe("Me", () => {
     await enterText("Phone (optional)", "03023125001");
     await pressButton("Save");
 
-    expect(await screen.findByRole("button", { name: "Contact details, 030 23125001" })).toBeOnTheScreen();
+    expect(await findButton("Contact details, 030 23125001")).toBeOnTheScreen();
   });
 
   it("is replaced by the client tabs when the owner removes the staff member", async () => {
     enableLiveUpdates();
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);
-    await renderApp(employee);
-    await pressControl("tab", "Me");
+    await renderTab(employee, "Me");
     await pressButton(/^Contact details/);
     await waitForLiveConnection();
 
@@ -190,6 +191,6 @@ describe("Me", () => {
     await pressButton("Change photo");
     await pressButton("Remove photo");
 
-    expect(await screen.findByRole("button", { name: "Add photo" })).toBeOnTheScreen();
+    expect(await findButton("Add photo")).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { App } from "@/app/app";
 import { buildSessionStorage } from "@/dev/build-session-storage";
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fake-adapters/create-fake-adapters";
 import type { Workspace } from "@/lib/store/session-slice";
-import type { ServerAddresses, TestUser } from "./fixtures";
+import type { ServerAddresses, TestBusiness, TestUser } from "./fixtures";
 
 const url = process.env.TEST_API_URL;
 const toolsUrl = process.env.TEST_TOOLS_URL;
@@ -25,6 +25,27 @@ export async function renderApp(user?: TestUser, options: RenderOptions = {}): P
   if (user) await AsyncStorage.multiSet(buildSessionStorage(user.session, workspace));
   render(<App apiBaseUrl={apiBaseUrl} adapters={adapters} />);
   return adapters;
+}
+
+export async function renderTab(
+  user: TestUser,
+  tabName: string | RegExp,
+  options?: RenderOptions,
+): Promise<FakeAdapters> {
+  const adapters = await renderApp(user, options);
+  await pressControl("tab", tabName);
+  return adapters;
+}
+
+/** Opens a row of the owner's Business tab. */
+export async function renderBusinessRow({ owner }: TestBusiness, rowName: RegExp): Promise<FakeAdapters> {
+  const adapters = await renderTab(owner, "Business");
+  await pressButton(rowName);
+  return adapters;
+}
+
+export function findButton(name: string | RegExp): ReturnType<typeof screen.findByRole> {
+  return screen.findByRole("button", { name });
 }
 
 /** Waits until the control is on screen and enabled, then presses it. */

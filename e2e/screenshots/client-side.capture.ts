@@ -13,8 +13,9 @@ import {
 import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
 import { businesses } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { openTimeStep, restartOffline } from "../support/client-booking";
+import { openTimeStep } from "../support/client-booking";
 import { blockLiveUpdates } from "../support/live-updates";
+import { restartOffline } from "../support/restart-offline";
 import { getButton, getTextbox, openApp, openAppLink, openTab, test } from "../support/test";
 
 const LONG_NAME = "Harbourside Family Dental and Orthodontic Centre";

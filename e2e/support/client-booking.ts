@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import type { TestBusiness, TestUser } from "@/dev/testing/fixtures";
 import { createClientUser } from "@/dev/testing/create-client-user";
+import type { TestBusiness, TestUser } from "@/dev/testing/fixtures";
 import { getButton, openApp } from "./test";
 
 /** Opens step 2 for the service "Cut", as a new client who has saved the business. Returns that client. */
@@ -14,10 +14,4 @@ export async function openTimeStep(page: Page, testBusiness: TestBusiness): Prom
 
 export function getSlotButtons(page: Page) {
   return getButton(page, /^\d+:\d\d [AP]M$/);
-}
-
-/** Restarts the app with its stored data and an unreachable API. The app's own files still load, as on a phone. */
-export async function restartOffline(page: Page) {
-  await page.route(/\/(me|health|bookings|businesses)\b/, (route) => route.abort());
-  await page.reload();
 }

@@ -1,5 +1,4 @@
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
-import { removeItem } from "@/lib/forms/array-edits";
 
 export interface SecureStorageAdapter {
   getItem(key: string): Promise<string | null>;

@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
+import { updateBooking } from "@/dev/testing/change-booking";
 import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
-import { enterText, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { enterText, findButton, pressButton, pressControl, renderTab, server } from "@/dev/testing/render-app";
 import { createSeries } from "@/dev/testing/series-fixtures";
 
 const CLIENT = { name: "Tom Reyes", phone: "030 23125001" };
 
 /** Opens the detail of today's booking at 11:00 from the calendar. */
 async function renderDetail({ owner }) {
-  const adapters = await renderApp(owner);
-  await pressControl("tab", "Calendar");
+  const adapters = await renderTab(owner, "Calendar");
   await pressButton(/, Cut, 11:00 – 11:30 AM/);
   return adapters;
 }
@@ -40,7 +40,7 @@ it("books the same client and service again at the next free time", async () => 
   await pressButton("Book again");
   await pressButton("Book 11:45 AM");
 
-  expect(await screen.findByRole("button", { name: /^Tom Reyes, Cut, 11:45 AM –/ })).toBeOnTheScreen();
+  expect(await findButton(/^Tom Reyes, Cut, 11:45 AM –/)).toBeOnTheScreen();
 });
 
 it("moves a booking to a free slot", async () => {
@@ -75,7 +75,7 @@ it("gives a walk-in a client", async () => {
   await enterText("Name", "Noor Haddad");
   await pressButton("Save");
 
-  expect(await screen.findByRole("button", { name: /^Profile of Noor Haddad/ })).toBeOnTheScreen();
+  expect(await findButton(/^Profile of Noor Haddad/)).toBeOnTheScreen();
 });
 
 it("shows an error under a duration that overlaps the next booking", async () => {
@@ -95,7 +95,7 @@ it("prompts a reload if the booking changed during an edit", async () => {
   await renderDetail(salon);
   await pressButton("Edit booking");
   await enterText("Price", "30");
-  await salon.owner.api.patch(`/bookings/${salon.booking.id}`).send({ version: 1, priceMinor: 4000 });
+  await updateBooking(salon.owner, salon.booking, { priceMinor: 4000 });
 
   await pressButton("Save");
   await pressButton("Reload");
@@ -109,7 +109,7 @@ it("frees the time of a cancelled booking", async () => {
   await pressButton("Cancel booking");
   await pressButton("Yes, cancel it");
 
-  expect(await screen.findByRole("button", { name: /^Free, 9:00 AM – 5:00 PM/ })).toBeOnTheScreen();
+  expect(await findButton(/^Free, 9:00 AM – 5:00 PM/)).toBeOnTheScreen();
 });
 
 it("cancels a repeat visit and all that follow", async () => {

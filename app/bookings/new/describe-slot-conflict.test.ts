@@ -1,23 +1,18 @@
 import { describe, expect, it, vi } from "vitest";
-import { parseBerlinTime, TEST_TIME_ZONE } from "@/dev/testing/test-time";
+import { buildColumn, buildInstantRange } from "@/dev/testing/build-calendar";
+import { TEST_TIME_ZONE } from "@/dev/testing/test-time";
 import { parseInterval } from "@/shared/scheduling/interval";
 import { describeSlotConflict } from "./describe-slot-conflict";
 
 vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: { is24HourClock: true } }));
 
-function buildRange(range: string) {
-  const [startAt, endAt] = range.split("-").map((time) => parseBerlinTime(`2027-03-09 ${time}`));
-  return { startAt, endAt };
-}
-
 function getReason(range: string, columnOverrides = {}) {
-  const column = { isClosed: false, shifts: [buildRange("09:00-17:00")], breaks: [], timeOff: [], bookings: [] };
-  return describeSlotConflict([{ ...column, ...columnOverrides }], parseInterval(buildRange(range)), TEST_TIME_ZONE)
-    ?.reason;
+  const column = buildColumn({ shifts: [buildInstantRange("09:00-17:00")], ...columnOverrides });
+  return describeSlotConflict([column], parseInterval(buildInstantRange(range)), TEST_TIME_ZONE)?.reason;
 }
 
 describe("describeSlotConflict", () => {
-  const booking = { ...buildRange("11:00-11:30"), bufferMin: 10, status: "confirmed" };
+  const booking = { ...buildInstantRange("11:00-11:30"), bufferMin: 10, status: "confirmed" };
 
   it.each([
     ["10:30-11:00", undefined],
@@ -43,16 +38,16 @@ describe("describeSlotConflict", () => {
 
   it("joins shifts that touch", () => {
     expect(
-      getReason("11:45-12:15", { shifts: [buildRange("09:00-12:00"), buildRange("12:00-17:00")] }),
+      getReason("11:45-12:15", { shifts: [buildInstantRange("09:00-12:00"), buildInstantRange("12:00-17:00")] }),
     ).toBeUndefined();
   });
 
   it("names the start of a break", () => {
-    expect(getReason("11:45-12:15", { breaks: [buildRange("12:00-12:30")] })).toBe("Overlaps the 12:00 break");
+    expect(getReason("11:45-12:15", { breaks: [buildInstantRange("12:00-12:30")] })).toBe("Overlaps the 12:00 break");
   });
 
   it("reports time off", () => {
-    expect(getReason("11:45-12:15", { timeOff: [buildRange("12:00-17:00")] })).toBe("Overlaps time off");
+    expect(getReason("11:45-12:15", { timeOff: [buildInstantRange("12:00-17:00")] })).toBe("Overlaps time off");
   });
 
   it("reports a closed date", () => {
