@@ -68,3 +68,4 @@ export const rateLimitCounters = pgTable("rate_limit_counters", {
 });
 
 export type UserRow = typeof users.$inferSelect;
+export type PasskeyRow = typeof passkeys.$inferSelect;

@@ -5,7 +5,7 @@ import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import type { StaffRole } from "@/shared/schemas/staff";
 
-/** A user's position in an active business. */
+/** A user's membership of an active business. */
 export interface Member {
   business: BusinessRow;
   staffId: string;

@@ -1,7 +1,8 @@
 import { eq } from "drizzle-orm";
 import { businesses, closedDates, services, type UserRow } from "@/drizzle/schema";
+import { cancelMatchingBookings } from "@/server/bookings/cancel-matching-bookings";
+import { isUpcomingBooking } from "@/server/bookings/queries";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
-import { cancelUpcomingBookings } from "./cancel-upcoming-bookings";
 
 /**
  * Cancels every upcoming booking with notice and erases the business's contact fields and free text. Clearing `active`
@@ -9,8 +10,8 @@ import { cancelUpcomingBookings } from "./cancel-upcoming-bookings";
  * `eraseClosedBusinesses` erases those later.
  */
 export async function closeBusiness(transaction: ScheduleTransaction, owner: UserRow): Promise<void> {
-  const { db, business } = transaction;
-  await cancelUpcomingBookings(transaction, owner);
+  const { db, business, now } = transaction;
+  await cancelMatchingBookings(transaction, isUpcomingBooking(now), { actorId: owner.id });
   await db
     .update(businesses)
     .set({ active: false, phone: "", email: "", address: null })

@@ -1,9 +1,10 @@
 import { and, eq, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
 import { bookings, clients, type UserRow } from "@/drizzle/schema";
+import { cancelMatchingBookings } from "@/server/bookings/cancel-matching-bookings";
+import { isUpcomingBooking } from "@/server/bookings/queries";
 import { replacePendingReminders } from "@/server/reminders/replace-reminders";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { normalizeSearchText } from "@/shared/input/search-text";
-import { cancelUpcomingBookings } from "./cancel-upcoming-bookings";
 
 /** Matches the client records that are linked to `user`, and unlinked ones with their verified email and their name. */
 export function isClientRecordOf(user: UserRow): SQL | undefined {
@@ -17,7 +18,9 @@ async function deleteOwnRecords(transaction: ScheduleTransaction, user: UserRow)
   const isOwnRecord = and(eq(clients.businessId, business.id), isClientRecordOf(user));
   const isOwnBooking = inArray(bookings.clientId, db.select({ id: clients.id }).from(clients).where(isOwnRecord));
 
-  await cancelUpcomingBookings(transaction, user, isOwnBooking);
+  await cancelMatchingBookings(transaction, and(isOwnBooking, isUpcomingBooking(transaction.now)), {
+    actorId: user.id,
+  });
   // The new version makes an open edit form stale, so that it cannot save an erased note again.
   await db
     .update(bookings)

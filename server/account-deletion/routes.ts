@@ -12,7 +12,7 @@ export function createAccountDeletionRouter(context: ServerContext): Router {
 
   router.delete("/me", async (request, response) => {
     await deleteAccount(context, request.user);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -12,7 +12,7 @@ interface ProfileChange {
   after: UserRow;
 }
 
-/** Lists the open businesses in which `userId` has a client record or a staff profile. */
+/** Lists the active businesses in which `userId` has a client record or a staff profile. */
 async function listLinkedBusinessIds(db: Database, userId: string): Promise<string[]> {
   const linkedIds = union(
     db.select({ id: clients.businessId }).from(clients).where(eq(clients.userId, userId)),

@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import {
   bookings,
   businesses,
@@ -36,6 +36,11 @@ const getBookingAccessQuery = definePreparedQuery((db) =>
     .where(eq(bookings.id, sql.placeholder("bookingId")))
     .prepare("booking_access"),
 );
+
+/** Matches the bookings that `member` may see: all for the owner, and their own for a staff member. */
+export function isVisibleBooking(member: Member): SQL | undefined {
+  return member.role === "owner" ? undefined : eq(bookings.staffId, member.staffId);
+}
 
 /** Throws `NotFoundError` unless `user` is the owner, the assigned staff member or the client of the booking. */
 export async function requireBookingAccess(db: Database, user: UserRow, bookingId: string): Promise<BookingAccess> {

@@ -1,4 +1,4 @@
-import { and, asc, desc, not, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, gt, lt, not, sql, type SQL } from "drizzle-orm";
 import { bookings } from "@/drizzle/schema";
 import type { AppointmentQuery } from "@/shared/schemas/booking";
 import { isUpcomingBooking } from "./queries";
@@ -9,13 +9,16 @@ export function buildPeriodPage(
   now: Date,
 ): { condition: SQL | undefined; orderBy: SQL[] } {
   const isUpcoming = isUpcomingBooking(now);
-  const { isInPeriod, sortColumn, cursorOperator } =
-    period === "upcoming"
-      ? { isInPeriod: isUpcoming, sortColumn: asc, cursorOperator: sql`>` }
-      : { isInPeriod: not(isUpcoming), sortColumn: desc, cursorOperator: sql`<` };
-  const isAfterCursor = sql`(${bookings.startAt}, ${bookings.id}) ${cursorOperator} (select start_at, id from bookings where id = ${cursor})`;
+  const sortKey = sql`(${bookings.startAt}, ${bookings.id})`;
+  const cursorKey = cursor ? sql`(select start_at, id from bookings where id = ${cursor})` : undefined;
+  if (period === "upcoming") {
+    return {
+      condition: and(isUpcoming, cursorKey && gt(sortKey, cursorKey)),
+      orderBy: [asc(bookings.startAt), asc(bookings.id)],
+    };
+  }
   return {
-    condition: and(isInPeriod, cursor ? isAfterCursor : undefined),
-    orderBy: [sortColumn(bookings.startAt), sortColumn(bookings.id)],
+    condition: and(not(isUpcoming), cursorKey && lt(sortKey, cursorKey)),
+    orderBy: [desc(bookings.startAt), desc(bookings.id)],
   };
 }

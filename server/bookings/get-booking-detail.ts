@@ -2,14 +2,13 @@ import { and, count, eq, getTableColumns, max } from "drizzle-orm";
 import { bookingEvents, bookings, reminders, type ClientRow, type UserRow } from "@/drizzle/schema";
 import type { Member } from "@/server/access/membership";
 import { serializeBusiness } from "@/server/businesses/serialize-business";
-import { isVisibleBooking } from "@/server/clients/client-figures";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
 import type { BookingClient, BookingDetail, BookingEvent } from "@/shared/schemas/booking";
 import type { Reminder } from "@/shared/schemas/reminder";
 import { actorName, actorStaffName } from "./actor-name";
-import { loadVisibleBooking, requireBookingAccess, type BookingAccess } from "./booking-access";
+import { isVisibleBooking, loadVisibleBooking, requireBookingAccess, type BookingAccess } from "./booking-access";
 
 /** A client does not learn who had the booking before them. */
 async function listEvents(db: Database, user: UserRow, { booking, member }: BookingAccess): Promise<BookingEvent[]> {

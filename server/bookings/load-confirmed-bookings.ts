@@ -1,8 +1,9 @@
 import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { bookings, type BookingRow } from "@/drizzle/schema";
-import { ConflictError, NotFoundError } from "@/server/http/errors";
+import { NotFoundError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BookingBatch } from "@/shared/schemas/reassignment";
+import { rejectStaleVersion, rejectUnconfirmedBooking } from "./booking-guards";
 
 /**
  * Returns the bookings of `batch`, earliest first. Each must be confirmed and have the given version.
@@ -23,12 +24,8 @@ export async function loadConfirmedBookings(
   for (const { id, version } of batch.bookings) {
     const row = rows.find((candidate) => candidate.id === id);
     if (!row) throw new NotFoundError("booking", id);
-    if (row.version !== version) {
-      throw new ConflictError("stale", `booking ${id} has version ${row.version}, received ${version}`);
-    }
-    if (row.status !== "confirmed") {
-      throw new ConflictError("invalid_status", `booking ${id} has status ${row.status}, expected confirmed`);
-    }
+    rejectStaleVersion(row, version);
+    rejectUnconfirmedBooking(row);
   }
   return rows;
 }

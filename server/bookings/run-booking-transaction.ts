@@ -2,19 +2,9 @@ import type { UserRow } from "@/drizzle/schema";
 import type { ServerContext } from "@/server/context";
 import { ConflictError } from "@/server/http/errors";
 import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
-import { isPastCancelCutoff } from "@/shared/scheduling/cancel-cutoff";
 import type { Booking } from "@/shared/schemas/booking";
 import { loadVisibleBooking, requireBookingAccess, type BookingAccess } from "./booking-access";
-
-/** Throws `cutoff_passed` if a client moves or cancels too late. The cutoff does not apply to the team. */
-export function enforceCancelCutoff({ booking, business, member }: BookingAccess, now: Date): void {
-  if (!member && isPastCancelCutoff(booking.startAt, business.cancelCutoffMin, now)) {
-    throw new ConflictError(
-      "cutoff_passed",
-      `booking ${booking.id} starts in less than ${business.cancelCutoffMin} min`,
-    );
-  }
-}
+import { rejectStaleVersion } from "./booking-guards";
 
 /**
  * Runs `changeBooking` under the business's lock, once `user` has access to the booking, `version` is current and the
@@ -33,9 +23,7 @@ export async function runBookingTransaction(
     async (transaction) => {
       const access = await requireBookingAccess(transaction.db, user, bookingId);
       const { booking } = access;
-      if (booking.version !== version) {
-        throw new ConflictError("stale", `booking ${bookingId} has version ${booking.version}, received ${version}`);
-      }
+      rejectStaleVersion(booking, version);
       if (booking.status === "cancelled")
         throw new ConflictError("invalid_status", `booking ${bookingId} is cancelled`);
 

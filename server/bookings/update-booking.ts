@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { bookings, clients, type BookingRow, type UserRow } from "@/drizzle/schema";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
@@ -9,11 +9,12 @@ import { listStaffMemberRows } from "@/server/staff/queries";
 import type { Booking } from "@/shared/schemas/booking";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
 import { rejectStaffOnlyFields, type BookingAccess } from "./booking-access";
+import { enforceCancelCutoff, rejectUnstartedBooking } from "./booking-guards";
 import { buildBookingTimes, getBookingLength } from "./booking-times";
 import { listCandidateStaffIds } from "./list-candidate-staff-ids";
 import { recordBookingChanges } from "./record-booking-changes";
 import { rejectBlockedClient, resolveChosenClientId } from "./resolve-client";
-import { enforceCancelCutoff, runBookingTransaction } from "./run-booking-transaction";
+import { runBookingTransaction } from "./run-booking-transaction";
 import { selectFreeStaffMember } from "./select-free-staff-member";
 import { updateBookingRow } from "./write-booking-row";
 
@@ -71,8 +72,8 @@ async function validateStatusChange(
     // Another booking can have taken the time while this one was completed or a no-show.
     const request = { staffIds: [booking.staffId], times: booking, member, excludeBookingId: booking.id };
     await selectFreeStaffMember(transaction, { ...request, allowOutsideHours: true });
-  } else if (transaction.now < booking.startAt) {
-    throw new ConflictError("invalid_status", `cannot set status ${status} before booking ${booking.id} starts`);
+  } else {
+    rejectUnstartedBooking(booking, transaction.now);
   }
 }
 
@@ -91,10 +92,7 @@ async function resolveClientChange(
 async function recountNoShows(db: Database, changedRows: BookingRow[]): Promise<void> {
   const clientIds = changedRows.flatMap(({ status, clientId }) => (status === "no_show" && clientId ? [clientId] : []));
   if (clientIds.length === 0) return;
-  const noShowCount = db.$count(
-    bookings,
-    sql`${eq(bookings.clientId, clients.id)} and ${eq(bookings.status, "no_show")}`,
-  );
+  const noShowCount = db.$count(bookings, and(eq(bookings.clientId, clients.id), eq(bookings.status, "no_show")));
   await db.update(clients).set({ noShowCount }).where(inArray(clients.id, clientIds));
 }
 

@@ -1,17 +1,13 @@
 import { and, eq, inArray, lte, sql, type SQL } from "drizzle-orm";
 import { bookings, clients } from "@/drizzle/schema";
 import type { Member } from "@/server/access/membership";
+import { isVisibleBooking } from "@/server/bookings/booking-access";
 import { isUpcomingBooking } from "@/server/bookings/queries";
 
 /** Who reads a client's figures, and when. */
 export interface ClientScope {
   member: Member;
   now: Date;
-}
-
-/** Matches the bookings that `member` may see: all for the owner, and their own for a staff member. */
-export function isVisibleBooking(member: Member): SQL | undefined {
-  return member.role === "owner" ? undefined : eq(bookings.staffId, member.staffId);
 }
 
 /** Includes confirmed bookings, because many businesses never mark a booking as completed. */

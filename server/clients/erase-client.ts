@@ -1,24 +1,11 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { bookings, clients, type UserRow } from "@/drizzle/schema";
+import { cancelMatchingBookings } from "@/server/bookings/cancel-matching-bookings";
 import { isUpcomingBooking, listBookings } from "@/server/bookings/queries";
-import { recordBookingChanges } from "@/server/bookings/record-booking-changes";
-import { updateBookingStatuses } from "@/server/bookings/write-booking-row";
 import type { ServerContext } from "@/server/context";
 import { ConflictError } from "@/server/http/errors";
-import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { EraseClientQuery } from "@/shared/schemas/client";
 import { requireOwnerAccess, runClientTransaction } from "./client-access";
-
-async function cancelBookings(
-  transaction: ScheduleTransaction,
-  condition: SQL | undefined,
-  actorId: string,
-): Promise<void> {
-  const rows = await transaction.db.select().from(bookings).where(condition).orderBy(bookings.startAt);
-  const changes = await updateBookingStatuses(transaction, rows, "cancelled");
-  // The client's address is erased before a job could send to it.
-  await recordBookingChanges(transaction, { type: "cancelled", changes, actorId, notifyClient: false });
-}
 
 /**
  * Deletes the client's record and the notes on their bookings. The bookings stay as walk-ins, so revenue is unchanged.
@@ -40,7 +27,8 @@ export function eraseClient(
       if (!cancelUpcomingBookings) {
         throw new ConflictError("has_future_bookings", `client ${clientId} has upcoming bookings`, upcomingBookings);
       }
-      await cancelBookings(transaction, isUpcoming, user.id);
+      // The client's address is erased before a job could send to it.
+      await cancelMatchingBookings(transaction, isUpcoming, { actorId: user.id, notifyClient: false });
     }
 
     // The new version makes an open edit form stale, so that it cannot save an erased note again.

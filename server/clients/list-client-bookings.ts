@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import { bookings, type UserRow } from "@/drizzle/schema";
+import { isVisibleBooking } from "@/server/bookings/booking-access";
 import { buildPeriodPage } from "@/server/bookings/build-period-page";
 import { namedBookingColumns } from "@/server/bookings/queries";
 import { loadBookingSchedules, serializeBooking } from "@/server/bookings/serialize-booking";
@@ -9,7 +10,6 @@ import type { Booking } from "@/shared/schemas/booking";
 import type { ClientBookingQuery } from "@/shared/schemas/client";
 import type { List } from "@/shared/schemas/common";
 import { requireClientAccess } from "./client-access";
-import { isVisibleBooking } from "./client-figures";
 
 export async function listClientBookings(
   { db, clock }: ServerContext,

@@ -1,13 +1,14 @@
-import { and, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, sql, type SQL } from "drizzle-orm";
 import { clients, type UserRow } from "@/drizzle/schema";
 import { requireMember } from "@/server/access/membership";
+import { isVisibleBooking } from "@/server/bookings/booking-access";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { PAGE_SIZE, toPage } from "@/server/http/lists";
-import type { Client, ClientCount, ClientListQuery } from "@/shared/schemas/client";
+import type { Client, ClientListQuery } from "@/shared/schemas/client";
 import type { List } from "@/shared/schemas/common";
 import { buildSearchCondition } from "./build-search-condition";
-import { isStartedVisit, isVisibleBooking, selectLastVisitAt, type ClientScope } from "./client-figures";
+import { isStartedVisit, selectLastVisitAt, type ClientScope } from "./client-figures";
 import { listVisibleClients, NAME_SORT_KEY } from "./list-visible-clients";
 
 const ROW_LIMIT = PAGE_SIZE + 1;
@@ -62,9 +63,4 @@ export async function listClients(
   const isMatch = buildSearchCondition(query, member.business.country);
   const listPage = sort === "name" ? listByName : listByLastVisit;
   return toPage(await listPage(db, { member, now: clock.getNow() }, { isMatch, cursor }));
-}
-
-export async function countClients({ db }: ServerContext, user: UserRow, businessId: string): Promise<ClientCount> {
-  await requireMember(db, user, businessId);
-  return { clientCount: await db.$count(clients, eq(clients.businessId, businessId)) };
 }

@@ -11,11 +11,12 @@ import {
   updateClientSchema,
 } from "@/shared/schemas/client";
 import { idParamsSchema } from "@/shared/schemas/common";
+import { countClients } from "./count-clients";
 import { createClient } from "./create-client";
 import { eraseClient } from "./erase-client";
 import { getClientProfile } from "./get-client-profile";
 import { listClientBookings } from "./list-client-bookings";
-import { countClients, listClients } from "./list-clients";
+import { listClients } from "./list-clients";
 import { listDuplicateClients } from "./list-duplicate-clients";
 import { mergeClients } from "./merge-clients";
 import { updateClient } from "./update-client";

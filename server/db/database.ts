@@ -12,7 +12,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 6000;
 const ERASURE_QUERY_TIMEOUT_MS = 120_000;
 
-/** PostgreSQL ends a transaction that is idle for this long, so a host that dies does not keep a business locked. */
+/** PostgreSQL ends a transaction that is idle for this long, so a host that crashes does not keep a business locked. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** Runs queries on a pool or inside a transaction. */
@@ -28,7 +28,7 @@ export interface DatabasePools {
   jobs: Pool;
 }
 
-function createPool(databaseUrl: string, logger: Logger, size: number, queryTimeoutMs?: number): Pool {
+export function createPool(databaseUrl: string, logger: Logger, size: number, queryTimeoutMs?: number): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: size,

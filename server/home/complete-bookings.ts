@@ -1,11 +1,11 @@
 import type { UserRow } from "@/drizzle/schema";
 import { requireMember } from "@/server/access/membership";
+import { isVisibleBooking } from "@/server/bookings/booking-access";
+import { rejectUnstartedBooking } from "@/server/bookings/booking-guards";
 import { loadConfirmedBookings } from "@/server/bookings/load-confirmed-bookings";
 import { recordBookingChanges } from "@/server/bookings/record-booking-changes";
 import { updateBookingStatuses } from "@/server/bookings/write-booking-row";
-import { isVisibleBooking } from "@/server/clients/client-figures";
 import type { ServerContext } from "@/server/context";
-import { ConflictError } from "@/server/http/errors";
 import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { BookingBatch } from "@/shared/schemas/reassignment";
 
@@ -22,10 +22,7 @@ export async function completeBookings(
     // `user` can have been removed from the team while waiting for the lock.
     const member = await requireMember(transaction.db, user, businessId);
     const rows = await loadConfirmedBookings(transaction, batch, isVisibleBooking(member));
-    const futureRow = rows.find(({ startAt }) => startAt > transaction.now);
-    if (futureRow) {
-      throw new ConflictError("invalid_status", `cannot set status completed before booking ${futureRow.id} starts`);
-    }
+    for (const row of rows) rejectUnstartedBooking(row, transaction.now);
     const changes = await updateBookingStatuses(transaction, rows, "completed");
     await recordBookingChanges(transaction, { type: "changed", changes, actorId: user.id });
   }

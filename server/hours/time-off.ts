@@ -27,7 +27,7 @@ function isUpcomingTimeOff(staffId: string, now: Date, timeZone: string): SQL | 
   return and(eq(timeOff.staffId, staffId), gt(timeOff.endAt, new Date(today.startMs)));
 }
 
-async function assertTimeOffLimit({ db, business, now }: ScheduleTransaction, staffId: string): Promise<void> {
+async function enforceTimeOffLimit({ db, business, now }: ScheduleTransaction, staffId: string): Promise<void> {
   const entryCount = await db.$count(timeOff, isUpcomingTimeOff(staffId, now, business.timeZone));
   if (entryCount > MAX_UPCOMING_TIME_OFF_COUNT) {
     throw new ValidationError({ startAt: `Plan at most ${MAX_UPCOMING_TIME_OFF_COUNT} periods of time off ahead` });
@@ -64,7 +64,7 @@ export async function createTimeOff(
     changeWorkingTime(transaction, { staffId, acknowledgedBookingIds }, async () => {
       const values = { ...toColumnValues(input), staffId };
       const row = getFirstRow(await transaction.db.insert(timeOff).values(values).returning());
-      await assertTimeOffLimit(transaction, staffId);
+      await enforceTimeOffLimit(transaction, staffId);
       return serializeTimeOff(row);
     }),
   );
@@ -86,7 +86,7 @@ export async function updateTimeOff(
         .where(eq(timeOff.id, timeOffId))
         .returning();
       if (!updatedRow) throw new NotFoundError("time off", timeOffId);
-      await assertTimeOffLimit(transaction, staffId);
+      await enforceTimeOffLimit(transaction, staffId);
       return serializeTimeOff(updatedRow);
     }),
   );

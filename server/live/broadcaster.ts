@@ -7,8 +7,8 @@ import { listStaleResources } from "./list-stale-resources";
 import { closeSocket, sendMessage } from "./socket";
 import { loadSubscriptions, type Subscription } from "./subscriptions";
 
-/** The changes that arrive during this pause form the next batch, which bounds the query rate under load. */
-const BATCH_PAUSE_MS = 50;
+/** The changes that arrive during this interval form the next batch, which bounds the query rate under load. */
+const BATCH_INTERVAL_MS = 50;
 
 export interface Broadcaster {
   /** Announces changes on `socket` until it closes. */
@@ -55,7 +55,7 @@ export function createBroadcaster({ db, logger }: ServerContext): Broadcaster {
   async function drainQueue(): Promise<void> {
     while (queuedChanges.length > 0) {
       await deliverChanges(queuedChanges.splice(0)).catch(handleDeliveryFailure);
-      await sleep(BATCH_PAUSE_MS);
+      await sleep(BATCH_INTERVAL_MS);
     }
     draining = undefined;
   }

@@ -48,7 +48,7 @@ export function createChangeListener({ pools, logger }: ServerContext, handlers:
     }
 
     currentClient = client;
-    // A connection that only listens never notices a network that drops its packets.
+    // A connection that only listens never detects a network that drops its packets.
     probeTimer = setInterval(() => client.query("select 1").catch(() => client.end()), PROBE_INTERVAL_MS);
     client.once("end", () => {
       clearInterval(probeTimer);

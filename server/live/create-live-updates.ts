@@ -8,7 +8,7 @@ import { LIVE_UPDATES_PATH } from "@/shared/schemas/live";
 import { acceptSocket } from "./accept-socket";
 import { createBroadcaster } from "./broadcaster";
 import { createChangeListener } from "./change-listener";
-import { getClientAddress } from "./get-client-address";
+import { getIpAddress } from "./get-ip-address";
 import { DEFAULT_SOCKET_LIMITS } from "./limits";
 
 const RATE_LIMITED_RESPONSE = `HTTP/1.1 429 Too Many Requests\r\nRetry-After: ${secondsInMinute}\r\nConnection: close\r\n\r\n`;
@@ -39,7 +39,7 @@ export function createLiveUpdates(
 
   httpServer.on("upgrade", (request, stream, head) => {
     stream.on("error", (error) => context.logger.debug({ error }, "upgrade connection failed"));
-    const ipAddress = getClientAddress(request, context.config.trustedProxyCount);
+    const ipAddress = getIpAddress(request, context.config.trustedProxyCount);
     rateLimiter.consume(getAddressKey(ipAddress)).then(
       () =>
         socketServer.handleUpgrade(request, stream, head, (socket) =>

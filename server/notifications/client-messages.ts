@@ -25,7 +25,7 @@ export interface ClientEmailOptions {
 
 type NextStep = Pick<EmailContent, "button" | "hint">;
 
-export function formatPrice({ priceMinor, currency }: Visit, { country }: BusinessRow): string | undefined {
+export function formatVisitPrice({ priceMinor, currency }: Visit, { country }: BusinessRow): string | undefined {
   return priceMinor > 0 ? formatLocalePrice(priceMinor, currency, `en-${country}`) : undefined;
 }
 
@@ -66,7 +66,7 @@ export function buildClientEmail(notice: Notice, options: ClientEmailOptions): E
   const { type, visits, business } = notice;
   const { label, heading, participle } = WORDING[type];
   const [noun, verb] = visits.length === 1 ? ["appointment", "has"] : ["appointments", "have"];
-  const price = getCommonValue(visits.map((visit) => formatPrice(visit, business)));
+  const price = getCommonValue(visits.map((visit) => formatVisitPrice(visit, business)));
   return {
     subject: `${label}: ${summarizeVisits(notice, ({ serviceName }) => serviceName)} · ${business.name}`,
     businessName: business.name,

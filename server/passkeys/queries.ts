@@ -1,14 +1,7 @@
 import { and, desc, eq } from "drizzle-orm";
-import { passkeys } from "@/drizzle/schema";
+import { passkeys, type PasskeyRow } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { NotFoundError } from "@/server/http/errors";
-import type { Passkey } from "@/shared/schemas/passkey";
-
-export type PasskeyRow = typeof passkeys.$inferSelect;
-
-export function serializePasskey({ id, name, createdAt, lastUsedAt }: PasskeyRow): Passkey {
-  return { id, name, createdAt: createdAt.toISOString(), lastUsedAt: lastUsedAt?.toISOString() ?? null };
-}
 
 export function listPasskeyRows(db: Database, userId: string): Promise<PasskeyRow[]> {
   return db.select().from(passkeys).where(eq(passkeys.userId, userId)).orderBy(desc(passkeys.createdAt), passkeys.name);

@@ -6,7 +6,7 @@ import {
 } from "@simplewebauthn/server";
 import { cose, decodeAttestationObject, isoBase64URL } from "@simplewebauthn/server/helpers";
 import { eq } from "drizzle-orm";
-import { passkeys, users, type UserRow } from "@/drizzle/schema";
+import { passkeys, users, type PasskeyRow, type UserRow } from "@/drizzle/schema";
 import type { ServerConfig, ServerContext } from "@/server/context";
 import { runTransaction } from "@/server/db/run-transaction";
 import { ValidationError } from "@/server/http/errors";
@@ -14,8 +14,9 @@ import { consumeHourlyLimit } from "@/server/http/rate-limits";
 import { MAX_PASSKEY_COUNT, type Passkey, type RegistrationResponse } from "@/shared/schemas/passkey";
 import { CHALLENGE_LIFETIME_MS, consumeChallenge, storeChallenge } from "./challenges";
 import { getProviderName } from "./get-provider-name";
-import { listPasskeyRows, serializePasskey, type PasskeyRow } from "./queries";
+import { listPasskeyRows } from "./queries";
 import { getRelyingPartyId, getUserHandle, listExpectedOrigins } from "./relying-party";
+import { serializePasskey } from "./serialize-passkey";
 
 const SUPPORTED_ALGORITHM_IDS = [cose.COSEALG.ES256, cose.COSEALG.RS256];
 

@@ -5,8 +5,9 @@ import { toList } from "@/server/http/lists";
 import { idParamsSchema } from "@/shared/schemas/common";
 import { authenticationResponseSchema, registrationResponseSchema } from "@/shared/schemas/passkey";
 import { buildAppleAppSiteAssociation, buildAssetLinks } from "./association-files";
-import { deletePasskey, listPasskeyRows, serializePasskey } from "./queries";
+import { deletePasskey, listPasskeyRows } from "./queries";
 import { createRegistrationOptions, registerPasskey } from "./register-passkey";
+import { serializePasskey } from "./serialize-passkey";
 import { createAuthenticationOptions, signInWithPasskey } from "./sign-in-with-passkey";
 
 /** Routes that need no session. */

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { sessions } from "@/drizzle/schema";
 import { createDatabase, type Database } from "@/server/db/database";
 import { listUnreadCounts } from "@/server/inbox/list-unread-counts";
+import { sumUnreadCounts } from "@/shared/schemas/inbox";
 import { buildAndroidNotification, buildIosNotification, type RelayNotification } from "./build-relay-notification";
 import { PushUnavailableError, type PushGateway } from "./push-gateway";
 import { listPushTokens, storePushToken } from "./push-tokens";
@@ -36,8 +37,7 @@ class PushRejectedError extends Error {
 }
 
 async function countUnreadItems(db: Database, userId: string): Promise<number> {
-  const counts = await listUnreadCounts(db, userId);
-  return counts.reduce((total, { unreadCount }) => total + unreadCount, 0);
+  return sumUnreadCounts(await listUnreadCounts(db, userId));
 }
 
 /** Returns the reason why `notification` was not delivered, or undefined if it was. */

@@ -53,7 +53,7 @@ function isSameReminder(first: PlannedReminder, second: PlannedReminder): boolea
 }
 
 /**
- * Returns the writes that bring the `storedRows` of a confirmed booking in line with `settings`.
+ * Returns the writes that make the `storedRows` of a confirmed booking match `settings`.
  * A row that is still expected stays, so a reminder that is due at this moment is neither lost nor sent twice.
  */
 export function planReminders(

@@ -3,7 +3,7 @@ import type { EmailContent } from "@/server/mail/email-content";
 import { buildVisitCard, describeService } from "@/server/notifications/build-visit-card";
 import {
   buildChangeStep,
-  formatPrice,
+  formatVisitPrice,
   listContactDetails,
   type ClientEmailOptions,
 } from "@/server/notifications/client-messages";
@@ -55,7 +55,7 @@ export function buildReminderEmail(visit: Visit, business: BusinessRow, options:
     details: [
       { label: "Service", value: visit.serviceName },
       { label: "With", value: isErasedName(visit.staffName) ? null : visit.staffName },
-      { label: "Price", value: formatPrice(visit, business) },
+      { label: "Price", value: formatVisitPrice(visit, business) },
       ...listContactDetails(business),
     ],
     ...buildChangeStep(visit, business, options),

@@ -1,9 +1,10 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import { businesses, savedBusinesses, type UserRow } from "@/drizzle/schema";
 import { serializeBusiness } from "@/server/businesses/serialize-business";
 import { linkMatchingClient } from "@/server/clients/link-matching-client";
 import { findUserClient } from "@/server/clients/queries";
 import type { ServerContext } from "@/server/context";
+import { buildPlaceholders } from "@/server/db/build-placeholders";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { Business } from "@/shared/schemas/business";
@@ -11,17 +12,13 @@ import type { Business } from "@/shared/schemas/business";
 const getInsertQuery = definePreparedQuery((db) =>
   db
     .insert(savedBusinesses)
-    .values({
-      userId: sql.placeholder("userId"),
-      businessId: sql.placeholder("businessId"),
-      createdAt: sql.placeholder("now"),
-    })
+    .values(buildPlaceholders("userId", "businessId", "createdAt"))
     .onConflictDoNothing()
     .prepare("insert_saved_business"),
 );
 
 export async function insertSavedBusiness({ db, business, now }: ScheduleTransaction, user: UserRow): Promise<void> {
-  await getInsertQuery(db).execute({ userId: user.id, businessId: business.id, now });
+  await getInsertQuery(db).execute({ userId: user.id, businessId: business.id, createdAt: now });
 }
 
 export async function listSavedBusinesses({ db, config }: ServerContext, user: UserRow): Promise<Business[]> {

@@ -1,10 +1,9 @@
-import { and, eq, gte } from "drizzle-orm";
+import { and, gte } from "drizzle-orm";
 import { bookings, type UserRow } from "@/drizzle/schema";
-import { recordBookingChanges } from "@/server/bookings/record-booking-changes";
+import { rejectUnconfirmedBooking } from "@/server/bookings/booking-guards";
+import { cancelMatchingBookings } from "@/server/bookings/cancel-matching-bookings";
 import { runBookingTransaction } from "@/server/bookings/run-booking-transaction";
-import { updateBookingStatuses } from "@/server/bookings/write-booking-row";
 import type { ServerContext } from "@/server/context";
-import { ConflictError } from "@/server/http/errors";
 import type { Booking } from "@/shared/schemas/booking";
 import type { CancelBookingInput } from "@/shared/schemas/booking-input";
 import { isVisibleInSeries, requireTeamAccess } from "./series-access";
@@ -19,25 +18,9 @@ export function cancelFollowingBookings(
   return runBookingTransaction(context, user, { bookingId, version }, async (transaction, access) => {
     const { booking } = access;
     const member = requireTeamAccess(access);
-    if (booking.status !== "confirmed") {
-      throw new ConflictError(
-        "invalid_status",
-        `booking ${bookingId} has status ${booking.status}, expected confirmed`,
-      );
-    }
+    rejectUnconfirmedBooking(booking);
 
-    const rows = await transaction.db
-      .select()
-      .from(bookings)
-      .where(
-        and(
-          isVisibleInSeries(booking, member),
-          eq(bookings.status, "confirmed"),
-          gte(bookings.startAt, booking.startAt),
-        ),
-      )
-      .orderBy(bookings.startAt);
-    const changes = await updateBookingStatuses(transaction, rows, "cancelled");
-    await recordBookingChanges(transaction, { type: "cancelled", changes, actorId: user.id, notifyClient });
+    const isFollowing = and(isVisibleInSeries(booking, member), gte(bookings.startAt, booking.startAt));
+    await cancelMatchingBookings(transaction, isFollowing, { actorId: user.id, notifyClient });
   });
 }

@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from "drizzle-orm";
 import { bookings } from "@/drizzle/schema";
 import type { Member } from "@/server/access/membership";
-import type { BookingAccess } from "@/server/bookings/booking-access";
+import { isVisibleBooking, type BookingAccess } from "@/server/bookings/booking-access";
 import { ForbiddenError } from "@/server/http/errors";
 import type { Booking } from "@/shared/schemas/booking";
 
@@ -15,6 +15,6 @@ export function requireTeamAccess({ booking, member }: BookingAccess): Member {
 export function isVisibleInSeries(booking: Pick<Booking, "id" | "seriesId">, member: Member): SQL | undefined {
   return and(
     booking.seriesId ? eq(bookings.seriesId, booking.seriesId) : eq(bookings.id, booking.id),
-    member.role === "owner" ? undefined : eq(bookings.staffId, member.staffId),
+    isVisibleBooking(member),
   );
 }

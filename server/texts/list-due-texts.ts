@@ -1,6 +1,7 @@
 import { and, eq, gt, isNotNull, lte, sql } from "drizzle-orm";
 import { bookings, clients, reminders, staffMembers, type UserRow } from "@/drizzle/schema";
 import { requireMember } from "@/server/access/membership";
+import { isVisibleBooking } from "@/server/bookings/booking-access";
 import type { ServerContext } from "@/server/context";
 import { MAX_DUE_TEXT_COUNT, type DueText } from "@/shared/schemas/due-text";
 
@@ -35,7 +36,7 @@ export async function listDueTexts(
         eq(bookings.status, "confirmed"),
         gt(bookings.startAt, now),
         isNotNull(clients.phone),
-        member.role === "owner" ? undefined : eq(bookings.staffId, member.staffId),
+        isVisibleBooking(member),
       ),
     )
     .orderBy(bookings.startAt, bookings.id)

@@ -6,7 +6,7 @@ import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import { publishChange } from "@/server/live/changes";
 
 /**
- * Records that a staff member sent an `sms` reminder from their phone. The text has left by then, so this succeeds
+ * Records that a staff member sent an `sms` reminder from their phone. The text is already sent, so this succeeds
  * even if the booking has started or was cancelled while the composer was open.
  */
 export async function markTextSent({ db }: ServerContext, user: UserRow, reminderId: string): Promise<void> {

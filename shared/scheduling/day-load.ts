@@ -1,6 +1,5 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
-import { mergeIntervals, parseInterval, subtractIntervals, type Interval } from "./interval";
+import { mergeIntervals, parseInterval, subtractIntervals, sumMinutes } from "./interval";
 import { parseOccupiedInterval } from "./parse-occupied-interval";
 
 /** How busy one staff member is on one date. */
@@ -10,11 +9,6 @@ export interface DayLoad {
   bookedMin: number;
   /** The shifts without planned breaks and time off. Auto-breaks depend on the bookings, so they do not reduce it. */
   workingMin: number;
-}
-
-export function sumMinutes(intervals: Interval[]): number {
-  const totalMs = intervals.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0);
-  return Math.round(totalMs / millisecondsInMinute);
 }
 
 export function getDayLoad({ shifts, breaks, timeOff, bookings }: CalendarColumn): DayLoad {

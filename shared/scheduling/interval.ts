@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 /** A half-open range of time in epoch milliseconds: `startMs` is included, `endMs` is not. */
 export interface Interval {
   startMs: number;
@@ -43,6 +45,11 @@ export function subtractIntervals(intervals: readonly Interval[], exclusions: re
     if (startMs < interval.endMs) remainder.push({ startMs, endMs: interval.endMs });
   }
   return remainder;
+}
+
+export function sumMinutes(intervals: Interval[]): number {
+  const totalMs = intervals.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0);
+  return Math.round(totalMs / millisecondsInMinute);
 }
 
 /** Converts a range of ISO 8601 instants, as the API sends it. */

@@ -45,7 +45,7 @@ export const createBookingSchema = staffBookingOptionsSchema.extend({
 
 export const idempotencyHeadersSchema = z.object({ "idempotency-key": buildLineSchema(200).min(1).optional() });
 
-const versionSchema = z.int32().min(0);
+export const versionSchema = z.int32().min(0);
 
 export const updateBookingSchema = staffBookingOptionsSchema.extend({
   version: versionSchema,

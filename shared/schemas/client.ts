@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { appointmentQuerySchema } from "./booking";
 import { newClientSchema } from "./booking-input";
 import { buildLineSchema, idSchema, instantSchema, nameSchema, noteSchema } from "./common";
 
@@ -47,10 +48,7 @@ export const duplicateClientQuerySchema = z.object({
   email: searchTextSchema,
 });
 
-export const clientBookingQuerySchema = z.object({
-  period: z.enum(["upcoming", "past"]).default("upcoming"),
-  cursor: idSchema.optional(),
-});
+export const clientBookingQuerySchema = appointmentQuerySchema.omit({ businessId: true });
 
 export const createClientSchema = newClientSchema.extend({ note: noteSchema.optional() });
 export const updateClientSchema = createClientSchema.extend({ blocked: z.boolean() }).partial();

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { bookingSchema } from "./booking";
 import { idSchema } from "./common";
 
-/** The list holds the earliest bookings. Later ones move up as texts are sent. */
+/** The list holds the earliest bookings. Later ones are listed as texts are sent. */
 export const MAX_DUE_TEXT_COUNT = 200;
 
 /** An `sms` reminder that is due and waits for a staff member to send it. */

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { sumField } from "@/shared/sum-field";
 import { bookingEventSchema } from "./booking";
 import { idSchema, instantSchema } from "./common";
 
@@ -49,5 +50,5 @@ export type MarkInboxReadInput = z.infer<typeof markInboxReadSchema>;
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 
 export function sumUnreadCounts(counts: UnreadCount[]): number {
-  return counts.reduce((total, { unreadCount }) => total + unreadCount, 0);
+  return sumField(counts, "unreadCount");
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { bookingSchema } from "./booking";
+import { versionSchema } from "./booking-input";
 import { idSchema } from "./common";
 import { staffSelectionSchema } from "./staff";
 
@@ -19,7 +20,7 @@ export const reassignableBookingListSchema = z.object({
 
 export const bookingBatchSchema = z.object({
   bookings: z
-    .array(z.object({ id: idSchema, version: z.int32().min(0) }))
+    .array(z.object({ id: idSchema, version: versionSchema }))
     .min(1)
     .max(MAX_BOOKING_BATCH_SIZE),
 });
