@@ -4,7 +4,7 @@ export interface Random {
   pickItem<Item>(items: readonly Item[]): Item;
 }
 
-/** A Park–Miller generator: the same positive `seed` gives the same data on every machine. */
+/** A Park–Miller generator: the same positive `seed` gives the same data in every run. */
 export function createRandom(seed: number): Random {
   const modulus = 2 ** 31 - 1;
   let state = seed;

@@ -4,7 +4,7 @@ import { createDatabaseIfMissing, loadDatabaseUrl } from "./database";
 import { DEMO_LOGINS } from "./demo/demo-logins";
 import { findFreePort } from "./find-free-port";
 
-/** Returns the address at which a phone on the same network reaches this machine. */
+/** Returns the address at which a phone on the same network reaches the development server. */
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find((entry) => entry?.family === "IPv4" && !entry.internal)?.address ?? "localhost";

@@ -17,7 +17,7 @@ export interface CreatedDemoBusiness {
   services: Service[];
 }
 
-/** The machine's zone, so that the demo's working day matches the clock beside the preview. */
+/** The system time zone, so that the demo's working day matches the clock beside the preview. */
 const COMMON_DETAILS = {
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   country: "US",

@@ -27,12 +27,12 @@ function pickStatus(endAt: Date, now: Date): BookingStatus {
   return random.getFraction() < 0.94 ? "completed" : random.pickItem(["no_show", "cancelled"] as const);
 }
 
-/** The chance that a booking starts at a free step. It falls for dates that are further ahead. */
-function getBookingChance(daysAhead: number): number {
+/** The probability that a booking starts at a free step. It falls for dates that are further ahead. */
+function getBookingProbability(daysAhead: number): number {
   return daysAhead <= 0 ? 0.55 : 0.3 / (1 + daysAhead / 2);
 }
 
-/** Inserts clients, eight weeks of history and three weeks of future bookings directly, so nobody is notified. */
+/** Inserts eight weeks of history and three weeks of future bookings directly, so nobody is notified. */
 export async function insertDemoBookings(
   { db, clock }: ServerContext,
   business: Business,
@@ -60,11 +60,11 @@ export async function insertDemoBookings(
     const shifts = listDates(dateRange).flatMap((date) => getWorkDay(schedule, date).shifts);
     const rows: (typeof bookings.$inferInsert)[] = [];
     for (const shift of shifts) {
-      const chance = getBookingChance(countDaysBetween(today, toLocalDate(shift.startMs, timeZone)));
+      const probability = getBookingProbability(countDaysBetween(today, toLocalDate(shift.startMs, timeZone)));
       for (let startMs = shift.startMs; startMs < shift.endMs; startMs += business.slotStepMin * millisecondsInMinute) {
         const service = random.pickItem(offeredServices);
         const times = buildBookingTimes(new Date(startMs), service);
-        if (random.getFraction() > chance || findBookingConflict(schedule, toOccupiedInterval(times))) continue;
+        if (random.getFraction() > probability || findBookingConflict(schedule, toOccupiedInterval(times))) continue;
 
         schedule.bookings.push({ ...toOccupiedInterval(times), status: "confirmed" });
         const createdAt = subDays(min([times.startAt, now]), random.pickItem([2, 4, 9]));

@@ -23,7 +23,7 @@ interface DemoBooking extends Partial<CreateBookingInput> {
   hoursAgo: number;
 }
 
-function rewindClock(context: ServerContext, hourCount: number): ServerContext {
+function buildEarlierContext(context: ServerContext, hourCount: number): ServerContext {
   return { ...context, clock: { getNow: () => subHours(context.clock.getNow(), hourCount) } };
 }
 
@@ -34,7 +34,7 @@ async function bookFreeSlot(
   demoBooking: DemoBooking,
 ): Promise<Booking> {
   const { user, serviceIndex = 0, daysAhead, hoursAgo, ...fields } = demoBooking;
-  const earlierContext = rewindClock(context, hoursAgo);
+  const earlierContext = buildEarlierContext(context, hoursAgo);
   const date = addDaysToDate(toLocalDate(context.clock.getNow().getTime(), business.timeZone), daysAhead);
   const selection = { serviceId: services[serviceIndex]?.id ?? "", staffId: "any" };
   const { days } = await getAvailability(earlierContext, user, { ...selection, date, dayCount: 7 });
@@ -52,7 +52,10 @@ async function createRecentActivity(
   const theo = await insertDemoUser(context, { name: "Theo Marsh", email: "theo@example.com" });
 
   const lastVisit = await bookFreeSlot(context, salon, { user: mia, daysAhead: -42, hoursAgo: 45 * 24 });
-  await updateBooking(rewindClock(context, 40 * 24), salon.owner, lastVisit.id, { version: 1, status: "completed" });
+  await updateBooking(buildEarlierContext(context, 40 * 24), salon.owner, lastVisit.id, {
+    version: 1,
+    status: "completed",
+  });
   await bookFreeSlot(context, clinic, { user: mia, daysAhead: 18, hoursAgo: 72 });
 
   const phoneClient = { name: "Walter Brandt", phone: "971 555 0177" };
@@ -66,8 +69,8 @@ async function createRecentActivity(
   });
   const cancelled = await bookFreeSlot(context, salon, { user: theo, serviceIndex: 2, daysAhead: 3, hoursAgo: 30 });
   const moved = await bookFreeSlot(context, salon, { user: theo, serviceIndex: 3, daysAhead: 5, hoursAgo: 29 });
-  await cancelBooking(rewindClock(context, 24), theo, cancelled.id, { version: 1 });
-  await updateBooking(rewindClock(context, 2), theo, moved.id, { version: 1, startAt: cancelled.startAt });
+  await cancelBooking(buildEarlierContext(context, 24), theo, cancelled.id, { version: 1 });
+  await updateBooking(buildEarlierContext(context, 2), theo, moved.id, { version: 1, startAt: cancelled.startAt });
   await bookFreeSlot(context, salon, {
     user: mia,
     daysAhead: 1,

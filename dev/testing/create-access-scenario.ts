@@ -1,6 +1,4 @@
-import { eq } from "drizzle-orm";
 import type { Agent } from "supertest";
-import { staffMembers } from "@/drizzle/schema";
 import type { Booking } from "@/shared/schemas/booking";
 import {
   buildAnonymousApi,
@@ -11,6 +9,7 @@ import {
   type TestSalon,
   type TestStaffMember,
 } from "./fixtures";
+import { removeStaffMember } from "./staff-fixtures";
 import type { TestServer } from "./start-test-server";
 
 export type Caller =
@@ -53,10 +52,7 @@ export async function createAccessScenario(server: TestServer, caller: Caller): 
     "the assigned staff member": async () => assignedStaffMember,
     "a removed staff member": async () => {
       const employee = await createEmployee(salon, { name: "Dev Patel" });
-      await server.context.db
-        .update(staffMembers)
-        .set({ removedAt: new Date() })
-        .where(eq(staffMembers.id, employee.staffId));
+      await removeStaffMember(salon, employee.staffId);
       return employee;
     },
     "the owner": async () => salon.owner,

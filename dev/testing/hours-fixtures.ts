@@ -37,9 +37,9 @@ export function createClosedPeriod(
   return readBody(owner.api.post(`/businesses/${business.id}/closed-dates`).send({ firstDate, lastDate, reason }));
 }
 
-/** Returns the Berlin start times at which anyone offers the salon's service on `date`. */
-export async function listSlotTimes({ owner, service }: TestSalon, date: string): Promise<string[]> {
-  const query = { serviceId: service.id, staffId: "any", date };
+/** Returns the Berlin start times at which `staffId` offers the salon's service on `date`. */
+export async function listSlotTimes({ owner, service }: TestSalon, date: string, staffId = "any"): Promise<string[]> {
+  const query = { serviceId: service.id, staffId, date };
   const { days } = await readBody<Availability>(owner.api.get("/availability").query(query));
   return formatSlotTimes(days.flatMap(({ slots }) => slots));
 }

@@ -4,7 +4,7 @@ import { TEST_NOW } from "./test-time";
 
 export interface TestServer extends DevServer {
   databaseUrl: string;
-  /** Moves the server's clock, which otherwise stands still, to an ISO 8601 instant. */
+  /** Sets the server's clock, which does not advance by itself, to an ISO 8601 instant. */
   setNow(instant: string): void;
 }
 

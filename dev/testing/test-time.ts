@@ -2,7 +2,7 @@ import { toInstantMs, toLocalTime } from "@/shared/scheduling/time-zone";
 
 export const TEST_TIME_ZONE = "Europe/Berlin";
 
-/** Monday, 8 March 2027, 10:20 in Berlin. The clock of every test server stands at this instant. */
+/** Monday, 8 March 2027, 10:20 in Berlin. The clock of every test server is fixed at this instant. */
 export const TEST_NOW = "2027-03-08T09:20:00.000Z";
 
 /** Converts a Berlin wall-clock time such as `2027-03-09 09:00` to an ISO 8601 instant. */

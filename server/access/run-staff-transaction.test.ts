@@ -1,17 +1,12 @@
 import { eq, sql } from "drizzle-orm";
 import { expect, it } from "vitest";
 import { createEmployee, createSalon } from "@/dev/testing/fixtures";
-import { waitUntil } from "@/dev/testing/jobs";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { waitForBlockedQueries } from "@/dev/testing/wait-for-blocked-queries";
 import { staffMembers } from "@/drizzle/schema";
 import { runTransaction } from "@/server/db/run-transaction";
 
 const server = await setUpTestServer();
-
-async function hasBlockedQuery(): Promise<boolean> {
-  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
-  return (await server.context.db.$count(sql`pg_stat_activity`, isBlocked)) > 0;
-}
 
 it("refuses a staff member who is removed while their request waits for the business lock", async () => {
   const salon = await createSalon(server);
@@ -22,7 +17,7 @@ it("refuses a staff member who is removed while their request waits for the busi
     await db.execute(sql`select from businesses where id = ${salon.business.id} for no key update`);
     await db.update(staffMembers).set({ removedAt: new Date() }).where(eq(staffMembers.id, staffId));
     const status = request.then((response) => response.status);
-    await waitUntil(hasBlockedQuery);
+    await waitForBlockedQueries(server.context.pools.general, 1);
     return { pendingStatus: status };
   });
 

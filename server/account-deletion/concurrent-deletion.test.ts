@@ -2,20 +2,12 @@ import { sql, type SQL } from "drizzle-orm";
 import type { Test } from "supertest";
 import { expect, it } from "vitest";
 import { buildBookingInput, createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
-import { waitUntil } from "@/dev/testing/jobs";
 import { searchDatabase } from "@/dev/testing/search-database";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { waitForBlockedQueries } from "@/dev/testing/wait-for-blocked-queries";
 import { runTransaction } from "@/server/db/run-transaction";
 
 const server = await setUpTestServer();
-
-function waitForBlockedQueries(expectedCount: number): Promise<void> {
-  return waitUntil(async () => {
-    const { rows } = await server.context.db.execute(sql`
-      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
-    return rows.length >= expectedCount;
-  });
-}
 
 /** Holds the lock of `lockQuery` until each request, sent in order, waits for a lock. Returns their statuses. */
 async function sendWhileLocked(lockQuery: SQL, requests: Test[]): Promise<number[]> {
@@ -24,7 +16,7 @@ async function sendWhileLocked(lockQuery: SQL, requests: Test[]): Promise<number
     await db.execute(lockQuery);
     for (const request of requests) {
       statuses.push(request.then(({ status }) => status));
-      await waitForBlockedQueries(statuses.length);
+      await waitForBlockedQueries(server.context.pools.general, statuses.length);
     }
   });
   return Promise.all(statuses);

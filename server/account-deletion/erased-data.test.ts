@@ -17,7 +17,7 @@ import { endSmtpOutage, runMinuteCron, waitForJobs } from "@/dev/testing/jobs";
 import { joinSalon } from "@/dev/testing/join-salon";
 import { searchDatabase } from "@/dev/testing/search-database";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import { createStaffMember } from "@/dev/testing/staff-fixtures";
+import { createStaffMember, removeStaffMember } from "@/dev/testing/staff-fixtures";
 
 const server = await setUpTestServer();
 
@@ -73,7 +73,7 @@ it("leaves a staff member's name, email and phone in no table", async () => {
   await createTimeOff({ ...user, staffId }, "2027-03-10 09:00", "2027-03-10 12:00", "Vellacott family wedding");
   const formerSalon = await createSalon(server);
   const formerStaffId = await joinSalon(formerSalon, user);
-  await readBody(formerSalon.owner.api.delete(`/staff/${formerStaffId}`));
+  await removeStaffMember(formerSalon, formerStaffId);
   await createStaffMember(await createSalon(server), contact);
   const declinedInvite = await createStaffMember(await createSalon(server), contact);
   await readBody(user.api.post(`/staff/${declinedInvite.id}/decline`));

@@ -44,7 +44,7 @@ it("reveals nothing about a business whose invite is pending", async () => {
   expect(await getPreview(user)).toEqual({ closures: [], employments: [], appointments: [] });
 });
 
-it("counts clients by how they can be told", async () => {
+it("counts clients by how they can be notified", async () => {
   const salon = await createSalon(server);
   await createClientBooking(salon, await createUser(server), "2027-03-09 09:00");
   await createStaffBooking(salon, "2027-03-09 10:00", { client: { name: "Iris Lund", email: buildEmail() } });

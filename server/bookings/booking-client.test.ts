@@ -12,7 +12,7 @@ describe("a booking that the team gives to another client", () => {
   async function changeClient(changes = {}) {
     const salon = await createSalon(server);
     const [previousClient, newClient] = [await createUser(server), await createUser(server, { name: "Tom Reyes" })];
-    const booking = await createClientBooking(salon, previousClient, "2027-03-09 09:00", { note: "I am pregnant" });
+    const booking = await createClientBooking(salon, previousClient, "2027-03-09 09:00", { note: "Allergic to dye" });
     const { clientId } = await createClientBooking(salon, newClient, "2027-03-12 09:00");
     await updateBooking(salon.owner, booking, { clientId, ...changes });
     return { previousClient, newClient, path: `/bookings/${booking.id}` };

@@ -1,7 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { buildInstantRange } from "@/dev/testing/build-calendar";
+import { cancelBooking } from "@/dev/testing/change-booking";
 import { createAccessScenario } from "@/dev/testing/create-access-scenario";
 import { createEmployee, createSalon, createStaffBooking, readBody, setDailyHours } from "@/dev/testing/fixtures";
+import { createClosedPeriod } from "@/dev/testing/hours-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import type { Calendar } from "@/shared/schemas/calendar";
@@ -74,8 +76,7 @@ describe("GET /businesses/:id/calendar", () => {
 
   it("omits a cancelled booking", async () => {
     const salon = await createSalon(server);
-    const { id, version } = await createStaffBooking(salon, "2027-03-09 09:00");
-    await readBody(salon.owner.api.post(`/bookings/${id}/cancel`).send({ version }));
+    await cancelBooking(salon.owner, await createStaffBooking(salon, "2027-03-09 09:00"));
 
     expect(await listColumns(salon)).toMatchObject([{ bookings: [] }]);
   });
@@ -90,8 +91,7 @@ describe("GET /businesses/:id/calendar", () => {
 
   it("returns no shifts on a closed date", async () => {
     const salon = await createSalon(server);
-    const closedPeriod = { firstDate: "2027-03-09", lastDate: "2027-03-09" };
-    await readBody(salon.owner.api.post(`/businesses/${salon.business.id}/closed-dates`).send(closedPeriod));
+    await createClosedPeriod(salon, "2027-03-09", "2027-03-09");
 
     expect(await listColumns(salon)).toMatchObject([{ isClosed: true, shifts: [] }]);
   });

@@ -1,30 +1,21 @@
 import { expect, it } from "vitest";
 import { createClient, createPastVisit, listPendingReminderChannels } from "@/dev/testing/client-fixtures";
 import { createClientBooking, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
+import { searchDatabase } from "@/dev/testing/search-database";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 
 const server = await setUpTestServer();
-
-async function listTablesContaining(text: string): Promise<string[]> {
-  const { rows } = await server.context.pools.general.query(
-    `select tablename from pg_tables
-     where schemaname in ('public', 'graphile_worker')
-       and query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text ilike $1`,
-    [`%${text}%`],
-  );
-  return rows.map(({ tablename }) => tablename).sort();
-}
 
 it("leaves the client's name, email address and notes in no table", async () => {
   const salon = await createSalon(server);
   const { id } = await createClient(salon, { name: "Ottoline", email: "ottoline@example.com", note: "Ottoline: tea" });
   await createPastVisit(salon, "2027-03-01 10:00", { clientId: id, note: "From Ottoline" });
   await createStaffBooking(salon, "2027-03-10 10:00", { clientId: id, staffNote: "Ottoline pays cash" });
-  expect(await listTablesContaining("ottoline")).toEqual(["bookings", "clients"]);
+  expect(await searchDatabase(server, ["ottoline"])).toEqual(["public.bookings", "public.clients"]);
 
   await salon.owner.api.delete(`/clients/${id}?cancelUpcomingBookings=true`);
 
-  expect(await listTablesContaining("ottoline")).toEqual([]);
+  expect(await searchDatabase(server, ["ottoline"])).toEqual([]);
 });
 
 it("keeps a completed booking and its price, without a client", async () => {

@@ -1,13 +1,12 @@
-import { Pool } from "pg";
+import { pino } from "pino";
 import { expect, it, onTestFinished } from "vitest";
 import { createTemporaryDatabase } from "@/dev/database";
+import { createPool } from "./database";
 import { runTransaction } from "./run-transaction";
 
-async function createPool() {
+async function createTemporaryPool() {
   const database = await createTemporaryDatabase();
-  const pool = new Pool({ connectionString: database.url });
-  // `end` resolves before the connections have closed, so dropping the database can still terminate one.
-  pool.on("error", () => expect(pool.ending).toBe(true));
+  const pool = createPool(database.url, pino({ level: "error" }), 1);
   onTestFinished(async () => {
     await pool.end();
     await database.drop();
@@ -16,7 +15,7 @@ async function createPool() {
 }
 
 it("closes the connection after a query timeout", async () => {
-  const pool = await createPool();
+  const pool = await createTemporaryPool();
 
   const result = runTransaction(pool, (db) => db.$client.query({ text: "select pg_sleep(60)", query_timeout: 10 }));
 
@@ -25,7 +24,7 @@ it("closes the connection after a query timeout", async () => {
 });
 
 it("reuses the connection after any other failed query", async () => {
-  const pool = await createPool();
+  const pool = await createTemporaryPool();
 
   const result = runTransaction(pool, (db) => db.$client.query("select 1 / 0"));
 

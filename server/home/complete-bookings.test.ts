@@ -48,7 +48,7 @@ it("completes a booking that is listed twice once", async () => {
   expect((await getBooking(salon, booking)).version).toBe(2);
 });
 
-it("rejects a booking that has not started", async () => {
+it("refuses a booking that has not started", async () => {
   const salon = await createSalon(server);
 
   const response = await completeBookings(salon, [await createStaffBooking(salon, "2027-03-08 11:00")]);
@@ -56,20 +56,20 @@ it("rejects a booking that has not started", async () => {
   expect(response.body.error.code).toBe("invalid_status");
 });
 
-it("rejects a cancelled booking", async () => {
+it("refuses a cancelled booking", async () => {
   const salon = await createSalon(server);
   const booking = await cancelBooking(salon.owner, await createStaffBooking(salon, "2027-03-01 09:00"));
 
   expect((await completeBookings(salon, [booking])).body.error.code).toBe("invalid_status");
 });
 
-it("rejects a booking of another business", async () => {
+it("refuses a booking of another business", async () => {
   const otherBooking = await createStaffBooking(await createSalon(server), "2027-03-01 09:00");
 
   expect((await completeBookings(await createSalon(server), [otherBooking])).status).toBe(404);
 });
 
-it.each([0, 201])("rejects a batch of %i bookings", async (length) => {
+it.each([0, 201])("refuses a batch of %i bookings", async (length) => {
   const salon = await createSalon(server);
   const booking = await createStaffBooking(salon, "2027-03-01 09:00");
 

@@ -1,5 +1,5 @@
-import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
+import { deleteAccount } from "@/dev/testing/deletion-fixtures";
 import {
   createBusiness,
   createEmployee,
@@ -13,7 +13,6 @@ import {
 } from "@/dev/testing/fixtures";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import { staffMembers } from "@/drizzle/schema";
 import type { Booking } from "@/shared/schemas/booking";
 import type { AttentionList, AttentionReason, HomeSummary } from "@/shared/schemas/home";
 
@@ -23,7 +22,7 @@ function getSummary({ business, owner }: TestBusiness, user: TestUser = owner): 
   return readBody(user.api.get(`/businesses/${business.id}/home`));
 }
 
-function getList({ business, owner }: TestBusiness, reason: AttentionReason, user: TestUser = owner) {
+function getAttentionList({ business, owner }: TestBusiness, reason: AttentionReason, user: TestUser = owner) {
   return readBody<AttentionList>(user.api.get(`/businesses/${business.id}/attention`).query({ reason }));
 }
 
@@ -48,7 +47,7 @@ describe("unmarked bookings", () => {
     await createMarkedBooking(salon, "2027-03-02 09:00", "completed");
 
     expect((await getSummary(salon)).unmarkedCount).toBe(2);
-    expect(await getList(salon, "unmarked")).toEqual({ items: [justEnded, lastWeek], hasMore: false });
+    expect(await getAttentionList(salon, "unmarked")).toEqual({ items: [justEnded, lastWeek], hasMore: false });
   });
 
   it("are counted up to 100", async () => {
@@ -63,7 +62,7 @@ describe("unmarked bookings", () => {
     const latest = await createStaffBooking(salon, "2027-03-08 09:00");
     await copyToEarlierDays(latest, 220);
 
-    const { items, hasMore } = await getList(salon, "unmarked");
+    const { items, hasMore } = await getAttentionList(salon, "unmarked");
 
     expect({ first: items[0], length: items.length, hasMore }).toEqual({ first: latest, length: 200, hasMore: true });
   });
@@ -80,7 +79,7 @@ describe("bookings outside hours", () => {
     await createStaffBooking(salon, "2027-03-09 09:00");
 
     expect((await getSummary(salon)).outsideHoursCount).toBe(2);
-    expect((await getList(salon, "outside_hours")).items).toEqual([tonight, lastDate]);
+    expect((await getAttentionList(salon, "outside_hours")).items).toEqual([tonight, lastDate]);
   });
 
   it("are no longer counted once the hours cover them", async () => {
@@ -95,11 +94,12 @@ describe("bookings outside hours", () => {
 
 it("counts the upcoming bookings of a staff member who deleted their account", async () => {
   const salon = await createSalon(server);
-  const { staffId } = await createEmployee(salon);
+  const employee = await createEmployee(salon);
+  const { staffId } = employee;
   await createStaffBooking(salon, "2027-03-01 09:00", { staffId });
   await createStaffBooking(salon, "2027-03-09 09:00", { staffId });
 
-  await server.context.db.update(staffMembers).set({ userId: null }).where(eq(staffMembers.id, staffId));
+  await deleteAccount(employee);
 
   expect((await getSummary(salon)).deletedAccounts).toEqual([{ staffId, bookingCount: 1 }]);
 });
@@ -111,8 +111,8 @@ it("shows a staff member nothing about a colleague's bookings", async () => {
   await createStaffBooking(salon, "2027-03-09 18:00", { allowOutsideHours: true });
 
   expect(await getSummary(salon, employee)).toMatchObject({ unmarkedCount: 0, outsideHoursCount: 0, clientFlags: [] });
-  expect((await getList(salon, "unmarked", employee)).items).toEqual([]);
-  expect((await getList(salon, "outside_hours", employee)).items).toEqual([]);
+  expect((await getAttentionList(salon, "unmarked", employee)).items).toEqual([]);
+  expect((await getAttentionList(salon, "outside_hours", employee)).items).toEqual([]);
 });
 
 describe("client flags", () => {

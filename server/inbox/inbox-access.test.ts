@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, it } from "vitest";
 import { createAccessScenario } from "@/dev/testing/create-access-scenario";
 import { readBody } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 
 const server = await setUpTestServer();
 
@@ -53,7 +54,7 @@ it("hides the items that a staff member received before their removal", async ()
   const { api, salon, booking } = await createAccessScenario(server, "the assigned staff member");
   await readBody(salon.owner.api.post(`/bookings/${booking.id}/cancel`).send({ version: 1 }));
 
-  await readBody(salon.owner.api.delete(`/staff/${booking.staffId}`));
+  await removeStaffMember(salon, booking.staffId);
 
   expect(await readBody(api.get("/inbox"))).toEqual({ items: [], nextCursor: null, unreadCount: 0 });
 });

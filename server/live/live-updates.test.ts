@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { startDevServer } from "@/dev/server";
 import {
@@ -11,15 +11,14 @@ import {
 } from "@/dev/testing/fixtures";
 import { openUserSocket } from "@/dev/testing/live-socket";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import { staffMembers } from "@/drizzle/schema";
-import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { liveResourceSchema } from "@/shared/schemas/live";
 import { LISTENER_APPLICATION_NAME } from "./change-listener";
 import { publishChange } from "./changes";
 
 const server = await setUpTestServer();
 
-/** Changes are announced in order, so once a new user has heard of theirs, every earlier one has been sent. */
+/** Changes are announced in order, so once a new user has received theirs, every earlier one has been sent. */
 async function waitForAnnouncements() {
   const user = await createUser(server);
   const liveSocket = await openUserSocket(server.url, user);
@@ -42,14 +41,8 @@ async function readRemainingMessages({ socket, readMessage }) {
   return messages;
 }
 
-function removeStaffMember(salon, { staffId }) {
-  return runScheduleTransaction(server.context, salon.business.id, ({ db, now }) =>
-    db.update(staffMembers).set({ removedAt: now }).where(eq(staffMembers.id, staffId)),
-  );
-}
-
 describe("a member", () => {
-  it("hears of a booking once, with resource names only", async () => {
+  it("is notified of a booking once, with resource names only", async () => {
     const salon = await createSalon(server);
     const liveSocket = await connectUser(await createEmployee(salon));
 
@@ -60,7 +53,7 @@ describe("a member", () => {
     ]);
   });
 
-  it("hears of a new service", async () => {
+  it("is notified of a new service", async () => {
     const salon = await createSalon(server);
     const liveSocket = await connectUser(salon.owner);
 
@@ -69,7 +62,7 @@ describe("a member", () => {
     expect((await liveSocket.readMessage()).resources).toContain("Service");
   });
 
-  it("hears that another phone of theirs has read the inbox", async () => {
+  it("is notified that another phone of theirs has read the inbox", async () => {
     const salon = await createSalon(server);
     await createClientBooking(salon, await createUser(server), "2027-03-09 09:00");
     const liveSocket = await connectUser(salon.owner);
@@ -79,7 +72,7 @@ describe("a member", () => {
     expect(await liveSocket.readMessage()).toEqual({ type: "refetch", resources: ["Inbox"] });
   });
 
-  it("hears nothing of another business", async () => {
+  it("is not notified of another business", async () => {
     const [salon, otherSalon] = [await createSalon(server), await createSalon(server)];
     const liveSocket = await connectUser(salon.owner);
 
@@ -88,7 +81,7 @@ describe("a member", () => {
     expect(await readRemainingMessages(liveSocket)).toEqual([]);
   });
 
-  it("hears nothing of a write that was rolled back", async () => {
+  it("is not notified of a write that was rolled back", async () => {
     const salon = await createSalon(server);
     await createStaffBooking(salon, "2027-03-09 09:00");
     const liveSocket = await connectUser(salon.owner);
@@ -98,12 +91,12 @@ describe("a member", () => {
     expect(await readRemainingMessages(liveSocket)).toEqual([]);
   });
 
-  it("is told to refetch the account on removal, and then hears nothing", async () => {
+  it("is told to refetch the account on removal, and then receives nothing", async () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);
     const liveSocket = await connectUser(employee);
 
-    await removeStaffMember(salon, employee);
+    await removeStaffMember(salon, employee.staffId);
     await createStaffBooking(salon, "2027-03-09 09:00");
 
     expect(await readRemainingMessages(liveSocket)).toEqual([{ type: "refetch", resources: ["Account"] }]);
@@ -123,7 +116,7 @@ describe("a member", () => {
 });
 
 describe("a client", () => {
-  it("hears of bookings at a business that they saved after connecting", async () => {
+  it("is notified of bookings at a business that they saved after connecting", async () => {
     const salon = await createSalon(server);
     const client = await createUser(server);
     const liveSocket = await connectUser(client);
@@ -135,7 +128,7 @@ describe("a client", () => {
     expect(await liveSocket.readMessage()).toEqual({ type: "refetch", resources: ["Schedule"] });
   });
 
-  it("hears of a business that they booked with and no longer have saved", async () => {
+  it("is notified of a business that they booked with and no longer have saved", async () => {
     const salon = await createSalon(server);
     const client = await createUser(server);
     const booking = await createClientBooking(salon, client, "2027-03-09 09:00");
@@ -150,7 +143,11 @@ describe("a client", () => {
 
 describe("the server", () => {
   it("announces a write that another process made", async () => {
-    const otherServer = await startDevServer({ databaseUrl: server.databaseUrl, clock: server.context.clock });
+    const otherServer = await startDevServer({
+      databaseUrl: server.databaseUrl,
+      clock: server.context.clock,
+      cronItems: [],
+    });
     onTestFinished(() => otherServer.stop());
     const user = await createUser(server);
     const liveSocket = await openUserSocket(otherServer.url, user);
@@ -161,7 +158,11 @@ describe("the server", () => {
   });
 
   it("stops without waiting for a phone that no longer answers", async () => {
-    const otherServer = await startDevServer({ databaseUrl: server.databaseUrl, clock: server.context.clock });
+    const otherServer = await startDevServer({
+      databaseUrl: server.databaseUrl,
+      clock: server.context.clock,
+      cronItems: [],
+    });
     const liveSocket = await openUserSocket(otherServer.url, await createUser(server));
     liveSocket.socket.pause();
 

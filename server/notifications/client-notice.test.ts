@@ -3,7 +3,6 @@ import { describe, expect, it } from "vitest";
 import type { ReceivedEmail } from "@/dev/mailbox";
 import { cancelBooking, moveBooking, updateBooking } from "@/dev/testing/change-booking";
 import {
-  buildBookingInput,
   buildEmail,
   createClientBooking,
   createEmployee,
@@ -14,9 +13,9 @@ import {
 } from "@/dev/testing/fixtures";
 import { registerDevice, waitForJobs } from "@/dev/testing/jobs";
 import { readEmails, readPushes, readSubjects } from "@/dev/testing/messages";
+import { createSeries } from "@/dev/testing/series-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { parseBerlinTime } from "@/dev/testing/test-time";
-import type { Booking } from "@/shared/schemas/booking";
 import type { CreateBusinessInput } from "@/shared/schemas/business";
 
 const server = await setUpTestServer();
@@ -39,11 +38,11 @@ function buildClientWithoutAccount() {
 function parseCalendarFile(email: ReceivedEmail | undefined) {
   const attachment = email?.attachments.find(({ contentType }) => contentType === "text/calendar");
   const calendar = ICAL.Component.fromString(attachment?.content ?? "");
-  const events = calendar.getAllSubcomponents("vevent").map((event) => ({
-    ...Object.fromEntries(
-      event.getAllProperties().map((property) => [property.name, String(property.getFirstValue())]),
-    ),
-  }));
+  const events = calendar
+    .getAllSubcomponents("vevent")
+    .map((event) =>
+      Object.fromEntries(event.getAllProperties().map((property) => [property.name, String(property.getFirstValue())])),
+    );
   return { method: calendar.getFirstPropertyValue("method"), events };
 }
 
@@ -188,19 +187,17 @@ describe.concurrent("the calendar file", () => {
 });
 
 describe.concurrent("a series", () => {
-  async function createSeries() {
+  async function bookSeries() {
     const salon = await createSalon(server);
     const client = buildClientWithoutAccount();
     const recurrence = { intervalWeeks: 1, weekdays: [2], visitCount: 2 };
-    const { items: bookings } = await readBody<{ items: [Booking, Booking] }>(
-      salon.owner.api.post("/series").send({ ...buildBookingInput(salon, "2027-03-23 15:00"), client, recurrence }),
-    );
+    const bookings = await createSeries(salon, "2027-03-23 15:00", { client, recurrence });
     await waitForJobs(server);
     return { salon, client, bookings };
   }
 
   it("is confirmed in one email that lists every visit", async () => {
-    const { client } = await createSeries();
+    const { client } = await bookSeries();
 
     expect(await readEmails(server, client)).toMatchObject([
       {
@@ -211,7 +208,7 @@ describe.concurrent("a series", () => {
   });
 
   it("has one calendar event per booking", async () => {
-    const { client, bookings } = await createSeries();
+    const { client, bookings } = await bookSeries();
 
     const [email] = await readEmails(server, client);
 
@@ -225,7 +222,7 @@ describe.concurrent("a series", () => {
   });
 
   it("cancels every calendar event in one email", async () => {
-    const { salon, client, bookings } = await createSeries();
+    const { salon, client, bookings } = await bookSeries();
 
     await readBody(salon.owner.api.post(`/bookings/${bookings[0].id}/cancel-following`).send({ version: 1 }));
 

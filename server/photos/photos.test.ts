@@ -9,6 +9,7 @@ import {
   type TestStaffMember,
 } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 
 const server = await setUpTestServer();
 
@@ -155,7 +156,7 @@ describe("GET /photos/:id", () => {
     const employee = await createEmployee(salon);
     const photoId = await createPhoto(employee);
 
-    await readBody(salon.owner.api.delete(`/staff/${employee.staffId}`));
+    await removeStaffMember(salon, employee.staffId);
 
     expect((await getPhoto(photoId)).status).toBe(404);
   });

@@ -1,9 +1,9 @@
-import { once } from "node:events";
 import { agent } from "supertest";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 import { startDatabaseProxy } from "@/dev/testing/database-proxy";
 import { buildNumberedBooking, createDailySalon } from "@/dev/testing/load-fixtures";
 import { startDeployment } from "@/dev/testing/start-deployment";
+import { waitForBlockedQueries } from "@/dev/testing/wait-for-blocked-queries";
 
 const POLL_OPTIONS = { timeout: 25_000 };
 
@@ -29,20 +29,16 @@ async function lockBusiness(business) {
   return () => client.release(true);
 }
 
-async function waitForBlockedWrites(writeCount) {
-  const statement = "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  await expect.poll(() => queryColumn(statement), POLL_OPTIONS).toHaveLength(writeCount);
+/** Sends `request` at once and resolves to its status, or to the error code if the connection fails. */
+function getOutcome(request) {
+  return request.then(
+    ({ status }) => status,
+    ({ code }) => code,
+  );
 }
 
-/** Sends the request at once and resolves to its status, or to the error code if the connection fails. */
 function sendBooking(salon, slotIndex) {
-  return salon.owner.api
-    .post("/bookings")
-    .send(buildNumberedBooking(salon, slotIndex))
-    .then(
-      ({ status }) => status,
-      ({ code }) => code,
-    );
+  return getOutcome(salon.owner.api.post("/bookings").send(buildNumberedBooking(salon, slotIndex)));
 }
 
 describe("a server that is killed under load", () => {
@@ -105,7 +101,7 @@ describe("a server that loses its database", () => {
     const salon = await createDailySalon(server);
     const releaseLock = await lockBusiness(salon.business);
     const status = sendBooking(salon, 0);
-    await waitForBlockedWrites(1);
+    await waitForBlockedQueries(deployment.pool, 1);
 
     proxy.setState("down");
     releaseLock();
@@ -131,18 +127,10 @@ it("finishes a request in progress after SIGTERM, then exits with code 0", async
   const salon = await createDailySalon(server);
   const releaseLock = await lockBusiness(salon.business);
   const status = sendBooking(salon, 0);
-  await waitForBlockedWrites(1);
+  await waitForBlockedQueries(deployment.pool, 1);
 
   const exitCode = server.stop("SIGTERM");
-  await expect
-    .poll(
-      () =>
-        agent(server.url)
-          .get("/health")
-          .then(() => "accepted", String),
-      POLL_OPTIONS,
-    )
-    .toContain("ECONNREFUSED");
+  await expect.poll(() => getOutcome(agent(server.url).get("/health")), POLL_OPTIONS).toBe("ECONNREFUSED");
   releaseLock();
 
   expect({ status: await status, exitCode: await exitCode }).toEqual({ status: 201, exitCode: 0 });
@@ -153,7 +141,7 @@ it("serves another business while 30 writes wait for one business's lock", async
   const [busySalon, otherSalon] = [await createDailySalon(server), await createDailySalon(server)];
   const releaseLock = await lockBusiness(busySalon.business);
   const waitingWrites = Promise.all(Array.from({ length: 30 }, (_, slotIndex) => sendBooking(busySalon, slotIndex)));
-  await waitForBlockedWrites(1);
+  await waitForBlockedQueries(deployment.pool, 1);
 
   const read = await otherSalon.owner.api.get(`/businesses/${otherSalon.business.id}/calendar?date=2027-03-09`);
   const writeStatus = await sendBooking(otherSalon, 0);

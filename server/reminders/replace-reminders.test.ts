@@ -12,7 +12,7 @@ const server = await setUpTestServer();
 const PHONE = "0151 23456789";
 
 describe("a new booking", () => {
-  it("has pending reminders 24 h and 2 h before it (acceptance check 5)", async () => {
+  it("has pending reminders 24 h and 2 h before it", async () => {
     expect(await listReminders(await bookAsClient(server))).toEqual([
       "03-08 15:00 push pending",
       "03-09 13:00 push pending",

@@ -15,6 +15,7 @@ import {
 import { createTimeOff } from "@/dev/testing/hours-fixtures";
 import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import type { Report, ReportPeriod } from "@/shared/schemas/report";
 
@@ -123,16 +124,24 @@ describe("staff figures", () => {
     expect((await getReport(salon, "week", "2027-03-08")).staff).toMatchObject([{ bookedMin: 0, workingMin: 480 }]);
   });
 
-  it("include a removed staff member only in periods with their bookings", async () => {
+  it("include a removed staff member in a period with their bookings", async () => {
     const salon = await createSalon(server);
     const { staffId } = await createEmployee(salon);
     await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { staffId });
-    await readBody(salon.owner.api.delete(`/staff/${staffId}`));
+    await removeStaffMember(salon, staffId);
 
     expect((await getReport(salon, "week", "2027-03-01")).staff).toMatchObject([
       { name: "Ben Adler", isRemoved: true, revenueMinor: 2500, workingMin: 0 },
       { name: "Ana Silva", isRemoved: false, revenueMinor: 0 },
     ]);
+  });
+
+  it("omit a removed staff member in a period without their bookings", async () => {
+    const salon = await createSalon(server);
+    const { staffId } = await createEmployee(salon);
+    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { staffId });
+    await removeStaffMember(salon, staffId);
+
     expect((await getReport(salon, "week", "2027-03-08")).staff).toMatchObject([{ name: "Ana Silva" }]);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createEmployee, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
-import { waitForJobs } from "@/dev/testing/jobs";
+import { readSubjects } from "@/dev/testing/messages";
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { formatSlotTimes, parseBerlinTime } from "@/dev/testing/test-time";
@@ -91,10 +91,9 @@ describe("POST /bookings/:id/cancel-following", () => {
     const [first] = await createSeries(salon, FIRST_VISIT, { client, notifyClient: false });
 
     await cancelFollowing(salon.owner, first);
-    await waitForJobs(server);
 
-    expect(server.mailbox.listEmails(client.email).map(({ subject }) => subject)).toEqual([
-      expect.stringMatching(/cancelled/i),
+    expect(await readSubjects(server, client)).toEqual([
+      "Cancelled: 3 visits from Tue, Mar 9 at 09:00 · Willow Studio",
     ]);
   });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createSalon, createService, createStaffBooking } from "@/dev/testing/fixtures";
-import { waitForJobs } from "@/dev/testing/jobs";
+import { readSubjects } from "@/dev/testing/messages";
 import { buildSeriesInput, createSeries } from "@/dev/testing/series-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 
@@ -69,10 +69,9 @@ describe("POST /series", () => {
     const client = { name: "Tom Reyes", email: "series-created@example.com" };
 
     await createSeries(await createSalon(server), FIRST_VISIT, { client });
-    await waitForJobs(server);
 
-    expect(server.mailbox.listEmails(client.email).map(({ subject }) => subject)).toEqual([
-      expect.stringContaining("3 "),
+    expect(await readSubjects(server, client)).toEqual([
+      "Confirmed: 3 visits from Tue, Mar 16 at 09:00 · Willow Studio",
     ]);
   });
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { buildEmail, createEmployee, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
+import { readSubjects } from "@/dev/testing/messages";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { buildStaffInput, createStaffMember, listStaffMembers } from "@/dev/testing/staff-fixtures";
 import { DEFAULT_RATE_LIMITS } from "@/server/http/rate-limits";
@@ -8,12 +9,7 @@ import { DEFAULT_RATE_LIMITS } from "@/server/http/rate-limits";
 const hourly = { ...DEFAULT_RATE_LIMITS.hourly, invitesPerUser: 3, inviteResendsPerStaffMember: 1 };
 const server = await setUpTestServer({ rateLimits: { ...DEFAULT_RATE_LIMITS, hourly } });
 
-const INVITE_SUBJECT = expect.stringContaining("Willow Studio");
-
-async function listSubjects(email: string) {
-  await waitForJobs(server);
-  return server.mailbox.listEmails(email).map(({ subject }) => subject);
-}
+const INVITE_SUBJECT = "Join Willow Studio on Dayleaf";
 
 async function createInvite() {
   const salon = await createSalon(server);
@@ -27,7 +23,7 @@ describe("sending an invite", () => {
   it("emails a new staff member once", async () => {
     const { invitee } = await createInvite();
 
-    expect(await listSubjects(invitee.email)).toEqual([INVITE_SUBJECT]);
+    expect(await readSubjects(server, invitee)).toEqual([INVITE_SUBJECT]);
   });
 
   it("tells the invitee who invited them", async () => {
@@ -46,7 +42,7 @@ describe("sending an invite", () => {
 
     await readBody(owner.api.patch(`/staff/${staffId}`).send({ email }));
 
-    expect(await listSubjects(email)).toEqual([INVITE_SUBJECT]);
+    expect(await readSubjects(server, { email })).toEqual([INVITE_SUBJECT]);
   });
 
   it("sends nothing again when an edit repeats the address", async () => {
@@ -54,7 +50,7 @@ describe("sending an invite", () => {
 
     await readBody(owner.api.patch(`/staff/${staffId}`).send({ email: invitee.email, title: "Manager" }));
 
-    expect(await listSubjects(invitee.email)).toEqual([INVITE_SUBJECT]);
+    expect(await readSubjects(server, invitee)).toEqual([INVITE_SUBJECT]);
   });
 
   it("sends nothing to the new contact address of someone who has joined", async () => {
@@ -63,7 +59,7 @@ describe("sending an invite", () => {
 
     await readBody(api.patch(`/staff/${staffId}`).send({ email }));
 
-    expect(await listSubjects(email)).toEqual([]);
+    expect(await readSubjects(server, { email })).toEqual([]);
   });
 
   it("counts new, corrected and resent invites towards one hourly limit", async () => {
@@ -85,7 +81,7 @@ describe("POST /staff/:id/invite", () => {
 
     await readBody(owner.api.post(`/staff/${staffId}/invite`));
 
-    expect(await listSubjects(invitee.email)).toEqual([INVITE_SUBJECT, INVITE_SUBJECT]);
+    expect(await readSubjects(server, invitee)).toEqual([INVITE_SUBJECT, INVITE_SUBJECT]);
   });
 
   it("makes a declined invite pending", async () => {

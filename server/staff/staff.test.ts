@@ -11,17 +11,12 @@ import {
   readBody,
   type TestSalon,
 } from "@/dev/testing/fixtures";
+import { createTimeOff, listSlotTimes } from "@/dev/testing/hours-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import { buildStaffInput, createStaffMember, listStaffMembers } from "@/dev/testing/staff-fixtures";
-import { formatSlotTimes, parseBerlinTime } from "@/dev/testing/test-time";
+import { buildStaffInput, createStaffMember, listStaffMembers, removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { users } from "@/drizzle/schema";
 
 const server = await setUpTestServer();
-
-async function listSlotTimes({ owner, service }: TestSalon, staffId: string) {
-  const response = await owner.api.get("/availability").query({ serviceId: service.id, staffId, date: "2027-03-09" });
-  return formatSlotTimes(response.body.days[0].slots);
-}
 
 async function listServices({ owner, business }: TestSalon) {
   return (await owner.api.get(`/businesses/${business.id}/services`)).body.items;
@@ -70,7 +65,7 @@ describe("POST /businesses/:id/staff", () => {
 
     const staffMember = await createStaffMember(salon, { serviceIds: [salon.service.id] });
 
-    expect(await listSlotTimes(salon, staffMember.id)).toContain("09:00");
+    expect(await listSlotTimes(salon, "2027-03-09", staffMember.id)).toContain("09:00");
   });
 
   it.each([
@@ -139,7 +134,7 @@ describe("PATCH /staff/:id", () => {
 
     await readBody(salon.owner.api.patch(`/staff/${staffId}`).send({ bookable: false }));
 
-    expect(await listSlotTimes(salon, staffId)).toEqual([]);
+    expect(await listSlotTimes(salon, "2027-03-09", staffId)).toEqual([]);
   });
 
   it("replaces the person's services and keeps those of colleagues", async () => {
@@ -202,7 +197,7 @@ describe("DELETE /staff/:id", () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);
 
-    await readBody(salon.owner.api.delete(`/staff/${employee.staffId}`));
+    await removeStaffMember(salon, employee.staffId);
 
     expect((await employee.api.get("/me")).body.memberships).toEqual([]);
     expect((await employee.api.get(`/businesses/${salon.business.id}/staff`)).status).toBe(404);
@@ -212,7 +207,7 @@ describe("DELETE /staff/:id", () => {
     const salon = await createSalon(server);
     const { staffId } = await createEmployee(salon);
 
-    await readBody(salon.owner.api.delete(`/staff/${staffId}`));
+    await removeStaffMember(salon, staffId);
 
     expect(await listStaffMembers(salon)).toMatchObject([{ name: "Ana Silva" }]);
     expect(await listServices(salon)).toMatchObject([{ staffIds: [salon.owner.staffId] }]);
@@ -223,7 +218,7 @@ describe("DELETE /staff/:id", () => {
     const { staffId } = await createEmployee(salon);
     const booking = await createStaffBooking(salon, "2027-03-05 09:00", { staffId });
 
-    await readBody(salon.owner.api.delete(`/staff/${staffId}`));
+    await removeStaffMember(salon, staffId);
 
     expect((await salon.owner.api.get(`/bookings/${booking.id}`)).body).toMatchObject(booking);
   });
@@ -231,7 +226,7 @@ describe("DELETE /staff/:id", () => {
   it("lets a removed person join again", async () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);
-    await readBody(salon.owner.api.delete(`/staff/${employee.staffId}`));
+    await removeStaffMember(salon, employee.staffId);
     const { id } = await createStaffMember(salon, { email: employee.email });
 
     const response = await employee.api.post(`/staff/${id}/accept`);
@@ -243,8 +238,7 @@ describe("DELETE /staff/:id", () => {
 describe("GET /businesses/:id/next-working-dates", () => {
   it("skips time off and days without shifts", async () => {
     const { business, owner } = await createSalon(server);
-    const timeOff = { startAt: parseBerlinTime("2027-03-08 00:00"), endAt: parseBerlinTime("2027-03-13 00:00") };
-    await readBody(owner.api.post(`/staff/${owner.staffId}/time-off`).send(timeOff));
+    await createTimeOff(owner, "2027-03-08 00:00", "2027-03-13 00:00");
 
     const response = await owner.api.get(`/businesses/${business.id}/next-working-dates`);
 
