@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createEmployee, createSalon, createStaffBooking, readBody, setDailyHours } from "@/dev/testing/fixtures";
 import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { startPan } from "@/dev/testing/start-pan";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 
@@ -166,5 +167,37 @@ describe("dragging a booking", () => {
     await pressButton("Reload");
 
     expect(await findBooking("3:00 – 3:30 PM, Ana")).toBeOnTheScreen();
+  });
+});
+
+describe("a removed staff member", () => {
+  async function renderRemovedEmployee() {
+    const salon = await createSalon(server);
+    const { staffId } = await createEmployee(salon);
+    await createEmployee(salon, { name: "Cleo Varga" });
+    await createStaffBooking(salon, "2027-03-08 09:00", { staffId });
+    await removeStaffMember(salon, staffId);
+    await renderBooking(salon);
+  }
+
+  it("keeps their past booking in the day view", async () => {
+    await renderRemovedEmployee();
+
+    expect(await findBooking("9:00 – 9:30 AM, Ben")).toBeOnTheScreen();
+  });
+
+  it("takes no new booking in their column", async () => {
+    await renderRemovedEmployee();
+
+    expect(screen.getByLabelText(/^Not working, .*, Ben$/)).toBeDisabled();
+  });
+
+  it("cannot be chosen in the week view", async () => {
+    await renderRemovedEmployee();
+
+    await pressControl("radio", "Week");
+
+    await screen.findByRole("radio", { name: /Cleo/ });
+    expect(screen.queryByRole("radio", { name: /Ben/ })).toBeNull();
   });
 });

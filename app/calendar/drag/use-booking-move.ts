@@ -47,6 +47,10 @@ export function useBookingMove(): (booking: Booking, target: DropTarget) => Prom
   }
 
   return async function moveBooking(booking, { startAt, staffMember, conflict }) {
+    if (staffMember.isRemoved) {
+      reportRejection(`${getShortName(staffMember.name)} is no longer on your team.`);
+      return false;
+    }
     const busyMessage = `${getShortName(staffMember.name)} already has a booking at that time.`;
     if (conflict === "slot_taken") {
       reportRejection(busyMessage);

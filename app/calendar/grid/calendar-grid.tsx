@@ -61,7 +61,7 @@ export function CalendarGrid({
       <ColumnContent
         column={data}
         columnIndex={columnIndex}
-        staffName={staffMember.name}
+        staffMember={staffMember}
         metrics={metrics}
         controller={controller}
         draggedBookingId={draggedBookingId}

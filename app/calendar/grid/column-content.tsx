@@ -5,7 +5,7 @@ import { computeBookingLayouts } from "@/app/calendar/layout/compute-booking-lay
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { formatDate } from "@/lib/format/date";
 import { getShortName } from "@/shared/format/text";
-import type { CalendarColumn } from "@/shared/schemas/calendar";
+import type { CalendarColumn, CalendarStaffMember } from "@/shared/schemas/calendar";
 import { BookingBlock } from "./booking-block";
 import { SegmentBlock } from "./segment-block";
 import { TimeOffBlock } from "./time-off-block";
@@ -13,7 +13,7 @@ import { TimeOffBlock } from "./time-off-block";
 interface ColumnContentProps {
   column: CalendarColumn;
   columnIndex: number;
-  staffName: string;
+  staffMember: CalendarStaffMember;
   metrics: GridMetrics;
   controller: DragController;
   draggedBookingId: string | undefined;
@@ -23,19 +23,26 @@ interface ColumnContentProps {
 export const ColumnContent = memo(function ColumnContent({
   column,
   columnIndex,
-  staffName,
+  staffMember,
   metrics,
   controller,
   draggedBookingId,
 }: ColumnContentProps): ReactNode {
-  const columnLabel = metrics.mode === "day" ? getShortName(staffName) : formatDate(column.date, "weekday");
+  const columnLabel = metrics.mode === "day" ? getShortName(staffMember.name) : formatDate(column.date, "weekday");
   const commonProps = { column, columnLabel, metrics };
   const segments = useMemo(() => listColumnSegments(column, metrics.timeZone), [column, metrics]);
 
   const blocks = [
     ...segments.map((segment) => ({
       startMs: segment.startMs,
-      element: <SegmentBlock key={`${segment.type} ${segment.startMs}`} segment={segment} {...commonProps} />,
+      element: (
+        <SegmentBlock
+          key={`${segment.type} ${segment.startMs}`}
+          segment={segment}
+          isReadOnly={staffMember.isRemoved}
+          {...commonProps}
+        />
+      ),
     })),
     ...column.timeOff.map((timeOff) => ({
       startMs: Date.parse(timeOff.startAt),

@@ -25,6 +25,7 @@ const SEGMENT_LABELS: Record<ColumnSegment["type"], string> = {
 
 interface SegmentBlockProps {
   segment: ColumnSegment;
+  isReadOnly: boolean;
   column: CalendarColumn;
   columnLabel: string;
   metrics: GridMetrics;
@@ -33,6 +34,7 @@ interface SegmentBlockProps {
 /** Free time, a break or non-working time. A tap books the slot under the pointer; a screen reader books the start. */
 export const SegmentBlock = memo(function SegmentBlock({
   segment,
+  isReadOnly,
   column: { date, staffId },
   columnLabel,
   metrics,
@@ -40,7 +42,7 @@ export const SegmentBlock = memo(function SegmentBlock({
   const styles = useStyles();
   const theme = useTheme();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const canBook = useIsOnline() && !isReadOnly;
   const [highlightedStartMs, setHighlightedStartMs] = useState<number | null>(null);
   const pressedStartMsRef = useRef<number | null>(null);
   const { type, startMs, endMs } = segment;
@@ -49,7 +51,7 @@ export const SegmentBlock = memo(function SegmentBlock({
   function openNewBooking(): void {
     const startAt = new Date(pressedStartMsRef.current ?? startMs).toISOString();
     pressedStartMsRef.current = null;
-    if (isOnline) navigation.navigate("NewBooking", { startAt, staffId });
+    if (canBook) navigation.navigate("NewBooking", { startAt, staffId });
   }
 
   function highlightSlot({ nativeEvent }: GestureResponderEvent): void {
@@ -62,7 +64,7 @@ export const SegmentBlock = memo(function SegmentBlock({
       role="button"
       aria-label={`${SEGMENT_LABELS[type]}, ${formatTimeRange(startMs, endMs, metrics.timeZone)}, ${columnLabel}`}
       accessibilityHint="Adds a booking"
-      disabled={!isOnline}
+      disabled={!canBook}
       unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={highlightSlot}
       onPressOut={() => setHighlightedStartMs(null)}

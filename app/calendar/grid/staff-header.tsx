@@ -39,7 +39,8 @@ export const StaffHeader = memo(function StaffHeader({
               <Touchable
                 key={staffMember.id}
                 label={`${staffMember.name}, ${summary}`}
-                accessibilityHint="Shows their week"
+                accessibilityHint={staffMember.isRemoved ? "No longer on the team" : "Shows their week"}
+                disabled={staffMember.isRemoved}
                 onPress={() => onPress(staffMember.id)}
                 style={[styles.cell, { width: columnWidth }]}
               >

@@ -15,7 +15,7 @@ export function listShownStaff(staff: CalendarStaffMember[], columns: CalendarCo
   const activeStaff = staff.filter(
     ({ id, bookable }) => bookable || columns.some(({ staffId, bookings }) => staffId === id && bookings.length > 0),
   );
-  return activeStaff.length > 0 ? activeStaff : staff;
+  return activeStaff.length > 0 ? activeStaff : staff.filter(({ isRemoved }) => !isRemoved);
 }
 
 export function listGridColumns(
