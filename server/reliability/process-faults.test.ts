@@ -29,11 +29,11 @@ async function lockBusiness(business) {
   return () => client.release(true);
 }
 
-/** Sends `request` at once and resolves to its status, or to the error code if the connection fails. */
+/** Sends `request` at once and resolves to its status, or to the error's message if the connection fails. */
 function getOutcome(request) {
   return request.then(
     ({ status }) => status,
-    ({ code }) => code,
+    ({ message }) => message,
   );
 }
 
@@ -130,7 +130,7 @@ it("finishes a request in progress after SIGTERM, then exits with code 0", async
   await waitForBlockedQueries(deployment.pool, 1);
 
   const exitCode = server.stop("SIGTERM");
-  await expect.poll(() => getOutcome(agent(server.url).get("/health")), POLL_OPTIONS).toBe("ECONNREFUSED");
+  await expect.poll(() => getOutcome(agent(server.url).get("/health")), POLL_OPTIONS).toContain("ECONNREFUSED");
   releaseLock();
 
   expect({ status: await status, exitCode: await exitCode }).toEqual({ status: 201, exitCode: 0 });
