@@ -46,7 +46,7 @@ const environmentSchema = z.object({
     .default(DEFAULT_RATE_LIMITS.requestsPerMin),
 });
 
-export type Environment = z.infer<typeof environmentSchema>;
+type Environment = z.infer<typeof environmentSchema>;
 
 /** Validates `variables`, treating an empty value as unset. The thrown error names each invalid variable. */
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {

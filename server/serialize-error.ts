@@ -1,4 +1,4 @@
-export interface SerializedError {
+interface SerializedError {
   name: string;
   code?: unknown;
   stackFrames?: string[];

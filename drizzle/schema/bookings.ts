@@ -90,4 +90,3 @@ export const idempotencyKeys = pgTable(
 );
 
 export type BookingRow = typeof bookings.$inferSelect;
-export type BookingEventRow = typeof bookingEvents.$inferSelect;

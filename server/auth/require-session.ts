@@ -16,7 +16,7 @@ const getSessionUserQuery = definePreparedQuery((db) =>
     .prepare("session_user"),
 );
 
-export async function getSessionUser(db: Database, sessionId: string): Promise<UserRow> {
+async function getSessionUser(db: Database, sessionId: string): Promise<UserRow> {
   const [user] = await getSessionUserQuery(db).execute({ sessionId });
   if (!user) throw new UnauthorizedError(`session ${sessionId} has ended`);
   return user;

@@ -8,7 +8,7 @@ import { ConflictError } from "@/server/http/errors";
 import type { Booking } from "@/shared/schemas/booking";
 import { loadVisibleBooking, requireBookingAccess } from "./booking-access";
 
-export interface IdempotentRequest {
+interface IdempotentRequest {
   user: UserRow;
   idempotencyKey: string | undefined;
   /** The parsed body. Parsing fixes the key order, so equal bodies have equal hashes. */

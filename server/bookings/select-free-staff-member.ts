@@ -11,7 +11,7 @@ import { selectLeastBooked } from "@/shared/scheduling/select-least-booked";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { getBookingLength, toOccupiedInterval, type BookingTimes } from "./booking-times";
 
-export interface SlotRequest {
+interface SlotRequest {
   staffIds: string[];
   times: BookingTimes;
   /** Undefined for a client, who can take only an offered slot. */

@@ -6,7 +6,7 @@ import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { getClientRow } from "./queries";
 
-export interface ClientAccess {
+interface ClientAccess {
   client: ClientRow;
   member: Member;
 }

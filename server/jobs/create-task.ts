@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { ServerContext } from "@/server/context";
 import { JOB_TIMEOUT_MS } from "./job-timeouts";
 
-export type JobHandler<Payload> = (context: ServerContext, payload: Payload, job: Job) => Promise<void>;
+type JobHandler<Payload> = (context: ServerContext, payload: Payload, job: Job) => Promise<void>;
 
 /** Returns the SMTP status, else the error code, else the class name. */
 function getErrorCode(error: unknown): string {

@@ -16,7 +16,7 @@ interface ChangeHandlers {
   onReconnect(): void;
 }
 
-export interface ChangeListener {
+interface ChangeListener {
   start(): Promise<void>;
   stop(): Promise<void>;
 }

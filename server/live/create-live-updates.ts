@@ -13,7 +13,7 @@ import { DEFAULT_SOCKET_LIMITS } from "./limits";
 
 const RATE_LIMITED_RESPONSE = `HTTP/1.1 429 Too Many Requests\r\nRetry-After: ${secondsInMinute}\r\nConnection: close\r\n\r\n`;
 
-export interface LiveUpdates {
+interface LiveUpdates {
   start(): Promise<void>;
   /** Drops every socket without a closing handshake, which an unreachable phone would delay. */
   stop(): Promise<void>;

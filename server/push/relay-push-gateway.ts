@@ -24,7 +24,7 @@ const relayResponseSchema = z.object({
   logs: z.array(z.object({ type: z.string(), error: z.string().default("") })).nullish(),
 });
 
-export interface RelayOptions {
+interface RelayOptions {
   /** The base URL of gorush. Without it every send rejects. */
   relayUrl?: string;
   appId: string;

@@ -4,14 +4,14 @@ import type { ClientRecipient } from "@/server/notifications/recipients";
 import type { ReminderChannel } from "@/shared/schemas/reminder";
 
 export type ReminderRow = typeof reminders.$inferSelect;
-export type PlannedReminder = Omit<ReminderRow, "id" | "enqueuedAt">;
+type PlannedReminder = Omit<ReminderRow, "id" | "enqueuedAt">;
 
-export interface ReminderSettings {
+interface ReminderSettings {
   offsetsMin: number[];
   channels: ReminderChannel[];
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   obsoleteIds: string[];
   newReminders: PlannedReminder[];
 }

@@ -16,7 +16,7 @@ import { staffSelectionSchema } from "./staff";
 
 export const MAX_UPCOMING_CLIENT_BOOKING_COUNT = 20;
 
-export const contactSchema = z.object({ name: nameSchema, phone: allowBlank(phoneTextSchema).optional() });
+const contactSchema = z.object({ name: nameSchema, phone: allowBlank(phoneTextSchema).optional() });
 export const newClientSchema = contactSchema.extend({ email: allowBlank(emailSchema).optional() });
 
 /** The fields that only the owner and staff may send. */
@@ -58,7 +58,6 @@ export const updateBookingSchema = staffBookingOptionsSchema.extend({
 export const cancelBookingSchema = z.object({ version: versionSchema, notifyClient: z.boolean().optional() });
 
 export type Contact = z.infer<typeof contactSchema>;
-export type NewClient = z.infer<typeof newClientSchema>;
 export type StaffBookingOptions = z.infer<typeof staffBookingOptionsSchema>;
 export type CreateBookingInput = z.infer<typeof createBookingSchema>;
 export type UpdateBookingInput = z.infer<typeof updateBookingSchema>;

@@ -38,7 +38,7 @@ export const bookingSchema = z.object({
 });
 
 /** The state of a booking in its history. It holds no names, contact data or note text. */
-export const bookingSnapshotSchema = bookingSchema.pick({
+const bookingSnapshotSchema = bookingSchema.pick({
   serviceId: true,
   staffId: true,
   startAt: true,
@@ -62,7 +62,7 @@ export const bookingEventSchema = z.object({
 /** A booking with its business, for clients who book with several. */
 export const appointmentSchema = bookingSchema.extend({ business: businessSchema });
 
-export const bookingClientSchema = z.object({
+const bookingClientSchema = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   /** The team's note about the client. */

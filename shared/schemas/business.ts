@@ -9,7 +9,7 @@ import { publicStaffMemberSchema } from "./staff";
 export const SLOT_STEPS_MIN = [5, 10, 15, 30] as const;
 export const DEFAULT_MAX_ADVANCE_DAYS = 90;
 
-export const businessCategorySchema = z.enum(
+const businessCategorySchema = z.enum(
   [
     "hair_salon",
     "beauty_salon",

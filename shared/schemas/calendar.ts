@@ -10,7 +10,7 @@ export const calendarQuerySchema = z.object({
 });
 
 /** One staff member on one date. Time off and bookings appear, unclipped, on every date that they overlap. */
-export const calendarColumnSchema = z.object({
+const calendarColumnSchema = z.object({
   staffId: idSchema,
   date: localDateSchema,
   isClosed: z.boolean(),
@@ -21,7 +21,7 @@ export const calendarColumnSchema = z.object({
   bookings: z.array(bookingSchema),
 });
 
-export const calendarStaffMemberSchema = publicStaffMemberSchema.extend({
+const calendarStaffMemberSchema = publicStaffMemberSchema.extend({
   bookable: z.boolean(),
   /** A removed staff member has a column only on the dates of their bookings. */
   isRemoved: z.boolean(),

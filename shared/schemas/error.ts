@@ -14,7 +14,7 @@ export const conflictCodeSchema = z.enum([
   "idempotency_conflict",
 ]);
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   "validation_failed",
   "invalid_code",
   "unauthorized",
@@ -27,7 +27,7 @@ export const errorCodeSchema = z.enum([
   "unavailable",
 ]);
 
-export const errorDetailsSchema = z.object({
+const errorDetailsSchema = z.object({
   /** For `validation_failed`: the text to show under each field, keyed by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
   bookings: z.array(bookingSchema).optional(),

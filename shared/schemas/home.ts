@@ -8,7 +8,7 @@ export const MAX_UNMARKED_COUNT = 100;
 /** The number of dates, from today on, that are checked for bookings outside hours. */
 export const OUTSIDE_HOURS_DAY_COUNT = 30;
 
-export const clientFlagsSchema = z.object({
+const clientFlagsSchema = z.object({
   clientId: idSchema,
   /** True if the client had no visit before today. */
   isNew: z.boolean(),
@@ -16,7 +16,7 @@ export const clientFlagsSchema = z.object({
   hasNote: z.boolean(),
 });
 
-export const setupStatusSchema = z.object({
+const setupStatusSchema = z.object({
   /** True if a bookable staff member offers a service that is not archived. */
   hasService: z.boolean(),
   hasWorkingHours: z.boolean(),

@@ -4,9 +4,9 @@ import { idParamsSchema, idSchema, localDateSchema, localTimeSchema } from "./co
 
 export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"] as const;
 
-export const timeRangeSchema = z.object({ start: localTimeSchema, end: localTimeSchema });
-export const dayShiftSchema = timeRangeSchema.extend({ breaks: z.array(timeRangeSchema).max(MAX_BREAKS_PER_SHIFT) });
-export const shiftSchema = dayShiftSchema.extend({ weekday: z.int().min(0).max(6) });
+const timeRangeSchema = z.object({ start: localTimeSchema, end: localTimeSchema });
+const dayShiftSchema = timeRangeSchema.extend({ breaks: z.array(timeRangeSchema).max(MAX_BREAKS_PER_SHIFT) });
+const shiftSchema = dayShiftSchema.extend({ weekday: z.int().min(0).max(6) });
 
 /** Replaces one staff member's weekly shifts on `date`. No shifts means a day off. */
 export const shiftOverrideSchema = z.object({
@@ -20,7 +20,7 @@ export const shiftOverrideSchema = z.object({
     }),
 });
 
-export const autoBreakRuleSchema = z.object({
+const autoBreakRuleSchema = z.object({
   afterMin: z.int().min(15, "Choose at least 15 minutes").max(720, "Choose 12 hours or less"),
   breakMin: z.int().min(5, "Choose at least 5 minutes").max(120, "Choose 2 hours or less"),
 });

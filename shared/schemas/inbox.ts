@@ -6,25 +6,23 @@ import { idSchema, instantSchema } from "./common";
 /** Counting stops here in each business, so that an inbox that is never read stays fast. */
 export const MAX_UNREAD_COUNT = 999;
 
-export const inboxItemSchema = bookingEventSchema
-  .pick({ type: true, bookingId: true, before: true, after: true })
-  .extend({
-    id: idSchema,
-    businessId: idSchema,
-    /** More than 1 if one action changed several bookings. The other fields describe the earliest. */
-    bookingCount: z.int(),
-    /** Null for a walk-in. */
-    clientName: z.string().nullable(),
-    serviceName: z.string(),
-    /** The name of `after.staffId`. */
-    staffName: z.string(),
-    /** The name of `before.staffId` after a reassignment, otherwise null. */
-    previousStaffName: z.string().nullable(),
-    /** False for a staff member once the booking belongs to a colleague. */
-    canOpenBooking: z.boolean(),
-    createdAt: instantSchema,
-    readAt: instantSchema.nullable(),
-  });
+const inboxItemSchema = bookingEventSchema.pick({ type: true, bookingId: true, before: true, after: true }).extend({
+  id: idSchema,
+  businessId: idSchema,
+  /** More than 1 if one action changed several bookings. The other fields describe the earliest. */
+  bookingCount: z.int(),
+  /** Null for a walk-in. */
+  clientName: z.string().nullable(),
+  serviceName: z.string(),
+  /** The name of `after.staffId`. */
+  staffName: z.string(),
+  /** The name of `before.staffId` after a reassignment, otherwise null. */
+  previousStaffName: z.string().nullable(),
+  /** False for a staff member once the booking belongs to a colleague. */
+  canOpenBooking: z.boolean(),
+  createdAt: instantSchema,
+  readAt: instantSchema.nullable(),
+});
 
 export const inboxPageSchema = z.object({
   items: z.array(inboxItemSchema),

@@ -7,7 +7,7 @@ import { staffSelectionSchema } from "./staff";
 /** Bounds how long one request holds the business's lock. */
 export const MAX_BOOKING_BATCH_SIZE = 200;
 
-export const reassignableBookingSchema = bookingSchema.extend({
+const reassignableBookingSchema = bookingSchema.extend({
   /** The colleagues who work and are not booked at that time. Those who offer the service come first. */
   freeColleagues: z.array(z.object({ staffId: idSchema, offersService: z.boolean() })),
 });

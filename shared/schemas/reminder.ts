@@ -6,7 +6,7 @@ export const DEFAULT_REMINDER_OFFSETS_MIN = [1440, 120];
 export const MAX_REMINDER_OFFSET_COUNT = 5;
 
 export const reminderChannelSchema = z.enum(["push", "email", "sms"]);
-export const reminderStatusSchema = z.enum(["pending", "sent", "failed", "skipped"]);
+const reminderStatusSchema = z.enum(["pending", "sent", "failed", "skipped"]);
 
 export const reminderChannelsSchema = z
   .array(reminderChannelSchema)

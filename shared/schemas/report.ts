@@ -13,9 +13,9 @@ export const reportQuerySchema = z.object({
 /** Both figures cover completed bookings only. */
 const earningsSchema = z.object({ revenueMinor: z.int(), visitCount: z.int() });
 
-export const reportDaySchema = earningsSchema.extend({ date: localDateSchema });
+const reportDaySchema = earningsSchema.extend({ date: localDateSchema });
 
-export const reportStaffMemberSchema = publicStaffMemberSchema.extend({
+const reportStaffMemberSchema = publicStaffMemberSchema.extend({
   isRemoved: z.boolean(),
   revenueMinor: z.int(),
   /** The length of all bookings that are not cancelled, with their buffers. */

@@ -4,9 +4,9 @@ import { idSchema, instantInputSchema, instantSchema } from "./common";
 import { conflictCodeSchema } from "./error";
 import { durationMinSchema } from "./service";
 
-export const MAX_INTERVAL_WEEKS = 8;
-export const MIN_VISIT_COUNT = 2;
-export const MAX_VISIT_COUNT = 52;
+const MAX_INTERVAL_WEEKS = 8;
+const MIN_VISIT_COUNT = 2;
+const MAX_VISIT_COUNT = 52;
 
 const INTERVAL_MESSAGE = `Choose 1 to ${MAX_INTERVAL_WEEKS} weeks`;
 const VISIT_COUNT_MESSAGE = `Enter ${MIN_VISIT_COUNT} to ${MAX_VISIT_COUNT} visits`;
@@ -37,7 +37,7 @@ export const createSeriesSchema = previewSeriesSchema.extend({
   skippedStarts: z.array(instantInputSchema).max(MAX_VISIT_COUNT).optional(),
 });
 
-export const seriesVisitSchema = z.object({
+const seriesVisitSchema = z.object({
   startAt: instantSchema,
   conflict: conflictCodeSchema.extract(["slot_taken", "outside_hours"]).nullable(),
 });

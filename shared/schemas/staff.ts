@@ -27,7 +27,7 @@ export const STAFF_COLOURS = [
 ] as const;
 
 export const staffRoleSchema = z.enum(["owner", "staff"]);
-export const inviteStatusSchema = z.enum(["pending", "accepted", "declined"]);
+const inviteStatusSchema = z.enum(["pending", "accepted", "declined"]);
 
 /** One staff member's id, or `any` for whoever is available. */
 export const staffSelectionSchema = z.union([z.literal("any"), idSchema]);

@@ -3,8 +3,8 @@ import { z } from "zod";
 import { allowBlank, buildLineSchema, idSchema, instantInputSchema, instantRangeSchema } from "./common";
 import { acknowledgementSchema } from "./hours";
 
-export const MAX_REASON_LENGTH = 200;
-export const MAX_TIME_OFF_DAY_COUNT = 1096;
+const MAX_REASON_LENGTH = 200;
+const MAX_TIME_OFF_DAY_COUNT = 1096;
 export const MAX_UPCOMING_TIME_OFF_COUNT = 500;
 
 /** Why someone is away or the business is closed. Clients never receive it. */

@@ -16,14 +16,14 @@ export const userSchema = z.object({
   createdAt: instantSchema,
 });
 
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   businessId: idSchema,
   staffId: idSchema,
   role: staffRoleSchema,
   business: businessSchema,
 });
 
-export const invitationSchema = z.object({
+const invitationSchema = z.object({
   staffId: idSchema,
   businessName: z.string(),
   inviterName: z.string(),
