@@ -1,4 +1,4 @@
-export interface Random {
+interface Random {
   /** Returns a number from 0 up to, but excluding, 1. */
   getFraction(): number;
   pickItem<Item>(items: readonly Item[]): Item;

@@ -8,7 +8,7 @@ const URL_ADVICE = "Set DATABASE_URL in the environment or in .env, as in .env.e
 const MISSING_DATABASE_CODE = "3D000";
 const INSUFFICIENT_PRIVILEGE_CODE = "42501";
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -13,7 +13,7 @@ export interface ReceivedEmail {
 }
 
 /** `down` refuses connections. `hanging` accepts them and sends no greeting until the state changes. */
-export type MailboxState = "up" | "down" | "hanging";
+type MailboxState = "up" | "down" | "hanging";
 
 export interface Mailbox {
   smtpUrl: string;

@@ -17,7 +17,7 @@ const TOKEN_ISSUE_TIME = new Date("2099-01-01T00:00:00Z");
 
 const filterSchema = z.object({ to: z.string().optional(), userId: z.string().optional() });
 
-export interface ToolsServer {
+interface ToolsServer {
   url: string;
   stop(): Promise<void>;
 }

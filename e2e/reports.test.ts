@@ -1,14 +1,14 @@
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import { createSalon } from "@/dev/testing/fixtures";
-import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { openBusinessRow } from "./support/navigation";
 import { expect, test } from "./support/test";
 import { getCenter, startTouch } from "./support/touch";
 
 test("the month in progress is compared with the same days of the previous month", async ({ page, server }) => {
   const salon = await createSalon(server);
-  await createMarkedBooking(salon, "2027-02-02 09:00", "completed", { priceMinor: 5000 });
-  await createMarkedBooking(salon, "2027-02-22 09:00", "completed", { priceMinor: 90_000 });
-  await createMarkedBooking(salon, "2027-03-02 09:00", "completed", { priceMinor: 6000 });
+  await createPastVisit(salon, "2027-02-02 09:00", { priceMinor: 5000 });
+  await createPastVisit(salon, "2027-02-22 09:00", { priceMinor: 90_000 });
+  await createPastVisit(salon, "2027-03-02 09:00", { priceMinor: 6000 });
   await openBusinessRow(page, salon, /^Reports/);
 
   await page.getByRole("radio", { name: "Month", exact: true }).tap();
@@ -19,7 +19,7 @@ test("the month in progress is compared with the same days of the previous month
 
 test("dragging across the chart selects the bar under the touch", async ({ page, server }) => {
   const salon = await createSalon(server);
-  await createMarkedBooking(salon, "2027-03-08 09:00", "completed");
+  await createPastVisit(salon, "2027-03-08 09:00");
   await openBusinessRow(page, salon, /^Reports/);
   const friday = page.getByRole("radio", { name: /^Friday/ });
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { updateBooking } from "@/dev/testing/change-booking";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import { createBusiness, createEmployee, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { pressButton, renderApp, server } from "@/dev/testing/render-app";
-import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 
 async function createSalonWith24Bookings() {
   const salon = await createSalon(server);
@@ -28,7 +28,10 @@ describe("a day with bookings", () => {
 
   it("flags a client's no-shows and a note", async () => {
     const salon = await createSalon(server);
-    const { clientId } = await createMarkedBooking(salon, "2027-03-01 09:00", "no_show", { client: { name: "Kai" } });
+    const { clientId } = await createPastVisit(salon, "2027-03-01 09:00", {
+      status: "no_show",
+      client: { name: "Kai" },
+    });
     await createStaffBooking(salon, "2027-03-08 11:00", { clientId, staffNote: "Call first" });
 
     await renderApp(salon.owner);

@@ -6,9 +6,9 @@ import {
   createSalon,
   createStaffBooking,
   createUser,
+  joinSalon,
   readBody,
 } from "@/dev/testing/fixtures";
-import { joinSalon } from "@/dev/testing/join-salon";
 import { findButton, pressButton, pressControl, renderApp, renderTab, server } from "@/dev/testing/render-app";
 
 async function createNewClientBooking(salon, berlinTime = "2027-03-09 09:00", overrides?) {

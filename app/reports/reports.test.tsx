@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import { createSalon, createStaffBooking, type TestBusiness } from "@/dev/testing/fixtures";
 import { pressButton, pressControl, renderBusinessRow, server } from "@/dev/testing/render-app";
-import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 
 async function renderMonthReport(testBusiness: TestBusiness) {
   const adapters = await renderBusinessRow(testBusiness, /^Reports/);
@@ -11,8 +11,8 @@ async function renderMonthReport(testBusiness: TestBusiness) {
 
 it("shows the figures of the selected bar", async () => {
   const salon = await createSalon(server);
-  await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { priceMinor: 9000 });
-  await createMarkedBooking(salon, "2027-03-02 09:00", "completed");
+  await createPastVisit(salon, "2027-03-01 09:00", { priceMinor: 9000 });
+  await createPastVisit(salon, "2027-03-02 09:00");
   await renderMonthReport(salon);
 
   await pressControl("radio", /^Tuesday, March 2:/);
@@ -22,8 +22,8 @@ it("shows the figures of the selected bar", async () => {
 
 it("compares a past month with the one before it", async () => {
   const salon = await createSalon(server);
-  await createMarkedBooking(salon, "2027-01-29 09:00", "completed", { priceMinor: 5000 });
-  await createMarkedBooking(salon, "2027-02-01 09:00", "completed", { priceMinor: 4000 });
+  await createPastVisit(salon, "2027-01-29 09:00", { priceMinor: 5000 });
+  await createPastVisit(salon, "2027-02-01 09:00", { priceMinor: 4000 });
   await renderMonthReport(salon);
 
   await pressButton("Previous month");
@@ -34,7 +34,7 @@ it("compares a past month with the one before it", async () => {
 
 it("bases the no-show rate on past bookings, marked or not", async () => {
   const salon = await createSalon(server);
-  await createMarkedBooking(salon, "2027-03-01 09:00", "no_show");
+  await createPastVisit(salon, "2027-03-01 09:00", { status: "no_show" });
   await createStaffBooking(salon, "2027-03-02 09:00");
   await createStaffBooking(salon, "2027-03-08 15:00");
 

@@ -3,7 +3,7 @@ import type { Hours, Shift, TimeRange } from "@/shared/schemas/hours";
 import type { CreateServiceInput } from "@/shared/schemas/service";
 import { DEMO_LOGINS } from "./demo-logins";
 
-export interface DemoStaffMember {
+interface DemoStaffMember {
   name: string;
   email: string;
   title: string;

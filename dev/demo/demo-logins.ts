@@ -1,4 +1,4 @@
-export interface DemoLogin {
+interface DemoLogin {
   role: string;
   name: string;
   email: string;

@@ -1,6 +1,7 @@
 import type { Booking, BookingDetail } from "@/shared/schemas/booking";
 import type { CreateBookingInput } from "@/shared/schemas/booking-input";
 import type { ClientProfile, CreateClientInput } from "@/shared/schemas/client";
+import { updateBooking } from "./change-booking";
 import { createStaffBooking, readBody, type TestBusiness, type TestSalon } from "./fixtures";
 
 /** Creates a client record, Mia Kranz, that is linked to no user. */
@@ -20,10 +21,10 @@ export function getClient({ owner }: TestBusiness, clientId: string): Promise<Cl
 export async function createPastVisit(
   salon: TestSalon,
   berlinTime: string,
-  { status = "completed", ...overrides }: Partial<CreateBookingInput> & { status?: "completed" | "no_show" },
+  { status = "completed", ...overrides }: Partial<CreateBookingInput> & { status?: "completed" | "no_show" } = {},
 ): Promise<Booking> {
-  const { id, version } = await createStaffBooking(salon, berlinTime, { allowOutsideHours: true, ...overrides });
-  return readBody(salon.owner.api.patch(`/bookings/${id}`).send({ version, status }));
+  const booking = await createStaffBooking(salon, berlinTime, { allowOutsideHours: true, ...overrides });
+  return updateBooking(salon.owner, booking, { status });
 }
 
 export async function listPendingReminderChannels({ owner }: TestBusiness, bookingId: string): Promise<string[]> {

@@ -61,6 +61,10 @@ export async function createUser(
   return { ...user, session, api };
 }
 
+export async function deleteAccount(user: TestUser): Promise<void> {
+  await readBody(user.api.delete("/me"));
+}
+
 export function buildBusinessInput(overrides: Partial<CreateBusinessInput> = {}): CreateBusinessInput {
   return {
     name: "Willow Studio",
@@ -114,21 +118,26 @@ export async function createSalon(
   return { ...testBusiness, service: await createService(testBusiness) };
 }
 
-/** Creates a staff member, Ben Adler, who has accepted the invite and offers the salon's service. */
+/** Makes `user` a staff member who has accepted the invite and offers the salon's service. Returns their staff id. */
+export async function joinSalon(
+  { business, owner, service }: TestSalon,
+  user: TestUser,
+  overrides?: Partial<CreateStaffMemberInput>,
+): Promise<string> {
+  const { name, email } = user;
+  const input = { name, email, title: "Barber", colour: STAFF_COLOURS[1], serviceIds: [service.id], ...overrides };
+  const { id } = await readBody<StaffMember>(owner.api.post(`/businesses/${business.id}/staff`).send(input));
+  await readBody(user.api.post(`/staff/${id}/accept`));
+  return id;
+}
+
+/** Creates a user, Ben Adler, who has joined the salon. */
 export async function createEmployee(
   salon: TestSalon,
   overrides?: Partial<CreateStaffMemberInput>,
 ): Promise<TestStaffMember> {
-  const { server, business, owner, service } = salon;
-  const user = await createUser(server, { name: overrides?.name ?? "Ben Adler" });
-  const input = { name: user.name, email: user.email, title: "Barber", colour: STAFF_COLOURS[1], ...overrides };
-  const { id: staffId } = await readBody<StaffMember>(owner.api.post(`/businesses/${business.id}/staff`).send(input));
-  await readBody(user.api.post(`/staff/${staffId}/accept`));
-
-  const { items } = await readBody<{ items: Service[] }>(owner.api.get(`/businesses/${business.id}/services`));
-  const staffIds = items.filter(({ id }) => id === service.id).flatMap((item) => item.staffIds);
-  await readBody(owner.api.patch(`/services/${service.id}`).send({ staffIds: [...staffIds, staffId] }));
-  return { ...user, staffId };
+  const user = await createUser(salon.server, { name: overrides?.name ?? "Ben Adler" });
+  return { ...user, staffId: await joinSalon(salon, user, overrides) };
 }
 
 /** Builds a shift from ranges such as `09:00-12:00`. */

@@ -4,7 +4,7 @@ import { WebSocket, type ClientOptions } from "ws";
 import { LIVE_UPDATES_PATH, type LiveMessage } from "@/shared/schemas/live";
 import type { TestUser } from "./fixtures";
 
-export interface LiveSocket {
+interface LiveSocket {
   socket: WebSocket;
   /** Resolves to the next unread message, or to undefined once the socket has closed. */
   readMessage(): Promise<LiveMessage | undefined>;

@@ -16,7 +16,7 @@ import { TEST_TIME_ZONE } from "./test-time";
 
 const DEFAULT_START = "2027-03-09 15:00";
 
-export interface ReminderScenario {
+interface ReminderScenario {
   salon: TestSalon;
   booking: Booking;
 }

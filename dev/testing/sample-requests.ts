@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Booking } from "@/shared/schemas/booking";
 import { buildBusinessInput, buildShift } from "./fixtures";
 
-export interface SampleRequest {
+interface SampleRequest {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;

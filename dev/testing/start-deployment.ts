@@ -12,7 +12,7 @@ import { spawnServer, type SpawnedServer } from "./spawn-server";
 export type ServerProcess = SpawnedServer & ServerAddresses;
 
 /** A temporary database and a mailbox for processes of the production entry point, which run on the system clock. */
-export interface Deployment {
+interface Deployment {
   databaseUrl: string;
   pool: Pool;
   mailbox: Mailbox;

@@ -1,13 +1,13 @@
 import { createPastVisit } from "@/dev/testing/client-fixtures";
-import { deleteAccount } from "@/dev/testing/deletion-fixtures";
 import {
   createClientBooking,
   createEmployee,
   createSalon,
   createStaffBooking,
   createUser,
+  deleteAccount,
+  joinSalon,
 } from "@/dev/testing/fixtures";
-import { joinSalon } from "@/dev/testing/join-salon";
 import { confirmDeletion, openDeleteAccount } from "../support/account-deletion";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { getButton, openApp, openAppLink, openTab, test } from "../support/test";

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { eq } from "drizzle-orm";
 import { DEMO_LOGINS } from "@/dev/demo/demo-logins";
 import { seedDemoData } from "@/dev/demo/seed-demo-data";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import {
   createBusiness,
   createEmployee,
@@ -11,7 +12,6 @@ import {
   readBody,
 } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
-import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { staffMembers } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
@@ -84,7 +84,7 @@ test("attention and long names", async ({ page, server, context }) => {
 test("days without bookings", async ({ page, server }) => {
   const salon = await createSalon(server);
   const { staffId } = await createEmployee(salon, { name: LONG_NAME });
-  await createMarkedBooking(salon, "2027-03-02 09:00", "completed", { staffId });
+  await createPastVisit(salon, "2027-03-02 09:00", { staffId });
   await readBody(salon.owner.api.delete(`/staff/${staffId}`));
   await captureLoadingAndError(page, "home/home", /\/calendar/, () => openApp(page, salon.owner));
   await captureScreen(page, "home/no-bookings");

@@ -5,9 +5,9 @@ import {
   createService,
   createStaffBooking,
   createUser,
+  joinSalon,
   readBody,
 } from "@/dev/testing/fixtures";
-import { joinSalon } from "@/dev/testing/join-salon";
 import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";

@@ -1,7 +1,6 @@
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { createPastVisit, getClient } from "@/dev/testing/client-fixtures";
-import { deleteAccount } from "@/dev/testing/deletion-fixtures";
 import {
   buildAnonymousApi,
   createClientBooking,
@@ -9,6 +8,7 @@ import {
   createSalon,
   createStaffBooking,
   createUser,
+  deleteAccount,
   readBody,
 } from "@/dev/testing/fixtures";
 import { registerDevice, runMinuteCron, waitForJobs } from "@/dev/testing/jobs";

@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
 import { beforeEach, describe, expect, it, onTestFinished } from "vitest";
 import { createClient, createPastVisit } from "@/dev/testing/client-fixtures";
-import { deleteAccount } from "@/dev/testing/deletion-fixtures";
 import {
   buildAnonymousApi,
   buildEmail,
@@ -10,11 +9,12 @@ import {
   createService,
   createStaffBooking,
   createUser,
+  deleteAccount,
+  joinSalon,
   readBody,
 } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { endSmtpOutage, runMinuteCron, waitForJobs } from "@/dev/testing/jobs";
-import { joinSalon } from "@/dev/testing/join-salon";
 import { searchDatabase } from "@/dev/testing/search-database";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { createStaffMember, removeStaffMember } from "@/dev/testing/staff-fixtures";

@@ -6,10 +6,10 @@ import {
   createSalon,
   createStaffBooking,
   createUser,
+  joinSalon,
   readBody,
   type TestUser,
 } from "@/dev/testing/fixtures";
-import { joinSalon } from "@/dev/testing/join-salon";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import type { DeletionPreview } from "@/shared/schemas/account-deletion";

@@ -1,17 +1,17 @@
 import { describe, expect, it } from "vitest";
-import { deleteAccount } from "@/dev/testing/deletion-fixtures";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import {
   createBusiness,
   createEmployee,
   createSalon,
   createService,
   createStaffBooking,
+  deleteAccount,
   readBody,
   setDailyHours,
   type TestBusiness,
   type TestUser,
 } from "@/dev/testing/fixtures";
-import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import type { Booking } from "@/shared/schemas/booking";
 import type { AttentionList, AttentionReason, HomeSummary } from "@/shared/schemas/home";
@@ -44,7 +44,7 @@ describe("unmarked bookings", () => {
     const lastWeek = await createStaffBooking(salon, "2027-03-01 09:00");
     const justEnded = await createStaffBooking(salon, "2027-03-08 09:15");
     await createStaffBooking(salon, "2027-03-08 10:00");
-    await createMarkedBooking(salon, "2027-03-02 09:00", "completed");
+    await createPastVisit(salon, "2027-03-02 09:00");
 
     expect((await getSummary(salon)).unmarkedCount).toBe(2);
     expect(await getAttentionList(salon, "unmarked")).toEqual({ items: [justEnded, lastWeek], hasMore: false });
@@ -126,8 +126,8 @@ describe("client flags", () => {
   it("hold the no-shows and the note of a returning client", async () => {
     const salon = await createSalon(server);
     const { clientId } = await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: "Kai Mori" } });
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { clientId });
-    await createMarkedBooking(salon, "2027-03-02 09:00", "no_show", { clientId });
+    await createPastVisit(salon, "2027-03-01 09:00", { clientId });
+    await createPastVisit(salon, "2027-03-02 09:00", { status: "no_show", clientId });
     await readBody(salon.owner.api.patch(`/clients/${clientId}`).send({ note: "Sensitive scalp" }));
 
     expect((await getSummary(salon)).clientFlags).toEqual([{ clientId, isNew: false, noShowCount: 1, hasNote: true }]);

@@ -7,9 +7,9 @@ import {
   createSalon,
   createStaffBooking,
   createUser,
+  joinSalon,
   readBody,
 } from "@/dev/testing/fixtures";
-import { joinSalon } from "@/dev/testing/join-salon";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { TEST_NOW } from "@/dev/testing/test-time";
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { cancelBooking } from "@/dev/testing/change-booking";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import { createAccessScenario } from "@/dev/testing/create-access-scenario";
 import {
   createClientBooking,
@@ -13,7 +14,6 @@ import {
   type TestSalon,
 } from "@/dev/testing/fixtures";
 import { createTimeOff } from "@/dev/testing/hours-fixtures";
-import { createMarkedBooking } from "@/dev/testing/report-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
@@ -28,8 +28,8 @@ function getReport({ owner, business }: TestSalon, period: ReportPeriod, date: s
 describe("revenue", () => {
   it("counts only completed bookings", async () => {
     const salon = await createSalon(server);
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { priceMinor: 4000 });
-    await createMarkedBooking(salon, "2027-03-01 10:00", "no_show");
+    await createPastVisit(salon, "2027-03-01 09:00", { priceMinor: 4000 });
+    await createPastVisit(salon, "2027-03-01 10:00", { status: "no_show" });
     await createStaffBooking(salon, "2027-03-01 11:00");
     await cancelBooking(salon.owner, await createStaffBooking(salon, "2027-03-01 12:00"));
 
@@ -46,7 +46,7 @@ describe("revenue", () => {
 
   it("keeps the booked price after the service's price changes", async () => {
     const salon = await createSalon(server);
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed");
+    await createPastVisit(salon, "2027-03-01 09:00");
     await readBody(salon.owner.api.patch(`/services/${salon.service.id}`).send({ priceMinor: 9900 }));
 
     expect((await getReport(salon, "month", "2027-03-01")).revenueMinor).toBe(2500);
@@ -55,7 +55,7 @@ describe("revenue", () => {
   it("exceeds the range of a 32-bit integer", async () => {
     const salon = await createSalon(server);
     for (const time of ["09:00", "10:00", "11:00"]) {
-      await createMarkedBooking(salon, `2027-03-01 ${time}`, "completed", { priceMinor: 1_000_000_000 });
+      await createPastVisit(salon, `2027-03-01 ${time}`, { priceMinor: 1_000_000_000 });
     }
 
     expect((await getReport(salon, "month", "2027-03-01")).revenueMinor).toBe(3_000_000_000);
@@ -65,7 +65,7 @@ describe("revenue", () => {
     server.setNow(parseBerlinTime("2027-04-05 12:00"));
     const salon = await createSalon(server);
     for (const time of ["02-28 23:00", "03-01 00:15", "03-28 23:15", "03-29 00:15", "04-01 00:15"]) {
-      await createMarkedBooking(salon, `2027-${time}`, "completed");
+      await createPastVisit(salon, `2027-${time}`);
     }
 
     const { days } = await getReport(salon, "month", "2027-03-15");
@@ -81,15 +81,15 @@ describe("revenue", () => {
 describe("comparison", () => {
   it("covers the previous week up to the same weekday and time while the week is in progress", async () => {
     const salon = await createSalon(server);
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { priceMinor: 1000 });
-    await createMarkedBooking(salon, "2027-03-01 15:00", "completed", { priceMinor: 7000 });
+    await createPastVisit(salon, "2027-03-01 09:00", { priceMinor: 1000 });
+    await createPastVisit(salon, "2027-03-01 15:00", { priceMinor: 7000 });
 
     expect((await getReport(salon, "week", "2027-03-08")).previousRevenueMinor).toBe(1000);
   });
 
   it("covers the whole previous month once the month has ended", async () => {
     const salon = await createSalon(server);
-    await createMarkedBooking(salon, "2027-01-31 15:00", "completed");
+    await createPastVisit(salon, "2027-01-31 15:00");
 
     expect((await getReport(salon, "month", "2027-02-01")).previousRevenueMinor).toBe(2500);
   });
@@ -97,8 +97,8 @@ describe("comparison", () => {
   it("stops at the end of a shorter previous month", async () => {
     server.setNow(parseBerlinTime("2027-03-31 12:00"));
     const salon = await createSalon(server);
-    await createMarkedBooking(salon, "2027-02-28 15:00", "completed", { priceMinor: 1000 });
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { priceMinor: 7000 });
+    await createPastVisit(salon, "2027-02-28 15:00", { priceMinor: 1000 });
+    await createPastVisit(salon, "2027-03-01 09:00", { priceMinor: 7000 });
 
     expect((await getReport(salon, "month", "2027-03-01")).previousRevenueMinor).toBe(1000);
   });
@@ -110,7 +110,7 @@ describe("staff figures", () => {
     const salon = await createSalon(server);
     await setDailyHours(salon.owner, { shift: "09:00-12:00", breaks: ["10:00-11:00"] });
     await createTimeOff(salon.owner, "2027-03-07 00:00", "2027-03-08 00:00");
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed");
+    await createPastVisit(salon, "2027-03-01 09:00");
 
     const { staff } = await getReport(salon, "week", "2027-03-01");
 
@@ -127,7 +127,7 @@ describe("staff figures", () => {
   it("include a removed staff member in a period with their bookings", async () => {
     const salon = await createSalon(server);
     const { staffId } = await createEmployee(salon);
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { staffId });
+    await createPastVisit(salon, "2027-03-01 09:00", { staffId });
     await removeStaffMember(salon, staffId);
 
     expect((await getReport(salon, "week", "2027-03-01")).staff).toMatchObject([
@@ -139,7 +139,7 @@ describe("staff figures", () => {
   it("omit a removed staff member in a period without their bookings", async () => {
     const salon = await createSalon(server);
     const { staffId } = await createEmployee(salon);
-    await createMarkedBooking(salon, "2027-03-01 09:00", "completed", { staffId });
+    await createPastVisit(salon, "2027-03-01 09:00", { staffId });
     await removeStaffMember(salon, staffId);
 
     expect((await getReport(salon, "week", "2027-03-08")).staff).toMatchObject([{ name: "Ana Silva" }]);
@@ -157,9 +157,9 @@ it("counts the bookings that clients made themselves", async () => {
 it("ranks services by revenue", async () => {
   const salon = await createSalon(server);
   const colour = await createService(salon, { name: "Colour", priceMinor: 9000 });
-  await createMarkedBooking(salon, "2027-03-01 09:00", "completed");
-  await createMarkedBooking(salon, "2027-03-01 10:00", "completed");
-  await createMarkedBooking(salon, "2027-03-01 11:00", "completed", { serviceId: colour.id });
+  await createPastVisit(salon, "2027-03-01 09:00");
+  await createPastVisit(salon, "2027-03-01 10:00");
+  await createPastVisit(salon, "2027-03-01 11:00", { serviceId: colour.id });
 
   expect((await getReport(salon, "month", "2027-03-01")).topServices).toMatchObject([
     { name: "Colour", revenueMinor: 9000, visitCount: 1 },
