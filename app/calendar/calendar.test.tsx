@@ -1,17 +1,17 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createEmployee, createSalon, createStaffBooking, readBody, setDailyHours } from "@/dev/testing/fixtures";
-import { pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
+import { moveBooking } from "@/dev/testing/change-booking";
+import { createEmployee, createSalon, createStaffBooking, setDailyHours } from "@/dev/testing/fixtures";
+import { createTimeOff } from "@/dev/testing/hours-fixtures";
+import { pressButton, pressControl, renderTab, server } from "@/dev/testing/render-app";
 import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { startPan } from "@/dev/testing/start-pan";
-import { parseBerlinTime } from "@/dev/testing/test-time";
 
 // Jest's window is 750 points wide and has large system text.
 const DAY_HOUR_HEIGHT = 134;
 const WEEK_COLUMN_WIDTH = 97;
 
 async function renderCalendar({ owner }) {
-  await renderApp(owner);
-  await pressControl("tab", "Calendar");
+  await renderTab(owner, "Calendar");
 }
 
 function findBooking(timeAndColumn: string) {
@@ -91,10 +91,7 @@ describe("the day view", () => {
 
   it("opens the form of a time off", async () => {
     const salon = await createSalon(server);
-    const range = { startAt: parseBerlinTime("2027-03-08 13:00"), endAt: parseBerlinTime("2027-03-08 15:00") };
-    await readBody(
-      salon.owner.api.post(`/staff/${salon.owner.staffId}/time-off`).send({ ...range, reason: "Dentist" }),
-    );
+    await createTimeOff(salon.owner, "2027-03-08 13:00", "2027-03-08 15:00", "Dentist");
     await renderCalendar(salon);
 
     fireEvent.press(await screen.findByLabelText("Time off, Dentist, 1:00 – 3:00 PM, Ana"));
@@ -156,12 +153,10 @@ describe("dragging a booking", () => {
 
   it("prompts a reload if someone else has changed it", async () => {
     const salon = await createSalon(server);
-    const { id, version } = await renderBooking(salon);
-    const pan = await startPan(`drag-${id}`);
+    const booking = await renderBooking(salon);
+    const pan = await startPan(`drag-${booking.id}`);
     await pan.moveBy({ y: DAY_HOUR_HEIGHT });
-    await readBody(
-      salon.owner.api.patch(`/bookings/${id}`).send({ version, startAt: parseBerlinTime("2027-03-08 15:00") }),
-    );
+    await moveBooking(salon.owner, booking, "2027-03-08 15:00");
 
     await pan.release();
     await pressButton("Reload");
