@@ -13,7 +13,7 @@ describe("insertNoBreakSpaces", () => {
   });
 
   it("leaves two long last words separable", () => {
-    expect(insertNoBreakSpaces("They are reminded automatically.")).toBe("They are reminded automatically.");
+    expect(insertNoBreakSpaces("Appointments that book themselves.")).toBe("Appointments that book themselves.");
   });
 
   it("ignores a word that only starts like a unit", () => {

@@ -7,7 +7,7 @@ const UNBREAKABLE_PATTERNS = [
   /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) (\d)/g,
   /(\S) ([·–])/g,
   // The last two words of a sentence, if they are short enough to fit any line together.
-  /( (?=.{1,16}$)[^ ]+) ([^ ]+[.?])$/,
+  /( (?=.{1,12}$)[^ ]+) ([^ ]+[.?])$/,
 ];
 
 /** Prevents a line break inside `2:30 PM`, `45 min` or `Mon, Mar 8`, before a separator, and before a last word. */
