@@ -1,4 +1,5 @@
-import { beforeEach, jest } from "@jest/globals";
+import { globalAgent } from "node:http";
+import { afterAll, beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
@@ -43,3 +44,6 @@ beforeEach(async () => {
   disableLiveUpdates();
   await AsyncStorage.clear();
 });
+
+// Each test file loads its own copy of axios, which would add its listeners to the sockets of earlier files.
+afterAll(() => globalAgent.destroy());
