@@ -15,7 +15,7 @@ import { loadBooking, loadNamedBookingRow } from "./queries";
 import { recordBookingChanges } from "./record-booking-changes";
 import { resolveChosenClientId, resolveOwnClientId } from "./resolve-client";
 import { selectFreeStaffMember } from "./select-free-staff-member";
-import { omitStaffNote, serializeBooking } from "./serialize-booking";
+import { omitStaffNote, toBooking } from "./serialize-booking";
 import { insertBookingRow } from "./write-booking-row";
 
 /** Returns the membership of `user` if they book as staff, or undefined if they book as a client. */
@@ -64,7 +64,7 @@ async function bookSlot(transaction: ScheduleTransaction, user: UserRow, input: 
   await recordBookingChanges(transaction, { type: "created", changes, actorId: user.id, notifyClient });
   if (member) return loadBooking(db, business, booking.id);
   // A client can book only inside working hours, so no schedule is needed to derive `isOutsideHours`.
-  return omitStaffNote(serializeBooking(await loadNamedBookingRow(db, booking.id), []));
+  return omitStaffNote(toBooking(await loadNamedBookingRow(db, booking.id), { isInWorkingTime: true }));
 }
 
 export async function createBooking(

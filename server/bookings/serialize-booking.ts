@@ -10,9 +10,8 @@ import { toOccupiedInterval } from "./booking-times";
 /** A booking row with the current names of its staff member and client. */
 export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffColour" | "clientName">;
 
-/** Returns the booking as the team sees it. `schedules` must cover its dates if it is confirmed. */
-export function serializeBooking(row: NamedBookingRow, schedules: WorkSchedule[]): Booking {
-  const schedule = schedules.find(({ staffId }) => staffId === row.staffId);
+/** Returns the booking as the team sees it. */
+export function toBooking(row: NamedBookingRow, { isInWorkingTime }: { isInWorkingTime: boolean }): Booking {
   return {
     id: row.id,
     businessId: row.businessId,
@@ -36,9 +35,14 @@ export function serializeBooking(row: NamedBookingRow, schedules: WorkSchedule[]
     endAt: row.endAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
-    isOutsideHours:
-      row.status === "confirmed" && schedule !== undefined && isOutsideHours(schedule, toOccupiedInterval(row)),
+    isOutsideHours: row.status === "confirmed" && !isInWorkingTime,
   };
+}
+
+/** As `toBooking`, with the working time taken from `schedules`. They must cover the dates of a confirmed booking. */
+export function serializeBooking(row: NamedBookingRow, schedules: WorkSchedule[]): Booking {
+  const schedule = schedules.find(({ staffId }) => staffId === row.staffId);
+  return toBooking(row, { isInWorkingTime: !schedule || !isOutsideHours(schedule, toOccupiedInterval(row)) });
 }
 
 /** Loads the working time that `serializeBooking` needs for `rows`, which belong to one business. */

@@ -1,17 +1,17 @@
 import type { StaffMemberRow, TimeOffRow, UserRow } from "@/drizzle/schema";
 import { canManageStaffMember, requireMember, type Member } from "@/server/access/membership";
 import { toOccupiedInterval } from "@/server/bookings/booking-times";
-import { serializeBooking, type NamedBookingRow } from "@/server/bookings/serialize-booking";
+import { toBooking, type NamedBookingRow } from "@/server/bookings/serialize-booking";
 import type { ServerContext } from "@/server/context";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import { loadStaffSchedules } from "@/server/schedule/load-schedules";
 import { serializePublicStaffMember } from "@/server/staff/serialize-staff-member";
 import { listAutoBreaks } from "@/shared/scheduling/auto-break";
-import { hasOverlap, serializeInterval, sortIntervals } from "@/shared/scheduling/interval";
-import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
+import { hasOverlap, isWithinAny, serializeInterval, sortIntervals } from "@/shared/scheduling/interval";
+import { addDaysToDate, buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import type { StaffSchedule } from "@/shared/scheduling/schedule";
 import { getDateRangeInterval, getDayInterval } from "@/shared/scheduling/time-zone";
-import { getWorkDay } from "@/shared/scheduling/working-time";
+import { getWorkDay, listWorkingIntervals } from "@/shared/scheduling/working-time";
 import type { Calendar, CalendarColumn, CalendarQuery } from "@/shared/schemas/calendar";
 import { listCalendarStaffRows, listOverlappingBookings, listOverlappingTimeOff } from "./queries";
 
@@ -38,6 +38,8 @@ function buildColumn(
   const { staffId } = schedule;
   const day = getDayInterval(date, schedule.timeZone);
   const workDay = getWorkDay(schedule, date);
+  // A booking can start on the previous date or end on the next.
+  const workingIntervals = listWorkingIntervals(schedule, buildDateRange(addDaysToDate(date, -1), 3));
   const autoBreaks = listAutoBreaks(schedule.bookings, schedule.autoBreakRule).filter((range) =>
     hasOverlap(range, day),
   );
@@ -63,7 +65,7 @@ function buildColumn(
       })),
     bookings: bookingRows
       .filter((row) => row.staffId === staffId && hasOverlap(toOccupiedInterval(row), day))
-      .map((row) => serializeBooking(row, [schedule])),
+      .map((row) => toBooking(row, { isInWorkingTime: isWithinAny(toOccupiedInterval(row), workingIntervals) })),
   };
 }
 

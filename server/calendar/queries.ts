@@ -24,11 +24,13 @@ const getStaffQuery = definePreparedQuery((db) =>
 
 const getBookingsQuery = definePreparedQuery((db) =>
   db
-    .select(namedBookingColumns)
+    // For many rows, one join is faster than the two subqueries of `namedBookingColumns`.
+    .select({ ...namedBookingColumns, staffName: staffMembers.name, staffColour: staffMembers.colour })
     .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
     .where(
       and(
-        matchesAnyId(bookings.staffId, "staffIds"),
+        matchesAnyId(staffMembers.id, "staffIds"),
         gt(bookings.startAt, sql.placeholder("earliestStart")),
         lt(bookings.startAt, sql.placeholder("until")),
         gt(bookings.occupiedUntil, sql.placeholder("from")),

@@ -5,7 +5,7 @@ import { listBookings } from "@/server/bookings/queries";
 import type { Database } from "@/server/db/database";
 import { loadStaffSchedules } from "@/server/schedule/load-schedules";
 import { listStaffMemberRows } from "@/server/staff/queries";
-import { containsInterval, sortIntervals, type Interval } from "@/shared/scheduling/interval";
+import { isWithinAny, sortIntervals, type Interval } from "@/shared/scheduling/interval";
 import { buildDateRange } from "@/shared/scheduling/local-date";
 import { toInstantMs, toLocalDate } from "@/shared/scheduling/time-zone";
 import { listWorkingIntervals } from "@/shared/scheduling/working-time";
@@ -33,7 +33,7 @@ export async function listOutsideHoursSlots(
     const workingIntervals = listWorkingIntervals(schedule, dateRange);
     return schedule.bookings
       .filter(({ status, startMs }) => status === "confirmed" && startMs >= nowMs && startMs < untilMs)
-      .filter((booking) => !workingIntervals.some((interval) => containsInterval(interval, booking)))
+      .filter((booking) => !isWithinAny(booking, workingIntervals))
       .map(({ startMs, endMs }) => ({ staffId: schedule.staffId, startMs, endMs }));
   });
   return sortIntervals(slots);

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { violatesAutoBreakRule } from "./auto-break";
 import type { BookingWindow } from "./booking-window";
-import { containsInterval, hasOverlap, subtractIntervals, type Interval } from "./interval";
+import { isWithinAny, hasOverlap, subtractIntervals, type Interval } from "./interval";
 import { addDaysToDate, listDates, type DateRange, type LocalDate } from "./local-date";
 import { getOccupiedInterval, type BookingLength, type StaffSchedule } from "./schedule";
 import { toLocalDate } from "./time-zone";
@@ -37,7 +37,7 @@ function listShiftSlots(
     const occupied = getOccupiedInterval(startMs, options);
     const isAvailable =
       startMs >= options.bookingWindow.earliestStartMs &&
-      freeIntervals.some((freeInterval) => containsInterval(freeInterval, occupied)) &&
+      isWithinAny(occupied, freeIntervals) &&
       !violatesAutoBreakRule(nearbyBookings, schedule.autoBreakRule, occupied);
     if (isAvailable) slots.push(startMs);
   }

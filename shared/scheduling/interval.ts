@@ -10,8 +10,9 @@ export function hasOverlap(first: Interval, second: Interval): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 
-export function containsInterval(outer: Interval, inner: Interval): boolean {
-  return outer.startMs <= inner.startMs && inner.endMs <= outer.endMs;
+/** Returns true if one of `containers` covers all of `interval`. */
+export function isWithinAny(interval: Interval, containers: readonly Interval[]): boolean {
+  return containers.some(({ startMs, endMs }) => startMs <= interval.startMs && interval.endMs <= endMs);
 }
 
 export function sortIntervals<T extends Interval>(intervals: readonly T[]): T[] {

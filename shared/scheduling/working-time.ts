@@ -1,5 +1,5 @@
 import type { DayShift, TimeRange } from "@/shared/schemas/hours";
-import { containsInterval, mergeIntervals, subtractIntervals, type Interval } from "./interval";
+import { isWithinAny, mergeIntervals, subtractIntervals, type Interval } from "./interval";
 import { getWeekday, listDates, type DateRange, type LocalDate } from "./local-date";
 import type { WorkSchedule } from "./schedule";
 import { getIntervalDateRange, toInstantMs } from "./time-zone";
@@ -50,5 +50,5 @@ export function listWorkingIntervals(schedule: WorkSchedule, dateRange: DateRang
 /** Returns true if any part of `interval` is outside the shifts, or in a break, time off or a closed date. */
 export function isOutsideHours(schedule: WorkSchedule, interval: Interval): boolean {
   const workingIntervals = listWorkingIntervals(schedule, getIntervalDateRange(interval, schedule.timeZone));
-  return !workingIntervals.some((workingInterval) => containsInterval(workingInterval, interval));
+  return !isWithinAny(interval, workingIntervals);
 }

@@ -3,7 +3,7 @@ import type { GridColumn } from "@/app/calendar/layout/grid-columns";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { getInstantMs } from "@/app/calendar/layout/timeline";
 import type { BookingConflict } from "@/shared/scheduling/booking-conflict";
-import { containsInterval, hasOverlap, serializeInterval, type Interval } from "@/shared/scheduling/interval";
+import { isWithinAny, hasOverlap, serializeInterval, type Interval } from "@/shared/scheduling/interval";
 import { parseOccupiedInterval } from "@/shared/scheduling/parse-occupied-interval";
 import { getDayInterval } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
@@ -27,7 +27,7 @@ function findConflict(
   );
   if (isTaken) return "slot_taken";
   const untilMidnight = { ...occupied, endMs: Math.min(occupied.endMs, getDayInterval(column.date, timeZone).endMs) };
-  const isWorking = listColumnWorkingIntervals(column).some((interval) => containsInterval(interval, untilMidnight));
+  const isWorking = isWithinAny(untilMidnight, listColumnWorkingIntervals(column));
   return isWorking ? null : "outside_hours";
 }
 
