@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const expoPreset = require("jest-expo/jest-preset");
 
 /** Packages that ship ES modules or TypeScript, besides those that the preset already transforms. */
@@ -32,5 +33,8 @@ function buildProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(buildProject),
+  // Jest's default is one worker on two cores. More than four would only wait for the one shared server.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: "1500MB",
   testTimeout: 90_000,
 };
