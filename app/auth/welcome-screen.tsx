@@ -56,7 +56,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
     dispatch(setWorkspace({ type: intent === "client" ? "client" : "business" }));
     dispatch(setSetupRequested(intent === "owner"));
     navigation.navigate("EmailEntry", { intent });
-    // The link opens Invitations after sign-in, even if the address has no invite.
+    // The link opens Invites after sign-in, even if the address has no invite.
     if (intent === "staff") dispatch(setPendingLink({ type: "invite" }));
     else if (linkType === "invite") dispatch(setPendingLink(null));
   }

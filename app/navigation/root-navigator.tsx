@@ -13,7 +13,7 @@ import { useExportCleanup } from "@/app/clients/use-export-cleanup";
 import { HOME_SCREENS } from "@/app/home/screens";
 import { HOURS_SCREENS } from "@/app/hours/screens";
 import { INBOX_SCREENS } from "@/app/inbox/screens";
-import { INVITATIONS_SCREENS } from "@/app/invitations/screens";
+import { INVITES_SCREENS } from "@/app/invites/screens";
 import { useNotificationCleanup } from "@/app/notifications/use-notification-cleanup";
 import { REPORTS_SCREENS } from "@/app/reports/screens";
 import { SERVICES_SCREENS } from "@/app/services/screens";
@@ -88,7 +88,7 @@ export function RootNavigator(): ReactNode {
             {ACCOUNT_DELETION_SCREENS}
             {APPOINTMENTS_SCREENS}
             {BOOKING_FLOW_SCREENS}
-            {INVITATIONS_SCREENS}
+            {INVITES_SCREENS}
             {SETTINGS_SCREENS}
             {SETUP_SCREENS}
           </>

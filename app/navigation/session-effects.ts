@@ -1,5 +1,5 @@
 import { useCalendarPrefetch } from "@/app/calendar/use-calendar-prefetch";
-import { useInvitationPrompt } from "@/app/invitations/use-invitation-prompt";
+import { useInvitePrompt } from "@/app/invites/use-invite-prompt";
 import { useAppIconBadge } from "@/app/notifications/use-app-icon-badge";
 import { useDeviceRegistration } from "@/app/notifications/use-device-registration";
 import { useNotificationTaps } from "@/app/notifications/use-notification-taps";
@@ -13,7 +13,7 @@ import { useMembershipLossToast } from "./use-membership-loss-toast";
 export function SessionEffects(): null {
   useGetAccountQuery();
   useSetupPrompt();
-  useInvitationPrompt();
+  useInvitePrompt();
   useMembershipLossToast();
   usePendingLink();
   useCalendarPrefetch();

@@ -14,7 +14,7 @@ import type { ClientsParamList } from "@/app/clients/screens";
 import type { HomeParamList } from "@/app/home/screens";
 import type { HoursParamList } from "@/app/hours/screens";
 import type { InboxParamList } from "@/app/inbox/screens";
-import type { InvitationsParamList } from "@/app/invitations/screens";
+import type { InvitesParamList } from "@/app/invites/screens";
 import type { ReportsParamList } from "@/app/reports/screens";
 import type { ServicesParamList } from "@/app/services/screens";
 import type { SettingsParamList } from "@/app/settings/screens";
@@ -44,7 +44,7 @@ export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undef
   HomeParamList &
   HoursParamList &
   InboxParamList &
-  InvitationsParamList &
+  InvitesParamList &
   ReportsParamList &
   ServicesParamList &
   SettingsParamList &

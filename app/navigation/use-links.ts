@@ -29,6 +29,6 @@ export function usePendingLink(): void {
     dispatch(setPendingLink(null));
     if (link.type === "business") navigation.navigate("AddBusiness", { code: link.code });
     if (link.type === "appointment") navigation.navigate("Appointment", { bookingId: link.bookingId });
-    if (link.type === "invite") navigation.navigate("Invitations");
+    if (link.type === "invite") navigation.navigate("Invites");
   }, [link, dispatch, navigation]);
 }

@@ -121,7 +121,7 @@ describe("the workspace list", () => {
     expect(await screen.findByRole("radio", { name: "Willow Studio, Owner, 1 new" })).not.toBeChecked();
   });
 
-  it("opens a pending invitation", async () => {
+  it("opens a pending invite", async () => {
     const user = await createUser(server);
     await createStaffMember(await createBusiness(server), { email: user.email });
     await renderApp(user);

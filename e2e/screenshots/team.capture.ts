@@ -140,7 +140,7 @@ test("reassignment", async ({ page, server }) => {
   await captureScreen(page, "team/reassign-done");
 });
 
-test("me and invitations", async ({ page, server }) => {
+test("me and invites", async ({ page, server }) => {
   const { ben } = await createTeam(server);
   await openApp(page, ben);
   await openTab(page, "Me");
@@ -148,14 +148,14 @@ test("me and invitations", async ({ page, server }) => {
   await getButton(page, /^Contact details/).tap();
   await captureScreen(page, "team/contact-details");
   await openAppLink(page, "/invite");
-  await captureScreen(page, "team/invitations-already-joined");
+  await captureScreen(page, "team/invites-already-joined");
   await createStaffMember(await createSalon(server, { name: "Northside Barbers & Grooming Lounge" }), {
     email: ben.email,
   });
   await openAppLink(page, "/invite");
   await getButton(page, /^Decline/).waitFor();
-  await captureScreen(page, "team/invitations");
+  await captureScreen(page, "team/invites");
   await openApp(page, await createUser(server));
   await openAppLink(page, "/invite");
-  await captureScreen(page, "team/invitations-empty");
+  await captureScreen(page, "team/invites-empty");
 });

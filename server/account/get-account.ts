@@ -2,7 +2,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import { businesses, staffMembers, users, type UserRow } from "@/drizzle/schema";
 import { serializeBusiness } from "@/server/businesses/serialize-business";
 import type { ServerContext } from "@/server/context";
-import type { Account, Invitation, Membership } from "@/shared/schemas/user";
+import type { Account, Invite, Membership } from "@/shared/schemas/user";
 import { serializeUser } from "./serialize-user";
 
 const isCurrentStaffMember = and(isNull(staffMembers.removedAt), eq(businesses.active, true));
@@ -17,7 +17,7 @@ async function listMemberships({ db, config }: ServerContext, user: UserRow): Pr
   return rows.map((row) => ({ ...row, business: serializeBusiness(row.business, config.publicUrl) }));
 }
 
-function listInvitations({ db }: ServerContext, user: UserRow): Promise<Invitation[]> {
+function listInvites({ db }: ServerContext, user: UserRow): Promise<Invite[]> {
   return db
     .select({
       staffId: staffMembers.id,
@@ -33,9 +33,6 @@ function listInvitations({ db }: ServerContext, user: UserRow): Promise<Invitati
 }
 
 export async function getAccount(context: ServerContext, user: UserRow): Promise<Account> {
-  const [memberships, invitations] = await Promise.all([
-    listMemberships(context, user),
-    listInvitations(context, user),
-  ]);
+  const [memberships, invitations] = await Promise.all([listMemberships(context, user), listInvites(context, user)]);
   return { user: serializeUser(user), memberships, invitations };
 }

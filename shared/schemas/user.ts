@@ -23,7 +23,7 @@ const membershipSchema = z.object({
   business: businessSchema,
 });
 
-const invitationSchema = z.object({
+const inviteSchema = z.object({
   staffId: idSchema,
   businessName: z.string(),
   inviterName: z.string(),
@@ -33,7 +33,7 @@ const invitationSchema = z.object({
 export const accountSchema = z.object({
   user: userSchema,
   memberships: z.array(membershipSchema),
-  invitations: z.array(invitationSchema),
+  invitations: z.array(inviteSchema),
 });
 
 export const updateUserSchema = z
@@ -49,6 +49,6 @@ export const updateUserSchema = z
 
 export type User = z.infer<typeof userSchema>;
 export type Membership = z.infer<typeof membershipSchema>;
-export type Invitation = z.infer<typeof invitationSchema>;
+export type Invite = z.infer<typeof inviteSchema>;
 export type Account = z.infer<typeof accountSchema>;
 export type UpdateUserInput = z.infer<typeof updateUserSchema>;

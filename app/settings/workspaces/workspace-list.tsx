@@ -37,7 +37,7 @@ function BusinessRow({ membership: { business, role }, isCurrent, onPress }: Bus
   );
 }
 
-/** The user's businesses, own appointments and invitations. `onNavigate` is called before a row opens its screen. */
+/** The user's businesses, own appointments and invites. `onNavigate` is called before a row opens its screen. */
 export function WorkspaceList({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -50,7 +50,7 @@ export function WorkspaceList({ onNavigate }: { onNavigate?: () => void }): Reac
     navigation.navigate("Tabs", { screen: "HomeTab" }, { pop: true });
   }
 
-  function openScreen(name: "Invitations" | "BusinessSetup"): void {
+  function openScreen(name: "Invites" | "BusinessSetup"): void {
     onNavigate?.();
     navigation.navigate(name);
   }
@@ -82,7 +82,7 @@ export function WorkspaceList({ onNavigate }: { onNavigate?: () => void }): Reac
           tone="warning"
           title={businessName}
           subtitle={`${inviterName} invited you to join`}
-          onPress={() => openScreen("Invitations")}
+          onPress={() => openScreen("Invites")}
         />
       ))}
       <ListRow

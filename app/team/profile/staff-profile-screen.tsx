@@ -19,7 +19,7 @@ import { useStaffMemberQuery } from "../use-staff-member-query";
 import { useStaffRemoval } from "../use-staff-removal";
 import { BookingSettings } from "./booking-settings";
 import { ContactList } from "./contact-list";
-import { InviteCard } from "./invite-card";
+import { SentInviteCard } from "./sent-invite-card";
 import { ProfileSummary } from "./profile-summary";
 
 const PROFILE_SKELETON = (
@@ -48,7 +48,7 @@ function StaffProfile({ staffMember }: { staffMember: StaffMember }): ReactNode 
   return (
     <>
       <ProfileSummary staffMember={staffMember} />
-      <InviteCard staffMember={staffMember} />
+      <SentInviteCard staffMember={staffMember} />
       <BookingSettings staffMember={staffMember} />
       <ListGroup>
         <WorkingHoursMenuRow staffId={staffMember.id} title="Working hours" />

@@ -9,8 +9,8 @@ import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
 import { useAccount } from "@/hooks/use-account";
 import { useGetAccountQuery } from "@/lib/api/account";
-import { InvitationCard } from "./invitation-card";
-import { NoInvitationsState } from "./no-invitations-state";
+import { ReceivedInviteCard } from "./received-invite-card";
+import { NoInvitesState } from "./no-invites-state";
 
 function StaffFeatures(): ReactNode {
   return (
@@ -25,28 +25,28 @@ function StaffFeatures(): ReactNode {
   );
 }
 
-export function InvitationsScreen({ navigation }: ScreenProps<"Invitations">): ReactNode {
-  const { invitations } = useAccount();
+export function InvitesScreen({ navigation }: ScreenProps<"Invites">): ReactNode {
+  const invites = useAccount().invitations;
   // The stored account can predate the invite whose link opened this screen.
   const { error, isFetching, refetch } = useGetAccountQuery(undefined, { refetchOnMountOrArgChange: true });
 
   function handleDeclined(): void {
-    if (invitations.length === 1) goBackIfFocused(navigation);
+    if (invites.length === 1) goBackIfFocused(navigation);
   }
 
   function renderContent(): ReactNode {
-    if (invitations.length > 0) {
+    if (invites.length > 0) {
       return (
         <>
-          {invitations.map((invitation) => (
-            <InvitationCard key={invitation.staffId} invitation={invitation} onDeclined={handleDeclined} />
+          {invites.map((invite) => (
+            <ReceivedInviteCard key={invite.staffId} invite={invite} onDeclined={handleDeclined} />
           ))}
           <StaffFeatures />
         </>
       );
     }
     if (error) return <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;
-    return <NoInvitationsState isChecking={isFetching} onCheckAgain={refetch} />;
+    return <NoInvitesState isChecking={isFetching} onCheckAgain={refetch} />;
   }
 
   return (

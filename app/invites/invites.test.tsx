@@ -11,7 +11,7 @@ async function renderInvitee() {
   await renderApp(invitee, { workspace: { type: "client" } });
 }
 
-it("shows a pending invitation at launch", async () => {
+it("shows a pending invite at launch", async () => {
   await renderInvitee();
 
   expect(await screen.findByText("Ana Silva invited you to join")).toBeOnTheScreen();

@@ -40,7 +40,7 @@ function describeInvite(staffMember: StaffMember): { title: string; message: str
 }
 
 /** Explains why a staff member has no access to the app, and offers the next step. Renders nothing if they have. */
-export function InviteCard({ staffMember }: { staffMember: StaffMember }): ReactNode {
+export function SentInviteCard({ staffMember }: { staffMember: StaffMember }): ReactNode {
   const navigation = useNavigation();
   const [resendInvite, { isLoading }] = useResendInviteMutation();
   const description = describeInvite(staffMember);

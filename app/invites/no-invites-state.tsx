@@ -30,12 +30,12 @@ function AlreadyJoinedState({ business }: { business: Business }): ReactNode {
   );
 }
 
-interface NoInvitationsStateProps {
+interface NoInvitesStateProps {
   isChecking: boolean;
   onCheckAgain: () => void;
 }
 
-export function NoInvitationsState({ isChecking, onCheckAgain }: NoInvitationsStateProps): ReactNode {
+export function NoInvitesState({ isChecking, onCheckAgain }: NoInvitesStateProps): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { signOut, isSigningOut } = useSignOut();

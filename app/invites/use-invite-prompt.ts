@@ -3,11 +3,11 @@ import { useEffect } from "react";
 import { useAccount } from "@/hooks/use-account";
 
 /** Opens the user's invites after sign-in or launch, and when a first one arrives later. */
-export function useInvitationPrompt(): void {
+export function useInvitePrompt(): void {
   const navigation = useNavigation();
-  const hasInvitations = useAccount().invitations.length > 0;
+  const hasInvites = useAccount().invitations.length > 0;
 
   useEffect(() => {
-    if (hasInvitations) navigation.navigate("Invitations");
-  }, [hasInvitations, navigation]);
+    if (hasInvites) navigation.navigate("Invites");
+  }, [hasInvites, navigation]);
 }

@@ -13,16 +13,16 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { useAcceptInviteMutation, useDeclineInviteMutation } from "@/lib/api/invites";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { openNewBusiness } from "@/lib/store/session-thunks";
-import type { Invitation } from "@/shared/schemas/user";
+import type { Invite } from "@/shared/schemas/user";
 
-interface InvitationCardProps {
-  invitation: Invitation;
+interface ReceivedInviteCardProps {
+  invite: Invite;
   onDeclined: () => void;
 }
 
-export function InvitationCard({ invitation, onDeclined }: InvitationCardProps): ReactNode {
-  const { staffId, businessName, title } = invitation;
-  const inviterName = invitation.inviterName || "The owner";
+export function ReceivedInviteCard({ invite, onDeclined }: ReceivedInviteCardProps): ReactNode {
+  const { staffId, businessName, title } = invite;
+  const inviterName = invite.inviterName || "The owner";
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
