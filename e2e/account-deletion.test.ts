@@ -6,7 +6,10 @@ import {
   createUser,
 } from "@/dev/testing/fixtures";
 import { confirmDeletion, openDeleteAccount } from "./support/account-deletion";
-import { expect, getButton, openApp, openAppLink, openTab, test } from "./support/test";
+import { getButton } from "./support/locators";
+import { openTab } from "./support/navigation";
+import { openApp, openAppLink } from "./support/open-app";
+import { expect, test } from "./support/test";
 
 test("a client's deletion cancels their appointment and tells the business", async ({ page, server }) => {
   const salon = await createSalon(server);

@@ -7,7 +7,11 @@ import {
   readBody,
 } from "@/dev/testing/fixtures";
 import { addVirtualAuthenticator } from "./support/add-virtual-authenticator";
-import { expect, getButton, getTextbox, openApp, openTab, signInWithCode, test } from "./support/test";
+import { getButton, getTextbox } from "./support/locators";
+import { openTab } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { signInWithCode } from "./support/sign-in-with-code";
+import { expect, test } from "./support/test";
 
 async function signOut(page) {
   await getButton(page, /^Sign out, /).tap();

@@ -1,5 +1,7 @@
 import { buildEmail } from "@/dev/testing/fixtures";
-import { expect, getButton, getTextbox, signInWithCode, test } from "./support/test";
+import { getButton, getTextbox } from "./support/locators";
+import { signInWithCode } from "./support/sign-in-with-code";
+import { expect, test } from "./support/test";
 
 test("a new owner completes setup, sees a booking code and an empty service list", async ({ page, server }) => {
   await page.goto("/");

@@ -5,8 +5,10 @@ import {
   createStaffBooking,
   createUser,
 } from "@/dev/testing/fixtures";
-import { openCalendar } from "./support/navigation";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { getButton } from "./support/locators";
+import { openCalendar, openTab } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { expect, test } from "./support/test";
 import { getCenter, startBookingDrag, startTouch } from "./support/touch";
 
 /** Today, Ana has Eva at 11:00 and Ben has Kai at 12:00. */

@@ -1,9 +1,11 @@
 import { createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
-import { scrollToRow } from "./support/navigation";
+import { getButton } from "./support/locators";
+import { openTab, scrollToRow } from "./support/navigation";
+import { openApp } from "./support/open-app";
 import { restartOffline } from "./support/restart-offline";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { expect, test } from "./support/test";
 
 /** Returns a client with an appointment on Tuesday, 9 March at 09:00. The cutoff is 120 minutes. */
 async function createBookedClient(server) {

@@ -11,7 +11,10 @@ import {
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { getSlotButtons, openTimeStep } from "./support/client-booking";
 import { blockLiveUpdates } from "./support/live-updates";
-import { expect, getButton, getTextbox, openApp, openAppLink, signInWithCode, test } from "./support/test";
+import { getButton, getTextbox } from "./support/locators";
+import { openApp, openAppLink } from "./support/open-app";
+import { signInWithCode } from "./support/sign-in-with-code";
+import { expect, test } from "./support/test";
 
 test("a client books in exactly three taps", async ({ page, server }) => {
   const salon = await createSalon(server);

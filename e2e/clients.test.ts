@@ -1,7 +1,9 @@
 import { createClient, createPastVisit } from "@/dev/testing/client-fixtures";
 import { createSalon } from "@/dev/testing/fixtures";
-import { scrollToRow } from "./support/navigation";
-import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
+import { getButton, getTextbox } from "./support/locators";
+import { openTab, scrollToRow } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { expect, test } from "./support/test";
 
 test("an added client is found by the last digits of their phone number", async ({ page, server }) => {
   const salon = await createSalon(server);

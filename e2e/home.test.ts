@@ -1,5 +1,8 @@
 import { createBusiness, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
-import { expect, getButton, getTextbox, openApp, openTab, test } from "./support/test";
+import { getButton, getTextbox } from "./support/locators";
+import { openTab } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { expect, test } from "./support/test";
 
 test("Home opens the next booking", async ({ page, server }) => {
   const salon = await createSalon(server);

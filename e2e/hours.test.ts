@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 import { createEmployee, createSalon, createStaffBooking, readBody, type TestSalon } from "@/dev/testing/fixtures";
 import { getSlotButtons, openTimeStep } from "./support/client-booking";
-import { openBusinessRow } from "./support/navigation";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { getButton } from "./support/locators";
+import { openBusinessRow, openTab } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { expect, test } from "./support/test";
 
 test("a staff member's time off tomorrow leaves clients no slots with them", async ({ page, server }) => {
   const salon = await createSalon(server);

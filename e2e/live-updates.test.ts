@@ -1,6 +1,9 @@
 import { createClientBooking, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
 import { openTimeStep } from "./support/client-booking";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { getButton } from "./support/locators";
+import { openTab } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { expect, test } from "./support/test";
 
 test("an open step 2 stops offering a time that someone else books", async ({ page, server }) => {
   const salon = await createSalon(server);

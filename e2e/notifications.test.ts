@@ -9,8 +9,10 @@ import {
 import { registerDevice } from "@/dev/testing/jobs";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { openTimeStep } from "./support/client-booking";
-import { scrollToRow } from "./support/navigation";
-import { expect, getButton, openApp, openTab, test } from "./support/test";
+import { getButton } from "./support/locators";
+import { openTab, scrollToRow } from "./support/navigation";
+import { openApp } from "./support/open-app";
+import { expect, test } from "./support/test";
 
 test("a client's booking reaches the owner and the staff member as a push and shows in the inbox", async ({
   page,

@@ -1,6 +1,7 @@
 import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { getButton } from "./support/locators";
 import { openBusinessRow } from "./support/navigation";
-import { expect, getButton, test } from "./support/test";
+import { expect, test } from "./support/test";
 
 test("deleting a service with future bookings is blocked and archiving is offered", async ({ page, server }) => {
   const salon = await createSalon(server);

@@ -2,8 +2,9 @@ import type { Page } from "@playwright/test";
 import { buildEmail, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
 import { formatSlotTimes } from "@/dev/testing/test-time";
+import { getButton, getTextbox } from "./support/locators";
 import { openCalendar } from "./support/navigation";
-import { expect, getButton, getTextbox, test } from "./support/test";
+import { expect, test } from "./support/test";
 
 /** Takes two taps: today's 9:00 slot, then the service. */
 async function selectSlotAndService(page: Page) {

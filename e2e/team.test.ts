@@ -1,8 +1,11 @@
 import { buildEmail, createEmployee, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
-import { openBusinessRow } from "./support/navigation";
-import { expect, getButton, getTextbox, openApp, openAppLink, openTab, signInWithCode, test } from "./support/test";
+import { getButton, getTextbox } from "./support/locators";
+import { openBusinessRow, openTab } from "./support/navigation";
+import { openApp, openAppLink } from "./support/open-app";
+import { signInWithCode } from "./support/sign-in-with-code";
+import { expect, test } from "./support/test";
 
 test("a new user joins a team through the emailed link", async ({ page, server }) => {
   const email = buildEmail();

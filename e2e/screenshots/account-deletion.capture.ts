@@ -10,7 +10,10 @@ import {
 } from "@/dev/testing/fixtures";
 import { confirmDeletion, openDeleteAccount } from "../support/account-deletion";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, openApp, openAppLink, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp, openAppLink } from "../support/open-app";
+import { test } from "../support/test";
 
 test("client and staff member", async ({ page, server }) => {
   const user = await createUser(server, { email: "maximiliane.von.hohenzollern@correspondence.example" });

@@ -1,6 +1,9 @@
 import { createEmployee, createSalon, createService, createStaffBooking } from "@/dev/testing/fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, openApp, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 
 test("business", async ({ page, server }) => {
   const salon = await createSalon(server, { address: "Lindenstraße 14, Berlin" });

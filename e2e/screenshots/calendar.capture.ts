@@ -9,7 +9,10 @@ import {
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, openApp, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 import { getCenter, startBookingDrag } from "../support/touch";
 
 async function createBusySalon(server) {

@@ -15,8 +15,11 @@ import { businesses } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { openTimeStep } from "../support/client-booking";
 import { blockLiveUpdates } from "../support/live-updates";
+import { getButton, getTextbox } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp, openAppLink } from "../support/open-app";
 import { restartOffline } from "../support/restart-offline";
-import { getButton, getTextbox, openApp, openAppLink, openTab, test } from "../support/test";
+import { test } from "../support/test";
 
 const LONG_NAME = "Harbourside Family Dental and Orthodontic Centre";
 

@@ -1,7 +1,10 @@
 import { createClient, createPastVisit } from "@/dev/testing/client-fixtures";
 import { createEmployee, createSalon, createStaffBooking, type ServerAddresses } from "@/dev/testing/fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, getTextbox, openApp, openTab, test } from "../support/test";
+import { getButton, getTextbox } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 
 const LONG_NAME = "Alexandria-Wilhelmina von Hohenzollern-Sigmaringen";
 

@@ -15,7 +15,10 @@ import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures"
 import { staffMembers } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
-import { getButton, openApp, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 
 const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
 

@@ -3,7 +3,10 @@ import { buildShift, createSalon, createStaffBooking, readBody, type TestSalon }
 import { createClosedPeriod, createShiftOverride, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
-import { getButton, openApp, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 
 async function createWorkingWeek({ owner }: TestSalon) {
   const shifts = [

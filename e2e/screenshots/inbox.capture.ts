@@ -11,7 +11,10 @@ import {
 import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
-import { getButton, openApp, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 
 const LONG_NAME = "Maximiliane Featherstonehaugh-Okonkwo";
 const LONG_SERVICE_NAME = "Full colour with toner, treatment and blow-dry";

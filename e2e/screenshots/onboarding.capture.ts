@@ -1,6 +1,9 @@
 import { createUser } from "@/dev/testing/fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, getTextbox, openApp, signInWithCode, test } from "../support/test";
+import { getButton, getTextbox } from "../support/locators";
+import { openApp } from "../support/open-app";
+import { signInWithCode } from "../support/sign-in-with-code";
+import { test } from "../support/test";
 
 test("sign-in", async ({ page }) => {
   await page.goto("/");

@@ -5,7 +5,10 @@ import { DEMO_LOGINS } from "@/dev/demo/demo-logins";
 import { seedDemoData } from "@/dev/demo/seed-demo-data";
 import { createUser } from "@/dev/testing/fixtures";
 import { PHONE, takeScreenshot, waitUntilLoaded } from "../support/capture-screen";
-import { getButton, openApp, openTab, test } from "../support/test";
+import { getButton } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { test } from "../support/test";
 
 const SCALE = 2;
 const PANEL_GAP = 32;

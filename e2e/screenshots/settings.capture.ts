@@ -3,7 +3,11 @@ import { createPasskey } from "@/dev/testing/passkey-fixtures";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import { addVirtualAuthenticator } from "../support/add-virtual-authenticator";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton, getTextbox, openApp, openTab, signInWithCode, test } from "../support/test";
+import { getButton, getTextbox } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { signInWithCode } from "../support/sign-in-with-code";
+import { test } from "../support/test";
 
 test("a client's settings", async ({ page, server }) => {
   await openApp(page, await createUser(server, { email: "mia.kranz@example.com" }));

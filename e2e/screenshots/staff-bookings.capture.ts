@@ -11,7 +11,10 @@ import {
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { expect, getButton, getTextbox, openApp, openTab, test } from "../support/test";
+import { getButton, getTextbox } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp } from "../support/open-app";
+import { expect, test } from "../support/test";
 
 const LONG_CLIENT = { name: "Maximiliane von Hohenzollern-Sigmaringen", phone: "030 23125002" };
 

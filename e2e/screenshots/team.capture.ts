@@ -15,7 +15,10 @@ import { staffMembers } from "@/drizzle/schema";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
-import { getButton, getTextbox, openApp, openAppLink, openTab, test } from "../support/test";
+import { getButton, getTextbox } from "../support/locators";
+import { openTab } from "../support/navigation";
+import { openApp, openAppLink } from "../support/open-app";
+import { test } from "../support/test";
 
 const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
 

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
-import { getButton, openTab } from "./test";
+import { getButton } from "./locators";
+import { openTab } from "./navigation";
 
 /** `tabName` is the tab that leads to Settings in the user's workspace. */
 export async function openDeleteAccount(page: Page, tabName: "Settings" | "Me" | "Business") {

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { createClientUser } from "@/dev/testing/create-client-user";
 import type { TestBusiness, TestUser } from "@/dev/testing/fixtures";
-import { getButton, openApp } from "./test";
+import { getButton } from "./locators";
+import { openApp } from "./open-app";
 
 /** Opens step 2 for the service "Cut", as a new client who has saved the business. Returns that client. */
 export async function openTimeStep(page: Page, testBusiness: TestBusiness): Promise<TestUser> {

@@ -1,6 +1,12 @@
 import type { Locator, Page } from "@playwright/test";
 import type { TestBusiness, TestUser } from "@/dev/testing/fixtures";
-import { expect, getButton, openApp, openTab } from "./test";
+import { getButton } from "./locators";
+import { openApp } from "./open-app";
+import { expect } from "./test";
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole("tab", { name: new RegExp(`^${name}\\b`) }).tap();
+}
 
 export async function openCalendar(page: Page, user: TestUser) {
   await openApp(page, user);

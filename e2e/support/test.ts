@@ -1,12 +1,8 @@
-import { join } from "node:path";
-import { expect, test as base, type Page } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 import { static as serveStatic } from "express";
-import { buildSessionStorage } from "@/dev/build-session-storage";
 import { findFreePort } from "@/dev/find-free-port";
-import type { TestUser } from "@/dev/testing/fixtures";
 import { startTestServer, type TestServer } from "@/dev/testing/start-test-server";
 import { TEST_NOW } from "@/dev/testing/test-time";
-import type { Workspace } from "@/lib/store/session-slice";
 import { PREVIEW_OUTPUT_DIRECTORY } from "./build-preview";
 
 export { expect };
@@ -39,45 +35,3 @@ export const test = base.extend<object, { server: TestServer }>({
     expect(pageErrors).toEqual([]);
   },
 });
-
-/** Opens the app signed in as `user`, with no cached data: in their first business, unless they have none. */
-export async function openApp(page: Page, user: TestUser, workspace?: Workspace) {
-  await page.goto("/health");
-  await page.evaluate(
-    (entries) => {
-      localStorage.clear();
-      for (const [key, value] of entries) localStorage.setItem(key, value);
-    },
-    buildSessionStorage(user.session, workspace),
-  );
-  await page.goto("/");
-}
-
-/** Starts the app from the link `path`, as a phone does when the app is installed. */
-export async function openAppLink(page: Page, path: string) {
-  await page.route(path, (route) => route.fulfill({ path: join(PREVIEW_OUTPUT_DIRECTORY, "index.html") }), {
-    times: 1,
-  });
-  await page.goto(path);
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true });
-}
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole("tab", { name: new RegExp(`^${name}\\b`) }).tap();
-}
-
-/** Completes the email and code steps, reading the code from the mailbox. */
-export async function signInWithCode(page: Page, server: TestServer, email: string) {
-  await getTextbox(page, "Email").fill(email);
-  await getButton(page, "Send code").tap();
-  await getTextbox(page, "Sign-in code").waitFor();
-  const codes = server.mailbox.listEmails(email).flatMap(({ subject }) => /\b\d{6}\b/.exec(subject) ?? []);
-  await getTextbox(page, "Sign-in code").fill(codes.at(-1));
-}
