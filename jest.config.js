@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
 
 function buildProject(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["app", "components", "hooks", "lib"].map((directory) => `<rootDir>/${directory}`),
     testMatch: ["**/*.test.tsx"],
