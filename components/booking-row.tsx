@@ -6,7 +6,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { Badge, type BadgeProps } from "./ui/badge";

@@ -1,4 +1,4 @@
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { AffectedBusiness, Closure, DeletionPreview } from "@/shared/schemas/account-deletion";
 
 export function describeCancellations(count: number, noun: string): string {

@@ -9,7 +9,7 @@ import { useNowMs } from "@/hooks/use-now";
 import { formatDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
 import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { formatCountdown, getStartDate } from "./appointment-text";

@@ -18,7 +18,7 @@ import { useNowMs } from "@/hooks/use-now";
 import { useAppSelector } from "@/hooks/use-store";
 import { useListSavedBusinessesQuery } from "@/lib/api/saved-businesses";
 import { selectCachedBusinesses } from "@/lib/store/client-cache-slice";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { Appointment } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
 import { AppointmentRow } from "./appointment-row";

@@ -10,7 +10,7 @@ import { SPACING } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatZonedTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { getAppointmentPhase } from "./appointment-phase";

@@ -11,7 +11,7 @@ import { showErrorToast } from "@/components/ui/toast";
 import { useNowMs } from "@/hooks/use-now";
 import { useReloadPrompt } from "@/hooks/use-reload-prompt";
 import { useUpdateBookingMutation } from "@/lib/api/bookings";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { ConfirmFooter } from "./confirm-footer";
 import { describeRejection } from "./describe-rejection";
 import { StepHeader } from "./step-header";

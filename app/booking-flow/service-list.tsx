@@ -12,7 +12,7 @@ import { defineStyles } from "@/hooks/use-theme";
 import { useListAppointmentsInfiniteQuery } from "@/lib/api/appointments";
 import { formatPrice } from "@/lib/format/price";
 import { formatDuration } from "@/shared/format/duration";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { BusinessCatalog } from "@/shared/schemas/business";
 import type { Service } from "@/shared/schemas/service";
 import { findLastVisit, type LastVisit } from "./find-last-visit";

@@ -17,7 +17,7 @@ import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatDateTime, formatTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { filterManagedStaff } from "./filter-managed-staff";
 import { NotifyClientSwitch } from "./notify-client-switch";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { SwitchRow } from "@/components/ui/switch";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 
 interface NotifyClientSwitchProps {
   clientName: string;

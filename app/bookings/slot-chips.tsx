@@ -10,7 +10,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatZonedTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { LocalTime } from "@/shared/scheduling/local-time";
 import { toInstantMs, toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";

@@ -3,7 +3,7 @@ import { PresetField } from "@/components/form/preset-field";
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { formatDuration, formatOptionalDuration } from "@/shared/format/duration";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { SLOT_STEPS_MIN } from "@/shared/schemas/business";
 import type { BusinessForm } from "./use-edit-business-form";
 

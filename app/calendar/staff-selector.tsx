@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { SPACING } from "@/constants/theme";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { CalendarStaffMember } from "@/shared/schemas/calendar";
 
 /** How far from the left edge the selected chip can be before the row opens scrolled. */

@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useEraseClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { ActionRow } from "./action-row";
 

@@ -7,7 +7,7 @@ import { RowContent } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useMembership } from "@/hooks/use-account";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Client } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
 

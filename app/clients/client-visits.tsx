@@ -15,7 +15,7 @@ import { useNowMs, useToday } from "@/hooks/use-now";
 import { useListClientBookingsInfiniteQuery } from "@/lib/api/clients";
 import { getYear } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientProfile } from "@/shared/schemas/client";

@@ -11,7 +11,7 @@ import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { useMergeClientsMutation } from "@/lib/api/clients";
 import { canMergeClients, mergeClientDetails } from "@/shared/clients/merge-client-details";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
 import { TeamNoteCard } from "./team-note-card";

@@ -5,7 +5,7 @@ import { BookingRow } from "@/components/booking-row";
 import type { BadgeProps } from "@/components/ui/badge";
 import { useMembership } from "@/hooks/use-account";
 import { formatRangeDuration, formatTime } from "@/lib/format/time";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientFlags } from "@/shared/schemas/home";
 import type { StaffRole } from "@/shared/schemas/staff";

@@ -7,7 +7,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
 import { useCompleteBookingsMutation } from "@/lib/api/home";
 import { formatPrice } from "@/lib/format/price";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { AttentionList } from "@/shared/schemas/home";
 import { sumField } from "@/shared/sum-field";
 

@@ -6,7 +6,7 @@ import { WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { useMembership } from "@/hooks/use-account";
 import { formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { Booking } from "@/shared/schemas/booking";
 import { HeroCard } from "./hero-card";
 

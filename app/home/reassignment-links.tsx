@@ -4,7 +4,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { useMembership } from "@/hooks/use-account";
 import { useCachedStaff } from "@/hooks/use-calendar-cache";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { Booking } from "@/shared/schemas/booking";
 
 /** One row for each staff member in `bookings`, which are outside hours. Only an owner can reassign. */

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDueTexts } from "@/app/inbox/use-due-texts";
 import type { IconName } from "@/constants/icon-name";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { MAX_UNMARKED_COUNT, type HomeSummary } from "@/shared/schemas/home";
 
 interface AttentionItem {

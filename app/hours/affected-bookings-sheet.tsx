@@ -9,7 +9,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useGetBookingQuery } from "@/lib/api/bookings";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Booking } from "@/shared/schemas/booking";
 import type { WorkingTimeChange } from "./use-working-time-change";
 

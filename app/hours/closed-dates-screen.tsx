@@ -12,7 +12,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { useListClosedPeriodsQuery } from "@/lib/api/closed-periods";
 import { formatDateRange } from "@/lib/format/date-range";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { countDays } from "./local-period";
 
 export function ClosedDatesScreen({ navigation }: ScreenProps<"ClosedDates">): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { DateTimeField } from "@/components/ui/date-time-picker";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { DateRange } from "@/shared/scheduling/local-date";
 import { changeFirstDate, countDays } from "./local-period";
 

@@ -1,6 +1,6 @@
 import { useMembership } from "@/hooks/use-account";
 import { useListStaffQuery } from "@/lib/api/staff";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 
 /** Returns `Your hours` or `Ana’s hours` for the subject `hours`, or undefined until the team has loaded. */
 export function useStaffTitle(staffId: string, subject: string): string | undefined {

@@ -5,7 +5,7 @@ import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { getShortWeekdayName, getWeekdayName, ORDERED_WEEKDAYS } from "@/lib/format/weekly-hours";
 import { toggleItem } from "@/lib/forms/array-edits";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { Shift } from "@/shared/schemas/hours";
 import { DayShiftsEditor } from "./day-shifts-editor";

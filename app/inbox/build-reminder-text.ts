@@ -1,6 +1,6 @@
 import { formatPhone } from "@/lib/format/phone";
 import { formatDateTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { Business } from "@/shared/schemas/business";
 import type { DueText } from "@/shared/schemas/due-text";
 

@@ -3,7 +3,7 @@ import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
 import { formatRangeDuration, formatTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { InboxItem } from "@/shared/schemas/inbox";

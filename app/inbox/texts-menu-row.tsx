@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/list-row";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { useDueTexts } from "./use-due-texts";
 
 export function TextsMenuRow(): ReactNode {

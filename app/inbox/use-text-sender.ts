@@ -4,7 +4,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useConfirm } from "@/hooks/use-confirm";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useMarkTextSentMutation } from "@/lib/api/texts";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { DueText } from "@/shared/schemas/due-text";
 import { buildReminderText } from "./build-reminder-text";
 

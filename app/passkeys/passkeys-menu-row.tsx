@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { useListPasskeysQuery } from "@/lib/api/passkeys";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 
 export function PasskeysMenuRow(): ReactNode {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { SectionTitle } from "@/components/ui/section-title";
 import { formatPercentage } from "@/lib/format/percentage";
 import { formatPrice } from "@/lib/format/price";
 import { formatDuration } from "@/shared/format/duration";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Report, ReportStaffMember } from "@/shared/schemas/report";
 import { BreakdownRow } from "./breakdown-row";
 

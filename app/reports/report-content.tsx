@@ -5,7 +5,7 @@ import { EqualColumns } from "@/components/ui/equal-columns";
 import { Notice } from "@/components/ui/notice";
 import { StatTile } from "@/components/ui/stat-tile";
 import { formatPercentage } from "@/lib/format/percentage";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Report, ReportPeriod } from "@/shared/schemas/report";
 import { ReportBreakdown } from "./report-breakdown";
 import { RevenueCard } from "./revenue-card";

@@ -11,7 +11,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { ReportDay, ReportPeriod } from "@/shared/schemas/report";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 
 export function ServicesMenuRow(): ReactNode {
   const navigation = useNavigation();

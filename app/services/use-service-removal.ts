@@ -4,7 +4,7 @@ import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
 import { useDeleteServiceMutation, useUpdateServiceMutation } from "@/lib/api/services";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Service } from "@/shared/schemas/service";
 
 interface ServiceRemoval {

@@ -1,7 +1,7 @@
 import { daysInWeek } from "date-fns/constants";
 import { formatDate } from "@/lib/format/date";
 import { formatDuration } from "@/shared/format/duration";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { DayLoad } from "@/shared/scheduling/day-load";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
 import type { StaffMember } from "@/shared/schemas/staff";

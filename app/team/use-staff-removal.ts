@@ -4,7 +4,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
 import { useRemoveStaffMemberMutation } from "@/lib/api/staff";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { StaffMember } from "@/shared/schemas/staff";
 
 interface StaffRemoval {

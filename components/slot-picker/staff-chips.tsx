@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StaffAvatar } from "@/components/staff-avatar";
 import { Chip, ChipScroller } from "@/components/ui/chip";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { PublicStaffMember } from "@/shared/schemas/staff";
 
 interface StaffChipsProps {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
-import { getInitials } from "@/shared/format/text";
+import { getInitials } from "@/shared/format/name";
 import { Text } from "./text";
 
 interface AvatarProps {

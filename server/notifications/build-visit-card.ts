@@ -1,7 +1,7 @@
 import type { BusinessRow } from "@/drizzle/schema";
 import type { EmailCard, EmailDetail } from "@/server/mail/email-content";
 import { isErasedName } from "@/shared/format/erased-names";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { formatDateTime, formatLongDate, formatTime, formatTimeZone } from "./format-business-time";
 import type { ChangedVisit, Notice, Visit } from "./load-notice";
 

@@ -4,7 +4,7 @@ import type { EmailContent, EmailDetail } from "@/server/mail/email-content";
 import type { PushMessage } from "@/server/push/push-gateway";
 import { formatLongDuration } from "@/shared/format/duration";
 import { formatLocalePrice } from "@/shared/format/price";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { isPastCancelCutoff } from "@/shared/scheduling/cancel-cutoff";
 import { buildNoticeCard, describeService, getCommonValue, listNoticeDetails } from "./build-visit-card";
 import { formatDateTime } from "./format-business-time";

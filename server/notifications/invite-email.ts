@@ -5,7 +5,7 @@ import type { Database } from "@/server/db/database";
 import type { InvitePayload } from "@/server/jobs/job-payloads";
 import { enqueueJobs } from "@/server/jobs/message-queue";
 import { sendEmail } from "@/server/mail/send-email";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 
 interface Invite {
   staffMember: StaffMemberRow;

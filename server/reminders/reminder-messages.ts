@@ -11,7 +11,7 @@ import { formatDateTime, formatTime } from "@/server/notifications/format-busine
 import type { Visit } from "@/server/notifications/load-notice";
 import type { PushMessage } from "@/server/push/push-gateway";
 import { isErasedName } from "@/shared/format/erased-names";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { countDaysBetween } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 

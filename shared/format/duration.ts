@@ -1,5 +1,5 @@
 import { minutesInDay, minutesInHour } from "date-fns/constants";
-import { formatCount } from "./text";
+import { formatCount } from "./count";
 
 /** Returns `45 min`, `1 h` or `1 h 30 min`. */
 export function formatDuration(durationMin: number): string {

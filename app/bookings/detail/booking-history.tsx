@@ -10,7 +10,7 @@ import { defineStyles } from "@/hooks/use-theme";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatTime } from "@/lib/format/time";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { BookingDetail } from "@/shared/schemas/booking";
 import { describeBookingEvent } from "./describe-booking-event";

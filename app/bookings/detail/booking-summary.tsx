@@ -15,7 +15,7 @@ import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
 import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import { useSeriesVisits } from "./use-series-visits";

@@ -12,7 +12,7 @@ import { WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { formatInstantDate } from "@/lib/format/date";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Booking, BookingClient } from "@/shared/schemas/booking";
 
 interface ClientHeaderProps {

@@ -2,7 +2,7 @@ import { differenceInMinutes } from "date-fns";
 import { formatPrice } from "@/lib/format/price";
 import { formatDateTime, formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking, BookingEvent, BookingSnapshot, BookingStatus } from "@/shared/schemas/booking";
 

@@ -11,7 +11,7 @@ import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { formatPriceInput } from "@/lib/format/price";
 import { formatTime } from "@/lib/format/time";
 import { buildPriceTextSchema } from "@/lib/forms/price-text-schema";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { durationMinSchema, type Service } from "@/shared/schemas/service";
 import type { StaffMember } from "@/shared/schemas/staff";

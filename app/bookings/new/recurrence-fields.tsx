@@ -6,7 +6,7 @@ import { Field } from "@/components/ui/field";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDate } from "@/lib/format/date";
 import { toggleItem } from "@/lib/forms/array-edits";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { getWeekday, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import type { NewBookingValues } from "./new-booking-schema";

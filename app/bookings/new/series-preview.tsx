@@ -12,7 +12,7 @@ import { useToday } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate, isSameYear } from "@/lib/format/date";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { SeriesPlan, VisitChoice } from "./use-series-plan";
 

@@ -1,5 +1,5 @@
 import type { Tone } from "@/constants/theme";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { DropTarget } from "./resolve-drop-target";
 
 export function describeConflict({ conflict, staffMember }: DropTarget): { label: string; tone: Tone } | undefined {

@@ -5,7 +5,7 @@ import { FLOATING_SHADOW, RADII, SPACING, TONES } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { formatDate } from "@/lib/format/date";
 import { formatTimeRange } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { describeConflict } from "./describe-conflict";
 import type { DropTarget } from "./resolve-drop-target";
 

@@ -9,7 +9,7 @@ import { useUpdateBookingMutation } from "@/lib/api/bookings";
 import { updateCalendarQueries } from "@/lib/api/calendar";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatDateTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { Booking } from "@/shared/schemas/booking";
 import type { DropTarget } from "./resolve-drop-target";
 

@@ -6,7 +6,7 @@ import { WALK_IN_LABEL } from "@/constants/booking-statuses";
 import type { IconName } from "@/constants/icon-name";
 import { TYPOGRAPHY, type ColorName } from "@/constants/theme";
 import { formatTimeRange, omitDayPeriod } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { Booking } from "@/shared/schemas/booking";
 import { GridText } from "./grid-text";
 

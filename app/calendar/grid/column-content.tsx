@@ -4,7 +4,7 @@ import { listColumnSegments } from "@/app/calendar/layout/column-segments";
 import { computeBookingLayouts } from "@/app/calendar/layout/compute-booking-layouts";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { formatDate } from "@/lib/format/date";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { CalendarColumn, CalendarStaffMember } from "@/shared/schemas/calendar";
 import { BookingBlock } from "./booking-block";
 import { SegmentBlock } from "./segment-block";

@@ -6,7 +6,7 @@ import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { StaffAvatar } from "@/components/staff-avatar";
 import { Touchable } from "@/components/ui/touchable";
 import { defineStyles } from "@/hooks/use-theme";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { GridText } from "./grid-text";
 
 const MIN_LARGE_AVATAR_COLUMN_WIDTH = 104;

@@ -11,7 +11,7 @@ import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
 import { useCreateStaffMemberMutation, useListStaffQuery } from "@/lib/api/staff";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import { createStaffMemberSchema } from "@/shared/schemas/staff";
 import { findLeastUsedColour } from "./find-least-used-colour";
 import { ServiceChecklist } from "./service-checklist";

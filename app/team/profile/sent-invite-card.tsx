@@ -7,7 +7,7 @@ import { EqualColumns } from "@/components/ui/equal-columns";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useResendInviteMutation } from "@/lib/api/invites";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "../staff-status";
 

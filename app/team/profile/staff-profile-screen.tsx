@@ -13,7 +13,7 @@ import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { useStaffMemberQuery } from "../use-staff-member-query";
 import { useStaffRemoval } from "../use-staff-removal";

@@ -11,7 +11,7 @@ import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
 import { useListStaffQuery } from "@/lib/api/staff";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "../staff-status";

@@ -4,7 +4,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { isApiError } from "@/lib/api/api-error";
 import { useCancelStaffBookingsMutation, useReassignBookingsMutation } from "@/lib/api/reassignment";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Booking } from "@/shared/schemas/booking";
 
 export interface BookingBatchActions {
