@@ -19,7 +19,7 @@ const SHADE_OPACITIES = { light: 0.1, dark: 0.5 };
 const SEGMENT_LABELS: Record<ColumnSegment["type"], string> = {
   free: "Free",
   break: "Break",
-  autoBreak: "Auto-break",
+  autoBreak: "Automatic break",
   nonWorking: "Not working",
 };
 
@@ -77,10 +77,10 @@ export const SegmentBlock = memo(function SegmentBlock({
         <View style={styles.break}>
           {height >= metrics.minBlockHeight && (
             <View style={styles.breakLabel}>
-              <Icon name="local-cafe" size={13} color="textSecondary" />
+              <Icon name={type === "break" ? "local-cafe" : "autorenew"} size={13} color="textSecondary" />
               {metrics.mode === "day" && (
                 <GridText color="textSecondary" style={styles.breakText}>
-                  {SEGMENT_LABELS[type]}
+                  {SEGMENT_LABELS.break}
                 </GridText>
               )}
             </View>
