@@ -1,16 +1,18 @@
 import { useState, type ReactNode } from "react";
 import { ExportSheet } from "@/app/clients/export-sheet";
+import { PhoneOnlyClientList } from "@/components/phone-only-client-list";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
 import { formatCount } from "@/shared/format/text";
 import type { Closure } from "@/shared/schemas/account-deletion";
 import { describeCancellations, describeClientNotices } from "./describe-deletion";
-import { PhoneOnlyClientList } from "./phone-only-client-list";
 
 /** Shows an owner what closing their business does, and what they can do only before it. */
 export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
-  const { business, bookingCount, employeeCount, phoneOnlyClientCount } = closure;
+  const { business, bookingCount, employeeCount, phoneOnlyClients, phoneOnlyClientCount } = closure;
+  const unlistedClientCount = phoneOnlyClientCount - phoneOnlyClients.length;
   const [isExportOpen, setIsExportOpen] = useState(false);
   return (
     <>
@@ -47,7 +49,21 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
           />
         )}
       </ListGroup>
-      {phoneOnlyClientCount > 0 && <PhoneOnlyClientList closure={closure} />}
+      {phoneOnlyClientCount > 0 && (
+        <PhoneOnlyClientList
+          business={business}
+          clients={phoneOnlyClients}
+          totalCount={phoneOnlyClientCount}
+          instructions="Call or text now, while you still have their number."
+          initialRowCount={3}
+        />
+      )}
+      {unlistedClientCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`Export all bookings to see the other ${formatCount(unlistedClientCount, "client")}.`}
+        />
+      )}
       <ExportSheet business={business} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </>
   );

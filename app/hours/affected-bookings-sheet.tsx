@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { BookingRow } from "@/components/booking-row";
 import type { BadgeProps } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
+import { ExpandableListGroup } from "@/components/ui/expandable-list-group";
 import { IconTile } from "@/components/ui/icon-tile";
-import { ListGroup } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useGetBookingQuery } from "@/lib/api/bookings";
@@ -15,7 +15,6 @@ import type { WorkingTimeChange } from "./use-working-time-change";
 
 /** Keeps the buttons in view on a phone. */
 const INITIAL_ROW_COUNT = 4;
-const ROW_COUNT_INCREMENT = 20;
 const MOVED_BADGE: BadgeProps = { label: "Moved", tone: "success" };
 
 /** Once opened, the booking may be moved or cancelled, so from then on the row shows its current state. */
@@ -36,26 +35,6 @@ function AffectedBookingRow({ booking }: { booking: Booking }): ReactNode {
       badge={isMoved && currentBooking.status === "confirmed" ? MOVED_BADGE : undefined}
       onPress={openBooking}
     />
-  );
-}
-
-function AffectedBookingList({ bookings }: { bookings: Booking[] }): ReactNode {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const addedRowCount = Math.min(ROW_COUNT_INCREMENT, bookings.length - rowCount);
-  return (
-    <ListGroup>
-      {bookings.slice(0, rowCount).map((booking) => (
-        <AffectedBookingRow key={booking.id} booking={booking} />
-      ))}
-      {addedRowCount > 0 && (
-        <Button
-          label={`Show ${addedRowCount} more`}
-          variant="text"
-          size="compact"
-          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
-        />
-      )}
-    </ListGroup>
   );
 }
 
@@ -80,7 +59,11 @@ export function AffectedBookingsSheet({ change, conflictLabel }: AffectedBooking
             : "They stay in the calendar, marked “Outside hours”, until you move or cancel them."}
         </Text>
       </View>
-      <AffectedBookingList bookings={change.affectedBookings} />
+      <ExpandableListGroup
+        items={change.affectedBookings}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderRow={(booking) => <AffectedBookingRow key={booking.id} booking={booking} />}
+      />
       <Button label="Save anyway" requiresNetwork isPending={change.isPending} onPress={change.acceptWarning} />
       <Button label="Keep editing" variant="secondary" isDisabled={change.isPending} onPress={change.closeWarning} />
     </Sheet>

@@ -156,6 +156,21 @@ describe("Staff profile", () => {
   });
 });
 
+describe("Reassign bookings", () => {
+  it("lists the phone-only client after all bookings are cancelled", async () => {
+    const salon = await createSalon(server);
+    await createStaffBooking(salon, "2027-03-09 09:00", { client: { name: "Tess Moran", phone: "030 23125002" } });
+    await createStaffBooking(salon, "2027-03-09 10:00");
+    await renderProfile(salon, /^Ana Silva/);
+    await pressButton(/2 upcoming bookings$/);
+
+    await pressButton("Cancel all");
+    await pressButton("Cancel 2 bookings");
+
+    expect(await findButton("Call Tess Moran")).toBeOnTheScreen();
+  });
+});
+
 describe("Me", () => {
   async function renderMeTab() {
     await renderTab(await createEmployee(await createSalon(server)), "Me");

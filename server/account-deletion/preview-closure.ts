@@ -1,6 +1,7 @@
 import { and, count, eq, sql } from "drizzle-orm";
 import { bookings, clients } from "@/drizzle/schema";
 import { isUpcomingBooking } from "@/server/bookings/queries";
+import { clientHasEmail } from "@/server/clients/queries";
 import type { ServerContext } from "@/server/context";
 import { listStaffMemberRows } from "@/server/staff/queries";
 import { MAX_PHONE_ONLY_CLIENT_COUNT, type Closure } from "@/shared/schemas/account-deletion";
@@ -14,7 +15,7 @@ export async function previewClosure({ db, clock }: ServerContext, business: Bus
       id: clients.id,
       name: clients.name,
       phone: clients.phone,
-      hasEmail: sql<boolean>`${clients.email} is not null or ${clients.userId} is not null`,
+      hasEmail: clientHasEmail,
       nextStartAt: earliestStartAt,
       bookingCount: count(),
     })

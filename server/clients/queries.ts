@@ -8,6 +8,9 @@ import { normalizeSearchText } from "@/shared/input/search-text";
 
 type ClientValues = Omit<typeof clients.$inferInsert, "searchName">;
 
+/** True for a client who has an email address, on the record or through an account. */
+export const clientHasEmail = sql<boolean>`(${clients.email} is not null or ${clients.userId} is not null)`;
+
 const getUserClientQuery = definePreparedQuery((db) =>
   db
     .select()

@@ -1,7 +1,9 @@
-import { bookings, type BookingRow, type BusinessRow, type UserRow } from "@/drizzle/schema";
+import { and, eq, not } from "drizzle-orm";
+import { bookings, clients, type BookingRow, type BusinessRow, type UserRow } from "@/drizzle/schema";
 import { toOccupiedInterval } from "@/server/bookings/booking-times";
 import { namedBookingColumns } from "@/server/bookings/queries";
 import { serializeBooking } from "@/server/bookings/serialize-booking";
+import { clientHasEmail } from "@/server/clients/queries";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { loadStaffSchedules } from "@/server/schedule/load-schedules";
@@ -48,8 +50,9 @@ export async function listReassignableBookings(
   const { business } = await requireEmployer(db, user, staffId);
   const isUpcoming = isUpcomingBookingOf(staffId, clock.getNow());
   const rows = await db
-    .select(namedBookingColumns)
+    .select({ ...namedBookingColumns, phoneOnlyNumber: clients.phone })
     .from(bookings)
+    .leftJoin(clients, and(eq(clients.id, bookings.clientId), not(clientHasEmail)))
     .where(isUpcoming)
     .orderBy(bookings.startAt)
     .limit(MAX_BOOKING_BATCH_SIZE);
@@ -62,6 +65,7 @@ export async function listReassignableBookings(
   ]);
   const items = rows.map((row) => ({
     ...serializeBooking(row, schedules),
+    phoneOnlyNumber: row.phoneOnlyNumber,
     freeColleagues: listFreeColleagues(row, schedules, staffIdsByService.get(row.serviceId) ?? []),
   }));
   return { items, totalCount };

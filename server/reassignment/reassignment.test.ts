@@ -45,6 +45,20 @@ describe("GET /staff/:id/upcoming-bookings", () => {
     expect(response.body).toMatchObject({ items: bookings, totalCount: 2 });
   });
 
+  it("gives the phone number only of a client who has no email address", async () => {
+    const salon = await createSalon(server);
+    const { api, staffId } = salon.owner;
+    const phone = "030 23125002";
+    await createStaffBooking(salon, "2027-03-09 09:00", { client: { name: "Tess Moran", phone } });
+    await createStaffBooking(salon, "2027-03-09 10:00", {
+      client: { name: "Kai Mori", phone, email: "kai@example.com" },
+    });
+
+    const response = await api.get(`/staff/${staffId}/upcoming-bookings`);
+
+    expect(response.body.items).toMatchObject([{ phoneOnlyNumber: "+493023125002" }, { phoneOnlyNumber: null }]);
+  });
+
   it("does not count a colleague as free whose booking overlaps the buffer", async () => {
     const { salon, api, staffId } = await createBookedEmployee();
     await createStaffBooking(salon, "2027-03-09 09:35");

@@ -8,6 +8,8 @@ import { staffSelectionSchema } from "./staff";
 export const MAX_BOOKING_BATCH_SIZE = 200;
 
 const reassignableBookingSchema = bookingSchema.extend({
+  /** The client's phone number, if they have neither an account nor an email address and so get no notice. */
+  phoneOnlyNumber: z.string().nullable(),
   /** The colleagues who work and are not booked at that time. Those who offer the service come first. */
   freeColleagues: z.array(z.object({ staffId: idSchema, offersService: z.boolean() })),
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { toBookingBatch } from "@/app/bookings/to-booking-batch";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
@@ -6,13 +7,15 @@ import { useCancelStaffBookingsMutation, useReassignBookingsMutation } from "@/l
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatCount } from "@/shared/format/count";
 import type { Booking } from "@/shared/schemas/booking";
+import type { ReassignableBooking } from "@/shared/schemas/reassignment";
+import { listPhoneOnlyClients } from "./list-phone-only-clients";
 
 export interface BookingBatchActions {
   isReassigning: boolean;
   isCancelling: boolean;
   reassignBookings: (bookings: Booking[], targetStaffId: string) => Promise<void>;
-  /** Asks before it cancels. */
-  cancelBookings: (bookings: Booking[]) => Promise<void>;
+  /** Asks, cancels, and then lists the clients who got no notice. */
+  cancelBookings: (bookings: ReassignableBooking[]) => Promise<void>;
 }
 
 function showBatchError(error: unknown): void {
@@ -23,8 +26,18 @@ function showBatchError(error: unknown): void {
   });
 }
 
+function describeCancellation(phoneOnlyClientCount: number): string {
+  const sentences = [
+    "We’ll tell each client who has the app or an email address.",
+    phoneOnlyClientCount > 0 && `Next, you can call the ${formatCount(phoneOnlyClientCount, "client")} we can’t reach.`,
+    "This can’t be undone.",
+  ];
+  return sentences.filter(Boolean).join(" ");
+}
+
 /** Changes bookings of `staffId`, and reports the result in a toast. */
 export function useBookingBatchActions(staffId: string): BookingBatchActions {
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const [sendReassignment, reassignment] = useReassignBookingsMutation();
   const [sendCancellation, cancellation] = useCancelStaffBookingsMutation();
@@ -40,19 +53,21 @@ export function useBookingBatchActions(staffId: string): BookingBatchActions {
     showToast({ message: `${formatCount(data.reassignedCount, "booking")} reassigned.${remainder}` });
   }
 
-  async function cancelBookings(bookings: Booking[]): Promise<void> {
+  async function cancelBookings(bookings: ReassignableBooking[]): Promise<void> {
+    const phoneOnlyClients = listPhoneOnlyClients(bookings);
     const countLabel = formatCount(bookings.length, "booking");
     const shouldCancel = await confirm({
       title: `Cancel ${countLabel}?`,
-      message: "We’ll tell each client who has the app or an email address. This can’t be undone.",
+      message: describeCancellation(phoneOnlyClients.length),
       confirmLabel: `Cancel ${countLabel}`,
       cancelLabel: bookings.length === 1 ? "Keep it" : "Keep them",
       isDestructive: true,
     });
     if (!shouldCancel) return;
     const { error } = await sendCancellation({ ...toBookingBatch(bookings), staffId });
-    if (error) showBatchError(error);
-    else showToast({ message: `${countLabel} cancelled.` });
+    if (error) return showBatchError(error);
+    showToast({ message: `${countLabel} cancelled.` });
+    if (phoneOnlyClients.length > 0) navigation.navigate("ClientsToCall", { clients: phoneOnlyClients });
   }
 
   return {

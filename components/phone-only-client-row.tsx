@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "@/components/ui/icon-button";
-import { ListRow } from "@/components/ui/list-row";
-import { Text } from "@/components/ui/text";
-import { useContactActions } from "@/components/use-contact-actions";
 import { SPACING } from "@/constants/theme";
 import type { SmsResult } from "@/lib/device/sms-composer";
 import { formatDateTime } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/text";
 import type { PhoneOnlyClient } from "@/shared/schemas/account-deletion";
 import type { Business } from "@/shared/schemas/business";
+import { IconButton } from "./ui/icon-button";
+import { ListRow } from "./ui/list-row";
+import { Text } from "./ui/text";
+import { useContactActions } from "./use-contact-actions";
 
 const SMS_RESULT_LABELS: Partial<Record<SmsResult, string>> = { sent: "Text sent", unknown: "Text opened" };
 
