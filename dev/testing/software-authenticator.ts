@@ -29,6 +29,7 @@ const DEFAULT_SETTINGS: AuthenticatorSettings = {
 export interface SoftwareAuthenticator {
   createAttestation(options: RegistrationOptions, overrides?: Partial<AuthenticatorSettings>): RegistrationResponse;
   createAssertion(options: AuthenticationOptions, overrides?: Partial<AuthenticatorSettings>): AuthenticationResponse;
+  createSignature(authenticatorData: Uint8Array, clientData: Buffer): Buffer;
 }
 
 function computeSha256(data: string | Buffer): Buffer {
@@ -76,7 +77,13 @@ export function createSoftwareAuthenticator(): SoftwareAuthenticator {
   const credential = { id: credentialId.toString("base64url"), type: "public-key" } as const;
   let userHandle = "";
 
+  function createSignature(authenticatorData: Uint8Array, clientData: Buffer): Buffer {
+    return sign("sha256", Buffer.concat([authenticatorData, computeSha256(clientData)]), privateKey);
+  }
+
   return {
+    createSignature,
+
     createAttestation({ rp, user, challenge }, overrides) {
       const settings = { ...DEFAULT_SETTINGS, ...overrides };
       userHandle = user.id;
@@ -97,7 +104,7 @@ export function createSoftwareAuthenticator(): SoftwareAuthenticator {
       const settings = { ...DEFAULT_SETTINGS, ...overrides };
       const clientData = encodeClientData("webauthn.get", challenge, settings);
       const authenticatorData = encodeAuthenticatorData(rpId, settings);
-      const signature = sign("sha256", Buffer.concat([authenticatorData, computeSha256(clientData)]), privateKey);
+      const signature = createSignature(authenticatorData, clientData);
       const response = {
         clientDataJSON: clientData.toString("base64url"),
         authenticatorData: authenticatorData.toString("base64url"),

@@ -1,4 +1,4 @@
-import { isoCBOR } from "@simplewebauthn/server/helpers";
+import { cose, isoCBOR } from "@simplewebauthn/server/helpers";
 import { addMinutes } from "date-fns/addMinutes";
 import { describe, expect, it } from "vitest";
 import { buildAnonymousApi, createUser, readBody } from "@/dev/testing/fixtures";
@@ -19,6 +19,21 @@ const anonymousApi = buildAnonymousApi(server);
 
 async function createAttestation(user, overrides?) {
   return createSoftwareAuthenticator().createAttestation(await requestRegistrationOptions(user), overrides);
+}
+
+/** Creates an attestation in `format` whose statement has the credential's own signature and `extraEntries`. */
+async function createSignedAttestation(user, format, extraEntries = []) {
+  const authenticator = createSoftwareAuthenticator();
+  const attestation = authenticator.createAttestation(await requestRegistrationOptions(user));
+  const { response } = attestation;
+  const entries = isoCBOR.decodeFirst(Buffer.from(response.attestationObject, "base64url"));
+  const clientData = Buffer.from(response.clientDataJSON, "base64url");
+  const signature = new Uint8Array(authenticator.createSignature(entries.get("authData"), clientData));
+  entries
+    .set("fmt", format)
+    .set("attStmt", new Map([["alg", cose.COSEALG.ES256], ["sig", signature], ...extraEntries]));
+  response.attestationObject = Buffer.from(isoCBOR.encode(entries)).toString("base64url");
+  return attestation;
 }
 
 function registerPasskey(user, attestation) {
@@ -124,6 +139,28 @@ describe("registering a passkey", () => {
 
     expect(response.status).toBe(400);
   });
+
+  it("accepts a self-attestation", async () => {
+    const user = await createUser(server);
+
+    const response = await registerPasskey(user, await createSignedAttestation(user, "packed"));
+
+    expect(response.status).toBe(201);
+  });
+
+  it.each(["packed", "android-key", "apple", "fido-u2f", "tpm"])(
+    "refuses a certificate in the format %s without verifying it",
+    async (format) => {
+      const user = await createUser(server);
+      const attestation = await createSignedAttestation(user, format, [["x5c", [new Uint8Array(32)]]]);
+
+      const response = await registerPasskey(user, attestation);
+
+      expect(response.body.error.details.fields).toEqual({
+        response: "This kind of passkey isn’t supported. Use your phone’s password manager.",
+      });
+    },
+  );
 
   it("stops before the prompt once the user has 10 passkeys", async () => {
     const user = await createUser(server);

@@ -55,6 +55,13 @@ export async function createRegistrationOptions(
   return options;
 }
 
+/** Every format besides `none` and self-attested `packed` carries a certificate. */
+function hasCertificate(attestationObject: string): boolean {
+  const attestation = decodeAttestationObject(isoBase64URL.toBuffer(attestationObject));
+  const format = attestation.get("fmt");
+  return format === "packed" ? attestation.get("attStmt").get("x5c") !== undefined : format !== "none";
+}
+
 /** Throws for a malformed or mismatched `input`. */
 async function verifyAttestation(
   config: ServerConfig,
@@ -62,10 +69,9 @@ async function verifyAttestation(
   expectedChallenge: string,
 ): Promise<VerifiedRegistrationResponse> {
   // No certificate was requested. To verify one, the library would fetch the revocation URL that its sender chose.
-  const attestation = decodeAttestationObject(isoBase64URL.toBuffer(input.response.attestationObject));
-  const format = attestation.get("fmt");
-  const isSelfAttestation = format === "packed" && !attestation.get("attStmt").get("x5c");
-  if (format !== "none" && !isSelfAttestation) return { verified: false };
+  if (hasCertificate(input.response.attestationObject)) {
+    throw new ValidationError({ response: "This kind of passkey isn’t supported. Use your phone’s password manager." });
+  }
 
   return verifyRegistrationResponse({
     response: { ...input, rawId: input.id, clientExtensionResults: {} },
@@ -93,7 +99,10 @@ export async function registerPasskey(
 ): Promise<Passkey> {
   const challenge = await consumeChallenge(context, input.response.clientDataJSON, user.id);
   if (!challenge) rejectResponse();
-  const { registrationInfo } = await verifyAttestation(context.config, input, challenge).catch(rejectResponse);
+  const { registrationInfo } = await verifyAttestation(context.config, input, challenge).catch((error: unknown) => {
+    if (error instanceof ValidationError) throw error;
+    return rejectResponse();
+  });
   // The library does not compare the two ids, and only the length of `input.id` has been checked.
   if (registrationInfo?.credential.id !== input.id) rejectResponse();
 
