@@ -19,6 +19,9 @@ export interface ServerConfig {
   appleTeamId?: string;
   /** The SHA-256 fingerprints of the Android signing certificates, as `AB:CD:…`. */
   androidCertFingerprints: string[];
+  /** The app's store listings, which the link pages offer. */
+  appStoreUrl?: string;
+  playStoreUrl?: string;
   authSecret: string;
   mailFrom: string;
   /** The number of reverse proxies in front of the server. */

@@ -45,6 +45,8 @@ it.each([
   ["AUTH_SECRET", "short", "AUTH_SECRET must have at least 32 characters"],
   ["APPLE_TEAM_ID", "app.dayleaf", "APPLE_TEAM_ID must have 10 uppercase letters or digits"],
   ["ANDROID_CERT_FINGERPRINTS", "AB:CD", "ANDROID_CERT_FINGERPRINTS must be comma-separated SHA-256 fingerprints"],
+  ["APP_STORE_URL", "id123456789", "APP_STORE_URL must be an http:// or https:// URL"],
+  ["PLAY_STORE_URL", "app.dayleaf", "PLAY_STORE_URL must be an http:// or https:// URL"],
   ["TRUST_PROXY", "true", "TRUST_PROXY must be a non-negative integer"],
   ["DATABASE_URL", "mysql://localhost/dayleaf", "DATABASE_URL must be a postgres:// URL"],
   ["DATABASE_URL", "postgres://dayleaf:a/b#c@localhost/dayleaf", "DATABASE_URL must have its special characters"],

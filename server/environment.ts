@@ -40,6 +40,8 @@ const environmentSchema = z.object({
     .optional(),
   /** Without it, passkeys and links do not work in the Android app. */
   ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.default([]),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
   TRUST_PROXY: countSchema,
   RATE_LIMIT_PER_MIN: countSchema
     .pipe(z.number().min(1, "must be at least 1"))

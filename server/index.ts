@@ -22,6 +22,8 @@ async function main(): Promise<void> {
       appId: environment.APP_ID,
       appleTeamId: environment.APPLE_TEAM_ID,
       androidCertFingerprints: environment.ANDROID_CERT_FINGERPRINTS,
+      appStoreUrl: environment.APP_STORE_URL,
+      playStoreUrl: environment.PLAY_STORE_URL,
       authSecret: environment.AUTH_SECRET,
       mailFrom: environment.MAIL_FROM,
       trustedProxyCount: environment.TRUST_PROXY,

@@ -56,6 +56,7 @@ export function buildSampleRequests(booking: Booking): Record<string, SampleRequ
     "GET /health": {},
     "GET /b/:code": { params: { code: "K7M2QP" } },
     "GET /invite": {},
+    "GET /favicon.ico": {},
     "GET /appointments/:id": forUnknownId,
     "GET /photos/:id": forUnknownId,
     "GET /.well-known/apple-app-site-association": {},

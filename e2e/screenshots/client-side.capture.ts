@@ -182,17 +182,3 @@ test("a business that closes", async ({ page, server }) => {
   await page.getByText("no longer takes bookings").waitFor();
   await captureScreen(page, "client/appointment-closed-business");
 });
-
-test("link pages", async ({ page, server }) => {
-  const { business } = await createBusiness(server, { address: "Lindenstraße 14, Berlin" });
-  const paths = {
-    business: `/b/${business.bookingCode}`,
-    unknown: "/b/ZZZ999",
-    invite: "/invite",
-    appointment: `/appointments/${business.id}`,
-  };
-  for (const [name, path] of Object.entries(paths)) {
-    await page.goto(path);
-    await captureScreen(page, `link-pages/${name}`);
-  }
-});

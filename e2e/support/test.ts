@@ -15,7 +15,12 @@ export const test = base.extend<object, { server: TestServer }>({
       const origin = `http://localhost:${port}`;
       const server = await startTestServer({
         port,
-        config: { publicUrl: origin, passkeyOrigin: origin },
+        config: {
+          publicUrl: origin,
+          passkeyOrigin: origin,
+          appStoreUrl: "https://apps.example/dayleaf",
+          playStoreUrl: "https://play.example/dayleaf",
+        },
         extraMiddleware: [serveStatic(PREVIEW_OUTPUT_DIRECTORY)],
       });
       await provide(server);

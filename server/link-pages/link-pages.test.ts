@@ -1,3 +1,5 @@
+import express from "express";
+import { agent } from "supertest";
 import { describe, expect, it } from "vitest";
 import {
   buildAnonymousApi,
@@ -7,8 +9,6 @@ import {
   createUser,
 } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import express from "express";
-import { agent } from "supertest";
 import { createLinkPagesRouter } from "./routes";
 
 const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
@@ -16,15 +16,26 @@ const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 const server = await setUpTestServer();
 const api = buildAnonymousApi(server);
 
+function buildPagesApi(contextOverrides) {
+  return agent(express().use(createLinkPagesRouter({ ...server.context, ...contextOverrides })));
+}
+
 describe("GET /b/:code", () => {
-  it("shows the business, its code, its phone number and the link into the app without sign-in", async () => {
+  it("shows the business, its code and its phone number without sign-in", async () => {
     const { bookingCode } = (await createBusiness(server)).business;
 
     const { text } = await api.get(`/b/${bookingCode}`).expect(200).expect("Content-Type", /html/);
 
     expect(text).toContain("<h1>Book with Willow Studio</h1>");
     expect(text).toContain(`<dd>${bookingCode}</dd>`);
-    expect(text).toContain('href="tel:+493023125000">Call +49 30 23125000</a>');
+    expect(text).toContain('href="tel:+493023125000">Or call +49 30 23125000</a>');
+  });
+
+  it("links to the business in the app", async () => {
+    const { bookingCode } = (await createBusiness(server)).business;
+
+    const { text } = await api.get(`/b/${bookingCode}`);
+
     expect(text).toContain(`<a href="dayleaf://b/${bookingCode}">Open in Dayleaf</a>`);
   });
 
@@ -73,9 +84,33 @@ it("links an invite into the app", async () => {
   await api.get("/invite").expect(200, /<a href="dayleaf:\/\/invite">Open in Dayleaf<\/a>/);
 });
 
+it.each([
+  [{}, ["Open in Dayleaf"]],
+  [{ playStoreUrl: "https://play.example/dayleaf" }, ["Google Play", "Open in Dayleaf"]],
+  [
+    { appStoreUrl: "https://apps.example/dayleaf", playStoreUrl: "https://play.example/dayleaf" },
+    ["App Store", "Google Play", "Open in Dayleaf"],
+  ],
+])("with the store settings %j shows the links %j", async (storeUrls, expectedLabels) => {
+  const { text } = await buildPagesApi({ config: { ...server.context.config, ...storeUrls } }).get("/invite");
+
+  expect(text.match(/[^>]+(?=<\/a>)/g)).toEqual(expectedLabels);
+});
+
+it("links to the configured store listing", async () => {
+  const config = { ...server.context.config, appStoreUrl: "https://apps.example/dayleaf" };
+
+  const { text } = await buildPagesApi({ config }).get("/invite");
+
+  expect(text).toContain('<a href="https://apps.example/dayleaf">App Store</a>');
+});
+
+it("serves the favicon without sign-in", async () => {
+  await api.get("/favicon.ico").expect(200).expect("Content-Type", "image/png");
+});
+
 it("answers with a 429 page once an address exceeds the rate limit", async () => {
-  const rateLimits = { ...server.context.rateLimits, requestsPerMin: 1 };
-  const limitedApi = agent(express().use(createLinkPagesRouter({ ...server.context, rateLimits })));
+  const limitedApi = buildPagesApi({ rateLimits: { ...server.context.rateLimits, requestsPerMin: 1 } });
   await limitedApi.get("/invite").expect(200);
 
   await limitedApi

@@ -23,15 +23,18 @@ main {
 }
 hgroup { display: grid; gap: 6px; }
 h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; text-wrap: balance; }
-p, dt { color: var(--textSecondary); }
+h2 { font-size: 0.9375rem; font-weight: 600; }
+p, dt { color: var(--textSecondary); text-wrap: balance; }
 dl { padding: 12px; border: 1px dashed var(--inputBorder); border-radius: 16px; }
 dt, .hint { font-size: 0.8125rem; }
 dd { color: var(--primaryText); font-size: 2rem; font-weight: 700; letter-spacing: 0.16em; text-indent: 0.16em; user-select: all; }
-nav { display: grid; gap: 8px; }
+section { display: grid; gap: 8px; }
+nav { display: grid; grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr)); gap: 8px; }
 a {
-  padding: 15px 12px; border-radius: 14px; background: var(--primary); color: var(--onPrimary);
+  display: block; padding: 15px 8px; border-radius: 14px; background: var(--primary); color: var(--onPrimary);
   font-weight: 600; text-decoration: none;
 }
 a.secondary { background: var(--fill); color: var(--primaryText); }
+footer a { margin-top: -12px; background: none; color: var(--onForest); text-decoration: underline; text-underline-offset: 3px; }
 a:active { opacity: 0.65; }
 `;

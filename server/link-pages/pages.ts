@@ -6,7 +6,7 @@ export const INVITE_PAGE: LinkPage = {
   title: "Join your team",
   message: "Your invite is waiting in the Dayleaf app.",
   appPath: "invite",
-  hint: "Install Dayleaf on your phone and sign in with the email address that received the invite.",
+  hint: "On your phone, sign in with the email address that received the invite.",
 };
 
 export const UNKNOWN_BUSINESS_PAGE: LinkPage = {
@@ -32,7 +32,7 @@ export function buildBusinessPage({ name, address, bookingCode, phone }: Busines
     bookingCode,
     appPath: `b/${bookingCode}`,
     phone: { number: phone, label: formatIncompletePhoneNumber(phone) },
-    hint: "New to Dayleaf? Install the app, tap Add business and enter the code.",
+    hint: "In the app, you can also tap Add business and enter the code.",
   };
 }
 
@@ -42,6 +42,6 @@ export function buildAppointmentPage(bookingId: string): LinkPage {
     title: "Your appointment",
     message: "See the details, reschedule or cancel in the Dayleaf app.",
     appPath: `appointments/${bookingId}`,
-    hint: "Open this link on your phone, and sign in with the email address that received it.",
+    hint: "On your phone, sign in with the email address that received this link.",
   };
 }

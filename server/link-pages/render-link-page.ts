@@ -1,4 +1,5 @@
 import Handlebars from "handlebars";
+import type { ServerConfig } from "@/server/context";
 import { LIGHT_COLORS, LOGO_SVG } from "@/shared/brand";
 import { PAGE_STYLES } from "./page-styles";
 
@@ -12,11 +13,16 @@ export interface LinkPage {
   hint?: string;
 }
 
+interface StoreLink {
+  label: string;
+  url: string | undefined;
+}
+
 /**
- * Returns a complete HTML document, with every value escaped. It loads no other resource, so the content security
- * policy's `upgrade-insecure-requests` cannot break it over plain HTTP.
+ * The page loads no other resource, so the content security policy's `upgrade-insecure-requests` cannot break it over
+ * plain HTTP. The stores come first, because on a phone that has the app the link opens the app instead of this page.
  */
-export const renderLinkPage = Handlebars.compile<LinkPage>(`<!doctype html>
+const renderTemplate = Handlebars.compile<LinkPage & { storeLinks: StoreLink[] }>(`<!doctype html>
 <html lang="en">
 <head>
   <meta charset="utf-8">
@@ -36,12 +42,30 @@ export const renderLinkPage = Handlebars.compile<LinkPage>(`<!doctype html>
     </hgroup>
     {{#if bookingCode}}<dl><dt>Booking code</dt><dd>{{bookingCode}}</dd></dl>{{/if}}
     {{#if appPath}}
-    <nav>
+      {{#if storeLinks}}
+      <section>
+        <h2>New here? Get the app first</h2>
+        <nav>{{#each storeLinks}}<a href="{{url}}">{{label}}</a>{{/each}}</nav>
+      </section>
+      <section>
+        <h2>Then come back and continue</h2>
+        <a class="secondary" href="dayleaf://{{appPath}}">Open in Dayleaf</a>
+      </section>
+      {{else}}
       <a href="dayleaf://{{appPath}}">Open in Dayleaf</a>
-      {{#if phone}}<a class="secondary" href="tel:{{phone.number}}">Call {{phone.label}}</a>{{/if}}
-    </nav>
+      {{/if}}
     {{/if}}
     {{#if hint}}<p class="hint">{{hint}}</p>{{/if}}
   </main>
+  {{#with phone}}<footer><a href="tel:{{number}}">Or call {{label}}</a></footer>{{/with}}
 </body>
 </html>`);
+
+/** Returns a complete HTML document, with every value escaped. */
+export function renderLinkPage(page: LinkPage, { appStoreUrl, playStoreUrl }: ServerConfig): string {
+  const storeLinks = [
+    { label: "App Store", url: appStoreUrl },
+    { label: "Google Play", url: playStoreUrl },
+  ].filter(({ url }) => url);
+  return renderTemplate({ ...page, storeLinks });
+}
