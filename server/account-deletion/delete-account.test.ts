@@ -210,7 +210,7 @@ describe("an owner", () => {
 
     expect((await readEmails(server, client)).at(-1)).toMatchObject({
       subject: "Cancelled: Cut, Tue, Mar 9 at 09:00 · Willow Studio",
-      text: expect.stringContaining("Willow Studio no longer takes bookings through Dayleaf."),
+      text: expect.stringContaining("Willow Studio no longer takes bookings on Dayleaf."),
     });
   });
 
@@ -229,7 +229,7 @@ describe("an owner", () => {
     await deleteAccount(owner);
 
     expect(await readPushes(server, client)).toMatchObject([
-      { title: "Booking cancelled · Willow Studio", body: "Cut, Tue, Mar 9 at 09:00" },
+      { title: "Appointment cancelled · Willow Studio", body: "Cut, Tue, Mar 9 at 09:00" },
     ]);
   });
 

@@ -1,4 +1,5 @@
-import ical, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from "ical-generator";
+import ical, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus, type ICalOrganizer } from "ical-generator";
+import parseAddresses from "nodemailer/lib/addressparser";
 import type { CalendarFile } from "@/server/mail/email-content";
 import { describeService } from "./build-visit-card";
 import type { Notice } from "./load-notice";
@@ -9,12 +10,21 @@ function selectMethod({ type, visits }: Notice): ICalCalendarMethod {
   return type === "cancelled" ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
 }
 
+/**
+ * A calendar accepts an update only from the event's organizer. A business's address can change, and is erased when
+ * it closes, so the organizer has the address of `mailFrom`.
+ */
+function buildOrganizer(businessName: string, mailFrom: string): ICalOrganizer {
+  const [sender] = parseAddresses(mailFrom, { flatten: true });
+  // A parameter value cannot contain a double quote, and ical-generator's backslash escape for it is invalid.
+  return { name: businessName.replaceAll('"', "'"), email: sender?.address };
+}
+
 /** The UID is the booking's id and the SEQUENCE follows its version, so a calendar updates its entry. */
-export function buildCalendarFile(notice: Notice, clientEmail: string): CalendarFile {
+export function buildCalendarFile(notice: Notice, clientEmail: string, mailFrom: string): CalendarFile {
   const { business } = notice;
   const method = selectMethod(notice);
-  // A parameter value cannot contain a double quote, and ical-generator's backslash escape for it is invalid.
-  const organizer = { name: business.name.replaceAll('"', "'"), email: business.email };
+  const organizer = buildOrganizer(business.name, mailFrom);
   const attendee = { email: clientEmail, status: ICalAttendeeStatus.ACCEPTED, rsvp: false };
   const calendar = ical({
     prodId: { company: "Dayleaf", product: "Dayleaf", language: "EN" },
@@ -29,7 +39,7 @@ export function buildCalendarFile(notice: Notice, clientEmail: string): Calendar
       summary: `${visit.serviceName} at ${business.name}`,
       description: describeService(visit),
       location: business.address,
-      organizer: business.email ? organizer : null,
+      organizer,
       attendees: method === ICalCalendarMethod.PUBLISH ? [] : [attendee],
     })),
   });

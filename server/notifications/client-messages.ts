@@ -12,9 +12,9 @@ import type { Notice, Visit } from "./load-notice";
 import type { ClientRecipient } from "./recipients";
 
 const WORDING = {
-  created: { label: "Confirmed", heading: "You’re booked", participle: "confirmed" },
-  changed: { label: "Changed", heading: "Booking changed", participle: "changed" },
-  cancelled: { label: "Cancelled", heading: "Booking cancelled", participle: "cancelled" },
+  created: { label: "Confirmed", participle: "confirmed" },
+  changed: { label: "Changed", participle: "changed" },
+  cancelled: { label: "Cancelled", participle: "cancelled" },
 };
 
 export interface ClientEmailOptions {
@@ -49,11 +49,16 @@ export function buildChangeStep(visit: Visit, business: BusinessRow, options: Cl
 }
 
 function buildRebookStep(business: BusinessRow, publicUrl: string): NextStep {
-  if (!business.active) return { hint: `${business.name} no longer takes bookings through Dayleaf.` };
+  if (!business.active) return { hint: `${business.name} no longer takes bookings on Dayleaf.` };
   return {
     button: { label: "Book another time", url: `${publicUrl}/b/${business.bookingCode}` },
     hint: "Didn’t expect this? Call us or reply to this email.",
   };
+}
+
+/** Returns `Appointment changed` or `Appointments cancelled`. */
+function buildClientTitle({ type, visits }: Notice): string {
+  return `${visits.length === 1 ? "Appointment" : "Appointments"} ${WORDING[type].participle}`;
 }
 
 /** Returns `Cut, Tue, Mar 9 at 09:00` or `4 visits from Tue, Mar 9 at 09:00`. */
@@ -64,13 +69,13 @@ function summarizeVisits({ visits, business }: Notice, describeVisit: (visit: Vi
 
 export function buildClientEmail(notice: Notice, options: ClientEmailOptions): EmailContent {
   const { type, visits, business } = notice;
-  const { label, heading, participle } = WORDING[type];
+  const { label, participle } = WORDING[type];
   const [noun, verb] = visits.length === 1 ? ["appointment", "has"] : ["appointments", "have"];
   const price = getCommonValue(visits.map((visit) => formatVisitPrice(visit, business)));
   return {
     subject: `${label}: ${summarizeVisits(notice, ({ serviceName }) => serviceName)} · ${business.name}`,
     businessName: business.name,
-    heading,
+    heading: type === "created" ? "You’re booked" : buildClientTitle(notice),
     introduction: `Hi ${getShortName(options.client.name)}, your ${noun} at ${business.name} ${verb} been ${participle}.`,
     card: buildNoticeCard(notice, describeService),
     details: [
@@ -88,7 +93,7 @@ export function buildClientPush(notice: Notice, clientId: string): PushMessage {
   const { type, business } = notice;
   const [{ bookingId, currentClientId }] = notice.visits;
   return {
-    title: `Booking ${WORDING[type].participle} · ${business.name}`,
+    title: `${buildClientTitle(notice)} · ${business.name}`,
     body: summarizeVisits(notice, describeService),
     data: {
       audience: "client",

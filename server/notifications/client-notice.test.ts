@@ -9,6 +9,7 @@ import {
   createSalon,
   createStaffBooking,
   createUser,
+  deleteAccount,
   readBody,
 } from "@/dev/testing/fixtures";
 import { registerDevice, waitForJobs } from "@/dev/testing/jobs";
@@ -21,6 +22,7 @@ import type { CreateBusinessInput } from "@/shared/schemas/business";
 const server = await setUpTestServer();
 
 const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, Mar 9 at 15:00 · Willow Studio";
+const ORGANIZER = "mailto:hello@dayleaf.example";
 
 async function bookAsClient(businessOverrides?: Partial<CreateBusinessInput>) {
   const salon = await createSalon(server, businessOverrides);
@@ -123,7 +125,7 @@ describe("changes", () => {
 
     expect(await readPushes(server, client)).toMatchObject([
       {
-        title: "Booking cancelled · Willow Studio",
+        title: "Appointment cancelled · Willow Studio",
         body: "Cut with Ana Silva, Tue, Mar 9 at 15:00",
         data: { audience: "client", type: "cancelled", bookingId: booking.id },
       },
@@ -182,6 +184,17 @@ describe.concurrent("the calendar file", () => {
       { method: "REQUEST", events: [{ uid, sequence: "0", status: "CONFIRMED", dtstart: "2027-03-09T14:00:00Z" }] },
       { method: "REQUEST", events: [{ uid, sequence: "1", status: "CONFIRMED", dtstart: "2027-03-10T09:00:00Z" }] },
       { method: "CANCEL", events: [{ uid, sequence: "2", status: "CANCELLED", dtend: "2027-03-10T09:30:00Z" }] },
+    ]);
+  });
+
+  it("keeps its organizer when the business closes", async () => {
+    const { salon, client } = await bookAsClient();
+
+    await deleteAccount(salon.owner);
+
+    expect((await readEmails(server, client)).map(parseCalendarFile)).toMatchObject([
+      { method: "REQUEST", events: [{ organizer: ORGANIZER }] },
+      { method: "CANCEL", events: [{ organizer: ORGANIZER }] },
     ]);
   });
 });
@@ -257,7 +270,7 @@ describe.concurrent("text that users entered", () => {
     const [email] = await readEmails(server, client);
 
     expect(parseCalendarFile(email).events).toMatchObject([
-      { summary: `Cut at ${name}`, location: "Hof 2; links, \\n END:VEVENT", organizer: "mailto:hello@willow.example" },
+      { summary: `Cut at ${name}`, location: "Hof 2; links, \\n END:VEVENT", organizer: ORGANIZER },
     ]);
   });
 });

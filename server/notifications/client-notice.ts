@@ -38,6 +38,6 @@ export async function sendClientEmail(context: ServerContext, payload: ClientNot
     replyTo: notice.business,
     date: notice.at,
     content: buildClientEmail(notice, { client, publicUrl: context.config.publicUrl, now: context.clock.getNow() }),
-    calendarFile: buildCalendarFile(notice, client.email),
+    calendarFile: buildCalendarFile(notice, client.email, context.config.mailFrom),
   });
 }
