@@ -3,6 +3,7 @@ import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
 import { formatRangeDuration, formatTime } from "@/lib/format/time";
+import { formatEventTitle } from "@/shared/format/booking-event";
 import { getShortName } from "@/shared/format/name";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -54,7 +55,7 @@ function describeOtherChanges(item: InboxItem, currency: string): DetailLine[] {
 
 export function describeInboxItem(item: InboxItem, context: DisplayContext): InboxItemDescription {
   return {
-    title: item.bookingCount > 1 ? `${item.bookingCount} bookings ${item.type}` : `Booking ${item.type}`,
+    title: formatEventTitle(item, item.bookingCount),
     summary: `${item.clientName ?? WALK_IN_LABEL} · ${item.serviceName} with ${getShortName(item.staffName)}`,
     details: [describeStart(item, context), ...describeOtherChanges(item, context.currency)],
   };

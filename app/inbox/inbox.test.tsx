@@ -65,7 +65,7 @@ describe("inbox", () => {
     await updateBooking(salon.owner, booking, { staffId: salon.owner.staffId });
     await renderInbox(employee);
 
-    await pressButton(/Booking changed.*from Ben Adler to Ana Silva/);
+    await pressButton(/Booking reassigned.*from Ben Adler to Ana Silva/);
 
     expect(await screen.findByText("A colleague has this booking now.")).toBeOnTheScreen();
   });

@@ -20,7 +20,7 @@ import { hasUndeliveredMessages } from "./message-queue";
 
 const EMAILS_PER_USER = 2;
 const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, Mar 9 at 15:00 · Willow Studio";
-const ALERT_SUBJECT = "New booking: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
+const ALERT_SUBJECT = "Booking created: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
 
 const server = await setUpTestServer({
   rateLimits: { ...DEFAULT_RATE_LIMITS, hourly: { ...DEFAULT_RATE_LIMITS.hourly, emailsPerUser: EMAILS_PER_USER } },

@@ -3,6 +3,7 @@ import type { EmailCard, EmailDetail } from "@/server/mail/email-content";
 import { isErasedName } from "@/shared/format/erased-names";
 import { formatCount } from "@/shared/format/count";
 import { formatDateTime, formatLongDate, formatTime, formatTimeZone } from "./format-business-time";
+import { isMove } from "./is-move";
 import type { ChangedVisit, Notice, Visit } from "./load-notice";
 
 /** Covers a weekly series of one year, and keeps a bulk cancellation below the size at which mail apps truncate. */
@@ -53,10 +54,12 @@ export function listNoticeDetails({ type, visits, business }: Notice): EmailDeta
       value: getCommonValue(visits.map(({ staffName }) => (isErasedName(staffName) ? null : staffName))),
     },
   ];
-  const [{ before, staffId }] = visits;
-  if (type !== "changed" || visits.length > 1 || !before) return details;
+  const [visit] = visits;
+  const { before } = visit;
+  if (type !== "changed" || visits.length > 1 || !before || !isMove(before, visit)) return details;
 
   const previousTime = `${formatDateTime(before.startAt, business)} – ${formatTime(before.endAt, business)}`;
-  const value = before.staffId === staffId ? previousTime : `${previousTime}, with ${before.staffName}`;
+  const hasPreviousStaffName = before.staffId !== visit.staffId && !isErasedName(before.staffName);
+  const value = hasPreviousStaffName ? `${previousTime}, with ${before.staffName}` : previousTime;
   return [{ label: "Was", value }, ...details];
 }

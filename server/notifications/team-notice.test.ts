@@ -20,7 +20,7 @@ import { bookingEvents, inboxItems } from "@/drizzle/schema";
 const server = await setUpTestServer();
 const { db } = server.context;
 
-const NEW_BOOKING_SUBJECT = "New booking: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
+const CREATION_SUBJECT = "Booking created: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
 
 async function createTeam() {
   const salon = await createSalon(server);
@@ -50,7 +50,7 @@ describe.concurrent("recipients", () => {
       expect(await readPushes(server, recipient)).toEqual([
         {
           userId: recipient.id,
-          title: "New booking",
+          title: "Booking created",
           body: "Mia Kranz · Cut with Ben Adler, Tue, Mar 9 at 15:00",
           data: {
             audience: "team",
@@ -72,7 +72,7 @@ describe.concurrent("recipients", () => {
     await cancelBooking(client, await moveBooking(client, booking, "2027-03-10 10:00"));
 
     const titles = (await readPushes(server, owner)).map(({ title }) => title);
-    expect(titles.sort()).toEqual(["Booking cancelled", "Booking moved", "New booking"]);
+    expect(titles.sort()).toEqual(["Booking cancelled", "Booking created", "Booking moved"]);
   });
 
   it("does not notify a colleague", async () => {
@@ -120,7 +120,7 @@ describe.concurrent("recipients", () => {
     await updateBooking(owner, booking, { status: "completed" });
 
     expect(await listInboxItems(employee)).toMatchObject([{ type: "created" }]);
-    expect(await readPushes(server, employee)).toMatchObject([{ title: "New booking" }]);
+    expect(await readPushes(server, employee)).toMatchObject([{ title: "Booking created" }]);
   });
 
   it("sends one push and one inbox item for a series", async () => {
@@ -130,7 +130,7 @@ describe.concurrent("recipients", () => {
 
     expect(await listInboxItems(employee)).toEqual([{ type: "created", bookingCount: 3, isRead: false }]);
     expect(await readPushes(server, employee)).toMatchObject([
-      { title: "3 new bookings", body: "Walk-in · Cut with Ben Adler, from Tue, Mar 9 at 15:00" },
+      { title: "3 bookings created", body: "Walk-in · Cut with Ben Adler, from Tue, Mar 9 at 15:00" },
     ]);
   });
 });
@@ -214,6 +214,18 @@ describe("a change of attendance", () => {
 });
 
 describe("the email fallback", () => {
+  it("states no previous time if the booking has not moved", async () => {
+    const { salon, owner, client } = await createTeam();
+    const booking = await createClientBooking(salon, client, "2027-03-09 15:00");
+    await waitForJobs(server);
+    server.pushGateway.setFailing(true);
+
+    await updateBooking(client, booking, { note: "Just a trim" });
+
+    const [email] = await readEmails(server, owner);
+    expect(email?.text).toContain("(Berlin time)\n\nService: Cut\n");
+  });
+
   it("is not sent after a delivered push", async () => {
     const { salon, owner, client } = await createTeam();
 
@@ -228,7 +240,7 @@ describe("the email fallback", () => {
 
     await createClientBooking(salon, client, "2027-03-09 15:00");
 
-    expect(await readSubjects(server, owner)).toEqual([NEW_BOOKING_SUBJECT]);
+    expect(await readSubjects(server, owner)).toEqual([CREATION_SUBJECT]);
   });
 
   it("is sent once the device reports a denied permission", async () => {
@@ -237,6 +249,6 @@ describe("the email fallback", () => {
 
     await createClientBooking(salon, client, "2027-03-09 15:00");
 
-    expect(await readSubjects(server, owner)).toEqual([NEW_BOOKING_SUBJECT]);
+    expect(await readSubjects(server, owner)).toEqual([CREATION_SUBJECT]);
   });
 });
