@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDueTexts } from "@/app/inbox/use-due-texts";
+import { useDueTexts } from "@/app/texts/use-due-texts";
 import type { IconName } from "@/constants/icon-name";
 import { formatCount } from "@/shared/format/count";
 import { MAX_UNMARKED_COUNT, type HomeSummary } from "@/shared/schemas/home";
@@ -13,6 +13,10 @@ interface AttentionItem {
   onPress: () => void;
 }
 
+function formatUnmarkedCount(unmarkedCount: number): string {
+  return unmarkedCount === MAX_UNMARKED_COUNT ? `${unmarkedCount}+ bookings` : formatCount(unmarkedCount, "booking");
+}
+
 /** Returns what needs attention, most urgent first. */
 export function useAttentionItems({ deletedAccounts, outsideHoursCount, unmarkedCount }: HomeSummary): AttentionItem[] {
   const { navigate } = useNavigation();
@@ -23,7 +27,7 @@ export function useAttentionItems({ deletedAccounts, outsideHoursCount, unmarked
       id: staffId,
       count: bookingCount,
       icon: "person-off",
-      title: `${bookingCount} to reassign`,
+      title: `${formatCount(bookingCount, "booking")} to reassign`,
       subtitle: "A team member deleted their account",
       onPress: () => navigate("ReassignBookings", { staffId }),
     })),
@@ -39,16 +43,16 @@ export function useAttentionItems({ deletedAccounts, outsideHoursCount, unmarked
       id: "outside_hours",
       count: outsideHoursCount,
       icon: "warning-amber",
-      title: `${outsideHoursCount} outside hours`,
-      subtitle: "Upcoming bookings to check",
+      title: `${formatCount(outsideHoursCount, "booking")} outside hours`,
+      subtitle: "Keep, move or cancel",
       onPress: () => navigate("BookingsNeedingAttention", { reason: "outside_hours" }),
     },
     {
       id: "unmarked",
       count: unmarkedCount,
       icon: "task-alt",
-      title: `${unmarkedCount}${unmarkedCount === MAX_UNMARKED_COUNT ? "+" : ""} to mark`,
-      subtitle: "Past bookings: completed or no-show?",
+      title: `${formatUnmarkedCount(unmarkedCount)} to mark`,
+      subtitle: "Completed or no-show?",
       onPress: () => navigate("BookingsNeedingAttention", { reason: "unmarked" }),
     },
   ];

@@ -10,13 +10,13 @@ import { Screen } from "@/components/ui/screen";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useDayLabel } from "@/hooks/use-day-label";
 import { useNowMs } from "@/hooks/use-now";
 import { useListInboxInfiniteQuery, useMarkInboxReadMutation, useMarkItemReadMutation } from "@/lib/api/inbox";
 import { getTimeZoneLabel } from "@/lib/format/time";
 import type { InboxItem } from "@/shared/schemas/inbox";
 import { InboxNotices } from "./inbox-notices";
 import { InboxRow } from "./inbox-row";
-import { useDayLabel } from "./use-day-label";
 
 function MarkAllReadButton({ newestItem }: { newestItem: InboxItem }): ReactNode {
   const [markInboxRead, { isLoading }] = useMarkInboxReadMutation();
@@ -41,7 +41,7 @@ function EmptyInbox(): ReactNode {
       icon="notifications"
       title="Nothing here yet"
       message="New, changed and cancelled bookings appear here as they happen."
-      action={{ label: "Share booking code", icon: "qr-code-2", onPress: () => navigation.navigate("BookingCode") }}
+      action={{ label: "Share with clients", icon: "qr-code-2", onPress: () => navigation.navigate("BookingCode") }}
     />
   );
 }

@@ -12,7 +12,6 @@ import { CLIENTS_SCREENS } from "@/app/clients/screens";
 import { useExportCleanup } from "@/app/clients/use-export-cleanup";
 import { HOME_SCREENS } from "@/app/home/screens";
 import { HOURS_SCREENS } from "@/app/hours/screens";
-import { INBOX_SCREENS } from "@/app/inbox/screens";
 import { INVITES_SCREENS } from "@/app/invites/screens";
 import { useNotificationCleanup } from "@/app/notifications/use-notification-cleanup";
 import { REPORTS_SCREENS } from "@/app/reports/screens";
@@ -20,6 +19,7 @@ import { SERVICES_SCREENS } from "@/app/services/screens";
 import { SETTINGS_SCREENS } from "@/app/settings/screens";
 import { SETUP_SCREENS } from "@/app/setup/screens";
 import { TEAM_SCREENS } from "@/app/team/screens";
+import { TEXTS_SCREENS } from "@/app/texts/screens";
 import { useConnectionMonitor } from "@/app/use-connection-monitor";
 import { OverlayHost } from "@/components/ui/overlay-host";
 import type { Theme } from "@/constants/theme";
@@ -32,7 +32,7 @@ import type { RootState } from "@/lib/store/store";
 import { SessionEffects } from "./session-effects";
 import { Stack } from "./stack";
 import { Tabs } from "./tabs";
-import { useIncomingLinks } from "./use-links";
+import { useIncomingLinks } from "./use-incoming-links";
 
 type SessionStage = "signedOut" | "loadingAccount" | "enteringName" | "ready";
 
@@ -101,10 +101,10 @@ export function RootNavigator(): ReactNode {
             {CLIENTS_SCREENS}
             {HOME_SCREENS}
             {HOURS_SCREENS}
-            {INBOX_SCREENS}
             {REPORTS_SCREENS}
             {SERVICES_SCREENS}
             {TEAM_SCREENS}
+            {TEXTS_SCREENS}
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -6,8 +6,8 @@ import { useNotificationTaps } from "@/app/notifications/use-notification-taps";
 import { useSetupPrompt } from "@/app/setup/use-setup-prompt";
 import { useLiveUpdates } from "@/app/use-live-updates";
 import { useGetAccountQuery } from "@/lib/api/account";
-import { usePendingLink } from "./use-links";
 import { useMembershipLossToast } from "./use-membership-loss-toast";
+import { usePendingLink } from "./use-pending-link";
 
 /** Runs the background work of a signed-in user. It is mounted once per session, when navigation is ready. */
 export function SessionEffects(): null {

@@ -13,13 +13,13 @@ import type { BusinessParamList } from "@/app/business/screens";
 import type { ClientsParamList } from "@/app/clients/screens";
 import type { HomeParamList } from "@/app/home/screens";
 import type { HoursParamList } from "@/app/hours/screens";
-import type { InboxParamList } from "@/app/inbox/screens";
 import type { InvitesParamList } from "@/app/invites/screens";
 import type { ReportsParamList } from "@/app/reports/screens";
 import type { ServicesParamList } from "@/app/services/screens";
 import type { SettingsParamList } from "@/app/settings/screens";
 import type { SetupParamList } from "@/app/setup/screens";
 import type { TeamParamList } from "@/app/team/screens";
+import type { TextsParamList } from "@/app/texts/screens";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 
 export type TabParamList = {
@@ -43,13 +43,13 @@ export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undef
   ClientsParamList &
   HomeParamList &
   HoursParamList &
-  InboxParamList &
   InvitesParamList &
   ReportsParamList &
   ServicesParamList &
   SettingsParamList &
   SetupParamList &
-  TeamParamList;
+  TeamParamList &
+  TextsParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
 

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
-import { useMembership } from "@/hooks/use-account";
-import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate, isSameYear } from "@/lib/format/date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
+import { useMembership } from "./use-account";
+import { useToday } from "./use-now";
 
 /** Returns a function that names the day of an item's `instantField` in the business's time zone. */
 export function useDayLabel<Field extends string>(instantField: Field): (item: Record<Field, string>) => string {

@@ -7,6 +7,7 @@ import { getRowLabel, RowContent } from "@/components/ui/list-row";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { formatZonedTime } from "@/lib/format/time";
 import type { DueText } from "@/shared/schemas/due-text";
 
@@ -20,6 +21,7 @@ export function DueTextRow({ text, isPending, onSend }: DueTextRowProps): ReactN
   const navigation = useNavigation();
   const { timeZone } = useMembership().business;
   const { bookingId, clientName, serviceName, startAt } = text;
+  const hasTrailingSpace = useHasTrailingSpace();
   const time = formatZonedTime(startAt, timeZone);
   const content = { title: clientName, subtitle: `${time} · ${serviceName}` };
   return (
@@ -29,7 +31,7 @@ export function DueTextRow({ text, isPending, onSend }: DueTextRowProps): ReactN
         onPress={() => navigation.navigate("BookingDetail", { bookingId })}
         style={styles.booking}
       >
-        <RowContent {...content} leading={<Avatar name={clientName} />} />
+        <RowContent {...content} leading={hasTrailingSpace && <Avatar name={clientName} />} />
       </Touchable>
       <Button
         label="Text"

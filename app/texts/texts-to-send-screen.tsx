@@ -10,11 +10,11 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { RADII, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useDayLabel } from "@/hooks/use-day-label";
 import { defineStyles } from "@/hooks/use-theme";
 import type { DueText } from "@/shared/schemas/due-text";
 import { buildReminderText } from "./build-reminder-text";
 import { DueTextRow } from "./due-text-row";
-import { useDayLabel } from "./use-day-label";
 import { useDueTexts } from "./use-due-texts";
 import { useTextSender } from "./use-text-sender";
 
@@ -22,7 +22,7 @@ function MessagePreview({ text }: { text: DueText }): ReactNode {
   const styles = useStyles();
   const { business } = useMembership();
   return (
-    <Card>
+    <Card style={styles.card}>
       <Text variant="secondary" color="textSecondary">
         These reminders go out from your phone. Each one is written for you, and you can edit it before sending.
       </Text>
@@ -62,7 +62,7 @@ export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): R
               shape="people"
               icon="check"
               title="No texts to send"
-              message="Clients who get reminders by text appear here when theirs is due. Everyone else is reminded automatically."
+              message="When a client is due a reminder by text, it appears here. Notifications and emails go out by themselves."
               action={{ label: "Done", variant: "secondary", onPress: navigation.goBack }}
             />
           )}
@@ -73,6 +73,7 @@ export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): R
 }
 
 const useStyles = defineStyles((colors) => ({
+  card: { marginTop: 4 },
   bubble: {
     alignSelf: "flex-end",
     marginLeft: 28,

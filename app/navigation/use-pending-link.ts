@@ -1,25 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { addEventListener, getInitialURL } from "expo-linking";
 import { useEffect } from "react";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { parseAppLink } from "@/lib/links/parse-app-link";
 import { selectPendingLink, setPendingLink } from "@/lib/store/pending-link-slice";
 
-/** Stores the link that launched the app and each later one, whether or not a user is signed in. */
-export function useIncomingLinks(): void {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    function storeLink(url: string | null): void {
-      const link = url && parseAppLink(url);
-      if (link) dispatch(setPendingLink(link));
-    }
-    void getInitialURL().then(storeLink);
-    const subscription = addEventListener("url", ({ url }) => storeLink(url));
-    return () => subscription.remove();
-  }, [dispatch]);
-}
-
-/** Opens the stored link. It requires a signed-in user. */
+/** Opens the link that `useIncomingLinks` stored. It requires a signed-in user. */
 export function usePendingLink(): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -40,9 +40,10 @@ export function useTextSender(): TextSender {
     const wasReminderReplaced = isApiError(error, "not_found");
     if (!error || wasReminderReplaced) return;
     const shouldRetry = await confirm({
-      title: "Your text is still on the list",
+      title: "Not marked as sent yet",
       message: getErrorMessage(error),
-      confirmLabel: "Mark as sent",
+      confirmLabel: "Try again",
+      cancelLabel: "Leave it",
     });
     if (shouldRetry) await recordSentText(text);
   }

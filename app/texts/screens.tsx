@@ -1,8 +1,8 @@
 import { Stack } from "@/app/navigation/stack";
 import { TextsToSendScreen } from "./texts-to-send-screen";
 
-export type InboxParamList = {
+export type TextsParamList = {
   TextsToSend: undefined;
 };
 
-export const INBOX_SCREENS = <Stack.Screen name="TextsToSend" component={TextsToSendScreen} />;
+export const TEXTS_SCREENS = <Stack.Screen name="TextsToSend" component={TextsToSendScreen} />;
