@@ -1,5 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
@@ -14,6 +15,13 @@ interface Paging {
   isFetching: boolean;
   isError: boolean;
   fetchNextPage: () => unknown;
+}
+
+interface SectionRow<Item> {
+  item: Item;
+  label: string | undefined;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 const SINGLE_PAGE: Paging = { hasNextPage: false, isFetching: false, isError: false, fetchNextPage: () => {} };
@@ -54,6 +62,8 @@ export function PagedSectionList<Item extends { id: string }>({
   onRefresh,
 }: PagedSectionListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<SectionRow<Item>>>(null);
+  useScrollToTop(listRef);
   const rows = useMemo(() => {
     const labels = items.map(getSectionLabel);
     return items.map((item, index) => {
@@ -72,6 +82,7 @@ export function PagedSectionList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={({ item }) => item.id}
       getItemType={({ isFirst }) => (isFirst ? "sectionStart" : "row")}

@@ -1,6 +1,11 @@
-import { useState, type ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
@@ -45,6 +50,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
   const bottomInset = useBottomInset();
   const paddingBottom = (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.page) + (footer ? 0 : bottomInset);
   const widthLimit = layout !== "fullWidth" && styles.widthLimit;
@@ -55,6 +62,7 @@ export function Screen({
       <View style={widthLimit}>{header}</View>
       {layout === "scroll" ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           style={styles.body}
           contentContainerStyle={[styles.content, widthLimit, { paddingBottom }]}
           bottomOffset={footerHeight + focusedFieldMargin}
