@@ -1,5 +1,6 @@
 import { createPastVisit } from "@/dev/testing/client-fixtures";
 import { createSalon } from "@/dev/testing/fixtures";
+import { getButton } from "./support/locators";
 import { openBusinessRow } from "./support/navigation";
 import { expect, test } from "./support/test";
 import { getCenter, startTouch } from "./support/touch";
@@ -27,4 +28,14 @@ test("dragging across the chart selects the bar under the touch", async ({ page,
   await touch.moveTo(await getCenter(friday));
 
   await expect(friday).toBeChecked();
+});
+
+test("a top client opens their profile", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createPastVisit(salon, "2027-03-08 09:00", { client: { name: "Noor Haddad" } });
+  await openBusinessRow(page, salon, /^Reports/);
+
+  await getButton(page, "Noor Haddad, €25 · 1 visit").tap();
+
+  await expect(page.getByRole("heading", { name: "Noor Haddad" })).toBeVisible();
 });

@@ -1,36 +1,19 @@
-import { minutesInHour } from "date-fns/constants";
 import type { ReactNode } from "react";
 import { StaffAvatar } from "@/components/staff-avatar";
 import { ListGroup } from "@/components/ui/list-group";
 import { SectionTitle } from "@/components/ui/section-title";
-import { formatPercentage } from "@/lib/format/percentage";
 import { formatPrice } from "@/lib/format/price";
-import { formatDuration } from "@/shared/format/duration";
 import { formatCount } from "@/shared/format/count";
-import type { Report, ReportStaffMember } from "@/shared/schemas/report";
+import type { Report } from "@/shared/schemas/report";
 import { BreakdownRow } from "./breakdown-row";
-
-const MAX_EXACT_DURATION_MIN = 10 * minutesInHour;
-
-/** Rounds a long total to whole hours: `113 h` for 112 h 35 min. */
-function formatRoundedDuration(durationMin: number): string {
-  if (durationMin <= MAX_EXACT_DURATION_MIN) return formatDuration(durationMin);
-  return formatDuration(Math.round(durationMin / minutesInHour) * minutesInHour);
-}
-
-function describeBookedTime({ bookedMin, workingMin, isRemoved }: ReportStaffMember): string {
-  const duration = formatRoundedDuration(bookedMin);
-  if (isRemoved) return `${duration} · no longer on the team`;
-  if (workingMin === 0) return `${duration} · no working hours`;
-  return `${formatPercentage(bookedMin, workingMin)} · ${duration} of ${formatRoundedDuration(workingMin)}`;
-}
+import { describeBookedTime } from "./describe-booked-time";
 
 /** The figures per staff member and per service. */
 export function ReportBreakdown({ report }: { report: Report }): ReactNode {
   const { staff, topServices, currency, revenueMinor } = report;
   return (
     <>
-      <SectionTitle title="Time booked" />
+      <SectionTitle title={staff.length > 1 ? "Team" : "Time booked"} />
       <ListGroup>
         {staff.map((staffMember) => (
           <BreakdownRow

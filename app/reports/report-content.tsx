@@ -9,6 +9,7 @@ import { formatCount } from "@/shared/format/count";
 import type { Report, ReportPeriod } from "@/shared/schemas/report";
 import { ReportBreakdown } from "./report-breakdown";
 import { RevenueCard } from "./revenue-card";
+import { TopClients } from "./top-clients";
 
 interface ReportContentProps {
   report: Report;
@@ -49,6 +50,7 @@ export function ReportContent({ report, period, isInProgress, onShowPrevious }: 
         <StatTile label="Self-booked" value={formatPercentage(clientBookedCount, bookingCount)} />
       </EqualColumns>
       <ReportBreakdown report={report} />
+      <TopClients report={report} />
     </>
   );
 }

@@ -10,10 +10,9 @@ import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
-import { formatPrice } from "@/lib/format/price";
-import { formatCount } from "@/shared/format/count";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { ReportDay, ReportPeriod } from "@/shared/schemas/report";
+import { formatEarnings } from "./format-earnings";
 
 const CHART_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 3;
@@ -32,10 +31,6 @@ const BAR_COLORS = {
 function formatAxisLabel(period: ReportPeriod, date: LocalDate, index: number): string {
   if (period === "week") return formatDate(date, "weekdayInitial");
   return index % daysInWeek === 0 ? formatDate(date, "day") : "";
-}
-
-function formatDayRevenue({ revenueMinor, visitCount }: ReportDay, currency: string): string {
-  return `${formatPrice(revenueMinor, currency)} · ${formatCount(visitCount, "visit")}`;
 }
 
 interface RevenueChartProps {
@@ -96,13 +91,18 @@ export function RevenueChart({ period, days, currency }: RevenueChartProps): Rea
               <Touchable
                 key={day.date}
                 role="radio"
-                label={`${formatDate(day.date, "long")}: ${formatDayRevenue(day, currency)}`}
+                label={`${formatDate(day.date, "long")}: ${formatEarnings(day, currency)}`}
                 aria-checked={day === selectedDay}
                 onPress={() => selectDay(day)}
                 style={styles.column}
               >
                 <View style={styles.axisLabel}>
-                  <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+                  <Text
+                    variant={day === selectedDay ? "label" : "secondary"}
+                    color={day === selectedDay ? "text" : "textSecondary"}
+                    align="center"
+                    maxFontSizeMultiplier={1.4}
+                  >
                     {formatAxisLabel(period, day.date, index)}
                   </Text>
                 </View>
@@ -117,7 +117,7 @@ export function RevenueChart({ period, days, currency }: RevenueChartProps): Rea
           <Text variant="secondary" color="textSecondary">
             {formatDate(selectedDay.date, "short")}
           </Text>
-          <Text variant="label">{formatDayRevenue(selectedDay, currency)}</Text>
+          <Text variant="label">{formatEarnings(selectedDay, currency)}</Text>
         </View>
       )}
     </>

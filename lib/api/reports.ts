@@ -6,7 +6,7 @@ export const { useGetReportQuery } = api.injectEndpoints({
     getReport: build.query<Report, ReportQuery & { businessId: string }>({
       query: ({ businessId, ...params }) => ({ url: `/businesses/${businessId}/report`, params }),
       responseSchema: reportSchema,
-      providesTags: ["Schedule", "Business", "Service", "Staff"],
+      providesTags: ["Schedule", "Business", "Client", "Service", "Staff"],
     }),
   }),
 });

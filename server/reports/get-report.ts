@@ -11,7 +11,13 @@ import { getDateRangeInterval, toInstantMs, toLocalDate } from "@/shared/schedul
 import { listWorkingIntervals } from "@/shared/scheduling/working-time";
 import type { Report, ReportQuery, ReportStaffMember } from "@/shared/schemas/report";
 import { sumField } from "@/shared/sum-field";
-import { getDayTotalsQuery, getRevenueQuery, getStaffTotalsQuery, getTopServicesQuery } from "./queries";
+import {
+  getDayTotalsQuery,
+  getRevenueQuery,
+  getStaffTotalsQuery,
+  getTopClientsQuery,
+  getTopServicesQuery,
+} from "./queries";
 import { getComparisonInterval, getReportRange } from "./report-period";
 
 /** Lists the staff members who can be booked now or have a booking in `dateRange`. */
@@ -57,10 +63,11 @@ export async function getReport(
   const elapsedRange = serializeInterval(getDateRangeInterval(elapsedDates, timeZone));
   const comparisonRange = serializeInterval(getComparisonInterval(query, now.getTime(), timeZone));
 
-  const [dayRows, previousRows, topServices, staff] = await Promise.all([
+  const [dayRows, previousRows, topServices, topClients, staff] = await Promise.all([
     getDayTotalsQuery(db).execute({ businessId, ...elapsedRange, dayStarts, now }),
     getRevenueQuery(db).execute({ businessId, ...comparisonRange }),
     getTopServicesQuery(db).execute({ businessId, ...elapsedRange }),
+    getTopClientsQuery(db).execute({ businessId, ...elapsedRange }),
     listStaffFigures(db, business, elapsedDates),
   ]);
   const days = dates.map((date, index) => {
@@ -82,5 +89,6 @@ export async function getReport(
     days,
     staff,
     topServices,
+    topClients,
   };
 }

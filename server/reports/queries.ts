@@ -1,7 +1,7 @@
 import { desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { bookings, staffMembers } from "@/drizzle/schema";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
-import { TOP_SERVICE_COUNT } from "@/shared/schemas/report";
+import { RANKING_LENGTH } from "@/shared/schemas/report";
 
 function countBookings(condition: SQL): SQL<number> {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
@@ -72,6 +72,22 @@ export const getTopServicesQuery = definePreparedQuery((db) =>
     .where(sql`${isReported} and status = 'completed'`)
     .groupBy(bookings.serviceId)
     .orderBy(desc(revenueMinor), desc(visitCount), bookings.serviceId)
-    .limit(TOP_SERVICE_COUNT)
+    .limit(RANKING_LENGTH)
     .prepare("report_services"),
+);
+
+export const getTopClientsQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: sql<string>`client_id`,
+      name: sql<string>`(select name from clients where clients.id = bookings.client_id)`,
+      revenueMinor,
+      visitCount,
+    })
+    .from(bookings)
+    .where(sql`${isReported} and status = 'completed' and client_id is not null`)
+    .groupBy(bookings.clientId)
+    .orderBy(desc(revenueMinor), desc(visitCount), bookings.clientId)
+    .limit(RANKING_LENGTH)
+    .prepare("report_clients"),
 );

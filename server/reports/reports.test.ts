@@ -167,6 +167,27 @@ it("ranks services by revenue", async () => {
   ]);
 });
 
+describe("top clients", () => {
+  it("ranks clients by completed revenue", async () => {
+    const salon = await createSalon(server);
+    const { clientId } = await createPastVisit(salon, "2027-03-01 09:00", { client: { name: "Mia Kranz" } });
+    await createPastVisit(salon, "2027-03-02 09:00", { clientId });
+    await createPastVisit(salon, "2027-03-03 09:00", { client: { name: "Tom Reyes" }, priceMinor: 9000 });
+
+    expect((await getReport(salon, "month", "2027-03-01")).topClients).toMatchObject([
+      { name: "Tom Reyes", revenueMinor: 9000, visitCount: 1 },
+      { name: "Mia Kranz", revenueMinor: 5000, visitCount: 2 },
+    ]);
+  });
+
+  it("omits walk-ins", async () => {
+    const salon = await createSalon(server);
+    await createPastVisit(salon, "2027-03-01 09:00");
+
+    expect((await getReport(salon, "month", "2027-03-01")).topClients).toEqual([]);
+  });
+});
+
 it("reports zeros for a future period", async () => {
   const report = await getReport(await createSalon(server), "month", "2099-12-31");
 

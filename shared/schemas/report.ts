@@ -2,7 +2,8 @@ import { z } from "zod";
 import { idSchema, localDateSchema } from "./common";
 import { publicStaffMemberSchema } from "./staff";
 
-export const TOP_SERVICE_COUNT = 5;
+/** The maximum length of `topServices` and `topClients`. */
+export const RANKING_LENGTH = 5;
 
 export const reportQuerySchema = z.object({
   period: z.enum(["week", "month"]),
@@ -14,6 +15,8 @@ export const reportQuerySchema = z.object({
 const earningsSchema = z.object({ revenueMinor: z.int(), visitCount: z.int() });
 
 const reportDaySchema = earningsSchema.extend({ date: localDateSchema });
+
+const rankingEntrySchema = earningsSchema.extend({ id: idSchema, name: z.string() });
 
 const reportStaffMemberSchema = publicStaffMemberSchema.extend({
   isRemoved: z.boolean(),
@@ -41,11 +44,14 @@ export const reportSchema = earningsSchema.extend({
   /** Highest revenue first. */
   staff: z.array(reportStaffMemberSchema),
   /** Highest revenue first. */
-  topServices: z.array(earningsSchema.extend({ id: idSchema, name: z.string() })),
+  topServices: z.array(rankingEntrySchema),
+  /** Highest revenue first, without walk-ins. */
+  topClients: z.array(rankingEntrySchema),
 });
 
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 export type ReportPeriod = ReportQuery["period"];
+export type Earnings = z.infer<typeof earningsSchema>;
 export type ReportDay = z.infer<typeof reportDaySchema>;
 export type ReportStaffMember = z.infer<typeof reportStaffMemberSchema>;
 export type Report = z.infer<typeof reportSchema>;
