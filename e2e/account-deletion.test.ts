@@ -37,7 +37,7 @@ test("a staff member's deletion leaves their booking for the owner to reassign",
   await confirmDeletion(page);
 
   await openApp(page, salon.owner);
-  await getButton(page, /^1 to reassign/).tap();
+  await getButton(page, /^1 booking to reassign/).tap();
   await expect(page.getByText("This person deleted their account.")).toBeVisible();
 });
 

@@ -21,7 +21,7 @@ test("marking all past bookings completed adds them to the month's revenue", asy
   await createStaffBooking(salon, "2027-03-08 09:00");
   await openApp(page, salon.owner);
 
-  await getButton(page, /^2 to mark/).tap();
+  await getButton(page, /^2 bookings to mark/).tap();
   await getButton(page, "Mark all completed").tap();
   await getButton(page, "Mark completed").tap();
   await getButton(page, "Done").tap();

@@ -44,7 +44,7 @@ export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: Agend
             booking={booking}
             clientFlags={clientFlags.find(({ clientId }) => clientId === booking.clientId)}
             hasStarted={Date.parse(booking.startAt) <= nowMs}
-            showsStaffName={hasColleagues}
+            isStaffNameShown={hasColleagues}
           />
         ))}
       </ListGroup>

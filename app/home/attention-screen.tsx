@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { BookingRow } from "@/components/booking-row";
@@ -10,12 +10,9 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { useToday } from "@/hooks/use-now";
+import { useDayLabel } from "@/hooks/use-day-label";
 import { useListAttentionBookingsQuery } from "@/lib/api/home";
-import { formatDateRange } from "@/lib/format/date-range";
 import { formatRangeDuration, formatTime } from "@/lib/format/time";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
-import type { Booking } from "@/shared/schemas/booking";
 import { OUTSIDE_HOURS_DAY_COUNT } from "@/shared/schemas/home";
 import { CompleteAllButton } from "./complete-all-button";
 import { ReassignmentLinks } from "./reassignment-links";
@@ -30,7 +27,7 @@ const SCREEN_TEXTS = {
   outside_hours: {
     title: "Outside hours",
     hint: "These bookings stay in the calendar unless you move or cancel them.",
-    overflowHint: "Later ones appear as you do.",
+    overflowHint: "Later bookings appear once these are dealt with.",
     emptyMessage: `Every booking in the next ${OUTSIDE_HOURS_DAY_COUNT} days is within working hours.`,
   },
 };
@@ -39,18 +36,10 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
   const { reason } = route.params;
   const { business, role } = useMembership();
   const { id: businessId, timeZone } = business;
-  const today = useToday(timeZone);
+  const getDayLabel = useDayLabel("startAt");
   const query = useListAttentionBookingsQuery({ businessId, reason }, { refetchOnMountOrArgChange: true });
   const list = query.currentData;
   const { title, hint, overflowHint, emptyMessage } = SCREEN_TEXTS[reason];
-
-  const getDateLabel = useCallback(
-    ({ startAt }: Booking) => {
-      const date = toLocalDate(Date.parse(startAt), timeZone);
-      return date === today ? "Today" : formatDateRange({ firstDate: date, lastDate: date }, today);
-    },
-    [timeZone, today],
-  );
 
   if (!list?.items.length) {
     return (
@@ -83,7 +72,7 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
             {reason === "outside_hours" && role === "owner" && <ReassignmentLinks bookings={list.items} />}
           </View>
         }
-        getSectionLabel={getDateLabel}
+        getSectionLabel={getDayLabel}
         onRefresh={query.refetch}
         renderRow={(booking) => (
           <BookingRow
@@ -97,4 +86,4 @@ export function AttentionScreen({ navigation, route }: ScreenProps<"BookingsNeed
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.gap } });
+const styles = StyleSheet.create({ header: { gap: SPACING.gap, paddingTop: 4 } });

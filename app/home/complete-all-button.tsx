@@ -25,6 +25,7 @@ export function CompleteAllButton({ list: { items, hasMore } }: { list: Attentio
       title: `Mark ${countLabel} completed?`,
       message: `This adds ${total} to completed revenue. Clients aren’t notified, and you can undo it on each booking.`,
       confirmLabel: "Mark completed",
+      cancelLabel: "Not yet",
     });
     if (!isConfirmed) return;
 

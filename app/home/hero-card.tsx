@@ -23,7 +23,7 @@ export function HeroCard({ overline, title, detail, icon }: HeroCardProps): Reac
         <Text variant="label" color="onForestAccent">
           {overline}
         </Text>
-        <Text variant="title" color="onForest" numberOfLines={2}>
+        <Text variant="title" color="onForest" numberOfLines={3} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Text color="onForest">{detail}</Text>

@@ -7,10 +7,10 @@ import { Agenda } from "./agenda";
 import { AttentionSection } from "./attention-section";
 import { DayOverview } from "./day-overview";
 import { EmptyDay } from "./empty-day";
+import { NextDayAgenda } from "./next-day-agenda";
 import { OfferCard } from "./offer-card";
 import { SetupChecklist } from "./setup-checklist";
 import { summarizeDay } from "./summarize-day";
-import { TomorrowAgenda } from "./tomorrow-agenda";
 import { useSetupSteps } from "./use-setup-steps";
 
 interface HomeContentProps {
@@ -43,7 +43,7 @@ export function HomeContent({ today, nowMs, columns, summary }: HomeContentProps
         />
       )}
       <OfferCard />
-      {!hasRemainingBookings && <TomorrowAgenda today={today} nowMs={nowMs} />}
+      {!hasRemainingBookings && <NextDayAgenda today={today} nowMs={nowMs} />}
     </>
   );
 }

@@ -16,17 +16,18 @@ async function createSalonWith24Bookings() {
 }
 
 describe("a day with bookings", () => {
-  it("shows the expected revenue and the share of time booked", async () => {
+  it("shows the day's figures", async () => {
     const salon = await createSalon(server);
     await createStaffBooking(salon, "2027-03-08 11:00", { durationMin: 110, priceMinor: 6500 });
 
     await renderApp(salon.owner);
 
-    expect(await screen.findByLabelText("Expected: €65")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Booking: 1")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Expected: €65")).toBeOnTheScreen();
     expect(screen.getByLabelText("Time booked: 25%")).toBeOnTheScreen();
   });
 
-  it("flags a client's no-shows and a note", async () => {
+  it("announces the flags of a booking in its row", async () => {
     const salon = await createSalon(server);
     const { clientId } = await createPastVisit(salon, "2027-03-01 09:00", {
       status: "no_show",
@@ -65,15 +66,15 @@ describe("a day with bookings", () => {
     expect(screen.getByLabelText("Walk-in, Cut, 4:45 PM, 5 min")).toBeOnTheScreen();
   });
 
-  it("shows tomorrow once today is finished", async () => {
+  it("lists the next day with bookings once today is finished", async () => {
     const salon = await createSalon(server);
     await createStaffBooking(salon, "2027-03-08 09:00");
-    await createStaffBooking(salon, "2027-03-09 14:00");
+    await createStaffBooking(salon, "2027-03-10 14:00");
 
     await renderApp(salon.owner);
 
-    expect(await screen.findByText("All done for today")).toBeOnTheScreen();
-    expect(await screen.findByLabelText("Walk-in, Cut, 2:00 PM, 30 min")).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "Wednesday" })).toBeOnTheScreen();
+    expect(screen.getByLabelText("Walk-in, Cut, 2:00 PM, 30 min")).toBeOnTheScreen();
   });
 });
 
@@ -109,7 +110,7 @@ describe("bookings that need attention", () => {
     await createStaffBooking(salon, "2027-03-12 18:00", { allowOutsideHours: true });
     await renderApp(salon.owner);
 
-    await pressButton(/^1 outside hours/);
+    await pressButton(/^1 booking outside hours/);
 
     expect(await screen.findByLabelText("Walk-in, Cut · Ana, 6:00 PM, 30 min")).toBeOnTheScreen();
   });
@@ -123,7 +124,7 @@ describe("bookings that need attention", () => {
     }
     await renderApp(salon.owner);
 
-    await pressButton(/^2 outside hours/);
+    await pressButton(/^2 bookings outside hours/);
     await pressButton(/^Ben can’t be there/);
     await pressButton("Reassign all");
     await pressButton("Reassign");
@@ -137,7 +138,7 @@ describe("bookings that need attention", () => {
     await createStaffBooking(salon, "2027-03-12 19:00", { allowOutsideHours: true });
     await renderApp(salon.owner);
 
-    await pressButton(/^2 outside hours/);
+    await pressButton(/^2 bookings outside hours/);
     await pressButton("Can’t be there?, Cancel these together");
     await screen.findByText("Tap a booking to move or cancel it.");
 
@@ -149,7 +150,7 @@ describe("bookings that need attention", () => {
     const salon = await createSalon(server);
     const booking = await createStaffBooking(salon, "2027-03-01 09:00");
     await renderApp(salon.owner);
-    await pressButton(/^1 to mark/);
+    await pressButton(/^1 booking to mark/);
     await pressButton("Mark all completed");
 
     await updateBooking(salon.owner, booking, { priceMinor: 100 });

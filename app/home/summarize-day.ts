@@ -12,10 +12,17 @@ export interface DaySummary {
   bookedMin: number;
   workingMin: number;
   isClosed: boolean;
-  /** The confirmed bookings that have not ended, earliest first. */
   remainingBookings: Booking[];
   /** The next booking to start or, if there is none, one that is in progress. */
   nextBooking: Booking | undefined;
+}
+
+/** Returns the confirmed bookings that have not ended at `nowMs`, earliest first. */
+export function listRemainingBookings(columns: CalendarColumn[], nowMs: number): Booking[] {
+  return columns
+    .flatMap(({ bookings }) => bookings)
+    .filter(({ status, endAt }) => status === "confirmed" && Date.parse(endAt) > nowMs)
+    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
 }
 
 /** `columns` belong to one date. */
@@ -25,10 +32,7 @@ export function summarizeDay(columns: CalendarColumn[], nowMs: number, timeZone:
     bookings.filter(({ startAt }) => toLocalDate(Date.parse(startAt), timeZone) === date),
   );
   const billableBookings = startingBookings.filter(({ status }) => status !== "no_show");
-  const remainingBookings = columns
-    .flatMap(({ bookings }) => bookings)
-    .filter(({ status, endAt }) => status === "confirmed" && Date.parse(endAt) > nowMs)
-    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+  const remainingBookings = listRemainingBookings(columns, nowMs);
 
   return {
     bookingCount: startingBookings.length,

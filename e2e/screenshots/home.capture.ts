@@ -1,7 +1,7 @@
-import type { Page } from "@playwright/test";
 import { eq } from "drizzle-orm";
 import { DEMO_LOGINS } from "@/dev/demo/demo-logins";
 import { seedDemoData } from "@/dev/demo/seed-demo-data";
+import { cancelBooking } from "@/dev/testing/change-booking";
 import { createPastVisit } from "@/dev/testing/client-fixtures";
 import {
   createBusiness,
@@ -9,7 +9,7 @@ import {
   createSalon,
   createStaffBooking,
   createUser,
-  readBody,
+  joinSalon,
 } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { staffMembers } from "@/drizzle/schema";
@@ -18,6 +18,7 @@ import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
 import { openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
+import { restartOffline } from "../support/restart-offline";
 import { test } from "../support/test";
 
 const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
@@ -26,43 +27,42 @@ const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
 const DEMO_MORNING = new Date("2027-03-25T10:20").toISOString();
 const DEMO_EVENING = new Date("2027-03-25T21:00").toISOString();
 
-async function openReports(page: Page) {
-  await openTab(page, "Business");
-  await getButton(page, /^Reports/).tap();
-}
-
 test.beforeEach(({ page }) => blockLiveUpdates(page));
 
-test("busy salon", async ({ page, server }) => {
-  server.setNow(DEMO_MORNING);
-  await seedDemoData(server.context);
-  await openApp(page, await createUser(server, DEMO_LOGINS.staffMember));
-  await page.getByText("Rest of today").waitFor();
-  await captureScreen(page, "home/staff");
+test.describe(() => {
+  test.use({ timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone });
 
-  await openApp(page, await createUser(server, DEMO_LOGINS.salonOwner));
-  await page.getByText("Rest of today").waitFor();
-  await captureScreen(page, "home/owner");
-  await openTab(page, "Business");
-  await captureScreen(page, "reports/business-tab");
-  await openReports(page);
-  await getButton(page, "Previous week").tap();
-  await captureScreen(page, "reports/week");
-  await page.getByRole("radio", { name: "Month", exact: true }).tap();
-  await captureScreen(page, "reports/month");
-  await getButton(page, "Export to a spreadsheet").scrollIntoViewIfNeeded();
-  await captureScreen(page, "reports/top-services");
+  test("busy salon", async ({ page, server }) => {
+    server.setNow(DEMO_MORNING);
+    await seedDemoData(server.context);
+    await openApp(page, await createUser(server, DEMO_LOGINS.staffMember));
+    await page.getByText("Rest of today").waitFor();
+    await captureScreen(page, "home/staff");
 
-  server.setNow(DEMO_EVENING);
-  await openApp(page, await createUser(server, DEMO_LOGINS.salonOwner));
-  await page.getByText("All done for today").waitFor();
-  await captureScreen(page, "home/finished");
-  await getButton(page, /to mark/).tap();
-  await captureScreen(page, "home/unmarked");
-  await getButton(page, "Mark all completed").tap();
-  await captureScreen(page, "home/unmarked-confirmation");
-  await getButton(page, "Mark completed").tap();
-  await captureScreen(page, "home/unmarked-empty");
+    await openApp(page, await createUser(server, DEMO_LOGINS.salonOwner));
+    await page.getByText("Rest of today").waitFor();
+    await captureScreen(page, "home/owner");
+    await openTab(page, "Business");
+    await captureScreen(page, "reports/business-tab");
+    await getButton(page, /^Reports/).tap();
+    await getButton(page, "Previous week").tap();
+    await captureScreen(page, "reports/week");
+    await page.getByRole("radio", { name: "Month", exact: true }).tap();
+    await captureScreen(page, "reports/month");
+    await page.getByRole("heading", { name: "Top services" }).evaluate((heading) => heading.scrollIntoView());
+    await captureScreen(page, "reports/rankings");
+
+    server.setNow(DEMO_EVENING);
+    await openApp(page, await createUser(server, DEMO_LOGINS.salonOwner));
+    await page.getByText("All done for today").waitFor();
+    await captureScreen(page, "home/finished");
+    await getButton(page, /to mark/).tap();
+    await captureScreen(page, "home/unmarked");
+    await getButton(page, "Mark all completed").tap();
+    await captureScreen(page, "home/unmarked-confirmation");
+    await getButton(page, "Mark completed").tap();
+    await captureScreen(page, "home/unmarked-empty");
+  });
 });
 
 test("attention and long names", async ({ page, server, context }) => {
@@ -73,10 +73,10 @@ test("attention and long names", async ({ page, server, context }) => {
   await createStaffBooking(salon, "2027-03-08 18:00", { staffId, allowOutsideHours: true, priceMinor: 123_450 });
   await server.context.db.update(staffMembers).set({ userId: null }).where(eq(staffMembers.id, staffId));
   await openApp(page, salon.owner);
-  await getButton(page, /^1 outside hours/).waitFor();
+  await getButton(page, /^1 booking outside hours/).waitFor();
   await captureScreen(page, "home/attention");
   await captureLoadingAndError(page, "home/outside-hours", /\/attention/, () =>
-    getButton(page, /^1 outside hours/).tap(),
+    getButton(page, /^1 booking outside hours/).tap(),
   );
   await captureScreen(page, "home/outside-hours");
   await getButton(page, "Back").tap();
@@ -84,26 +84,64 @@ test("attention and long names", async ({ page, server, context }) => {
   await captureScreen(page, "home/offline");
 });
 
+test("last booking in progress", async ({ page, server, context }) => {
+  const salon = await createSalon(server);
+  await joinSalon(await createSalon(server, { name: "Northside Barbers" }), salon.owner);
+  await createStaffBooking(salon, "2027-03-08 10:00", { client: { name: "Noor Haddad" } });
+  await createStaffBooking(salon, "2027-03-05 10:00");
+  await openApp(page, salon.owner);
+  await getButton(page, "Not now").tap();
+  await captureScreen(page, "home/in-progress");
+
+  await page.route(/\/home$/, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "home/refresh-failed");
+  await page.unroute(/\/home$/);
+  await getButton(page, "Retry").tap();
+  await getButton(page, /^1 booking to mark/).tap();
+  await getButton(page, "Mark all completed").waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, "home/unmarked-offline");
+});
+
+test("nothing left outside hours", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const booking = await createStaffBooking(salon, "2027-03-12 18:00", { allowOutsideHours: true });
+  await openApp(page, salon.owner);
+  await getButton(page, /^1 booking outside hours/).waitFor();
+  await cancelBooking(salon.owner, booking);
+  await getButton(page, /^1 booking outside hours/).tap();
+  await captureScreen(page, "home/outside-hours-empty");
+});
+
 test("days without bookings", async ({ page, server }) => {
   const salon = await createSalon(server);
-  const { staffId } = await createEmployee(salon, { name: LONG_NAME });
-  await createPastVisit(salon, "2027-03-02 09:00", { staffId });
-  await readBody(salon.owner.api.delete(`/staff/${staffId}`));
+  await createPastVisit(salon, "2027-03-02 09:00");
   await captureLoadingAndError(page, "home/home", /\/calendar/, () => openApp(page, salon.owner));
   await captureScreen(page, "home/no-bookings");
-  await captureLoadingAndError(page, "reports/report", /\/report/, () => openReports(page));
-  await captureScreen(page, "reports/empty");
-  await getButton(page, "See the week before").tap();
-  await captureScreen(page, "reports/removed-staff");
 
   await createTimeOff(salon.owner, "2027-03-08 00:00", "2027-03-09 00:00");
   await openApp(page, salon.owner);
   await page.getByText("Enjoy your day off").waitFor();
   await captureScreen(page, "home/day-off");
-  await createClosedPeriod(salon, "2027-03-08", "2027-03-08");
+
+  await createClosedPeriod(salon, "2027-03-08", "2027-03-09");
+  await createStaffBooking(salon, "2027-03-10 09:00", { client: { name: "Noor Haddad" } });
+  await createStaffBooking(salon, "2027-03-10 11:30", { client: { name: "Kai Mori" } });
   await openApp(page, salon.owner);
-  await page.getByText("Closed today").waitFor();
+  await getButton(page, "Not now").tap();
+  await page.getByRole("heading", { name: "Wednesday" }).waitFor();
   await captureScreen(page, "home/closed");
+});
+
+test("offline without a stored day", async ({ page, server }) => {
+  await page.route(/\/calendar/, (route) => route.abort());
+  await openApp(page, (await createSalon(server)).owner);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("Willow Studio"));
+  await restartOffline(page);
+  await page.getByText("Today isn’t saved offline").waitFor();
+  await captureScreen(page, "home/offline-not-stored");
 });
 
 test("checklist", async ({ page, server }) => {
