@@ -5,16 +5,22 @@ import { showToast } from "./ui/toast";
 
 interface ContactActions {
   callPhone: (phone: string) => Promise<void>;
+  composeEmail: (email: string) => Promise<void>;
   textPhone: (phone: string, message?: string) => Promise<SmsResult>;
 }
 
-/** Opens the dialer or the SMS composer. On a device without them, such as a tablet, it shows the number instead. */
+/** Opens the dialer, the email app or the SMS composer. A device without it shows the number or address instead. */
 export function useContactActions(): ContactActions {
   const { smsComposer } = useDeviceAdapters();
   return {
     async callPhone(phone) {
       await openURL(`tel:${phone}`).catch(() =>
         showToast({ message: `The call didn’t start. The number is ${phone}.`, isError: true }),
+      );
+    },
+    async composeEmail(email) {
+      await openURL(`mailto:${email}`).catch(() =>
+        showToast({ message: `No email app opened. The address is ${email}.`, isError: true }),
       );
     },
     async textPhone(phone, message = "") {

@@ -5,16 +5,23 @@ import { openTab, scrollToRow } from "./support/navigation";
 import { openApp } from "./support/open-app";
 import { expect, test } from "./support/test";
 
-test("an added client is found by the last digits of their phone number", async ({ page, server }) => {
-  const salon = await createSalon(server);
-  await createClient(salon, { name: "Tom Reyes" });
-  await openApp(page, salon.owner);
+test("saving a new client opens their profile", async ({ page, server }) => {
+  await openApp(page, (await createSalon(server)).owner);
   await openTab(page, "Clients");
   await getButton(page, "New client").tap();
+
   await getTextbox(page, "Name").fill("Zoë O’Dwyer");
-  await getTextbox(page, "Phone (optional)").fill("030 23125042");
   await getButton(page, "Save").tap();
-  await getButton(page, "Back").tap();
+
+  await expect(page.getByRole("heading", { name: "Zoë O’Dwyer" })).toBeVisible();
+});
+
+test("a client is found by the last digits of their phone number", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createClient(salon, { name: "Tom Reyes" });
+  await createClient(salon, { name: "Zoë O’Dwyer", phone: "030 23125042" });
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
 
   await getTextbox(page, "Search clients").fill("5042");
 
@@ -33,6 +40,21 @@ test("scrolling the client list loads the next page", async ({ page, server }) =
   await scrollToRow(getButton(page, /^Ada 0/), lastRow);
 
   await expect(lastRow).toBeVisible();
+});
+
+test("pressing the active tab scrolls its list to the top", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await Promise.all(Array.from({ length: 20 }, (_, index) => createClient(salon, { name: `Ada ${index}` })));
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+  const firstRow = getButton(page, /^Ada 0/);
+  await firstRow.hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(firstRow).not.toBeInViewport();
+
+  await openTab(page, "Clients");
+
+  await expect(firstRow).toBeInViewport();
 });
 
 test("merging a duplicate leaves one profile with the visits of both", async ({ page, server }) => {

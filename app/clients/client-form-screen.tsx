@@ -13,6 +13,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useCreateClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
 import type { PickedContact } from "@/lib/device/contact-picker";
+import { formatList } from "@/lib/format/list";
 import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
 import { createClientSchema } from "@/shared/schemas/client";
 import { buildExistingClientValues, buildNewClientValues } from "./client-form-values";
@@ -22,7 +23,7 @@ import { DuplicateWarning } from "./duplicate-warning";
 import { useDuplicateClients } from "./use-duplicate-clients";
 
 export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm">): ReactNode {
-  const { client, searchText, isNoteFocused } = route.params;
+  const { client, searchText, focusedField } = route.params;
   const { id: businessId, country } = useMembership().business;
   const confirm = useConfirm();
   const [createClient] = useCreateClientMutation();
@@ -40,9 +41,10 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
 
   /** Asks again on saving, because the keyboard can cover the warning. */
   function confirmDuplicate(): Promise<boolean> {
+    const duplicateNames = formatList(duplicates.map((duplicate) => duplicate.name));
     return confirm({
-      title: "Add another client?",
-      message: `The name, phone or email matches ${duplicates.map((duplicate) => duplicate.name).join(" and ")}, already in your list.`,
+      title: "This may be a duplicate",
+      message: `You already have ${duplicateNames} with the same name, phone or email.`,
       confirmLabel: "Add anyway",
       cancelLabel: "Check first",
     });
@@ -99,6 +101,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           name="phone"
           label="Phone (optional)"
           country={country}
+          autoFocus={focusedField === "phone"}
           autoComplete="off"
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus("email")}
@@ -133,7 +136,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           label="Note (optional)"
           placeholder="Preferences, allergies, anything to remember"
           hint="Only your team sees this. It also shows on their bookings."
-          autoFocus={isNoteFocused}
+          autoFocus={focusedField === "note"}
           multiline
         />
       </Card>

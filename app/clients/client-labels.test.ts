@@ -1,5 +1,8 @@
-import { expect, it } from "vitest";
-import { formatVisitDate, getLetterSection, getRecencySection } from "./client-labels";
+import { describe, expect, it, vi } from "vitest";
+import { parseBerlinTime, TEST_TIME_ZONE } from "@/dev/testing/test-time";
+import { formatVisitDate, formatVisitLine } from "./client-labels";
+
+vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: { languageTag: "en-US", is24HourClock: false } }));
 
 const TODAY = "2027-03-08";
 
@@ -14,23 +17,18 @@ it.each([
   expect(formatVisitDate(date, TODAY)).toBe(expected);
 });
 
-it.each([
-  ["ada", "A"],
-  ["Émile", "E"],
-  ["Øystein", "O"],
-  ["Иван", "И"],
-  ["李明", "李"],
-  ["4 Paws", "#"],
-])("getLetterSection sorts %s under %s", (name, expected) => {
-  expect(getLetterSection(name)).toBe(expected);
-});
+describe("formatVisitLine", () => {
+  const visits = { lastVisitAt: parseBerlinTime("2027-03-05 10:00"), nextVisitAt: parseBerlinTime("2027-03-09 16:00") };
 
-it.each([
-  ["2027-03-08", "Today"],
-  ["2027-03-01", "Past 7 days"],
-  ["2027-02-28", "Past 30 days"],
-  ["2026-03-08", "Earlier"],
-  [null, "No visits yet"],
-])("getRecencySection sorts a last visit on %s under %s", (date, expected) => {
-  expect(getRecencySection(date, TODAY)).toBe(expected);
+  it("prefers the next visit in a list sorted by name", () => {
+    expect(formatVisitLine(visits, "name", TODAY, TEST_TIME_ZONE)).toBe("Next: tomorrow, 4:00 PM");
+  });
+
+  it("prefers the last visit in a list sorted by it", () => {
+    expect(formatVisitLine(visits, "recent", TODAY, TEST_TIME_ZONE)).toBe("Last visit Friday");
+  });
+
+  it("falls back to the last visit if there is no next one", () => {
+    expect(formatVisitLine({ ...visits, nextVisitAt: null }, "name", TODAY, TEST_TIME_ZONE)).toBe("Last visit Friday");
+  });
 });

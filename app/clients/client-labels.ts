@@ -1,18 +1,13 @@
 import { daysInWeek } from "date-fns/constants";
 import { formatDate, isSameYear } from "@/lib/format/date";
 import { formatPhone } from "@/lib/format/phone";
-import { normalizeSearchText } from "@/shared/input/search-text";
+import { formatTime } from "@/lib/format/time";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
-import type { Client } from "@/shared/schemas/client";
+import { toLocalDate } from "@/shared/scheduling/time-zone";
+import type { Client, ClientSort } from "@/shared/schemas/client";
+import type { StaffRole } from "@/shared/schemas/staff";
 
 const ADJACENT_DAY_NAMES: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
-
-const RECENCY_SECTIONS = [
-  { maxDayCount: 0, label: "Today" },
-  { maxDayCount: 7, label: "Past 7 days" },
-  { maxDayCount: 30, label: "Past 30 days" },
-  { maxDayCount: 90, label: "Past 90 days" },
-];
 
 /** Names a date inside a sentence: `yesterday`, `Monday` within a week, `Nov 20` this year, or `Nov 20, 2025`. */
 export function formatVisitDate(date: LocalDate, today: LocalDate): string {
@@ -23,15 +18,21 @@ export function formatVisitDate(date: LocalDate, today: LocalDate): string {
   return formatDate(date, isSameYear(date, today) ? "monthDay" : "monthDayYear");
 }
 
-/** Returns the letter under which `name` is sorted, or `#` if it starts with no letter. */
-export function getLetterSection(name: string): string {
-  return /^\p{L}/u.exec(normalizeSearchText(name))?.[0].toUpperCase() ?? "#";
+/** Names the next visit, or the last one if there is no next or the list is sorted by it. Null means neither exists. */
+export function formatVisitLine(
+  { nextVisitAt, lastVisitAt }: Pick<Client, "nextVisitAt" | "lastVisitAt">,
+  sort: ClientSort,
+  today: LocalDate,
+  timeZone: string,
+): string | null {
+  const formatDay = (instant: string): string => formatVisitDate(toLocalDate(Date.parse(instant), timeZone), today);
+  if (lastVisitAt && (sort === "recent" || !nextVisitAt)) return `Last visit ${formatDay(lastVisitAt)}`;
+  return nextVisitAt && `Next: ${formatDay(nextVisitAt)}, ${formatTime(nextVisitAt, timeZone)}`;
 }
 
-export function getRecencySection(lastVisitDate: LocalDate | null, today: LocalDate): string {
-  if (!lastVisitDate) return "No visits yet";
-  const dayCount = countDaysBetween(lastVisitDate, today);
-  return RECENCY_SECTIONS.find(({ maxDayCount }) => dayCount <= maxDayCount)?.label ?? "Earlier";
+/** A staff member cannot see visits to colleagues. */
+export function formatNoVisits(role: StaffRole): string {
+  return role === "owner" ? "No visits yet" : "No visits with you yet";
 }
 
 export function formatContactLine({ phone, email }: Pick<Client, "phone" | "email">, country: string): string {

@@ -4,13 +4,11 @@ import { QueryContent } from "@/components/query-content";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { useListClientsInfiniteQuery } from "@/lib/api/clients";
-import { formatTime } from "@/lib/format/time";
-import type { LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Client, ClientSort } from "@/shared/schemas/client";
-import type { Membership } from "@/shared/schemas/user";
-import { formatVisitDate, getLetterSection, getRecencySection } from "./client-labels";
+import { formatNoVisits, formatVisitLine } from "./client-labels";
 import { ClientRow } from "./client-row";
+import { getLetterSection, getRecencySection } from "./client-sections";
 import { ListPlaceholder } from "./list-placeholder";
 
 interface ClientListProps {
@@ -23,24 +21,9 @@ interface ClientListProps {
   onSelect: (client: Client) => void;
 }
 
-function formatVisitLine(
-  { nextVisitAt, lastVisitAt }: Client,
-  sort: ClientSort,
-  membership: Membership,
-  today: LocalDate,
-): string {
-  const { timeZone } = membership.business;
-  const formatDay = (instant: string): string => formatVisitDate(toLocalDate(Date.parse(instant), timeZone), today);
-  const isSortedByLastVisit = sort === "recent" && lastVisitAt !== null;
-  if (nextVisitAt && !isSortedByLastVisit)
-    return `Next: ${formatDay(nextVisitAt)}, ${formatTime(nextVisitAt, timeZone)}`;
-  if (lastVisitAt) return `Last visit ${formatDay(lastVisitAt)}`;
-  return membership.role === "owner" ? "No visits yet" : "No visits with you yet";
-}
-
 function ClientPages({ query, sort, excludedClientId, header, emptyState, onSelect }: ClientListProps): ReactNode {
-  const membership = useMembership();
-  const { id: businessId, timeZone } = membership.business;
+  const { business, role } = useMembership();
+  const { id: businessId, timeZone } = business;
   const today = useToday(timeZone);
   const clientsQuery = useListClientsInfiniteQuery({ businessId, query, sort });
   // The results of the previous query stay on screen while the user types, unless the new query fails.
@@ -77,7 +60,7 @@ function ClientPages({ query, sort, excludedClientId, header, emptyState, onSele
       renderRow={(client) => (
         <ClientRow
           client={client}
-          subtitle={query ? undefined : formatVisitLine(client, sort, membership, today)}
+          subtitle={query ? undefined : (formatVisitLine(client, sort, today, timeZone) ?? formatNoVisits(role))}
           onPress={onSelect}
         />
       )}

@@ -7,27 +7,9 @@ import { Sheet } from "@/components/ui/sheet";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useEraseClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
-import { formatCount } from "@/shared/format/count";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { ActionRow } from "./action-row";
-
-function describeBlocking({ userId, email }: ClientProfile): string {
-  const effect = "They can’t book or reschedule in the app. Their bookings stay, and your team can still book them.";
-  if (userId) return effect;
-  return email
-    ? `${effect}\n\nThis applies when they sign in with the same name and ${email}.`
-    : `${effect}\n\nAdd their email too. Without it, Dayleaf can’t recognise them when they sign in.`;
-}
-
-function describeErasure({ upcomingBookingCount, blocked }: ClientProfile): string {
-  const paragraphs = [
-    "Their contact details and all notes are deleted for good. Past bookings stay in your reports, without a name.",
-    upcomingBookingCount > 0 &&
-      `This also cancels ${formatCount(upcomingBookingCount, "upcoming booking")}. They get no message, so tell them first.`,
-    blocked && "They can then book online again.",
-  ];
-  return paragraphs.filter(Boolean).join("\n\n");
-}
+import { describeBlocking, describeErasure } from "./describe-consequences";
 
 /** The owner's actions on a client: merge, block and erase. */
 export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
@@ -70,7 +52,7 @@ export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
     if (error) return showErrorToast(error);
     setIsOpen(false);
     goBackIfFocused(navigation);
-    showToast({ message: `${name} is erased.` });
+    showToast({ message: `${name} was erased.` });
   }
 
   return (

@@ -3,6 +3,7 @@ import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { EqualColumns } from "@/components/ui/equal-columns";
 import { Header } from "@/components/ui/header";
 import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
@@ -16,12 +17,22 @@ import { ClientSummary } from "./client-summary";
 import { ClientVisits } from "./client-visits";
 import { ListPlaceholder } from "./list-placeholder";
 
+const COLUMN_INDEXES = [0, 1, 2];
+
 function ProfileSkeleton(): ReactNode {
   return (
     <>
       <ProfileHeadingSkeleton />
-      <SkeletonBlock height={SIZES.touchTarget} radius={RADII.button} />
-      <SkeletonBlock height={68} radius={RADII.card} />
+      <EqualColumns>
+        {COLUMN_INDEXES.map((index) => (
+          <SkeletonBlock key={index} height={SIZES.touchTarget} radius={RADII.button} />
+        ))}
+      </EqualColumns>
+      <EqualColumns>
+        {COLUMN_INDEXES.map((index) => (
+          <SkeletonBlock key={index} height={68} radius={RADII.card} />
+        ))}
+      </EqualColumns>
       <SkeletonRows rowCount={3} />
     </>
   );

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
-import { Badge } from "@/components/ui/badge";
-import { Icon } from "@/components/ui/icon";
-import { RowContent } from "@/components/ui/list-row";
+import { Badge, type BadgeProps } from "@/components/ui/badge";
+import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useMembership } from "@/hooks/use-account";
+import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { formatCount } from "@/shared/format/count";
 import type { Client } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
@@ -18,37 +17,34 @@ interface ClientRowProps {
   onPress: (client: Client) => void;
 }
 
+function listBadges({ blocked, noShowCount }: Client): BadgeProps[] {
+  const badges: BadgeProps[] = [];
+  if (blocked) badges.push({ label: "Blocked", tone: "danger" });
+  if (noShowCount > 0) badges.push({ label: formatCount(noShowCount, "no-show"), tone: "warning" });
+  return badges;
+}
+
 export function ClientRow({ client, subtitle, onPress }: ClientRowProps): ReactNode {
   const { country } = useMembership().business;
   const secondLine = subtitle ?? formatContactLine(client, country);
-  const blockedLabel = client.blocked && "Blocked";
-  const noShowLabel = client.noShowCount > 0 && formatCount(client.noShowCount, "no-show");
+  const badges = listBadges(client);
+  const badgeElements = badges.map((badge) => <Badge key={badge.label} {...badge} />);
+  const isBadgeTrailing = useHasTrailingSpace(client.name) && badges.length === 1;
+
   return (
-    <Touchable
-      label={[client.name, secondLine, blockedLabel, noShowLabel].filter(Boolean).join(", ")}
+    <ListRow
+      title={client.name}
+      accessibilityLabel={[client.name, secondLine, ...badges.map(({ label }) => label)].join(", ")}
+      leading={<Avatar name={client.name} />}
+      trailing={isBadgeTrailing && badgeElements}
       onPress={() => onPress(client)}
     >
-      <RowContent
-        title={client.name}
-        leading={<Avatar name={client.name} />}
-        trailing={
-          <View style={styles.trailing}>
-            {blockedLabel && <Badge label={blockedLabel} tone="danger" />}
-            {noShowLabel && <Badge label={noShowLabel} tone="warning" />}
-            {!blockedLabel && !noShowLabel && (
-              <View style={styles.chevron}>
-                <Icon name="chevron-right" color="textSecondary" />
-              </View>
-            )}
-          </View>
-        }
-      >
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {secondLine}
-        </Text>
-      </RowContent>
-    </Touchable>
+      <Text variant="secondary" color="textSecondary" numberOfLines={subtitle ? undefined : 1}>
+        {secondLine}
+      </Text>
+      {!isBadgeTrailing && badges.length > 0 && <View style={styles.badges}>{badgeElements}</View>}
+    </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: "flex-end", gap: 4 }, chevron: { marginRight: -4 } });
+const styles = StyleSheet.create({ badges: { flexDirection: "row", flexWrap: "wrap", gap: 4, marginTop: 3 } });

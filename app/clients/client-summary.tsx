@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
 import { EqualColumns } from "@/components/ui/equal-columns";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -9,10 +8,12 @@ import { Notice } from "@/components/ui/notice";
 import { PROFILE_AVATAR_SIZE, ProfileHeading } from "@/components/ui/profile-heading";
 import { StatTile } from "@/components/ui/stat-tile";
 import { Text } from "@/components/ui/text";
-import { useContactActions } from "@/components/use-contact-actions";
+import { Touchable } from "@/components/ui/touchable";
 import { useMembership } from "@/hooks/use-account";
 import { formatRoundedTotal } from "@/lib/format/price";
 import type { ClientProfile } from "@/shared/schemas/client";
+import { BookingLinkRow } from "./booking-link-row";
+import { ClientButtons } from "./client-buttons";
 import { formatContactLine } from "./client-labels";
 import { TeamNoteCard } from "./team-note-card";
 
@@ -20,9 +21,11 @@ import { TeamNoteCard } from "./team-note-card";
 export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
   const navigation = useNavigation();
   const { business, role } = useMembership();
-  const { callPhone, textPhone } = useContactActions();
-  const { id, name, phone } = client;
-  const phoneButtonProps = { variant: "secondary", size: "compact", isDisabled: !phone } as const;
+  const { name, note } = client;
+
+  function editNote(): void {
+    navigation.navigate("ClientForm", { client, focusedField: "note" });
+  }
 
   return (
     <>
@@ -31,17 +34,7 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
         name={name}
         detail={formatContactLine(client, business.country)}
       />
-      <EqualColumns>
-        <Button
-          label="Book"
-          icon="add"
-          size="compact"
-          requiresNetwork
-          onPress={() => navigation.navigate("NewBooking", { client: { id, name } })}
-        />
-        <Button label="Call" icon="call" {...phoneButtonProps} onPress={() => phone && callPhone(phone)} />
-        <Button label="Text" icon="sms" {...phoneButtonProps} onPress={() => phone && textPhone(phone)} />
-      </EqualColumns>
+      <ClientButtons client={client} />
       {client.blocked && (
         <Notice
           tone="danger"
@@ -60,18 +53,16 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
           You see only their bookings with you.
         </Text>
       )}
-      {client.note === null ? (
+      {note === null ? (
         <ListGroup>
-          <ListRow
-            icon="edit-note"
-            title="Add a note"
-            subtitle="Only your team sees this"
-            onPress={() => navigation.navigate("ClientForm", { client, isNoteFocused: true })}
-          />
+          <ListRow icon="edit-note" title="Add a note" subtitle="Only your team sees this" onPress={editNote} />
         </ListGroup>
       ) : (
-        <TeamNoteCard note={client.note} />
+        <Touchable label={`Edit note: ${note}`} onPress={editNote}>
+          <TeamNoteCard note={note} isEditable />
+        </Touchable>
       )}
+      <BookingLinkRow client={client} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { SectionLabel } from "@/components/ui/section-title";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useNowMs, useToday } from "@/hooks/use-now";
 import { useListClientBookingsInfiniteQuery } from "@/lib/api/clients";
 import { getYear } from "@/lib/format/date";
@@ -19,6 +20,7 @@ import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientProfile } from "@/shared/schemas/client";
+import { formatNoVisits } from "./client-labels";
 
 const INITIAL_UPCOMING_COUNT = 3;
 const UPCOMING_COUNT_INCREMENT = 20;
@@ -40,19 +42,22 @@ function getVisitBadge({ status, endAt }: Booking, nowMs: number): typeof UNMARK
 function VisitRow({ booking }: { booking: Booking }): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNowMs();
+  const hasTrailingSpace = useHasTrailingSpace(booking.serviceName);
   return (
     <BookingRow
       booking={booking}
       title={booking.serviceName}
       subtitle={`${formatPrice(booking.priceMinor, booking.currency)} · ${getShortName(booking.staffName)}`}
       badge={getVisitBadge(booking, nowMs)}
+      isBadgeTrailing={hasTrailingSpace}
       onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
     />
   );
 }
 
 export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): ReactNode {
-  const { timeZone } = useMembership().business;
+  const { business, role } = useMembership();
+  const { timeZone } = business;
   const currentYear = getYear(useToday(timeZone));
   const upcomingQuery = useListClientBookingsInfiniteQuery({ clientId: client.id, period: "upcoming" });
   const pastQuery = useListClientBookingsInfiniteQuery({ clientId: client.id, period: "past" });
@@ -106,7 +111,7 @@ export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): 
           )}
           {isLoaded && upcomingBookings.length + pastBookings.length === 0 && (
             <ListGroup>
-              <ListRow icon="event" title="No visits yet" subtitle="Tap Book to make an appointment." />
+              <ListRow icon="event" title={formatNoVisits(role)} subtitle="Their bookings will appear here" />
             </ListGroup>
           )}
           {upcomingBookings.length > 0 && (
@@ -134,4 +139,4 @@ export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): 
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.gap } });
+const styles = StyleSheet.create({ header: { gap: SPACING.gap, paddingTop: 4 } });

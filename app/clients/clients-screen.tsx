@@ -18,7 +18,7 @@ import { ClientList } from "./client-list";
 import { ExportSheet } from "./export-sheet";
 import { NoMatchState } from "./no-match-state";
 
-function formatPlaceholder(clientCount = 0): string {
+function formatSearchPlaceholder(clientCount = 0): string {
   return clientCount > 1 ? `Search ${clientCount.toLocaleString(DEVICE_LOCALE.languageTag)} clients` : "Search clients";
 }
 
@@ -66,16 +66,18 @@ export function ClientsScreen(): ReactNode {
       layout="fixed"
       header={
         <TabHeader title="Clients">
-          {role === "owner" && <IconButton icon="ios-share" label="Export" onPress={() => setIsExportOpen(true)} />}
+          {role === "owner" && clientCount !== 0 && (
+            <IconButton icon="ios-share" label="Export" onPress={() => setIsExportOpen(true)} />
+          )}
           <IconButton icon="add" label="New client" variant="primary" requiresNetwork onPress={addClient} />
         </TabHeader>
       }
     >
       {(clientCount !== 0 || searchText !== "") && (
-        <View style={[styles.filters, query !== "" && styles.filtersAboveResults]}>
+        <View style={styles.filters}>
           <SearchInput
             label="Search clients"
-            placeholder={formatPlaceholder(clientCount)}
+            placeholder={formatSearchPlaceholder(clientCount)}
             maxLength={MAX_CLIENT_QUERY_LENGTH}
             value={searchText}
             onChangeText={setSearchText}
@@ -95,6 +97,5 @@ export function ClientsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingVertical: 4 },
-  filtersAboveResults: { paddingBottom: SPACING.gap },
+  filters: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingTop: 4, paddingBottom: SPACING.smallGap },
 });

@@ -17,4 +17,4 @@ export function ListPlaceholder({ onRefresh, children }: { onRefresh: () => unkn
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACING.page, paddingTop: SPACING.gap } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACING.page, paddingTop: 4 } });

@@ -59,7 +59,7 @@ export function MergeClientScreen({ navigation, route }: ScreenProps<"MergeClien
 
   return (
     <Screen layout="fixed" header={<Header title="Merge clients" navigationButton="close" />}>
-      <View style={[styles.search, query !== "" && styles.searchAboveResults]}>
+      <View style={styles.search}>
         <Text color="textSecondary" numberOfLines={3}>{`Which client is a duplicate of ${client.name}?`}</Text>
         <SearchInput
           label="Search for the duplicate"
@@ -94,7 +94,6 @@ export function MergeClientScreen({ navigation, route }: ScreenProps<"MergeClien
 }
 
 const styles = StyleSheet.create({
-  search: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: 4 },
-  searchAboveResults: { paddingBottom: SPACING.gap },
+  search: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: SPACING.smallGap },
   duplicates: { gap: SPACING.gap, paddingTop: SPACING.gap },
 });

@@ -23,11 +23,14 @@ interface MergePreviewProps {
 }
 
 function formatCombinedCounts(client: ClientProfile, duplicate: ClientProfile): string {
-  return [
+  const upcomingCount = client.upcomingBookingCount + duplicate.upcomingBookingCount;
+  const noShowCount = client.noShowCount + duplicate.noShowCount;
+  const labels = [
     formatCount(client.visitCount + duplicate.visitCount, "visit"),
-    `${client.upcomingBookingCount + duplicate.upcomingBookingCount} upcoming`,
-    formatCount(client.noShowCount + duplicate.noShowCount, "no-show"),
-  ].join(" · ");
+    upcomingCount > 0 && `${upcomingCount} upcoming`,
+    noShowCount > 0 && formatCount(noShowCount, "no-show"),
+  ];
+  return labels.filter(Boolean).join(" · ");
 }
 
 /** Shows the client that a merge would produce, and merges on confirmation. */

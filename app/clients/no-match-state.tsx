@@ -21,7 +21,7 @@ export function NoMatchState({ query, children }: { query: string; children?: Re
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "center", gap: SPACING.smallGap, paddingTop: SPACING.gap },
+  container: { alignItems: "center", gap: SPACING.smallGap, paddingTop: SPACING.page },
   title: { maxWidth: "100%", marginTop: 4 },
   message: { maxWidth: 310, marginBottom: SPACING.smallGap },
 });

@@ -7,7 +7,7 @@ import { MergeClientScreen } from "./merge-client-screen";
 export type ClientsParamList = {
   ClientProfile: { clientId: string };
   /** Without `client`, the form creates one. `searchText` then fills in the field that it resembles. */
-  ClientForm: { client?: ClientProfile; searchText?: string; isNoteFocused?: boolean };
+  ClientForm: { client?: ClientProfile; searchText?: string; focusedField?: "phone" | "note" };
   MergeClient: { client: ClientProfile };
 };
 

@@ -4,16 +4,17 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-export function TeamNoteCard({ note }: { note: string }): ReactNode {
+export function TeamNoteCard({ note, isEditable = false }: { note: string; isEditable?: boolean }): ReactNode {
   return (
     <Card style={styles.card}>
       <Icon name="lock" />
       <View style={styles.text}>
-        <Text selectable>{note}</Text>
+        <Text>{note}</Text>
         <Text variant="secondary" color="textSecondary">
           Only your team sees this
         </Text>
       </View>
+      {isEditable && <Icon name="edit" size={20} color="textSecondary" />}
     </Card>
   );
 }

@@ -1,5 +1,12 @@
 import { createClient, createPastVisit } from "@/dev/testing/client-fixtures";
-import { createEmployee, createSalon, createStaffBooking, type ServerAddresses } from "@/dev/testing/fixtures";
+import {
+  createClientBooking,
+  createEmployee,
+  createSalon,
+  createStaffBooking,
+  createUser,
+  type ServerAddresses,
+} from "@/dev/testing/fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { getButton, getTextbox } from "../support/locators";
 import { openTab } from "../support/navigation";
@@ -81,8 +88,11 @@ test("client form", async ({ page, server }) => {
   await getButton(page, "New client").tap();
   await page.evaluate(() => (window.fakeAdapters.contactPicker.result = "denied"));
   await getButton(page, "Choose from contacts").tap();
-  await getButton(page, "Save").tap();
   await captureScreen(page, "clients/form-denied");
+  await getTextbox(page, "Phone (optional)").fill("12");
+  await getTextbox(page, "Email (optional)").fill("nora@");
+  await getButton(page, "Save").tap();
+  await captureScreen(page, "clients/form-invalid");
 });
 
 test("client profile", async ({ page, server }) => {
@@ -92,8 +102,14 @@ test("client profile", async ({ page, server }) => {
     getButton(page, /^Ada Whitlock, Next/).tap(),
   );
   await captureScreen(page, "clients/profile");
+  await getButton(page, /^Edit note/).tap();
+  await captureScreen(page, "clients/form-edit");
+  await getButton(page, "Close").tap();
   await getButton(page, "More actions").tap();
   await captureScreen(page, "clients/menu");
+  await getButton(page, /^Block online booking/).tap();
+  await captureScreen(page, "clients/block");
+  await getButton(page, "Cancel").tap();
   await getButton(page, /^Erase client/).tap();
   await captureScreen(page, "clients/erase");
   await getButton(page, "Keep client").tap();
@@ -118,4 +134,30 @@ test("client profile variants", async ({ page, server }) => {
   await page.getByRole("heading", { name: "Past" }).waitFor();
   await page.context().setOffline(true);
   await captureScreen(page, "clients/profile-staff-offline");
+});
+
+test("only client, without contact data", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createClient(salon);
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+  await captureLoadingAndError(page, "clients/visits", /\/bookings\?period=past/, () =>
+    getButton(page, /^Mia Kranz/).tap(),
+  );
+  await getButton(page, "More actions").tap();
+  await getButton(page, /^Merge with a duplicate/).tap();
+  await captureScreen(page, "clients/merge-empty");
+});
+
+test("two clients with accounts", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createClientBooking(salon, await createUser(server, { name: "Mia Kranz" }), "2027-03-09 10:00");
+  await createClientBooking(salon, await createUser(server, { name: "Tom Reyes" }), "2027-03-10 10:00");
+  await openApp(page, salon.owner);
+  await openTab(page, "Clients");
+  await getButton(page, /^Mia Kranz/).tap();
+  await getButton(page, "More actions").tap();
+  await getButton(page, /^Merge with a duplicate/).tap();
+  await getButton(page, /^Tom Reyes/).tap();
+  await captureScreen(page, "clients/merge-refused");
 });
