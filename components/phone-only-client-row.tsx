@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 import type { SmsResult } from "@/lib/device/sms-composer";
 import { formatDateTime } from "@/lib/format/time";
-import { getShortName } from "@/shared/format/text";
+import { getShortName } from "@/shared/format/name";
 import type { PhoneOnlyClient } from "@/shared/schemas/account-deletion";
 import type { Business } from "@/shared/schemas/business";
 import { IconButton } from "./ui/icon-button";
