@@ -12,6 +12,7 @@ test("a staff member's time off tomorrow leaves clients no slots with them", asy
   await openTab(page, "Me");
 
   await getButton(page, "Add time off").tap();
+  await page.getByRole("radio", { name: "Tomorrow" }).tap();
   await getButton(page, "Save").tap();
   await getButton(page, "Tue, Mar 9, All day").waitFor();
 

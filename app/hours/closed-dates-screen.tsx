@@ -40,7 +40,7 @@ export function ClosedDatesScreen({ navigation }: ScreenProps<"ClosedDates">): R
               shape="calendar"
               icon="event-busy"
               title="No closed days ahead"
-              message="Close the whole business for a public holiday or a week away, and clients can’t book anyone then."
+              message="Close the whole business for a public holiday or a week away."
               action={{ label: "Add closed days", icon: "add", requiresNetwork: true, onPress: addPeriod }}
             />
           ) : (

@@ -12,6 +12,7 @@ import { formatDateRange } from "@/lib/format/date-range";
 import { addDaysToDate, buildDateRange, type DateRange } from "@/shared/scheduling/local-date";
 import { saveClosedPeriodSchema } from "@/shared/schemas/closed-period";
 import { DateRangeFields } from "./date-range-fields";
+import { DayShortcuts } from "./day-shortcuts";
 import { ReasonCard } from "./reason-card";
 import { useWorkingTimeChange } from "./use-working-time-change";
 import { WorkingTimeEditor } from "./working-time-editor";
@@ -76,11 +77,12 @@ export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm"
           error={formState.errors.lastDate?.message ?? formState.errors.firstDate?.message}
           onChange={changeRange}
         />
+        <DayShortcuts range={{ firstDate, lastDate }} onChange={changeRange} />
       </Card>
       <ReasonCard control={control} name="reason" presets={REASON_PRESETS} />
       {savedRange && (
         <Button
-          label="Delete closed days"
+          label="Reopen these days"
           variant="dangerText"
           requiresNetwork
           isDisabled={change.isPending}

@@ -23,7 +23,7 @@ export function DateRangeFields({ range, error, onChange }: DateRangeFieldsProps
       <DateTimeField
         mode="date"
         label="Last day"
-        hint={dayCount > 0 ? formatCount(dayCount, "day") : undefined}
+        hint={dayCount > 1 ? formatCount(dayCount, "day") : undefined}
         error={error}
         value={range.lastDate}
         onChange={(lastDate) => onChange({ firstDate: range.firstDate, lastDate })}

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import type { QueryState } from "@/components/query-content";
+import { QuerySection } from "@/components/query-section";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow, type RowContentProps } from "@/components/ui/list-row";
-import { Notice } from "@/components/ui/notice";
 import { SectionTitle } from "@/components/ui/section-title";
-import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
-import { getErrorMessage } from "@/lib/api/api-error";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import type { List } from "@/shared/schemas/common";
 
 interface EntryListSectionProps<Entry> {
@@ -17,35 +16,14 @@ interface EntryListSectionProps<Entry> {
   renderRow: (entry: Entry) => ReactNode;
 }
 
-function EntryList<Entry>({ query, emptyRow, onAdd, renderRow }: EntryListSectionProps<Entry>): ReactNode {
-  const entries = query.currentData?.items;
-  if (entries) {
-    return (
-      <ListGroup>
-        {entries.length > 0 ? entries.map(renderRow) : <ListRow {...emptyRow} tone="neutral" onPress={onAdd} />}
-      </ListGroup>
-    );
-  }
-  if (query.error) {
-    return (
-      <Notice
-        tone="warning"
-        icon="error-outline"
-        message={getErrorMessage(query.error)}
-        action={{ label: "Retry", onPress: query.refetch }}
-      />
-    );
-  }
-  return (
-    <Skeleton>
-      <SkeletonRows rowCount={1} />
-    </Skeleton>
-  );
-}
-
-/** A titled list under the weekly grid. Its loading, error and empty states are each one row high. */
-export function EntryListSection<Entry>(props: EntryListSectionProps<Entry>): ReactNode {
-  const { title, onAdd } = props;
+/** A titled list with an Add button. Its loading, error and empty states are each one row high. */
+export function EntryListSection<Entry>({
+  title,
+  query,
+  emptyRow,
+  onAdd,
+  renderRow,
+}: EntryListSectionProps<Entry>): ReactNode {
   return (
     <>
       <SectionTitle
@@ -57,7 +35,13 @@ export function EntryListSection<Entry>(props: EntryListSectionProps<Entry>): Re
           onPress: onAdd,
         }}
       />
-      <EntryList {...props} />
+      <QuerySection query={query} errorMessage={`${title} didn’t load.`} skeleton={<SkeletonRows rowCount={1} />}>
+        {({ items }) => (
+          <ListGroup>
+            {items.length > 0 ? items.map(renderRow) : <ListRow {...emptyRow} tone="neutral" onPress={onAdd} />}
+          </ListGroup>
+        )}
+      </QuerySection>
     </>
   );
 }

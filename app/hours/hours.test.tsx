@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildShift, createBusiness, createSalon, createStaffBooking, type TestBusiness } from "@/dev/testing/fixtures";
-import { createClosedPeriod, createShiftOverride, createTimeOff } from "@/dev/testing/hours-fixtures";
+import { createClosedPeriod, createShiftOverride, createTimeOff, setWeeklyHours } from "@/dev/testing/hours-fixtures";
 import {
   enterText,
   findButton,
@@ -110,6 +110,15 @@ describe("time off", () => {
     ]);
   });
 
+  it("starts as the whole of today", async () => {
+    await renderHours(await createBusiness(server));
+
+    await pressButton("Add time off");
+    await pressButton("Save");
+
+    expect(await findButton("Mon, Mar 8, All day")).toBeOnTheScreen();
+  });
+
   it("shortens a whole day to part of it", async () => {
     const testBusiness = await createBusiness(server);
     await createTimeOff(testBusiness.owner, "2027-03-12 00:00", "2027-03-12 24:00", "Dentist");
@@ -168,6 +177,20 @@ describe("hours for one date", () => {
     expect(await findButton("Sat, Mar 13, 9 AM – 1 PM")).toBeOnTheScreen();
   });
 
+  it("starts from the usual shifts of the chosen date", async () => {
+    const testBusiness = await createBusiness(server);
+    await setWeeklyHours(testBusiness.owner, [
+      { ...buildShift("09:00-17:00"), weekday: 2 },
+      { ...buildShift("14:00-20:00"), weekday: 4 },
+    ]);
+    await renderHours(testBusiness);
+
+    await pressButton("Add hours for one date");
+    await pickDate("Date", "Thursday, March 11");
+
+    expect(await findButton("Shift starts, 2:00 PM")).toBeOnTheScreen();
+  });
+
   it("removes an extra Saturday with a booking after the warning is accepted", async () => {
     const salon = await createSalon(server);
     await createShiftOverride(salon.owner, "2027-03-13", [buildShift("09:00-13:00")]);
@@ -203,7 +226,7 @@ describe("closed days", () => {
     await renderBusinessRow(testBusiness, /^Closed days/);
 
     await pressButton(/^Mar 26 – 29/);
-    await pressButton("Delete closed days");
+    await pressButton("Reopen these days");
     await pressButton("Reopen");
     await pressButton("Back");
 

@@ -21,7 +21,7 @@ export function ReasonCard<Values extends FieldValues, Output>({
   const { value, onChange } = useController({ control, name }).field;
   return (
     <Card>
-      <TextField control={control} name={name} label="Reason (optional)" hint="Only your team sees this." />
+      <TextField control={control} name={name} label="Reason (optional)" hint="Clients never see this." />
       <ChipGroup>
         {presets.map((preset) => (
           <Chip key={preset} label={preset} isSelected={preset === value} onPress={() => onChange(preset)} />

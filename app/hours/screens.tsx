@@ -10,7 +10,7 @@ import { WorkingHoursScreen } from "./working-hours-screen";
 
 export type HoursParamList = {
   WorkingHours: { staffId: string };
-  /** Edits `timeOff`, or else creates time off: one hour from `startAt`, or without it the whole of tomorrow. */
+  /** Edits `timeOff`, or else creates time off: one hour from `startAt`, or without it the whole of today. */
   TimeOffForm: { staffId: string; startAt?: string; timeOff?: Omit<TimeOff, "staffId"> };
   /** Without `shiftOverride`, the form creates one. */
   ShiftOverrideForm: { staffId: string; weeklyShifts: Shift[]; shiftOverride?: ShiftOverride };

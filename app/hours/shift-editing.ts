@@ -1,5 +1,5 @@
 import { minutesInDay, minutesInHour } from "date-fns/constants";
-import { fromMinuteOfDay, toMinuteOfDay } from "@/shared/scheduling/local-time";
+import { fromMinuteOfDay, toMinuteOfDay, type LocalTime } from "@/shared/scheduling/local-time";
 import { MAX_BREAKS_PER_SHIFT, MAX_SHIFTS_PER_DAY } from "@/shared/scheduling/shift-validation";
 import type { DayShift, Shift, TimeRange } from "@/shared/schemas/hours";
 
@@ -63,6 +63,13 @@ function buildBoundedRange(startMin: number, durationMin: number, bounds: TimeRa
     start: fromMinuteOfDay(Math.max(startMin, toMinuteOfDay(bounds.start))),
     end: fromMinuteOfDay(Math.min(startMin + durationMin, toMinuteOfDay(bounds.end))),
   };
+}
+
+/** Sets the start of a shift or break. One that would otherwise end before it starts keeps its duration. */
+export function changeRangeStart(range: TimeRange, start: LocalTime): TimeRange {
+  const durationMin = getDurationMin(range);
+  const shouldMoveEnd = durationMin > 0 && start >= range.end;
+  return shouldMoveEnd ? buildBoundedRange(toMinuteOfDay(start), durationMin, WHOLE_DAY) : { start, end: range.end };
 }
 
 /** Returns a shift in the last free part of the day, an hour apart from its neighbour, or null if none fits. */

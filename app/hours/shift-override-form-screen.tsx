@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
@@ -17,7 +17,7 @@ import {
 } from "@/lib/api/hours";
 import { formatDate } from "@/lib/format/date";
 import { formatDayShifts } from "@/lib/format/weekly-hours";
-import { addDaysToDate, getWeekday } from "@/shared/scheduling/local-date";
+import { addDaysToDate, getWeekday, type LocalDate } from "@/shared/scheduling/local-date";
 import { shiftOverrideSchema, type DayShift } from "@/shared/schemas/hours";
 import { DayShiftsEditor } from "./day-shifts-editor";
 import { getWeekdayShifts, sortRanges, suggestDayShifts } from "./shift-editing";
@@ -32,6 +32,7 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
   const [saveShiftOverride] = useSaveShiftOverrideMutation();
   const [deleteShiftOverride] = useDeleteShiftOverrideMutation();
   const change = useWorkingTimeChange();
+  const [hasEditedShifts, setHasEditedShifts] = useState(false);
 
   const form = useForm({
     resolver: zodResolver(shiftOverrideSchema),
@@ -45,7 +46,13 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
   const hasSavedOverride = savedOverrides?.items.some((override) => override.date === date);
 
   function setShifts(newShifts: DayShift[]): void {
+    setHasEditedShifts(true);
     form.setValue("shifts", newShifts, { shouldDirty: true });
+  }
+
+  function changeDate(newDate: LocalDate): void {
+    form.setValue("date", newDate, { shouldDirty: true, shouldValidate: true });
+    if (!hasEditedShifts) form.setValue("shifts", suggestDayShifts(weeklyShifts, getWeekday(newDate)));
   }
 
   const submit = createSubmitHandler(form, (values) =>
@@ -82,7 +89,7 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
             hint={hasSavedOverride ? "This replaces the hours already set for this date." : "Only this date changes."}
             error={formState.errors.date?.message}
             value={date}
-            onChange={(newDate) => form.setValue("date", newDate, { shouldDirty: true, shouldValidate: true })}
+            onChange={changeDate}
           />
         </Card>
       )}

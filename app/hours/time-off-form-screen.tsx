@@ -9,7 +9,7 @@ import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { useCreateTimeOffMutation, useDeleteTimeOffMutation, useUpdateTimeOffMutation } from "@/lib/api/time-off";
 import { serializeInterval } from "@/shared/scheduling/interval";
-import { addDaysToDate, type LocalDate } from "@/shared/scheduling/local-date";
+import type { LocalDate } from "@/shared/scheduling/local-date";
 import { getDayInterval } from "@/shared/scheduling/time-zone";
 import type { InstantRange } from "@/shared/schemas/common";
 import { saveTimeOffSchema } from "@/shared/schemas/time-off";
@@ -27,9 +27,9 @@ const DELETE_CONFIRMATION = {
   confirmLabel: "Delete",
 };
 
-/** Returns one hour from `startAt`, or else the whole of tomorrow. */
+/** Returns one hour from `startAt`, or else the whole of `today`. */
 function buildInitialRange(startAt: string | undefined, today: LocalDate, timeZone: string): InstantRange {
-  if (!startAt) return serializeInterval(getDayInterval(addDaysToDate(today, 1), timeZone));
+  if (!startAt) return serializeInterval(getDayInterval(today, timeZone));
   const startMs = Date.parse(startAt);
   return serializeInterval({ startMs, endMs: startMs + millisecondsInHour });
 }

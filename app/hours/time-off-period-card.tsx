@@ -7,6 +7,7 @@ import { SPACING } from "@/constants/theme";
 import type { InstantRange } from "@/shared/schemas/common";
 import { DateRangeFields } from "./date-range-fields";
 import { DateTimeButton, EndTimeButton } from "./date-time-button";
+import { DayShortcuts } from "./day-shortcuts";
 import {
   changeFirstDate,
   changeStartTime,
@@ -94,6 +95,7 @@ export function TimeOffPeriodCard({ range, timeZone, error, onChange }: TimeOffP
           </Field>
         </>
       )}
+      <DayShortcuts range={period} onChange={changePeriod} />
     </Card>
   );
 }

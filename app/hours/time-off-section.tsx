@@ -16,7 +16,7 @@ export function TimeOffSection({ staffId }: { staffId: string }): ReactNode {
     <EntryListSection
       title="Time off"
       query={timeOffQuery}
-      emptyRow={{ icon: "beach-access", title: "No time off planned", subtitle: "Add a holiday or a few hours away" }}
+      emptyRow={{ icon: "beach-access", title: "No time off planned", subtitle: "Add a holiday or a sick day" }}
       onAdd={() => navigation.navigate("TimeOffForm", { staffId })}
       renderRow={(timeOff) => (
         <ListRow

@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/text";
 import { formatDuration } from "@/shared/format/duration";
 import type { TimeRange } from "@/shared/schemas/hours";
 import { DateTimeButton, EndTimeButton } from "./date-time-button";
-import { getDurationMin } from "./shift-editing";
+import { changeRangeStart, getDurationMin } from "./shift-editing";
 
 interface TimeRangeRowProps {
   label: string;
@@ -26,7 +26,7 @@ export function TimeRangeRow({ label, range, onChange, onRemove }: TimeRangeRowP
           mode="time"
           label={`${label} starts`}
           value={range.start}
-          onChange={(start) => onChange({ start, end: range.end })}
+          onChange={(start) => onChange(changeRangeStart(range, start))}
           style={styles.time}
         />
         <Text color="textSecondary" aria-hidden>

@@ -21,13 +21,12 @@ const DAY_NAME_WIDTH = 38;
 /** Each shift is its own element, so that a narrow row wraps between two shifts and not inside one. */
 function DaySummary({ shifts }: { shifts: DayShift[] }): ReactNode {
   const note = shifts.length > 0 ? formatDayBreaks(shifts) : formatDayShifts(shifts);
-  const lastSeparator = note === null ? "" : " ·";
   return (
     <View style={styles.labels}>
       {shifts.map((shift, index) => (
         <Text key={index} variant="secondary">
           {formatShortTimeRange(shift)}
-          {index < shifts.length - 1 ? "," : lastSeparator}
+          {index < shifts.length - 1 && ","}
         </Text>
       ))}
       {note !== null && (
@@ -79,6 +78,6 @@ export function WeekdayRow({ weekday, shifts, scale, onPress, onToggle }: Weekda
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   button: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.smallGap },
-  labels: { flexDirection: "row", flexWrap: "wrap", columnGap: 4 },
+  labels: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   summary: { flex: 1, gap: 4, paddingBottom: 2 },
 });

@@ -3,11 +3,10 @@ import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
-import { useGetHoursQuery, useListShiftOverridesQuery, useUpdateHoursMutation } from "@/lib/api/hours";
-import { useListTimeOffQuery } from "@/lib/api/time-off";
+import { useRefreshTags } from "@/hooks/use-refresh-tags";
+import { useGetHoursQuery, useUpdateHoursMutation } from "@/lib/api/hours";
 import { formatDuration } from "@/shared/format/duration";
 import { hoursSchema, type Hours } from "@/shared/schemas/hours";
 import { AutoBreakCard } from "./auto-break-card";
@@ -17,14 +16,14 @@ import { TimeOffSection } from "./time-off-section";
 import { useStaffTitle } from "./use-staff-title";
 import { useWorkingTimeChange } from "./use-working-time-change";
 import { WeeklyGrid } from "./weekly-grid";
+import { WeeklyGridSkeleton } from "./weekly-grid-skeleton";
 import { WorkingTimeEditor } from "./working-time-editor";
 
 export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): ReactNode {
   const { staffId } = route.params;
   const title = useStaffTitle(staffId, "hours") ?? "Working hours";
   const hoursQuery = useGetHoursQuery(staffId);
-  const timeOffQuery = useListTimeOffQuery(staffId);
-  const shiftOverridesQuery = useListShiftOverridesQuery(staffId);
+  const refreshHours = useRefreshTags(["Hours"]);
   const [updateHours] = useUpdateHoursMutation();
   const change = useWorkingTimeChange();
   // `draft` is null until the first edit. After that, a refetch does not overwrite it.
@@ -45,7 +44,7 @@ export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): Reac
   if (!hours) {
     return (
       <Screen header={<Header title={title} />}>
-        <QueryContent query={hoursQuery} skeleton={<SkeletonRows rowCount={7} />}>
+        <QueryContent query={hoursQuery} skeleton={<WeeklyGridSkeleton />}>
           {() => null}
         </QueryContent>
       </Screen>
@@ -60,7 +59,7 @@ export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): Reac
       conflictLabel="outside these hours"
       isDirty={JSON.stringify(hours) !== JSON.stringify(hoursQuery.currentData)}
       onSave={saveHours}
-      onRefresh={() => Promise.all([hoursQuery.refetch(), timeOffQuery.refetch(), shiftOverridesQuery.refetch()])}
+      onRefresh={refreshHours}
     >
       <WeeklyGrid weeklyShifts={hours.shifts} onChange={(shifts) => setDraft({ ...hours, shifts })} />
       <Text variant="secondary" color="textSecondary" align="center">

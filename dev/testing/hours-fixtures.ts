@@ -1,7 +1,7 @@
 import type { Availability } from "@/shared/schemas/availability";
 import type { ClosedPeriod } from "@/shared/schemas/closed-period";
 import type { InstantRange } from "@/shared/schemas/common";
-import type { DayShift, ShiftOverride } from "@/shared/schemas/hours";
+import type { AutoBreakRule, DayShift, Shift, ShiftOverride } from "@/shared/schemas/hours";
 import type { TimeOff } from "@/shared/schemas/time-off";
 import { readBody, type TestBusiness, type TestSalon, type TestStaffMember } from "./fixtures";
 import { formatSlotTimes, parseBerlinTime } from "./test-time";
@@ -11,8 +11,16 @@ export function buildBerlinRange(start: string, end: string): InstantRange {
   return { startAt: parseBerlinTime(start), endAt: parseBerlinTime(end) };
 }
 
-export function createTimeOff(
+export async function setWeeklyHours(
   { api, staffId }: TestStaffMember,
+  shifts: Shift[],
+  autoBreakRule: AutoBreakRule | null = null,
+): Promise<void> {
+  await readBody(api.put(`/staff/${staffId}/hours`).send({ shifts, autoBreakRule }));
+}
+
+export function createTimeOff(
+  { api, staffId }: Pick<TestStaffMember, "api" | "staffId">,
   berlinStart: string,
   berlinEnd: string,
   reason?: string,
