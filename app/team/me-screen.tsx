@@ -5,7 +5,7 @@ import { TimeOffSection } from "@/app/hours/time-off-section";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { TextsMenuRow } from "@/app/texts/texts-menu-row";
-import { QueryContent } from "@/components/query-content";
+import { QuerySection } from "@/components/query-section";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
@@ -13,6 +13,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
+import { useRefreshTags } from "@/hooks/use-refresh-tags";
 import { formatPhone } from "@/lib/format/phone";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { ProfileSummary } from "./profile/profile-summary";
@@ -35,9 +36,10 @@ export function MeScreen(): ReactNode {
   const navigation = useNavigation();
   const { staffId, business } = useMembership();
   const staffMemberQuery = useStaffMemberQuery(staffId);
+  const refreshRows = useRefreshTags(["Account", "Hours", "Schedule", "Staff"]);
   return (
     <Screen
-      onRefresh={staffMemberQuery.refetch}
+      onRefresh={refreshRows}
       header={
         <TabHeader title="Me" overline={business.name}>
           <WorkspaceSwitcherButton />
@@ -45,9 +47,13 @@ export function MeScreen(): ReactNode {
         </TabHeader>
       }
     >
-      <QueryContent query={staffMemberQuery} skeleton={<ProfileHeadingSkeleton />}>
+      <QuerySection
+        query={staffMemberQuery}
+        errorMessage="Your profile didn’t load."
+        skeleton={<ProfileHeadingSkeleton />}
+      >
         {(staffMember) => staffMember && <ProfileSummary staffMember={staffMember} />}
-      </QueryContent>
+      </QuerySection>
       <BookingCodeBanner />
       <ListGroup>
         <WorkingHoursMenuRow staffId={staffId} title="Your hours" />

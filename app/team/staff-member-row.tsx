@@ -14,15 +14,10 @@ import { STAFF_STATUS_BADGES } from "./staff-status-badges";
 
 interface StaffMemberRowProps {
   staffMember: StaffMember;
-  /** Today's load, or when the person is back. */
-  summary: string;
+  /** Today's load, or when the person is back. The phrases share a line if they fit. */
+  summary: string[];
   /** The booked part of today's working time, 0 to 1. Omitted for someone who is not working. */
   bookedFraction?: number;
-}
-
-/** Makes the spaces after the separator non-breaking, so that a narrow screen does not split `8 h` or `1:15 PM`. */
-function preventDetailWrap(summary: string): string {
-  return summary.replace(/· (.*)/, (_match, detail: string) => `· ${detail.replaceAll(" ", "\u00A0")}`);
 }
 
 export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMemberRowProps): ReactNode {
@@ -32,7 +27,7 @@ export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMe
   const subtitle = [title, !bookable && "Not bookable"].filter(Boolean).join(" · ");
   return (
     <Touchable
-      label={[name, badge?.label, subtitle, summary].filter(Boolean).join(", ")}
+      label={[name, badge?.label, subtitle, summary.join(" · ")].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("StaffProfile", { staffId: id })}
       style={styles.row}
     >
@@ -50,9 +45,13 @@ export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMe
           </Text>
         )}
         {bookedFraction !== undefined && <ProgressBar fraction={bookedFraction} colour={colour} />}
-        <Text variant="secondary" color="textSecondary">
-          {preventDetailWrap(summary)}
-        </Text>
+        <View style={styles.summary}>
+          {summary.map((phrase) => (
+            <Text key={phrase} variant="secondary" color="textSecondary">
+              {phrase}
+            </Text>
+          ))}
+        </View>
       </View>
       <Icon name="chevron-right" color="textSecondary" />
     </Touchable>
@@ -63,5 +62,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, marginRight: -4, paddingVertical: SPACING.card },
   text: { flex: 1, gap: 1 },
   nameLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.smallGap, rowGap: 2 },
+  summary: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACING.smallGap },
   name: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ function AbsentMemberRow({ staffMember, today }: { staffMember: StaffMember; tod
   const { currentData: nextWorkingDates } = useListNextWorkingDatesQuery(staffMember.businessId);
   const nextWorkingDate = nextWorkingDates?.items.find(({ staffId }) => staffId === staffMember.id);
   const summary = nextWorkingDate ? summarizeAbsence(nextWorkingDate.date, today) : "Off today";
-  return <StaffMemberRow staffMember={staffMember} summary={summary} />;
+  return <StaffMemberRow staffMember={staffMember} summary={[summary]} />;
 }
 
 function TeamSection({ label, rows }: { label: string; rows: ReactNode[] }): ReactNode {

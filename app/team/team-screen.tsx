@@ -11,6 +11,7 @@ import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { useToday } from "@/hooks/use-now";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { TeamList } from "./team-list";
+import { TeamSkeleton } from "./team-skeleton";
 
 export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
   const { businessId, business } = useMembership();
@@ -38,9 +39,9 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
         </Header>
       }
     >
-      <QueryContent query={staffQuery}>
+      <QueryContent query={staffQuery} skeleton={<TeamSkeleton />}>
         {({ items: team }) => (
-          <QueryContent query={calendarQuery}>
+          <QueryContent query={calendarQuery} skeleton={<TeamSkeleton />}>
             {(columns) => (
               <>
                 <TeamList team={team} today={today} columns={columns} />

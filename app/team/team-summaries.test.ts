@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { summarizeAbsence, summarizeLoad, summarizeNames } from "./team-summaries";
+import { summarizeAbsence, summarizeLoad, summarizeNames, summarizeUpcomingBookings } from "./team-summaries";
 
 const TODAY = "2027-03-08";
 
@@ -12,18 +12,29 @@ it.each([
 });
 
 it.each([
-  [{ bookingCount: 5, bookedMin: 330, workingMin: 420 }, "5 bookings · 5 h 30 min of 7 h"],
-  [{ bookingCount: 0, bookedMin: 0, workingMin: 480 }, "No bookings · 8 h free"],
-  [{ bookingCount: 1, bookedMin: 0, workingMin: 0 }, "1 booking outside hours"],
+  [{ bookingCount: 5, bookedMin: 330, workingMin: 420 }, ["5 bookings", "5 h 30 min of 7 h"]],
+  [{ bookingCount: 0, bookedMin: 0, workingMin: 480 }, ["No bookings", "8 h free"]],
+  [{ bookingCount: 1, bookedMin: 0, workingMin: 0 }, ["1 booking outside hours"]],
 ])("summarizes the load %j as %j", (load, expectedSummary) => {
-  expect(summarizeLoad(load)).toBe(expectedSummary);
+  expect(summarizeLoad(load)).toEqual(expectedSummary);
 });
 
 it("replaces the minutes of a load with its early finish", () => {
   const load = { bookingCount: 2, bookedMin: 90, workingMin: 195 };
 
-  expect(summarizeLoad(load, "12:15 PM")).toBe("2 bookings · off from 12:15 PM");
+  expect(summarizeLoad(load, "12:15 PM")).toEqual(["2 bookings", "off from 12:15 PM"]);
 });
+
+it.each([
+  [0, 0, "No upcoming bookings"],
+  [3, 0, "3 upcoming bookings"],
+  [3, 2, "2 bookings outside hours"],
+])(
+  "summarizes %i upcoming bookings, %i of them outside hours, as %j",
+  (totalCount, outsideHoursCount, expectedSummary) => {
+    expect(summarizeUpcomingBookings(totalCount, outsideHoursCount)).toBe(expectedSummary);
+  },
+);
 
 it.each([
   ["2027-03-09", "Back tomorrow"],

@@ -22,13 +22,18 @@ export function summarizeTeam(team: StaffMember[]): string {
   return inviteCount === 0 ? size : `${size} · ${formatCount(inviteCount, "invite")} waiting`;
 }
 
-/** `earlyFinishTime` is the formatted time at which time off ends the working day. */
-export function summarizeLoad({ bookingCount, bookedMin, workingMin }: DayLoad, earlyFinishTime?: string): string {
+/** Returns one or two phrases. `earlyFinishTime` is the formatted time at which time off ends the working day. */
+export function summarizeLoad({ bookingCount, bookedMin, workingMin }: DayLoad, earlyFinishTime?: string): string[] {
   const bookings = bookingCount === 0 ? "No bookings" : formatCount(bookingCount, "booking");
-  if (earlyFinishTime) return `${bookings} · off from ${earlyFinishTime}`;
-  if (bookingCount === 0) return `${bookings} · ${formatDuration(workingMin)} free`;
-  if (bookedMin === 0) return `${bookings} outside hours`;
-  return `${bookings} · ${formatDuration(bookedMin)} of ${formatDuration(workingMin)}`;
+  if (earlyFinishTime) return [bookings, `off from ${earlyFinishTime}`];
+  if (bookingCount === 0) return [bookings, `${formatDuration(workingMin)} free`];
+  if (bookedMin === 0) return [`${bookings} outside hours`];
+  return [bookings, `${formatDuration(bookedMin)} of ${formatDuration(workingMin)}`];
+}
+
+export function summarizeUpcomingBookings(totalCount: number, outsideHoursCount: number): string {
+  if (outsideHoursCount > 0) return `${formatCount(outsideHoursCount, "booking")} outside hours`;
+  return totalCount === 0 ? "No upcoming bookings" : formatCount(totalCount, "upcoming booking");
 }
 
 export function summarizeAbsence(nextWorkingDate: LocalDate | null, today: LocalDate): string {

@@ -24,7 +24,7 @@ interface ColourSwatchesProps {
 }
 
 export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps): ReactNode {
-  const { tintAlpha } = useTheme();
+  const { colors, tintAlpha } = useTheme();
 
   function selectColour(colour: string): void {
     playSelectionHaptic();
@@ -32,7 +32,7 @@ export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps
   }
 
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <View role="radiogroup" aria-label="Calendar colour" style={styles.grid}>
       {STAFF_COLOURS.map((colour) => (
         <Touchable
           key={colour}
@@ -44,11 +44,14 @@ export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps
         >
           <View
             style={[
-              styles.swatch,
-              { borderColor: colour, backgroundColor: colour === selectedColour ? colour : `${colour}${tintAlpha}` },
+              styles.tile,
+              { backgroundColor: `${colour}${tintAlpha}` },
+              colour === selectedColour && { borderColor: colors.text },
             ]}
           >
-            {colour === selectedColour && <Icon name="check" color="onForest" />}
+            <View style={[styles.dot, { backgroundColor: colour }]}>
+              {colour === selectedColour && <Icon name="check" size={16} color="onForest" />}
+            </View>
           </View>
         </Touchable>
       ))}
@@ -57,7 +60,15 @@ export function ColourSwatches({ selectedColour, onChange }: ColourSwatchesProps
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -4 },
-  cell: { width: "25%", height: SIZES.touchTarget, padding: 4 },
-  swatch: { flex: 1, alignItems: "center", justifyContent: "center", borderWidth: 2, borderRadius: RADII.pill },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
+  cell: { width: "25%", height: SIZES.input, padding: 3 },
+  tile: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderRadius: RADII.input,
+    borderColor: "transparent",
+  },
+  dot: { alignItems: "center", justifyContent: "center", width: 22, height: 22, borderRadius: RADII.pill },
 });

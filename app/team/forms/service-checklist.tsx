@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { QueryContent } from "@/components/query-content";
+import { QuerySection } from "@/components/query-section";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { FieldError } from "@/components/ui/field";
 import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
 import { formatDurationAndPrice } from "@/lib/format/service";
@@ -57,8 +58,12 @@ function ServiceChoices({ form, services }: { form: StaffForm; services: Service
 export function ServiceChecklist({ form }: { form: StaffForm }): ReactNode {
   const servicesQuery = useListServicesQuery(useMembership().businessId);
   return (
-    <QueryContent query={servicesQuery}>
+    <QuerySection
+      query={servicesQuery}
+      errorMessage="Your services didn’t load."
+      skeleton={<SkeletonRows rowCount={2} />}
+    >
       {({ items }) => <ServiceChoices form={form} services={items.filter(({ archived }) => !archived)} />}
-    </QueryContent>
+    </QuerySection>
   );
 }

@@ -51,7 +51,7 @@ export function StaffContactFields({ form, hasJoined }: { form: StaffForm; hasJo
         placeholder="name@example.com"
         hint={
           hasJoined
-            ? "Changing it doesn’t change the sign-in address."
+            ? "For contact only. The sign-in address stays the same."
             : "We’ll send an invite here. Without one, you manage their calendar for them."
         }
         autoComplete="off"

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { TimeOffSection } from "@/app/hours/time-off-section";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
@@ -8,47 +7,23 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
-import { ProfileHeadingSkeleton } from "@/components/ui/profile-heading";
 import { Screen } from "@/components/ui/screen";
-import { SkeletonRows } from "@/components/ui/skeleton";
-import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
-import { formatCount } from "@/shared/format/count";
+import { useRefreshTags } from "@/hooks/use-refresh-tags";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { useStaffMemberQuery } from "../use-staff-member-query";
 import { useStaffRemoval } from "../use-staff-removal";
 import { BookingSettings } from "./booking-settings";
 import { ContactList } from "./contact-list";
-import { SentInviteCard } from "./sent-invite-card";
+import { InviteStatusCard } from "./invite-status-card";
 import { ProfileSummary } from "./profile-summary";
-
-const PROFILE_SKELETON = (
-  <>
-    <ProfileHeadingSkeleton />
-    <SkeletonRows rowCount={3} />
-    <SkeletonRows rowCount={2} />
-  </>
-);
-
-function UpcomingBookingsRow({ staffId }: { staffId: string }): ReactNode {
-  const navigation = useNavigation();
-  const bookingCount = useListReassignableBookingsQuery(staffId).currentData?.totalCount;
-  return (
-    <ListRow
-      icon="swap-horiz"
-      title="Reassign bookings"
-      subtitle={bookingCount ? formatCount(bookingCount, "upcoming booking") : "Give bookings to a colleague"}
-      onPress={() => navigation.navigate("ReassignBookings", { staffId })}
-    />
-  );
-}
+import { UpcomingBookingsRow } from "./upcoming-bookings-row";
 
 function StaffProfile({ staffMember }: { staffMember: StaffMember }): ReactNode {
   const { isPending, startRemoval } = useStaffRemoval(staffMember);
   return (
     <>
       <ProfileSummary staffMember={staffMember} />
-      <SentInviteCard staffMember={staffMember} />
+      <InviteStatusCard staffMember={staffMember} />
       <BookingSettings staffMember={staffMember} />
       <ListGroup>
         <WorkingHoursMenuRow staffId={staffMember.id} title="Working hours" />
@@ -72,9 +47,10 @@ function StaffProfile({ staffMember }: { staffMember: StaffMember }): ReactNode 
 export function StaffProfileScreen({ navigation, route }: ScreenProps<"StaffProfile">): ReactNode {
   const staffMemberQuery = useStaffMemberQuery(route.params.staffId);
   const staffMember = staffMemberQuery.currentData;
+  const refreshProfile = useRefreshTags(["Hours", "Schedule", "Service", "Staff"]);
   return (
     <Screen
-      onRefresh={staffMemberQuery.refetch}
+      onRefresh={refreshProfile}
       header={
         <Header title="Team member">
           {staffMember && (
@@ -89,7 +65,7 @@ export function StaffProfileScreen({ navigation, route }: ScreenProps<"StaffProf
         </Header>
       }
     >
-      <QueryContent query={staffMemberQuery} skeleton={PROFILE_SKELETON}>
+      <QueryContent query={staffMemberQuery}>
         {() =>
           staffMember ? (
             <StaffProfile staffMember={staffMember} />

@@ -20,7 +20,10 @@ describe("describeColleagueAvailability", () => {
 
 describe("describeTeamAvailability", () => {
   it("counts only colleagues who offer the service", () => {
-    expect(describeTeamAvailability([FREE, FREE_WITHOUT_SERVICE, BUSY]).freeCount).toBe(1);
+    expect(describeTeamAvailability([FREE, FREE_WITHOUT_SERVICE, BUSY])).toEqual({
+      freeCount: 1,
+      description: "Someone is free for 1 of 3",
+    });
   });
 });
 

@@ -7,10 +7,14 @@ interface AvailabilitySummary {
   description: string;
 }
 
+/** Returns `all 3` or `2 of 3`. */
+function formatShare(count: number, totalCount: number): string {
+  return count === totalCount ? `all ${totalCount}` : `${count} of ${totalCount}`;
+}
+
 function describeFreeCount(freeCount: number, bookingCount: number): string {
   if (bookingCount === 1) return freeCount === 1 ? "Free" : "Not free";
-  if (freeCount === 0) return "Not free for any";
-  return freeCount === bookingCount ? `Free for all ${bookingCount}` : `Free for ${freeCount} of ${bookingCount}`;
+  return freeCount === 0 ? "Not free for any" : `Free for ${formatShare(freeCount, bookingCount)}`;
 }
 
 /** Summarizes how many of `bookings` the colleague `staffId` can take. */
@@ -28,7 +32,7 @@ export function describeTeamAvailability(bookings: BookingAvailability[]): Avail
     freeColleagues.some(({ offersService }) => offersService),
   ).length;
   if (freeCount === 0) return { freeCount, description: "Nobody who offers the service is free" };
-  return { freeCount, description: `Shares ${freeCount} of ${bookings.length} among those who offer the service` };
+  return { freeCount, description: `Someone is free for ${formatShare(freeCount, bookings.length)}` };
 }
 
 /** Returns `any` for several bookings and a colleague's id for one, if someone who offers the service is free. */

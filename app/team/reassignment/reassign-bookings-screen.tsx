@@ -8,13 +8,12 @@ import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/theme";
-import { useMembership } from "@/hooks/use-account";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
-import { useListStaffQuery } from "@/lib/api/staff";
 import { getShortName } from "@/shared/format/name";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "../staff-status";
+import { useIsSolo } from "../use-is-solo";
 import { useStaffMemberQuery } from "../use-staff-member-query";
 import { NoBookingsState } from "./no-bookings-state";
 import { ReadyToRemoveState } from "./ready-to-remove-state";
@@ -43,7 +42,7 @@ function getInstructions(leavingMember: StaffMember | undefined, isSolo: boolean
 export function ReassignBookingsScreen({ navigation, route }: ScreenProps<"ReassignBookings">): ReactNode {
   const { staffId, isRemoving } = route.params;
   const staffMember = useStaffMemberQuery(staffId).currentData;
-  const isSolo = useListStaffQuery(useMembership().businessId).currentData?.items.length === 1;
+  const isSolo = useIsSolo();
   const bookingsQuery = useListReassignableBookingsQuery(staffId);
   const actions = useBookingBatchActions(staffId);
   const [scope, setScope] = useState(route.params.scope ?? "all");

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { QueryContent } from "@/components/query-content";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 import { useMembership } from "@/hooks/use-account";
 import { useListStaffQuery } from "@/lib/api/staff";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
@@ -21,27 +20,23 @@ export function ReassignForm({ staffId, bookings, isPending, onSubmit }: Reassig
   const [targetStaffId, setTargetStaffId] = useState(() => suggestTargetStaffId(bookings));
   return (
     <QueryContent query={staffQuery}>
-      {({ items }) => {
-        const colleagues = items.filter(({ id }) => id !== staffId);
-        if (colleagues.length === 0) return <Notice message="Add an employee first, so that someone can take over." />;
-        return (
-          <>
-            <ColleagueList
-              colleagues={colleagues}
-              bookings={bookings}
-              targetStaffId={targetStaffId}
-              onChange={setTargetStaffId}
-            />
-            <Button
-              label="Reassign"
-              requiresNetwork
-              isDisabled={!targetStaffId}
-              isPending={isPending}
-              onPress={() => targetStaffId && onSubmit(targetStaffId)}
-            />
-          </>
-        );
-      }}
+      {({ items: team }) => (
+        <>
+          <ColleagueList
+            colleagues={team.filter(({ id }) => id !== staffId)}
+            bookings={bookings}
+            targetStaffId={targetStaffId}
+            onChange={setTargetStaffId}
+          />
+          <Button
+            label="Reassign"
+            requiresNetwork
+            isDisabled={!targetStaffId}
+            isPending={isPending}
+            onPress={() => targetStaffId && onSubmit(targetStaffId)}
+          />
+        </>
+      )}
     </QueryContent>
   );
 }

@@ -56,20 +56,25 @@ export function ReassignSheet({ isOpen, onClose, staffId, bookings, actions }: R
       ) : (
         <Text color="textSecondary">The times don’t change. Bookings that don’t fit stay on the list.</Text>
       )}
-      {singleBooking?.freeColleagues.length === 0 && (
-        <Notice
-          tone="warning"
-          message="Nobody is free then."
-          action={{ label: "Find another time", onPress: () => moveBooking(singleBooking) }}
+      {singleBooking?.freeColleagues.length === 0 ? (
+        <>
+          <Notice tone="warning" icon="person-off" message="Nobody else on your team is free at this time." />
+          <Button
+            label="Find another time"
+            icon="edit-calendar"
+            requiresNetwork
+            onPress={() => moveBooking(singleBooking)}
+          />
+        </>
+      ) : (
+        <ReassignForm
+          key={singleBooking?.id}
+          staffId={staffId}
+          bookings={bookings}
+          isPending={actions.isReassigning}
+          onSubmit={handleReassign}
         />
       )}
-      <ReassignForm
-        key={singleBooking?.id}
-        staffId={staffId}
-        bookings={bookings}
-        isPending={actions.isReassigning}
-        onSubmit={handleReassign}
-      />
       {singleBooking && <Button label="Cancel booking" variant="dangerText" requiresNetwork onPress={handleCancel} />}
     </Sheet>
   );

@@ -9,6 +9,7 @@ import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { SectionLabel } from "@/components/ui/section-title";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { formatCount } from "@/shared/format/count";
 import { getShortName } from "@/shared/format/name";
@@ -41,13 +42,14 @@ export function ReassignableBookingList({
   onRefresh,
 }: ReassignableBookingListProps): ReactNode {
   const { currentData: team } = useListStaffQuery(useMembership().businessId);
+  const bottomInset = useBottomInset();
   const countLabel = formatCount(totalCount, "upcoming booking");
   return (
     <FlashList
       data={bookings}
       extraData={team}
       keyExtractor={({ id }) => id}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingTop: 4, paddingBottom: SPACING.page + bottomInset }}
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={
@@ -72,6 +74,5 @@ export function ReassignableBookingList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 4, paddingBottom: SPACING.page },
   header: { gap: SPACING.gap, paddingBottom: SPACING.gap },
 });

@@ -17,7 +17,7 @@ function describeInvite(staffMember: StaffMember): { title: string; message: str
     case "invited":
       return {
         title: `Waiting for ${name} to join`,
-        message: `The invite went to ${staffMember.email}. You can plan their hours and bookings already.`,
+        message: `The invite went to ${staffMember.email}. You can already set their hours and book them.`,
       };
     case "declined":
       return {
@@ -40,7 +40,7 @@ function describeInvite(staffMember: StaffMember): { title: string; message: str
 }
 
 /** Explains why a staff member has no access to the app, and offers the next step. Renders nothing if they have. */
-export function SentInviteCard({ staffMember }: { staffMember: StaffMember }): ReactNode {
+export function InviteStatusCard({ staffMember }: { staffMember: StaffMember }): ReactNode {
   const navigation = useNavigation();
   const [resendInvite, { isLoading }] = useResendInviteMutation();
   const description = describeInvite(staffMember);
