@@ -14,7 +14,6 @@ import { FieldError } from "@/components/ui/field";
 import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
-import { SectionLabel } from "@/components/ui/section-title";
 import { SwitchRow } from "@/components/ui/switch";
 import { useMembership } from "@/hooks/use-account";
 import { useCreateServiceMutation, useUpdateServiceMutation } from "@/lib/api/services";
@@ -80,7 +79,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
           control={control}
           name="description"
           label="Description (optional)"
-          placeholder="What it includes"
+          placeholder="What it includes, shown to clients"
           multiline
         />
       </Card>
@@ -89,7 +88,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
           control={control}
           name="durationMin"
           label="Duration"
-          presets={[30, 45, 60]}
+          presets={[15, 30, 45, 60, 90]}
           formatPreset={formatDuration}
           customUnit="minutes"
         />
@@ -103,7 +102,6 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
           customUnit="minutes"
         />
       </Card>
-      <SectionLabel label="Who offers it" />
       <ServiceStaffList staffIds={staffIds.field.value} onChange={staffIds.field.onChange} />
       <FieldError message={staffIds.fieldState.error?.message} />
       {staffIds.field.value.length === 0 && (
@@ -115,7 +113,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
             <SwitchRow
               icon="inventory-2"
               title="Archived"
-              subtitle="Clients can’t book it. Existing bookings stay."
+              subtitle="Hides it from clients. Its bookings stay."
               isOn={archived.field.value ?? false}
               onChange={archived.field.onChange}
             />

@@ -7,8 +7,8 @@ import { formatCount } from "@/shared/format/count";
 
 export function ServicesMenuRow(): ReactNode {
   const navigation = useNavigation();
-  const { data } = useListServicesQuery(useMembership().businessId);
-  const serviceCount = data?.items.filter(({ archived }) => !archived).length;
+  const { currentData: services } = useListServicesQuery(useMembership().businessId);
+  const serviceCount = services?.items.filter(({ archived }) => !archived).length;
   const subtitle = serviceCount ? formatCount(serviceCount, "service") : "What clients can book";
   return <ListRow icon="spa" title="Services" subtitle={subtitle} onPress={() => navigation.navigate("Services")} />;
 }

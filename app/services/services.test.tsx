@@ -41,6 +41,17 @@ it("asks before closing a form with unsaved changes", async () => {
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
+it("filters a long list by name, ignoring accents", async () => {
+  const testBusiness = await createBusiness(server);
+  const names = ["Cut", "Trim", "Perm", "Toner", "Blow-dry", "Shave", "Braids", "Manicure", "Pédicure"];
+  await Promise.all(names.map((name) => createService(testBusiness, { name })));
+  await renderServices(testBusiness);
+
+  await enterText("Search services", "pedi");
+
+  expect(screen.getByRole("button", { name: /€25$/ })).toHaveAccessibleName(/^Pédicure/);
+});
+
 it("restores an archived service", async () => {
   const testBusiness = await createBusiness(server);
   await createService(testBusiness, { archived: true });

@@ -47,8 +47,9 @@ export function useServiceRemoval(): ServiceRemoval {
     });
     if (!shouldDelete) return;
     const { error } = await deleteService(service.id);
-    if (isApiError(error, "has_future_bookings") && !service.archived)
+    if (isApiError(error, "has_future_bookings") && !service.archived) {
       return offerArchive(service, error.details.bookings?.length ?? 0);
+    }
     finishRemoval(error, `${service.name} is deleted.`);
   }
 
