@@ -1,18 +1,36 @@
+import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { Header } from "@/components/ui/header";
-import { Notice } from "@/components/ui/notice";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { BookingCodePanel } from "./booking-code-panel";
 
 export function BookingCodeScreen(): ReactNode {
   const { business } = useMembership();
+
+  async function copyLink(): Promise<void> {
+    await setStringAsync(business.bookingUrl);
+    showToast({ message: "Booking link copied." });
+  }
+
   return (
     <Screen header={<Header title="Share with clients" />}>
       <BookingCodePanel business={business} />
-      <Notice
-        message={`Clients scan or type this code once. After that, ${business.name} is on their home screen in Dayleaf.`}
-      />
+      <ListGroup>
+        <ListRow
+          title="Link for your website or bio"
+          subtitle={business.bookingUrl}
+          trailing={<IconButton icon="link" label="Copy booking link" onPress={copyLink} />}
+        />
+      </ListGroup>
+      <Text variant="secondary" color="textSecondary" align="center">
+        {`Clients scan, tap or type it once. After that, ${business.name} is on their home screen in Dayleaf.`}
+      </Text>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { useEditBusinessForm } from "./use-edit-business-form";
 
 export function BusinessDetailsScreen(): ReactNode {
   const { businessId } = useMembership();
-  const { data: detail } = useGetBusinessQuery(businessId);
+  const { currentData: detail } = useGetBusinessQuery(businessId);
   const { form, submit } = useEditBusinessForm();
   return (
     <Screen header={<FormHeader title="Business details" formState={form.formState} onSave={submit} />}>

@@ -33,7 +33,7 @@ export function BusinessScreen(): ReactNode {
     <Screen
       onRefresh={refreshRows}
       header={
-        <TabHeader title="Business">
+        <TabHeader title="Business" overline={business.name}>
           <WorkspaceSwitcherButton />
           <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate("Settings")} />
         </TabHeader>

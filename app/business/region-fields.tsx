@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { SelectField, type SelectOption } from "@/components/form/select-field";
-import { QueryContent } from "@/components/query-content";
+import { QuerySection } from "@/components/query-section";
 import { Card } from "@/components/ui/card";
 import { SectionLabel } from "@/components/ui/section-title";
 import { SkeletonRows } from "@/components/ui/skeleton";
@@ -30,7 +30,11 @@ export function RegionFields({ form: { control }, isCurrencyLocked, isTimeZoneLo
   return (
     <>
       <SectionLabel label="Region" />
-      <QueryContent query={regionOptionsQuery} skeleton={<SkeletonRows rowCount={3} />}>
+      <QuerySection
+        query={regionOptionsQuery}
+        errorMessage="The country, time zone and currency didn’t load."
+        skeleton={<SkeletonRows rowCount={3} />}
+      >
         {({ countries, currencies, timeZones }) => (
           <Card>
             <SelectField
@@ -63,7 +67,7 @@ export function RegionFields({ form: { control }, isCurrencyLocked, isTimeZoneLo
             />
           </Card>
         )}
-      </QueryContent>
+      </QuerySection>
     </>
   );
 }

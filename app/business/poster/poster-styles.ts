@@ -19,7 +19,7 @@ export const POSTER_STYLES = `
     color: ${LIGHT_COLORS.onForest}; background: linear-gradient(135deg, ${FOREST_GRADIENT.join(", ")});
   }
   header p { color: ${LIGHT_COLORS.onForestAccent}; font-size: 24px; font-weight: 600; }
-  h1 { font-size: 54px; line-height: 1.1; letter-spacing: -0.02em; }
+  h1 { font-size: 54px; line-height: 1.1; letter-spacing: -0.02em; text-wrap: balance; }
   h1.long { font-size: 30px; }
   figure svg { display: block; width: 310px; height: 310px; margin: 16px auto 0; }
   dt { color: ${LIGHT_COLORS.textSecondary}; }
@@ -28,7 +28,7 @@ export const POSTER_STYLES = `
     font-size: 60px; font-weight: 700; line-height: 1.1; letter-spacing: 12px;
   }
   ol { display: flex; gap: 12px; padding: 0 32px; list-style: none; }
-  li { flex: 1; padding: 14px 12px; border-radius: 18px; background: ${LIGHT_COLORS.fill}; font-size: 16px; }
+  li { flex: 1; padding: 14px 12px; border-radius: 18px; background: ${LIGHT_COLORS.fill}; font-size: 16px; text-wrap: balance; }
   li b { display: block; color: ${LIGHT_COLORS.primaryText}; font-size: 19px; }
   footer { display: flex; align-items: center; gap: 8px; padding: 0 36px; }
   footer b { flex: none; color: ${LIGHT_COLORS.forest}; font-size: 20px; }
