@@ -1,7 +1,9 @@
-import { createEmployee, createSalon, createService, createStaffBooking } from "@/dev/testing/fixtures";
+import { createBusiness, createEmployee, createSalon, createService, createStaffBooking } from "@/dev/testing/fixtures";
+import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
-import { getButton } from "../support/locators";
-import { openTab } from "../support/navigation";
+import { blockLiveUpdates } from "../support/live-updates";
+import { getButton, getTextbox } from "../support/locators";
+import { openBusinessRow, openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
 import { test } from "../support/test";
 
@@ -28,31 +30,62 @@ test("business", async ({ page, server }) => {
   await captureScreen(page, "business/details-offline");
 });
 
+test("business details", async ({ page, server }) => {
+  const testBusiness = await createBusiness(server, { name: "Harbourside Family Dental and Orthodontic Centre" });
+  await blockLiveUpdates(page);
+  await openApp(page, testBusiness.owner);
+  await openTab(page, "Business");
+  await captureScreen(page, "business/menu-long-name");
+  await captureLoadingAndError(page, "business/details", "**/region-options", () =>
+    getButton(page, /^Business details/).tap(),
+  );
+  await captureScreen(page, "business/details");
+  await getButton(page, /^Time zone/).tap();
+  await captureScreen(page, "business/time-zone-picker");
+  await page.getByRole("radio", { name: /^Berlin/ }).tap();
+  await getTextbox(page, "Business name").fill("");
+  await getTextbox(page, "Email").fill("hello@");
+  await getButton(page, "Save").tap();
+  await captureScreen(page, "business/details-errors");
+});
+
 test("services", async ({ page, server }) => {
   const salon = await createSalon(server);
-  await createEmployee(salon);
+  const ben = await createEmployee(salon);
+  const cleo = await createEmployee(salon, { name: "Cleo Varga", colour: STAFF_COLOURS[2] });
   await createService(salon, {
     name: "Full colour with toner, treatment and blow-dry",
     durationMin: 90,
     priceMinor: 12050,
+    staffIds: [ben.staffId, cleo.staffId],
   });
   await createService(salon, { name: "Beard trim", bufferMin: 0, staffIds: [] });
   await createService(salon, { name: "Perm", archived: true });
   await createStaffBooking(salon, "2027-03-09 09:00");
-  await openApp(page, salon.owner);
-  await captureLoadingAndError(page, "services/list", "**/services", async () => {
-    await page.reload();
-    await openTab(page, "Business");
-    await getButton(page, /^Services/).tap();
-  });
+  await blockLiveUpdates(page);
+  await captureLoadingAndError(page, "services/list", "**/services", () => openBusinessRow(page, salon, /^Services/));
+  await captureScreen(page, "services/list");
   await getButton(page, /^Cut/).tap();
   await captureScreen(page, "services/form");
   await getButton(page, "Delete service").tap();
+  await captureScreen(page, "services/delete-confirmation");
   await getButton(page, "Delete").tap();
   await captureScreen(page, "services/delete-blocked");
   await getButton(page, "Archive service").tap();
-  await captureScreen(page, "services/list");
   await getButton(page, "New service").tap();
   await getButton(page, "Save").tap();
   await captureScreen(page, "services/form-errors");
+});
+
+test("a long list of services", async ({ page, server }) => {
+  const testBusiness = await createBusiness(server);
+  for (const name of ["Cut", "Trim", "Perm", "Toner", "Blow-dry", "Shave", "Braids", "Manicure", "Pedicure"]) {
+    await createService(testBusiness, { name });
+  }
+  await openBusinessRow(page, testBusiness, /^Services/);
+  await getTextbox(page, "Search services").fill("massage");
+  await captureScreen(page, "services/list-no-match");
+  await getButton(page, "Clear search").tap();
+  await page.context().setOffline(true);
+  await captureScreen(page, "services/list-offline");
 });

@@ -1,11 +1,9 @@
-import type { Page } from "@playwright/test";
-import { buildShift, createSalon, createStaffBooking, readBody, type TestSalon } from "@/dev/testing/fixtures";
-import { createClosedPeriod, createShiftOverride, createTimeOff } from "@/dev/testing/hours-fixtures";
+import { buildShift, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
+import { createClosedPeriod, createShiftOverride, createTimeOff, setWeeklyHours } from "@/dev/testing/hours-fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
-import { openTab } from "../support/navigation";
-import { openApp } from "../support/open-app";
+import { openBusinessRow } from "../support/navigation";
 import { test } from "../support/test";
 
 async function createWorkingWeek({ owner }: TestSalon) {
@@ -15,17 +13,10 @@ async function createWorkingWeek({ owner }: TestSalon) {
     { ...buildShift("14:00-20:00"), weekday: 4 },
     { ...buildShift("09:00-13:00"), weekday: 6 },
   ];
-  const autoBreakRule = { afterMin: 180, breakMin: 15 };
-  await readBody(owner.api.put(`/staff/${owner.staffId}/hours`).send({ shifts, autoBreakRule }));
+  await setWeeklyHours(owner, shifts, { afterMin: 180, breakMin: 15 });
   await createTimeOff(owner, "2027-03-12 00:00", "2027-03-12 24:00", "Training");
   await createTimeOff(owner, "2027-04-05 00:00", "2027-04-09 24:00", "Holiday");
   await createShiftOverride(owner, "2027-03-21", [buildShift("18:00-24:00", ["21:00-21:30"])]);
-}
-
-async function openBusinessRow(page: Page, salon: TestSalon, name: RegExp) {
-  await openApp(page, salon.owner);
-  await openTab(page, "Business");
-  await getButton(page, name).tap();
 }
 
 test("weekly hours", async ({ page, server }) => {
@@ -87,6 +78,13 @@ test("weekly hours while loading, failing and offline", async ({ page, server })
   await captureScreen(page, "hours/week-offline");
 });
 
+test("a week without hours", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await setWeeklyHours(salon.owner, []);
+  await openBusinessRow(page, salon, /^Your hours/);
+  await captureScreen(page, "hours/week-empty");
+});
+
 test("time off while loading, failing and affecting many bookings", async ({ page, server }) => {
   const salon = await createSalon(server);
   for (const hour of [10, 11, 12, 13, 14, 15, 16]) await createStaffBooking(salon, `2027-03-09 ${hour}:00`);
@@ -95,6 +93,8 @@ test("time off while loading, failing and affecting many bookings", async ({ pag
     openBusinessRow(page, salon, /^Your hours/),
   );
   await getButton(page, "Add time off").tap();
+  await captureScreen(page, "hours/time-off-new");
+  await page.getByRole("radio", { name: "Tomorrow" }).tap();
   await getButton(page, "Save").tap();
   await getButton(page, "Save anyway").tap({ trial: true });
   await captureScreen(page, "hours/time-off-affected-bookings");
@@ -116,4 +116,11 @@ test("closed days", async ({ page, server }) => {
   await captureScreen(page, "hours/closed");
   await getButton(page, /^Mar 26/).tap();
   await captureScreen(page, "hours/closed-form");
+  await getButton(page, /^Last day/).tap();
+  await page.getByLabel("Monday, March 22").tap();
+  await captureScreen(page, "hours/date-picker");
+  await getButton(page, "Done").tap();
+  await captureScreen(page, "hours/closed-form-invalid");
+  await getButton(page, "Reopen these days").tap();
+  await captureScreen(page, "hours/reopen-confirmation");
 });

@@ -1,22 +1,20 @@
-import type { Page } from "@playwright/test";
-import { eq } from "drizzle-orm";
 import {
   createEmployee,
   createSalon,
   createService,
   createStaffBooking,
   createUser,
+  deleteAccount,
   readBody,
 } from "@/dev/testing/fixtures";
-import { createStaffMember } from "@/dev/testing/staff-fixtures";
+import { createTimeOff } from "@/dev/testing/hours-fixtures";
+import { createStaffMember, removeStaffMember } from "@/dev/testing/staff-fixtures";
 import type { TestServer } from "@/dev/testing/start-test-server";
-import { parseBerlinTime } from "@/dev/testing/test-time";
-import { staffMembers } from "@/drizzle/schema";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton, getTextbox } from "../support/locators";
-import { openTab } from "../support/navigation";
+import { openBusinessRow, openTab } from "../support/navigation";
 import { openApp, openAppLink } from "../support/open-app";
 import { test } from "../support/test";
 
@@ -31,43 +29,26 @@ async function createTeam(server: TestServer) {
   const dev = await createStaffMember(salon, { email: "dev.patel@example.com" });
   await createService(salon, { name: "Full colour with toner, treatment and blow-dry", staffIds: [ben.staffId] });
 
-  for (const [staffId, start, end] of [
-    [cleo.staffId, "2027-03-08 12:15", "2027-03-09 00:00"],
-    [dev.id, "2027-03-08 00:00", "2027-03-11 00:00"],
-  ]) {
-    await readBody(
-      owner.api
-        .post(`/staff/${staffId}/time-off`)
-        .send({ startAt: parseBerlinTime(start), endAt: parseBerlinTime(end) }),
-    );
-  }
-  for (const [staffId, time, name] of [
+  await createTimeOff(cleo, "2027-03-08 12:15", "2027-03-08 24:00");
+  await createTimeOff({ api: owner.api, staffId: dev.id }, "2027-03-08 00:00", "2027-03-10 24:00");
+  for (const [staffId, time, name, phone] of [
     [owner.staffId, "2027-03-08 09:00", "Iris Lund"],
     [owner.staffId, "2027-03-08 11:30", "Rui Alves"],
     [owner.staffId, "2027-03-08 14:00", "Dina Petrov"],
     [cleo.staffId, "2027-03-08 09:00", "Lea Brandt"],
-    [ben.staffId, "2027-03-08 14:00", "Tess Moran"],
+    [ben.staffId, "2027-03-08 14:00", "Tess Moran", "030 23125002"],
     [ben.staffId, "2027-03-09 10:00", "Kai Mori"],
-    [ben.staffId, "2027-03-18 13:15", LONG_NAME],
+    [ben.staffId, "2027-03-18 13:15", LONG_NAME, "030 23125003"],
   ]) {
-    await createStaffBooking(salon, time, { staffId, durationMin: 90, client: { name } });
+    await createStaffBooking(salon, time, { staffId, durationMin: 90, client: { name, phone } });
   }
   return { salon, ben };
 }
 
-async function openTeam(page: Page) {
-  await openTab(page, "Business");
-  await getButton(page, /^Team/).tap();
-}
-
-test.beforeEach(({ page }) => blockLiveUpdates(page));
-
 test("team list and new employee", async ({ page, server }) => {
   const { salon } = await createTeam(server);
-  await captureLoadingAndError(page, "team/list", "**/staff", async () => {
-    await openApp(page, salon.owner);
-    await openTeam(page);
-  });
+  await blockLiveUpdates(page);
+  await captureLoadingAndError(page, "team/list", "**/staff", () => openBusinessRow(page, salon, /^Team/));
   await captureScreen(page, "team/list");
   await getButton(page, "Add employee").tap();
   await captureScreen(page, "team/add");
@@ -80,8 +61,7 @@ test("team list and new employee", async ({ page, server }) => {
 
 test("team of one and long names", async ({ page, server }) => {
   const salon = await createSalon(server);
-  await openApp(page, salon.owner);
-  await openTeam(page);
+  await openBusinessRow(page, salon, /^Team/);
   await captureScreen(page, "team/list-owner-only");
 
   const invitee = await createUser(server);
@@ -89,9 +69,11 @@ test("team of one and long names", async ({ page, server }) => {
   const { id } = await createStaffMember(salon, { name: LONG_NAME, title, email: invitee.email, bookable: false });
   await readBody(invitee.api.post(`/staff/${id}/decline`));
   await createStaffMember(salon, { name: "李", title: "", colour: STAFF_COLOURS[4] });
-  await page.reload();
-  await openTeam(page);
+  await openBusinessRow(page, salon, /^Team/);
   await captureScreen(page, "team/list-long-names");
+  await getButton(page, /^李/).tap();
+  await captureScreen(page, "team/profile-not-invited");
+  await getButton(page, "Back").tap();
   await getButton(page, /^Dr. Max/).tap();
   await getButton(page, /^Working hours, Mon/).waitFor();
   await page.context().setOffline(true);
@@ -100,8 +82,7 @@ test("team of one and long names", async ({ page, server }) => {
 
 test("staff profile", async ({ page, server }) => {
   const { salon } = await createTeam(server);
-  await openApp(page, salon.owner);
-  await openTeam(page);
+  await openBusinessRow(page, salon, /^Team/);
   await getButton(page, /^Dev Patel/).tap();
   await captureScreen(page, "team/profile-invited");
   await getButton(page, "Back").tap();
@@ -119,15 +100,59 @@ test("staff profile", async ({ page, server }) => {
   await captureScreen(page, "team/photo-sheet");
 });
 
-test("reassignment", async ({ page, server }) => {
+test("staff profile while loading, failing and after removal", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const { staffId } = await createEmployee(salon);
+  await openBusinessRow(page, salon, /^Team/);
+  await captureLoadingAndError(page, "team/profile", /\/(hours|time-off|upcoming-bookings)$/, () =>
+    getButton(page, /^Ben Adler/).tap(),
+  );
+  await getButton(page, "Remove from team").tap();
+  await captureScreen(page, "team/remove-confirmation");
+  await getButton(page, "Cancel").tap();
+  await removeStaffMember(salon, staffId);
+  await page.getByText("No longer on your team").waitFor();
+  await captureScreen(page, "team/profile-removed");
+});
+
+test("a sick day and a deleted account", async ({ page, server }) => {
   const { salon, ben } = await createTeam(server);
-  await server.context.db.update(staffMembers).set({ userId: null }).where(eq(staffMembers.id, ben.staffId));
-  await openApp(page, salon.owner);
-  await openTeam(page);
+  await createTimeOff(ben, "2027-03-08 00:00", "2027-03-09 24:00", "Sick");
+  await openBusinessRow(page, salon, /^Team/);
+  await getButton(page, /^Ben Adler/).tap();
+  await getButton(page, /2 bookings outside hours$/).waitFor();
+  await captureScreen(page, "team/profile-sick");
+  await getButton(page, /^Reassign bookings/).tap();
+  await captureScreen(page, "team/reassign-outside-hours");
+  await deleteAccount(ben);
+  await openBusinessRow(page, salon, /^Team/);
+  await getButton(page, /Account deleted/).tap();
+  await captureScreen(page, "team/profile-account-deleted");
+});
+
+test("the bookings of a solo owner", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await openBusinessRow(page, salon, /^Team/);
+  await getButton(page, /^Ana Silva/).tap();
+  await getButton(page, /^Your bookings/).tap();
+  await captureScreen(page, "team/reassign-empty");
+  await createStaffBooking(salon, "2027-03-09 09:00", { client: { name: "Iris Lund" } });
+  await createStaffBooking(salon, "2027-03-09 11:00");
+  await getButton(page, "Cancel all").waitFor();
+  await captureScreen(page, "team/reassign-solo");
+});
+
+test("reassignment", async ({ page, server }) => {
+  const { salon } = await createTeam(server);
+  await blockLiveUpdates(page);
+  await openBusinessRow(page, salon, /^Team/);
   await captureLoadingAndError(page, "team/reassign", "**/upcoming-bookings", async () => {
     await getButton(page, /^Ben Adler/).tap();
     await getButton(page, /^Reassign bookings/).tap();
   });
+  await getButton(page, "Cancel all").waitFor();
+  await getButton(page, "Back").tap();
+  await getButton(page, "Remove from team").tap();
   await captureScreen(page, "team/reassign");
   await getButton(page, /^Kai Mori/).tap();
   await captureScreen(page, "team/reassign-one");
@@ -139,14 +164,21 @@ test("reassignment", async ({ page, server }) => {
   await captureScreen(page, "team/reassign-all");
   await getButton(page, "Close").tap();
   await getButton(page, "Cancel all").tap();
+  await captureScreen(page, "team/cancel-confirmation");
   await getButton(page, "Cancel 3 bookings").tap();
+  await getButton(page, "Call Tess Moran").waitFor();
+  await captureScreen(page, "team/clients-to-call");
+  await getButton(page, "Done").tap();
   await captureScreen(page, "team/reassign-done");
 });
 
 test("me and invites", async ({ page, server }) => {
   const { ben } = await createTeam(server);
-  await openApp(page, ben);
-  await openTab(page, "Me");
+  await blockLiveUpdates(page);
+  await captureLoadingAndError(page, "team/me", "**/staff", async () => {
+    await openApp(page, ben);
+    await openTab(page, "Me");
+  });
   await captureScreen(page, "team/me");
   await getButton(page, /^Contact details/).tap();
   await captureScreen(page, "team/contact-details");
