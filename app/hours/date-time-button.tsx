@@ -31,7 +31,7 @@ export function DateTimeButton({ label, valueLabel, isInvalid, style, ...picker 
           onPress={openPicker}
           style={[styles.button, isInvalid && styles.invalid, style]}
         >
-          <Text align="center" style={styles.value}>
+          <Text align="center" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
             {text}
           </Text>
         </Touchable>

@@ -75,7 +75,7 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
 
   return (
     <WorkingTimeEditor
-      title={shiftOverride ? dayName : "Hours for one date"}
+      title={shiftOverride ? dayName : "Change a day"}
       change={change}
       conflictLabel="outside the new hours"
       isDirty={formState.isDirty}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
+import { useIsSolo } from "@/app/team/use-is-solo";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { FormHeader } from "@/components/form/form-header";
 import { PresetField } from "@/components/form/preset-field";
@@ -39,6 +40,8 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
   const [createService] = useCreateServiceMutation();
   const [updateService] = useUpdateServiceMutation();
   const { isRemoving, removeService } = useServiceRemoval();
+  const isSolo = useIsSolo();
+  const hasStaffChoice = !isSolo || service?.staffIds.length === 0;
 
   const form = useForm({
     resolver: zodResolver(createServiceSchema.extend({ priceMinor: buildPriceTextSchema(business.currency) })),
@@ -74,7 +77,13 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus("priceMinor")}
         />
-        <PriceField control={control} name="priceMinor" label="Price" currency={business.currency} />
+        <PriceField
+          control={control}
+          name="priceMinor"
+          label="Price"
+          hint={service ? undefined : "Enter 0 if it’s free."}
+          currency={business.currency}
+        />
         <TextField
           control={control}
           name="description"
@@ -96,13 +105,13 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
           control={control}
           name="bufferMin"
           label="Buffer after"
-          hint="Time to clean up. Clients don’t see it."
+          hint="Time to get ready for the next client."
           presets={[0, 10, 15]}
           formatPreset={formatOptionalDuration}
           customUnit="minutes"
         />
       </Card>
-      <ServiceStaffList staffIds={staffIds.field.value} onChange={staffIds.field.onChange} />
+      {hasStaffChoice && <ServiceStaffList staffIds={staffIds.field.value} onChange={staffIds.field.onChange} />}
       <FieldError message={staffIds.fieldState.error?.message} />
       {staffIds.field.value.length === 0 && (
         <Notice tone="warning" message="Clients won’t see this service until someone offers it." />

@@ -24,7 +24,9 @@ export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMe
   const navigation = useNavigation();
   const { id, name, title, colour, bookable } = staffMember;
   const badge = STAFF_STATUS_BADGES[getStaffStatus(staffMember)];
-  const subtitle = [title, !bookable && "Not bookable"].filter(Boolean).join(" · ");
+  // Without a job title or a badge, nothing would name the role.
+  const roleLabel = title || (badge ? "" : "Staff");
+  const subtitle = [roleLabel, !bookable && "Not bookable"].filter(Boolean).join(" · ");
   return (
     <Touchable
       label={[name, badge?.label, subtitle, summary.join(" · ")].filter(Boolean).join(", ")}

@@ -50,8 +50,9 @@ function listWeekdayRuns(shifts: Shift[]): number[][] {
   return runs.filter((run) => run.length > 0);
 }
 
-/** Returns `Mon, Tue` for two weekdays, and `Mon–Wed` for more. */
+/** Returns `Mon, Tue` for two weekdays, `Mon–Wed` for more, and `Every day` for all. */
 function formatWeekdayRun(weekdays: number[]): string {
+  if (weekdays.length === daysInWeek) return "Every day";
   const names = weekdays.map(getShortWeekdayName);
   return names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(", ");
 }
