@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { SelectField, type SelectOption } from "@/components/form/select-field";
+import type { SelectOption } from "@/components/form/option-list";
+import { SelectField } from "@/components/form/select-field";
 import { QuerySection } from "@/components/query-section";
 import { Card } from "@/components/ui/card";
 import { SectionLabel } from "@/components/ui/section-title";
