@@ -11,6 +11,8 @@ import { Touchable } from "./touchable";
 
 /** Lifts toasts above a tab bar or a footer button. */
 const BOTTOM_INSET = 32;
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
 
 interface ToastContent {
   message: string;
@@ -60,7 +62,7 @@ export function showToast(content: ToastContent): void {
   toast.remove();
   toast(content.message, {
     position: ToastPosition.BOTTOM,
-    duration: content.isError || content.action ? 6000 : 3000,
+    duration: content.isError || content.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
     disableShadow: true,
     onPress: ({ id }) => toast.dismiss(id),
     customToast: ({ width, visible }) => <ToastCard {...content} width={width} isVisible={visible} />,

@@ -1,5 +1,6 @@
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 import { PERSISTED_STATE_PREFIX } from "@/lib/store/store-dependencies";
+import { parseJson } from "@/shared/input/parse-json";
 import { cachedDaySchema, getDayKey, type CachedDay } from "./cached-day";
 
 const CALENDAR_KEY_PREFIX = `${PERSISTED_STATE_PREFIX}calendar.`;
@@ -37,19 +38,9 @@ function filterDaysWithinLimits(days: CachedDay[]): Map<string, CachedDay> {
   return daysByKey;
 }
 
-/** Returns undefined for a damaged value, and for one in the format of another app version. */
-function parseDay(json: string): CachedDay | undefined {
-  try {
-    return cachedDaySchema.safeParse(JSON.parse(json)).data;
-  } catch (error) {
-    if (error instanceof SyntaxError) return undefined;
-    throw error;
-  }
-}
-
 /** Stores each day under its own key. Call `readDays` first, and let each call finish before the next. */
 export function createCalendarStorage(storage: KeyValueStorage): CalendarStorage {
-  // An invalid value is listed as undefined, so that `replaceDays` removes it.
+  // A damaged value, or one in another app version's format, is listed as undefined, so that `replaceDays` removes it.
   const storedDays = new Map<string, CachedDay | undefined>();
 
   return {
@@ -57,7 +48,7 @@ export function createCalendarStorage(storage: KeyValueStorage): CalendarStorage
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(CALENDAR_KEY_PREFIX)).sort();
       for (const key of keys) storedDays.set(key, undefined);
       for (const key of keys) {
-        const day = parseDay((await storage.getItem(key)) ?? "");
+        const day = parseJson((await storage.getItem(key)) ?? "", cachedDaySchema);
         storedDays.set(key, day);
         if (day) onDay(day);
       }

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatDuration } from "@/shared/format/duration";
 import type { LocalTime } from "@/shared/scheduling/local-time";
