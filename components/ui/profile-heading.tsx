@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADII, SPACING } from "@/constants/theme";
 import { SkeletonBlock } from "./skeleton";
 import { Text } from "./text";
 
 export const PROFILE_AVATAR_SIZE = 76;
+
+/** A line of the title size holds this many characters on the smallest phone. A longer word would break apart. */
+const MAX_TITLE_LENGTH = 21;
+const MAX_NAME_FONT_SCALE = 1.4;
 
 interface ProfileHeadingProps {
   /** An avatar of `PROFILE_AVATAR_SIZE`. */
@@ -17,10 +21,17 @@ interface ProfileHeadingProps {
 
 /** The top of a client's or staff member's profile. */
 export function ProfileHeading({ avatar, name, detail, children }: ProfileHeadingProps): ReactNode {
+  const isLongName = name.length * useWindowDimensions().fontScale > MAX_TITLE_LENGTH;
   return (
     <View style={styles.heading}>
       {avatar}
-      <Text variant="title" role="heading" align="center" style={[styles.line, styles.name]}>
+      <Text
+        variant={isLongName ? "heading" : "title"}
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        style={[styles.line, styles.name]}
+      >
         {name}
       </Text>
       {detail !== "" && (
