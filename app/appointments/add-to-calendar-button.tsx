@@ -37,7 +37,7 @@ export function AddToCalendarButton({ appointment }: { appointment: Appointment 
       .addEvent(buildCalendarEvent(appointment))
       .catch(() => showToast({ message: "Your calendar app didn’t open.", isError: true }));
     if (result === "saved") showToast({ message: "Added to your calendar." });
-    if (result === "denied") await offerSettings();
+    if (result === "denied") void offerSettings();
   }
 
   return (

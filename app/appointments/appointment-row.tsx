@@ -8,7 +8,7 @@ import { formatRelativeDate } from "@/lib/format/date";
 import { formatZonedTime } from "@/lib/format/time";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
-import { getAppointmentPhase, PHASE_BADGES } from "./appointment-phase";
+import { getAppointmentPhase, isUpcoming, PHASE_BADGES } from "./appointment-phase";
 import { formatAppointmentStart, getStartDate } from "./appointment-text";
 import { DateTile } from "./date-tile";
 
@@ -24,7 +24,7 @@ export function AppointmentRow({ appointment, nowMs }: { appointment: Appointmen
     <ListRow
       leading={
         <View aria-hidden>
-          <DateTile date={date} />
+          <DateTile date={date} variant={isUpcoming(appointment, nowMs) ? "upcoming" : "past"} />
         </View>
       }
       title={serviceName}
@@ -33,8 +33,9 @@ export function AppointmentRow({ appointment, nowMs }: { appointment: Appointmen
         .join(", ")}
       onPress={() => navigation.navigate("Appointment", { bookingId: id })}
     >
-      <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-        {dayName}, {formatZonedTime(startAt, business.timeZone)} · {business.name}
+      <Text variant="secondary">{`${dayName}, ${formatZonedTime(startAt, business.timeZone)}`}</Text>
+      <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+        {business.name}
       </Text>
       {badge && (
         <View style={styles.badge}>

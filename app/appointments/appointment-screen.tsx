@@ -56,7 +56,11 @@ function AppointmentDetails({ appointment, nowMs }: AppointmentProps): ReactNode
   const { user } = useAccount();
   return (
     <>
-      <AppointmentSummary appointment={appointment} isUpcoming={isUpcoming(appointment, nowMs)} />
+      <AppointmentSummary
+        appointment={appointment}
+        isUpcoming={isUpcoming(appointment, nowMs)}
+        hasDirections={business.active}
+      />
       {note && (
         <>
           <SectionLabel label="Your note" />
@@ -108,7 +112,7 @@ export function AppointmentScreen({ navigation, route }: ScreenProps<"Appointmen
           shape="calendar"
           icon="search-off"
           title="We can’t find this appointment"
-          message={`It may belong to another account. You’re signed in as ${user.email}.`}
+          message={`It may belong to another account. You’re signed in as\n${user.email}.`}
           action={{ label: "Go back", variant: "secondary", onPress: navigation.goBack }}
         />
       ) : (

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
+import type { IconName } from "@/constants/icon-name";
 import { useNowMs } from "@/hooks/use-now";
 import { formatDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
@@ -13,7 +14,8 @@ import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { formatCountdown, getStartDate } from "./appointment-text";
-import { DateTile } from "./date-tile";
+import { DATE_TILE_WIDTH, DateTile } from "./date-tile";
+import { DirectionsRow } from "./directions-row";
 
 /** In a narrower window, a full weekday name pushes the end time onto a second line. */
 const MIN_FULL_WEEKDAY_WIDTH = 390;
@@ -31,11 +33,26 @@ interface AppointmentSummaryProps {
   appointment: AppointmentPreview;
   /** Set to false to show the full date instead of a countdown. */
   isUpcoming?: boolean;
+  /** Makes the address open the phone's maps app. */
+  hasDirections?: boolean;
 }
 
-export function AppointmentSummary({ appointment, isUpcoming = true }: AppointmentSummaryProps): ReactNode {
+/** Centres an icon under the date tile, so that the text of all rows starts at one edge. */
+function RowIcon({ name }: { name: IconName }): ReactNode {
+  return (
+    <View style={styles.rowIcon}>
+      <Icon name={name} />
+    </View>
+  );
+}
+
+export function AppointmentSummary({
+  appointment,
+  isUpcoming = true,
+  hasDirections,
+}: AppointmentSummaryProps): ReactNode {
   const { business, serviceName, staffName, startAt, endAt, priceMinor, currency } = appointment;
-  const { timeZone } = business;
+  const { timeZone, address } = business;
   const nowMs = useNowMs();
   const date = getStartDate(appointment);
   const weekdayStyle = useWindowDimensions().width < MIN_FULL_WEEKDAY_WIDTH ? "shortWeekday" : "weekday";
@@ -46,17 +63,23 @@ export function AppointmentSummary({ appointment, isUpcoming = true }: Appointme
   return (
     <ListGroup>
       <ListRow
-        leading={<DateTile date={date} />}
+        leading={<DateTile date={date} variant={isUpcoming ? "upcoming" : "past"} />}
         title={`${dayName}, ${timeRange}`}
         subtitle={[dateLabel, getTimeZoneLabel(startAt, timeZone)].filter(Boolean).join(" · ")}
       />
       <ListRow
-        leading={<Icon name={BUSINESS_CATEGORIES[business.category].icon} />}
+        leading={<RowIcon name={BUSINESS_CATEGORIES[business.category].icon} />}
         title={serviceName}
         subtitle={`with ${staffName ? getShortName(staffName) : "anyone available"}`}
         trailing={<Text variant="bodyStrong">{formatPrice(priceMinor, currency)}</Text>}
       />
-      <ListRow leading={<Icon name="place" />} title={business.name} subtitle={business.address} />
+      {hasDirections && address ? (
+        <DirectionsRow leading={<RowIcon name="place" />} title={business.name} subtitle={address} address={address} />
+      ) : (
+        <ListRow leading={<RowIcon name="place" />} title={business.name} subtitle={address} />
+      )}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ rowIcon: { width: DATE_TILE_WIDTH, alignItems: "center" } });

@@ -1,24 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { PagedSectionList } from "@/components/paged-section-list";
 import { QueryContent } from "@/components/query-content";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
-import { ListGroupCell } from "@/components/ui/list-group-cell";
-import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { Screen } from "@/components/ui/screen";
-import { SectionLabel } from "@/components/ui/section-title";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { SkeletonRows, SkeletonSectionLabel } from "@/components/ui/skeleton";
 import { SPACING } from "@/constants/theme";
 import { useNowMs } from "@/hooks/use-now";
+import { useAppSelector } from "@/hooks/use-store";
 import { formatDate } from "@/lib/format/date";
-import { getMonthStart } from "@/shared/scheduling/calendar-period";
+import { selectCachedBusinesses } from "@/lib/store/client-cache-slice";
 import type { Appointment, AppointmentQuery } from "@/shared/schemas/booking";
 import { AppointmentRow } from "./appointment-row";
 import { getStartDate } from "./appointment-text";
-import { useAppointments, type AppointmentListState } from "./use-appointments";
+import { useAppointments } from "./use-appointments";
 
 const PERIOD_OPTIONS = [
   { value: "upcoming", label: "Upcoming" },
@@ -26,57 +24,42 @@ const PERIOD_OPTIONS = [
 ] as const;
 
 const EMPTY_STATES = {
-  upcoming: { icon: "add", title: "Nothing coming up", message: "Choose one of your places and pick a time." },
+  upcoming: { icon: "add", title: "Nothing coming up", message: "What you book will be listed here." },
   past: { icon: "history", title: "No past visits yet", message: "After a visit you can book it again from here." },
 } as const;
 
-function isSameMonth(appointment: Appointment, other: Appointment | undefined): boolean {
-  return other !== undefined && getMonthStart(getStartDate(appointment)) === getMonthStart(getStartDate(other));
+const SKELETON = (
+  <>
+    <SkeletonSectionLabel />
+    <SkeletonRows rowCount={4} />
+  </>
+);
+
+function getMonthLabel(appointment: Appointment): string {
+  return formatDate(getStartDate(appointment), "monthYear");
 }
 
-function AppointmentList({
-  appointments,
-  query,
-}: {
-  appointments: Appointment[];
-  query: AppointmentListState;
-}): ReactNode {
-  const nowMs = useNowMs();
+function NoAppointments({ period }: Pick<AppointmentQuery, "period">): ReactNode {
+  const navigation = useNavigation();
+  const [firstBusiness, ...otherBusinesses] = useAppSelector(selectCachedBusinesses) ?? [];
+
+  function startBooking(): void {
+    if (!firstBusiness) navigation.navigate("AddBusiness", {});
+    else if (otherBusinesses.length > 0) navigation.navigate("Tabs", { screen: "HomeTab" });
+    else navigation.navigate("ChooseService", { bookingCode: firstBusiness.bookingCode });
+  }
+
   return (
-    <FlashList
-      data={appointments}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => {
-        const isFirstOfMonth = !isSameMonth(item, appointments[index - 1]);
-        return (
-          <View>
-            {isFirstOfMonth && (
-              <View style={styles.monthLabel}>
-                <SectionLabel label={formatDate(getStartDate(item), "monthYear")} />
-              </View>
-            )}
-            <ListGroupCell isFirst={isFirstOfMonth} isLast={!isSameMonth(item, appointments[index + 1])}>
-              <AppointmentRow appointment={item} nowMs={nowMs} />
-            </ListGroupCell>
-          </View>
-        );
-      }}
-      // A new first appointment must come into view instead of being inserted above the scroll position.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={query.hasNextPage ? () => query.fetchNextPage() : undefined}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button label="Show more" variant="text" isPending={query.isFetching} onPress={query.fetchNextPage} />
-        ) : null
-      }
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      contentContainerStyle={styles.list}
+    <EmptyState
+      {...EMPTY_STATES[period]}
+      shape="calendar"
+      action={{ label: "Book an appointment", requiresNetwork: true, onPress: startBooking }}
     />
   );
 }
 
 export function AppointmentsScreen(): ReactNode {
-  const navigation = useNavigation();
+  const nowMs = useNowMs();
   const [period, setPeriod] = useState<AppointmentQuery["period"]>("upcoming");
   const query = useAppointments(period);
 
@@ -84,6 +67,7 @@ export function AppointmentsScreen(): ReactNode {
     <Screen
       layout={query.currentData?.length ? "fixed" : "scroll"}
       onRefresh={query.refetch}
+      offlineMessage="Reconnect to book or make changes."
       header={
         <>
           <TabHeader title="Appointments" />
@@ -93,16 +77,19 @@ export function AppointmentsScreen(): ReactNode {
         </>
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {(appointments) =>
           appointments.length > 0 ? (
-            <AppointmentList key={period} appointments={appointments} query={query} />
-          ) : (
-            <EmptyState
-              {...EMPTY_STATES[period]}
-              shape="calendar"
-              action={{ label: "Go to your places", onPress: () => navigation.navigate("Tabs", { screen: "HomeTab" }) }}
+            <PagedSectionList
+              key={period}
+              items={appointments}
+              paging={query}
+              getSectionLabel={getMonthLabel}
+              renderRow={(appointment) => <AppointmentRow appointment={appointment} nowMs={nowMs} />}
+              onRefresh={query.refetch}
             />
+          ) : (
+            <NoAppointments period={period} />
           )
         }
       </QueryContent>
@@ -110,8 +97,4 @@ export function AppointmentsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  periods: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.smallGap },
-  list: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
-  monthLabel: { paddingTop: SPACING.smallGap, paddingBottom: 10 },
-});
+const styles = StyleSheet.create({ periods: { paddingHorizontal: SPACING.page, paddingVertical: 4 } });

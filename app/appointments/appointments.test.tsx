@@ -1,11 +1,16 @@
 import { screen } from "@testing-library/react-native";
-import { openSettings } from "expo-linking";
+import { openSettings, openURL } from "expo-linking";
+import { Platform } from "react-native";
 import { moveBooking } from "@/dev/testing/change-booking";
 import { createClientUser } from "@/dev/testing/create-client-user";
 import { createClientBooking, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
 import { enterText, findButton, pressButton, pressControl, renderApp, server } from "@/dev/testing/render-app";
 
-jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openSettings: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  openSettings: jest.fn(),
+  openURL: jest.fn(async () => true),
+}));
 
 async function renderAppointment(berlinTime) {
   const salon = await createSalon(server, { address: "Lindenstraße 14" });
@@ -22,6 +27,16 @@ it("leads from the empty Home to business setup", async () => {
   await pressButton("Run a business? Set it up");
 
   expect(await findButton(/^Time zone/)).toBeOnTheScreen();
+});
+
+it("leads from the empty Appointments tab to the services of the only saved business", async () => {
+  await renderApp(await createClientUser(await createSalon(server)));
+  await findButton("Book at Willow Studio");
+  await pressControl("tab", "Appointments");
+
+  await pressButton("Book an appointment");
+
+  expect(await findButton("Cut, 30 min, €25")).toBeOnTheScreen();
 });
 
 describe("adding a business", () => {
@@ -116,6 +131,16 @@ describe("an appointment", () => {
     expect(adapters.smsComposer.composedMessages).toEqual([
       { phone: "+493023125000", message: "Hi, this is Mia Kranz, about my appointment on Mon, Mar 8 at 11:00 AM. " },
     ]);
+  });
+
+  it("opens its address in the phone's maps app", async () => {
+    await renderAppointment("2027-03-09 09:00");
+
+    await pressButton("Directions to Willow Studio, Lindenstraße 14");
+
+    expect(openURL).toHaveBeenCalledWith(
+      Platform.select({ ios: "maps://?q=Lindenstra%C3%9Fe%2014", android: "geo:0,0?q=Lindenstra%C3%9Fe%2014" }),
+    );
   });
 
   it("is added to the phone's calendar", async () => {

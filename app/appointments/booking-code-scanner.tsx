@@ -1,8 +1,8 @@
 import { openSettings } from "expo-linking";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState, View } from "react-native";
+import { AlertNotice } from "@/components/ui/alert-notice";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { RADII } from "@/constants/theme";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
@@ -42,7 +42,7 @@ export function BookingCodeScanner({ onCode }: { onCode: (bookingCode: string) =
         shape="list"
         icon="no-photography"
         title="Camera access is off"
-        message="Dayleaf needs the camera to read a QR code. Allow it in Settings, or enter the code instead."
+        message="Allow the camera in Settings to scan a QR code, or enter the code instead."
         action={{ label: "Open Settings", onPress: openSettings }}
       />
     );
@@ -54,14 +54,11 @@ export function BookingCodeScanner({ onCode }: { onCode: (bookingCode: string) =
         <View style={styles.target} />
       </View>
       {hasScannedOtherCode ? (
-        <View accessible role="alert" aria-live="polite">
-          <Notice
-            tone="warning"
-            icon="qr-code"
-            title="That isn’t a Dayleaf code."
-            message="Try another, or enter the code instead."
-          />
-        </View>
+        <AlertNotice
+          icon="qr-code"
+          title="That isn’t a Dayleaf code."
+          message="Try another, or enter the code instead."
+        />
       ) : (
         <Text color="textSecondary" align="center">
           Point the camera at the business’s QR code.
@@ -73,9 +70,6 @@ export function BookingCodeScanner({ onCode }: { onCode: (bookingCode: string) =
 
 const useStyles = defineStyles((colors) => ({
   viewfinder: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 420,
     aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",

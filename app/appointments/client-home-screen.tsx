@@ -8,7 +8,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
-import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { SectionTitle } from "@/components/ui/section-title";
 import { SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
@@ -23,6 +22,7 @@ import type { Appointment } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
 import { AppointmentRow } from "./appointment-row";
 import { NextAppointmentCard } from "./next-appointment-card";
+import { NothingUpcomingCard } from "./nothing-upcoming-card";
 import { SavedBusinessRow } from "./saved-business-row";
 import { useAppointments } from "./use-appointments";
 
@@ -41,7 +41,7 @@ function UpcomingAppointments({ appointments }: { appointments: Appointment[] })
   const navigation = useNavigation();
   const nowMs = useNowMs();
   const [nextAppointment, ...laterAppointments] = appointments;
-  if (!nextAppointment) return <Notice icon="event" title="Nothing coming up." message="Tap Book to choose a time." />;
+  if (!nextAppointment) return <NothingUpcomingCard />;
 
   const seeAllAction = { label: "See all", onPress: () => navigation.navigate("Tabs", { screen: "AppointmentsTab" }) };
   return (

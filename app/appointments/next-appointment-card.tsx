@@ -28,7 +28,7 @@ export function NextAppointmentCard({ appointment, nowMs }: { appointment: Appoi
   return (
     <ForestCard>
       <View style={styles.summary}>
-        <DateTile date={date} isOnForest />
+        <DateTile date={date} variant="onForest" />
         <View accessible style={styles.text}>
           <Text variant="label" color="onForestAccent">
             {dayName}, {formatZonedTime(startAt, business.timeZone)}

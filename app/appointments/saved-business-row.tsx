@@ -14,6 +14,7 @@ import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatPhone } from "@/lib/format/phone";
 import type { Business } from "@/shared/schemas/business";
 import { ContactBusinessButtons } from "./contact-business-buttons";
+import { DirectionsRow } from "./directions-row";
 
 /** A saved business with its Book button. Pressing the name opens its contact details and the way to remove it. */
 export function SavedBusinessRow({ business }: { business: Business }): ReactNode {
@@ -57,7 +58,7 @@ export function SavedBusinessRow({ business }: { business: Business }): ReactNod
       />
       <Sheet title={business.name} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <View>
-          {business.address && <RowContent icon="place" title={business.address} />}
+          {business.address && <DirectionsRow icon="place" title={business.address} address={business.address} />}
           <RowContent icon="call" title={formatPhone(business.phone, DEVICE_LOCALE.country)} />
         </View>
         <Button label="Book an appointment" requiresNetwork onPress={startBooking} />

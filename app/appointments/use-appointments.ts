@@ -9,8 +9,9 @@ import { selectCachedAppointments } from "@/lib/store/client-cache-slice";
 import type { Appointment, AppointmentQuery } from "@/shared/schemas/booking";
 import { isUpcoming } from "./appointment-phase";
 
-export interface AppointmentListState extends QueryState<Appointment[]> {
+interface AppointmentListState extends QueryState<Appointment[]> {
   hasNextPage: boolean;
+  isError: boolean;
   fetchNextPage: () => unknown;
 }
 

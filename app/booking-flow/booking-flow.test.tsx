@@ -81,6 +81,15 @@ describe("step 2", () => {
     expect(await screen.findByRole("radio", { name: "Monday, March 8, Off" })).toBeOnTheScreen();
   });
 
+  it("marks the dates without slots in the next month's grid", async () => {
+    await renderTimeStep(await createSalon(server));
+    await pressButton("Choose a date");
+
+    await pressButton("Next month");
+
+    expect(await screen.findByRole("radio", { name: "Saturday, April 24, No free times" })).toBeOnTheScreen();
+  });
+
   it("leads from a closed day to the next free date", async () => {
     await renderTimeStep(await createSalon(server));
 

@@ -55,6 +55,7 @@ export function BookingSuccessScreen({ navigation, route }: ScreenProps<"Booking
     dispatch(setWorkspace({ type: "client" }));
     navigation.popTo("Tabs", { screen: "HomeTab" });
   }
+
   return (
     <Screen
       footer={

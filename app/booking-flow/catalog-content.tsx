@@ -20,7 +20,7 @@ export function CatalogContent(props: CatalogContentProps): ReactNode {
       shape="list"
       icon="storefront"
       title="No longer on Dayleaf"
-      message="This business has stopped taking bookings here."
+      message="This business no longer takes bookings in the app."
       action={{ label: "Go back", variant: "secondary", onPress: () => navigation.dispatch(StackActions.popToTop()) }}
     />
   );

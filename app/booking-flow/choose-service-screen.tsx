@@ -4,7 +4,7 @@ import type { ScreenProps } from "@/app/navigation/stack";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
-import { SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
+import { SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useContactActions } from "@/components/use-contact-actions";
 import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
@@ -12,7 +12,7 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
 import type { Business } from "@/shared/schemas/business";
 import { CatalogContent } from "./catalog-content";
-import { ServiceList } from "./service-list";
+import { ServiceList, ServiceListSkeleton } from "./service-list";
 import { StepHeader } from "./step-header";
 
 const ICON_TILE_SIZE = 52;
@@ -42,7 +42,7 @@ function CatalogSkeleton(): ReactNode {
         <SkeletonBlock width={ICON_TILE_SIZE} height={ICON_TILE_SIZE} radius={RADII.input} />
         <SkeletonBlock width="50%" height={18} />
       </View>
-      <SkeletonRows rowCount={4} />
+      <ServiceListSkeleton />
     </>
   );
 }
@@ -53,6 +53,7 @@ export function ChooseServiceScreen({ route }: ScreenProps<"ChooseService">): Re
   return (
     <Screen
       header={<StepHeader title="Choose a service" flow="booking" stepNumber={1} />}
+      offlineMessage="Reconnect to book."
       onRefresh={catalogQuery.refetch}
     >
       <CatalogContent query={catalogQuery} skeleton={<CatalogSkeleton />}>
@@ -66,7 +67,7 @@ export function ChooseServiceScreen({ route }: ScreenProps<"ChooseService">): Re
                 shape="list"
                 icon="call"
                 title="Nothing to book online yet"
-                message="They have no services here right now. Call them to make an appointment."
+                message="No services are listed here yet. Call to make an appointment."
                 action={{ label: "Call", icon: "call", onPress: () => callPhone(catalog.business.phone) }}
               />
             )}

@@ -3,18 +3,17 @@ import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { useAppDispatch } from "@/hooks/use-store";
-import { refetchSlots } from "@/lib/api/availability";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
 import { formatDurationAndPrice } from "@/lib/format/service";
 import type { BusinessCatalog } from "@/shared/schemas/business";
 import { CatalogContent } from "./catalog-content";
 import { ClientSlotPicker, ClientSlotPickerSkeleton } from "./client-slot-picker";
 import { StepHeader } from "./step-header";
+import { useRefreshSlots } from "./use-refresh-slots";
 
 export function ChooseTimeScreen({ navigation, route }: ScreenProps<"ChooseTime">): ReactNode {
   const { bookingCode, serviceId, staffId } = route.params;
-  const dispatch = useAppDispatch();
+  const refreshSlots = useRefreshSlots();
   const catalogQuery = useGetBusinessCatalogQuery(bookingCode);
   // One key covers every slot chosen here, so picking another time after a lost response cannot book twice.
   const [idempotencyKey] = useState(() => nanoid());
@@ -47,7 +46,7 @@ export function ChooseTimeScreen({ navigation, route }: ScreenProps<"ChooseTime"
 
   return (
     <Screen
-      onRefresh={() => dispatch(refetchSlots())}
+      onRefresh={refreshSlots}
       header={<StepHeader title="Choose a time" flow="booking" stepNumber={2} />}
       offlineMessage="These times may be out of date."
     >

@@ -30,6 +30,7 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
   const [createBooking, creation] = useCreateBookingMutation();
   const [updateUser] = useUpdateUserMutation();
 
+  const rejection = describeRejection(creation.error, business);
   const preview = {
     business,
     serviceName: service.name,
@@ -72,7 +73,7 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
         <ConfirmFooter
           label="Confirm booking"
           business={business}
-          error={creation.error}
+          rejection={rejection}
           isPending={form.formState.isSubmitting}
           onPress={submit}
         />
@@ -102,7 +103,7 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
         placeholder="Anything they should know?"
         multiline
       />
-      <Notice message={describeChangeDeadline(preview, nowMs)} />
+      {!rejection && <Notice message={describeChangeDeadline(preview, nowMs)} />}
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
   const { showSuccess, showSlotTaken } = useConfirmStepNavigation(business);
   const [updateBooking, update] = useUpdateBookingMutation();
 
+  const rejection = describeRejection(update.error, business);
   const durationMs = Date.parse(appointment.endAt) - Date.parse(appointment.startAt);
   const preview = { ...appointment, ...slot, endAt: new Date(Date.parse(slot.startAt) + durationMs).toISOString() };
 
@@ -46,11 +47,12 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
   return (
     <Screen
       header={<StepHeader title="Confirm" flow="reschedule" stepNumber={2} />}
+      offlineMessage="Reconnect to confirm."
       footer={
         <ConfirmFooter
           label="Confirm new time"
           business={business}
-          error={update.error}
+          rejection={rejection}
           isPending={update.isLoading}
           onPress={moveAppointment}
         />
@@ -67,7 +69,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
       </ListGroup>
       <SectionLabel label="To" />
       <AppointmentSummary appointment={preview} />
-      <Notice message={describeChangeDeadline(preview, nowMs)} />
+      {!rejection && <Notice message={describeChangeDeadline(preview, nowMs)} />}
     </Screen>
   );
 }

@@ -2,8 +2,6 @@ import type { ReactNode } from "react";
 import { formatAppointmentStart, getStartDate } from "@/app/appointments/appointment-text";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { Screen } from "@/components/ui/screen";
-import { useAppDispatch } from "@/hooks/use-store";
-import { refetchSlots } from "@/lib/api/availability";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
 import type { Appointment } from "@/shared/schemas/booking";
 import type { BusinessCatalog } from "@/shared/schemas/business";
@@ -11,6 +9,7 @@ import type { PublicStaffMember } from "@/shared/schemas/staff";
 import { CatalogContent } from "./catalog-content";
 import { ClientSlotPicker, ClientSlotPickerSkeleton } from "./client-slot-picker";
 import { StepHeader } from "./step-header";
+import { useRefreshSlots } from "./use-refresh-slots";
 
 /** The catalog omits an archived service, so its appointment stays with the same person. */
 function listStaffChoices({ services, staff }: BusinessCatalog, appointment: Appointment): PublicStaffMember[] {
@@ -20,12 +19,13 @@ function listStaffChoices({ services, staff }: BusinessCatalog, appointment: App
 
 export function RescheduleScreen({ navigation, route }: ScreenProps<"Reschedule">): ReactNode {
   const { appointment } = route.params;
-  const dispatch = useAppDispatch();
+  const refreshSlots = useRefreshSlots();
   const catalogQuery = useGetBusinessCatalogQuery(appointment.business.bookingCode);
   return (
     <Screen
-      onRefresh={() => dispatch(refetchSlots())}
+      onRefresh={refreshSlots}
       header={<StepHeader title="Reschedule" flow="reschedule" stepNumber={1} />}
+      offlineMessage="These times may be out of date."
     >
       <CatalogContent query={catalogQuery} skeleton={<ClientSlotPickerSkeleton />}>
         {(catalog) => (

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionLabel } from "@/components/ui/section-title";
-import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonRows, SkeletonSectionLabel } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { RADII, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
@@ -42,6 +42,16 @@ function ServiceRow({ service, onPress }: { service: Service; onPress: () => voi
   );
 }
 
+/** The shape of a `ServiceList`, for use inside `Skeleton`. */
+export function ServiceListSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonSectionLabel />
+      <SkeletonRows rowCount={4} hasIcons={false} />
+    </>
+  );
+}
+
 export function ServiceList({ catalog }: { catalog: BusinessCatalog }): ReactNode {
   const { business, services } = catalog;
   const styles = useStyles();
@@ -57,7 +67,7 @@ export function ServiceList({ catalog }: { catalog: BusinessCatalog }): ReactNod
   if (pastQuery.isLoading) {
     return (
       <Skeleton>
-        <SkeletonRows rowCount={4} />
+        <ServiceListSkeleton />
       </Skeleton>
     );
   }

@@ -1,13 +1,12 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import { hideToast, showToast } from "@/components/ui/toast";
-import { useAppDispatch } from "@/hooks/use-store";
-import { refetchSlots } from "@/lib/api/availability";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatTime } from "@/lib/format/time";
 import type { Booking } from "@/shared/schemas/booking";
 import type { Business } from "@/shared/schemas/business";
 import type { BookingOutcome } from "./booking-success-screen";
+import { useRefreshSlots } from "./use-refresh-slots";
 
 interface ConfirmStepNavigation {
   /** Removes the steps from the stack, so that going back from the success screen cannot repeat them. */
@@ -20,7 +19,7 @@ interface ConfirmStepNavigation {
 
 export function useConfirmStepNavigation(business: Business): ConfirmStepNavigation {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const refreshSlots = useRefreshSlots();
   return {
     showSuccess(booking, outcome) {
       hideToast();
@@ -34,7 +33,7 @@ export function useConfirmStepNavigation(business: Business): ConfirmStepNavigat
       showToast({ title: "Slot taken", message, isError: true });
     },
     showServiceUnavailable() {
-      dispatch(refetchSlots());
+      void refreshSlots();
       goBackIfFocused(navigation);
     },
   };

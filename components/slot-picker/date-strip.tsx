@@ -76,7 +76,7 @@ function DateCell({
       </CellText>
       <View style={styles.status}>
         {statusLabel && <CellText color={color}>{statusLabel}</CellText>}
-        {day && !statusLabel && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
+        {!statusLabel && <View style={[styles.dot, day && styles.freeDot, day && isSelected && styles.selectedDot]} />}
       </View>
     </Touchable>
   );
@@ -133,6 +133,7 @@ const useStyles = defineStyles((colors) => ({
   outlined: { borderColor: colors.chipBorder, backgroundColor: colors.card },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   status: { flexGrow: 1, minHeight: 18, justifyContent: "center" },
-  dot: { width: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.primary },
+  dot: { width: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.neutralFill },
+  freeDot: { backgroundColor: colors.primary },
   selectedDot: { backgroundColor: colors.onPrimary },
 }));

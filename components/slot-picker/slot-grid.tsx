@@ -2,7 +2,7 @@ import { Children, Fragment, useMemo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
-import { SkeletonBlock } from "@/components/ui/skeleton";
+import { SkeletonBlock, SkeletonSectionLabel } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
@@ -105,12 +105,9 @@ export function SlotGrid({ slots, timeZone, currentStartAt, onSelect }: SlotGrid
 
 /** The shape of a `SlotGrid`, for use inside `Skeleton`. */
 export function SlotGridSkeleton(): ReactNode {
-  const styles = useStyles();
   return (
     <>
-      <View style={styles.skeletonLabel}>
-        <SkeletonBlock width={80} height={14} />
-      </View>
+      <SkeletonSectionLabel />
       <SlotColumns>
         {Array.from({ length: SKELETON_SLOT_COUNT }, (_, index) => (
           <SkeletonBlock key={index} height={SIZES.input} radius={RADII.input} />
@@ -134,5 +131,4 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.card,
   },
   currentSlot: { borderColor: colors.fill, backgroundColor: colors.fill },
-  skeletonLabel: { marginTop: 10 },
 }));

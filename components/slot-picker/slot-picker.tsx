@@ -54,6 +54,8 @@ export function SlotPicker({
   const [chosenStaffId, setChosenStaffId] = useState(initialStaffId);
   const [chosenDate, setChosenDate] = useState(initialDate);
   const staffId = resolveStaffId(staffMembers, chosenStaffId);
+  const hasStaffChoice = staffMembers.length > 1;
+  const chosenStaffName = hasStaffChoice ? staffMembers.find(({ id }) => id === staffId)?.name : undefined;
   const search = {
     filter: { ...filter, staffId },
     today,
@@ -73,14 +75,12 @@ export function SlotPicker({
 
   return (
     <>
-      {staffMembers.length > 1 && (
-        <StaffChips staffMembers={staffMembers} staffId={staffId} onChange={setChosenStaffId} />
-      )}
+      {hasStaffChoice && <StaffChips staffMembers={staffMembers} staffId={staffId} onChange={setChosenStaffId} />}
       <MonthTitle search={search} selectedDate={selectedDate ?? today} onSelect={setChosenDate} />
       <DateStrip
         search={search}
         selectedDate={selectedDate}
-        nonWorkingLabel={staffMembers.length > 1 && staffId !== "any" ? "Off" : "Closed"}
+        nonWorkingLabel={chosenStaffName ? "Off" : "Closed"}
         onSelect={setChosenDate}
       />
       <QueryContent
@@ -96,7 +96,13 @@ export function SlotPicker({
               onSelect={selectSlot}
             />
           ) : (
-            <UnavailableDay search={search} day={day} fallbackAction={fallbackAction} onSelectDate={setChosenDate} />
+            <UnavailableDay
+              search={search}
+              day={day}
+              staffName={chosenStaffName}
+              fallbackAction={fallbackAction}
+              onSelectDate={setChosenDate}
+            />
           )
         }
       </QueryContent>

@@ -3,6 +3,7 @@ import { QueryContent } from "@/components/query-content";
 import type { ButtonProps } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { formatDate } from "@/lib/format/date";
+import { getShortName } from "@/shared/format/name";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import { SlotGridSkeleton } from "./slot-grid";
 import { useFirstFreeDate, type DayAvailability, type SlotSearch } from "./use-availability";
@@ -10,13 +11,26 @@ import { useFirstFreeDate, type DayAvailability, type SlotSearch } from "./use-a
 interface UnavailableDayProps {
   search: SlotSearch;
   day: DayAvailability;
+  /** The person chosen among several. They can be off while the business is open. */
+  staffName: string | undefined;
   /** Offered if no later date is free. */
   fallbackAction?: ButtonProps;
   onSelectDate: (date: LocalDate) => void;
 }
 
+function describeDay({ isOpen }: DayAvailability, staffName: string | undefined): string {
+  if (isOpen) return "No times left on this day";
+  return staffName ? `${getShortName(staffName)} is off on this day` : "Closed on this day";
+}
+
 /** Explains a date without slots and offers the next date that has some. */
-export function UnavailableDay({ search, day, fallbackAction, onSelectDate }: UnavailableDayProps): ReactNode {
+export function UnavailableDay({
+  search,
+  day,
+  staffName,
+  fallbackAction,
+  onSelectDate,
+}: UnavailableDayProps): ReactNode {
   return (
     <QueryContent query={useFirstFreeDate(search, day.date)} skeleton={<SlotGridSkeleton />}>
       {(nextFreeDate) =>
@@ -24,7 +38,7 @@ export function UnavailableDay({ search, day, fallbackAction, onSelectDate }: Un
           <EmptyState
             shape="calendar"
             icon="event-busy"
-            title={day.isOpen ? "No times left on this day" : "Not available on this day"}
+            title={describeDay(day, staffName)}
             message={`The next free date is ${formatDate(nextFreeDate, "long")}.`}
             action={{
               label: `Go to ${formatDate(nextFreeDate, "short")}`,

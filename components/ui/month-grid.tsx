@@ -1,9 +1,10 @@
 import { daysInWeek } from "date-fns/constants";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { RADII, SIZES } from "@/constants/theme";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { playSelectionHaptic } from "@/lib/device/haptics";
 import { formatDate } from "@/lib/format/date";
 import { getMonthRange, getMonthStart, getWeekRange } from "@/shared/scheduling/calendar-period";
 import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
@@ -20,6 +21,9 @@ interface MonthGridProps {
   today?: LocalDate;
   minDate?: LocalDate;
   maxDate?: LocalDate;
+  /** Dates without a free time. They are struck through, and can still be selected. */
+  unavailableDates?: LocalDate[];
+  onMonthChange?: (monthStart: LocalDate) => void;
   onSelect: (date: LocalDate) => void;
 }
 
@@ -28,6 +32,8 @@ export function MonthGrid({
   today,
   minDate = "2000-01-01",
   maxDate = "2099-12-31",
+  unavailableDates = [],
+  onMonthChange,
   onSelect,
 }: MonthGridProps): ReactNode {
   const styles = useStyles();
@@ -35,25 +41,39 @@ export function MonthGrid({
   const monthEnd = getMonthRange(monthStart).lastDate;
   const dates = listDates(buildDateRange(getWeekRange(monthStart, DEVICE_LOCALE.firstWeekday).firstDate, CELL_COUNT));
 
+  function changeMonth(monthOffset: number): void {
+    const nextMonthStart = getMonthStart(monthStart, monthOffset);
+    setMonthStart(nextMonthStart);
+    onMonthChange?.(nextMonthStart);
+  }
+
+  function selectDate(date: LocalDate): void {
+    playSelectionHaptic();
+    onSelect(date);
+  }
+
   function renderCell(date: LocalDate): ReactNode {
     if (date < monthStart || date > monthEnd) return <View key={date} style={styles.cell} />;
     const isSelected = date === selectedDate;
     const isDisabled = date < minDate || date > maxDate;
+    const isUnavailable = !isDisabled && unavailableDates.includes(date);
+    const unselectedColor = isUnavailable ? "textSecondary" : "text";
     return (
       <Touchable
         key={date}
         role="radio"
-        label={formatDate(date, "long")}
+        label={`${formatDate(date, "long")}${isUnavailable ? ", No free times" : ""}`}
         aria-checked={isSelected}
         disabled={isDisabled}
-        onPress={() => onSelect(date)}
+        onPress={() => selectDate(date)}
         style={[styles.cell, isDisabled && styles.disabled]}
       >
         <View style={[styles.day, date === today && styles.today, isSelected && styles.selected]}>
           <Text
-            variant="bodyStrong"
-            color={isSelected ? "onPrimary" : "text"}
+            variant={isUnavailable ? "body" : "bodyStrong"}
+            color={isSelected ? "onPrimary" : unselectedColor}
             maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={isUnavailable && styles.unavailable}
           >
             {formatDate(date, "day")}
           </Text>
@@ -69,7 +89,7 @@ export function MonthGrid({
           icon="chevron-left"
           label="Previous month"
           isDisabled={monthStart <= minDate}
-          onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
+          onPress={() => changeMonth(-1)}
         />
         <Text variant="button" role="heading" aria-live="polite" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
           {formatDate(monthStart, "monthYear")}
@@ -78,7 +98,7 @@ export function MonthGrid({
           icon="chevron-right"
           label="Next month"
           isDisabled={monthEnd >= maxDate}
-          onPress={() => setMonthStart(getMonthStart(monthStart, 1))}
+          onPress={() => changeMonth(1)}
         />
       </View>
       <View aria-hidden style={styles.cells}>
@@ -103,7 +123,8 @@ export function MonthGrid({
 const useStyles = defineStyles((colors) => ({
   grid: { alignSelf: "stretch" },
   header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  cells: { flexDirection: "row", flexWrap: "wrap" },
+  // Seven touch targets fit the smallest phone only by extending into the page margin.
+  cells: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -SPACING.gap },
   weekday: { flex: 1, paddingTop: 12, paddingBottom: 4 },
   cell: { width: "14.28%", height: SIZES.touchTarget, alignItems: "center", justifyContent: "center" },
   day: {
@@ -116,5 +137,6 @@ const useStyles = defineStyles((colors) => ({
   },
   today: { borderWidth: 1.5, borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
+  unavailable: { textDecorationLine: "line-through" },
   disabled: { opacity: 0.3 },
 }));

@@ -31,14 +31,24 @@ export function SkeletonBlock({
   return <View style={[styles.block, { height, width, borderRadius: radius }]} />;
 }
 
+/** The shape of a `SectionLabel`, for use inside `Skeleton`. */
+export function SkeletonSectionLabel(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.sectionLabel}>
+      <SkeletonBlock width={80} height={14} />
+    </View>
+  );
+}
+
 /** The shape of a `ListGroup`, for use inside `Skeleton`. */
-export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
+export function SkeletonRows({ rowCount, hasIcons = true }: { rowCount: number; hasIcons?: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <ListGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock width={40} height={40} radius={RADII.input} />
+          {hasIcons && <SkeletonBlock width={40} height={40} radius={RADII.input} />}
           <View style={styles.lines}>
             <SkeletonBlock width={index % 2 ? "45%" : "60%"} height={13} />
             <SkeletonBlock width={index % 2 ? "70%" : "35%"} height={11} />
@@ -52,6 +62,7 @@ export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
 const useStyles = defineStyles((colors) => ({
   skeleton: { gap: SPACING.gap },
   block: { backgroundColor: colors.neutralFill },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingVertical: 11 },
+  sectionLabel: { marginTop: 10 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, minHeight: 62 },
   lines: { flex: 1, gap: SPACING.smallGap },
 }));

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { cancelBooking, moveBooking, updateBooking } from "@/dev/testing/change-booking";
 import { createClientUser } from "@/dev/testing/create-client-user";
 import {
   createBusiness,
@@ -22,6 +23,7 @@ import { restartOffline } from "../support/restart-offline";
 import { test } from "../support/test";
 
 const LONG_NAME = "Harbourside Family Dental and Orthodontic Centre";
+const LONG_ADDRESS = "Third floor, Kurfürstendamm 194, 10707 Berlin-Charlottenburg";
 
 async function createFullSalon(server) {
   const salon = await createSalon(server, { address: "Lindenstraße 14, Berlin", slotStepMin: 30 });
@@ -48,8 +50,7 @@ async function createRegularClient(server, salon) {
   const client = await createUser(server, { phone: "+4915123456789" });
   server.setNow(parseBerlinTime("2027-02-01 08:00"));
   await createClientBooking(salon, client, "2027-02-02 10:00");
-  const { id, version } = await createClientBooking(clinic, client, "2027-02-17 09:00");
-  await readBody(client.api.post(`/bookings/${id}/cancel`).send({ version }));
+  await cancelBooking(client, await createClientBooking(clinic, client, "2027-02-17 09:00"));
   server.setNow(TEST_NOW);
   await createClientBooking(salon, client, "2027-03-08 11:00", { note: "Keep the length, tidy the layers." });
   await createClientBooking(clinic, client, "2027-03-24 09:30");
@@ -61,17 +62,27 @@ async function createRegularClient(server, salon) {
 test.beforeEach(({ page }) => blockLiveUpdates(page));
 
 test("adding a business", async ({ page, server }) => {
-  const { business } = await createBusiness(server, { name: LONG_NAME, category: "dental_clinic" });
+  const { business } = await createBusiness(server, {
+    name: LONG_NAME,
+    category: "dental_clinic",
+    address: LONG_ADDRESS,
+  });
   const client = await createUser(server);
   await captureLoadingAndError(page, "client/home", "**/me/businesses", () => openApp(page, client));
   await captureScreen(page, "client/home-empty");
   await openTab(page, "Appointments");
   await captureScreen(page, "client/appointments-empty");
+  await page.getByRole("radio", { name: "Past" }).tap();
+  await captureScreen(page, "client/appointments-past-empty");
   await openTab(page, "Home");
   await getButton(page, "Scan a QR code").tap();
+  await captureScreen(page, "client/scan");
   await getTextbox(page, "QR code content").fill("A menu");
   await captureScreen(page, "client/scan-other-code");
   await page.getByRole("radio", { name: "Enter code" }).tap();
+  await captureScreen(page, "client/code");
+  await getTextbox(page, "Booking code").fill("ZZ0999");
+  await captureScreen(page, "client/code-invalid");
   await getTextbox(page, "Booking code").fill("ZZZ999");
   await captureScreen(page, "client/code-unknown");
   await page.evaluate(() => (window.fakeAdapters.qrScanner.isPermissionGranted = false));
@@ -81,8 +92,11 @@ test("adding a business", async ({ page, server }) => {
   await getTextbox(page, "Booking code").fill(business.bookingCode);
   await captureScreen(page, "client/step-1-empty");
   await getButton(page, "Close").tap();
+  await captureScreen(page, "client/home-nothing-upcoming");
   await getButton(page, /^About/).tap();
   await captureScreen(page, "client/place-sheet");
+  await getButton(page, "Remove from your places").tap();
+  await captureScreen(page, "client/place-remove");
 });
 
 test("booking", async ({ page, server }) => {
@@ -126,6 +140,85 @@ test("booking without a result", async ({ page, server }) => {
   await captureScreen(page, "client/step-2-no-times");
 });
 
+test("booking with long names", async ({ page, server }) => {
+  const clinic = await createSalon(server, { name: LONG_NAME, category: "dental_clinic", address: LONG_ADDRESS });
+  const { staffId } = await createEmployee(clinic, { name: "Dr. Maximiliane von Hohenzollern-Sigmaringen" });
+  await createService(clinic, {
+    name: "Orthodontic consultation with panoramic X-ray and treatment plan",
+    description: "For new patients. Please bring your insurance card and any earlier X-rays.",
+    durationMin: 105,
+    priceMinor: 124950,
+    staffIds: [clinic.owner.staffId, staffId],
+  });
+  await openApp(page, await createClientUser(clinic));
+  await getButton(page, /^Book at/).tap();
+  await captureScreen(page, "client/step-1-long-names");
+  await getButton(page, /^Orthodontic/).tap();
+  await captureScreen(page, "client/step-2-long-names");
+  await page.getByRole("radio", { name: "Dr. Maximiliane" }).tap();
+  await page.getByRole("radio", { name: "Wednesday, March 10" }).tap();
+  await getButton(page, "11:00 AM").tap();
+  await captureScreen(page, "client/step-3-long-names");
+  await getButton(page, "Confirm booking").tap();
+  await getButton(page, "Done").tap();
+  await getButton(page, "Reschedule").waitFor();
+  await captureScreen(page, "client/home-long-names");
+});
+
+test("booking with interruptions", async ({ page, server, context }) => {
+  const salon = await createSalon(server);
+  await openTimeStep(page, salon);
+  await getButton(page, "2:00 PM").tap();
+  await getTextbox(page, "Name").fill("");
+  await getButton(page, "Confirm booking").tap();
+  await captureScreen(page, "client/step-3-errors");
+  await getTextbox(page, "Name").fill("Mia Kranz");
+  await context.setOffline(true);
+  await captureScreen(page, "client/step-3-offline");
+  await getButton(page, "Back").tap();
+  await captureScreen(page, "client/step-2-offline");
+  await context.setOffline(false);
+  await getButton(page, "2:00 PM").tap();
+  await readBody(salon.owner.api.patch(`/services/${salon.service.id}`).send({ archived: true }));
+  await getButton(page, "Confirm booking").tap();
+  await getButton(page, "See all services").waitFor();
+  await captureScreen(page, "client/step-2-archived-service");
+});
+
+test("booking again after a lost response", async ({ page, server }) => {
+  await openTimeStep(page, await createSalon(server));
+  await getButton(page, "2:00 PM").tap();
+  await page.route("/bookings", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, "Confirm booking").tap();
+  await page.getByText("Can’t reach Dayleaf").waitFor();
+  await getButton(page, "Back").tap();
+  await getButton(page, "4:00 PM").tap();
+  await getButton(page, "Confirm booking").tap();
+  await getButton(page, "Not now").tap();
+  await captureScreen(page, "client/booked-already");
+});
+
+test("an appointment that the business changes", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const client = await createUser(server);
+  const booking = await createClientBooking(salon, client, "2027-03-09 09:00");
+  await openApp(page, client);
+  await getButton(page, "Reschedule").tap();
+  await getButton(page, "11:00 AM").tap();
+  const movedBooking = await moveBooking(salon.owner, booking, "2027-03-08 11:00");
+  await getButton(page, "Confirm new time").tap();
+  await getButton(page, "Reload").waitFor();
+  await captureScreen(page, "client/reschedule-stale");
+  server.setNow(parseBerlinTime("2027-03-08 11:10"));
+  await updateBooking(salon.owner, movedBooking, { status: "no_show" });
+  await openApp(page, client);
+  await captureLoadingAndError(page, "client/appointment", `/bookings/${booking.id}`, () =>
+    openAppLink(page, `/appointments/${booking.id}`),
+  );
+  await getButton(page, "Book again").waitFor();
+  await captureScreen(page, "client/appointment-missed");
+});
+
 test("appointments", async ({ page, server }) => {
   await openApp(page, await createRegularClient(server, await createFullSalon(server)));
   await getButton(page, "View details").waitFor();
@@ -143,6 +236,7 @@ test("appointments", async ({ page, server }) => {
   await getButton(page, "11:30 AM").tap();
   await captureScreen(page, "client/reschedule-confirm");
   await getButton(page, "Confirm new time").tap();
+  await captureScreen(page, "client/rescheduled");
   await getButton(page, "Done").tap();
   await openTab(page, "Appointments");
   await captureScreen(page, "client/appointments-upcoming");
@@ -155,6 +249,12 @@ test("appointments", async ({ page, server }) => {
   await restartOffline(page);
   await getButton(page, "View details").waitFor();
   await captureScreen(page, "client/home-offline");
+  await getButton(page, /^Cut, Tue, Apr 6/).tap();
+  await captureScreen(page, "client/appointment-offline");
+  await getButton(page, "Back").tap();
+  await openTab(page, "Appointments");
+  await page.getByRole("radio", { name: "Past" }).tap();
+  await captureScreen(page, "client/appointments-past-offline");
 });
 
 test("an appointment of another account", async ({ page, server }) => {

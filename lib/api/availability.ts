@@ -1,4 +1,3 @@
-import type { UnknownAction } from "@reduxjs/toolkit";
 import { addDaysToDate, type DateRange, type LocalDate } from "@/shared/scheduling/local-date";
 import { availabilitySchema, type Availability, type AvailabilityQuery } from "@/shared/schemas/availability";
 import { MAX_DAY_COUNT } from "@/shared/schemas/common";
@@ -33,8 +32,3 @@ export const { useGetAvailabilityQuery, useFindFirstFreeDateQuery } = api.inject
     }),
   }),
 });
-
-/** Returns an action that refetches the slots and the catalog on screen. */
-export function refetchSlots(): UnknownAction {
-  return api.util.invalidateTags(["Service"]);
-}
