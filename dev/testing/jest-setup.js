@@ -36,6 +36,9 @@ jest.mock("expo-localization", () => ({
   getCalendars: () => [{ timeZone: "Europe/Berlin", uses24hourClock: false, firstWeekday: 2 }],
 }));
 
+// React's development build captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 beforeEach(async () => {
