@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { RADII, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
@@ -13,6 +13,10 @@ import { Badge, type BadgeProps } from "./ui/badge";
 import { Icon } from "./ui/icon";
 import { ListRow } from "./ui/list-row";
 import { Text } from "./ui/text";
+
+/** Fits `Tomorrow`, so that the stripes of a list align. */
+const TIME_COLUMN_WIDTH = 66;
+const MAX_TIME_FONT_SCALE = 1.4;
 
 interface BookingRowProps {
   booking: Booking;
@@ -43,6 +47,7 @@ export function BookingRow({
 }: BookingRowProps): ReactNode {
   const { timeZone } = useMembership().business;
   const today = useToday(timeZone);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
   const date = toLocalDate(Date.parse(booking.startAt), timeZone);
   const {
     timeLabels = [formatRelativeDate(date, today, "monthDay"), formatTime(booking.startAt, timeZone)],
@@ -68,9 +73,11 @@ export function BookingRow({
       }
       leading={
         <View style={styles.leading}>
-          <View style={styles.time}>
-            <Text variant="label">{timeLabels[0]}</Text>
-            <Text variant="secondary" color="textSecondary">
+          <View style={[styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}>
+            <Text variant="label" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+              {timeLabels[0]}
+            </Text>
+            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
               {timeLabels[1]}
             </Text>
           </View>
@@ -89,7 +96,7 @@ export function BookingRow({
 
 const styles = StyleSheet.create({
   leading: { flexDirection: "row", alignSelf: "stretch", gap: SPACING.smallGap },
-  time: { minWidth: 66, justifyContent: "center", gap: 2 },
+  time: { justifyContent: "center", gap: 2 },
   stripe: { width: 4, borderRadius: RADII.pill },
   badge: { alignSelf: "flex-start", marginTop: 3 },
 });

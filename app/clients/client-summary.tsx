@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/ui/avatar";
-import { EqualColumns } from "@/components/ui/equal-columns";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { PROFILE_AVATAR_SIZE, ProfileHeading } from "@/components/ui/profile-heading";
-import { StatTile } from "@/components/ui/stat-tile";
+import { StatTiles } from "@/components/ui/stat-tiles";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useMembership } from "@/hooks/use-account";
@@ -43,11 +42,13 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
           message="Your team can still book them."
         />
       )}
-      <EqualColumns>
-        <StatTile value={String(client.visitCount)} label={client.visitCount === 1 ? "Visit" : "Visits"} />
-        <StatTile value={formatRoundedTotal(client.spentMinor, business.currency)} label="Spent" />
-        <StatTile value={String(client.noShowCount)} label={client.noShowCount === 1 ? "No-show" : "No-shows"} />
-      </EqualColumns>
+      <StatTiles
+        stats={[
+          { label: client.visitCount === 1 ? "Visit" : "Visits", value: String(client.visitCount) },
+          { label: "Spent", value: formatRoundedTotal(client.spentMinor, business.currency) },
+          { label: client.noShowCount === 1 ? "No-show" : "No-shows", value: String(client.noShowCount) },
+        ]}
+      />
       {role === "staff" && (
         <Text variant="caption" color="textSecondary" align="center">
           You see only their bookings with you.

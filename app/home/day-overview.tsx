@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { EqualColumns } from "@/components/ui/equal-columns";
-import { StatTile } from "@/components/ui/stat-tile";
+import { StatTiles } from "@/components/ui/stat-tiles";
 import { useMembership } from "@/hooks/use-account";
 import { formatPercentage } from "@/lib/format/percentage";
 import { formatRoundedTotal } from "@/lib/format/price";
@@ -18,11 +17,13 @@ export function DayOverview({ day, nowMs }: { day: DaySummary; nowMs: number }):
       ) : (
         <HeroCard overline="Nice work" title="All done for today" detail="No one else is booked in." icon="done-all" />
       )}
-      <EqualColumns>
-        <StatTile label={day.bookingCount === 1 ? "Booking" : "Bookings"} value={String(day.bookingCount)} />
-        <StatTile label="Expected" value={formatRoundedTotal(day.expectedMinor, currency)} />
-        <StatTile label="Time booked" value={formatPercentage(day.bookedMin, day.workingMin)} />
-      </EqualColumns>
+      <StatTiles
+        stats={[
+          { label: day.bookingCount === 1 ? "Booking" : "Bookings", value: String(day.bookingCount) },
+          { label: "Expected", value: formatRoundedTotal(day.expectedMinor, currency) },
+          { label: "Time booked", value: formatPercentage(day.bookedMin, day.workingMin) },
+        ]}
+      />
     </>
   );
 }

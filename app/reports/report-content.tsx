@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
-import { EqualColumns } from "@/components/ui/equal-columns";
 import { Notice } from "@/components/ui/notice";
-import { StatTile } from "@/components/ui/stat-tile";
+import { StatTiles } from "@/components/ui/stat-tiles";
 import { formatPercentage } from "@/lib/format/percentage";
 import { formatCount } from "@/shared/format/count";
 import type { Report, ReportPeriod } from "@/shared/schemas/report";
@@ -44,11 +43,13 @@ export function ReportContent({ report, period, isInProgress, onShowPrevious }: 
           action={{ label: "Review", onPress: () => navigate("BookingsNeedingAttention", { reason: "unmarked" }) }}
         />
       )}
-      <EqualColumns>
-        <StatTile label={visitCount === 1 ? "Visit" : "Visits"} value={String(visitCount)} />
-        <StatTile label="No-shows" value={formatPercentage(noShowCount, visitCount + noShowCount + unmarkedCount)} />
-        <StatTile label="Self-booked" value={formatPercentage(clientBookedCount, bookingCount)} />
-      </EqualColumns>
+      <StatTiles
+        stats={[
+          { label: visitCount === 1 ? "Visit" : "Visits", value: String(visitCount) },
+          { label: "No-shows", value: formatPercentage(noShowCount, visitCount + noShowCount + unmarkedCount) },
+          { label: "Self-booked", value: formatPercentage(clientBookedCount, bookingCount) },
+        ]}
+      />
       <ReportBreakdown report={report} />
       <TopClients report={report} />
     </>

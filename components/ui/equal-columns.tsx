@@ -2,7 +2,7 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.35;
+export const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.35;
 
 /** Lays out buttons, tiles or fields side by side at equal widths. With large system text it stacks them. */
 export function EqualColumns({ children }: { children: ReactNode }): ReactNode {

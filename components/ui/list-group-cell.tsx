@@ -15,8 +15,8 @@ export function ListGroupCell({ isFirst, isLast, children }: ListGroupCellProps)
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
       {children}
-      {!isLast && <Divider />}
     </View>
   );
 }

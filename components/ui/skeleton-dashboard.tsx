@@ -3,7 +3,7 @@ import { RADII } from "@/constants/theme";
 import { EqualColumns } from "./equal-columns";
 import { SkeletonBlock, SkeletonRows } from "./skeleton";
 
-/** The shape of a main card, three `StatTile`s and a titled list, for use inside `Skeleton`. */
+/** The shape of a main card, `StatTiles` and a titled list, for use inside `Skeleton`. */
 export function SkeletonDashboard({ cardHeight }: { cardHeight: number }): ReactNode {
   return (
     <>
