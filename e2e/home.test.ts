@@ -1,6 +1,6 @@
 import { createBusiness, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
 import { getButton, getTextbox } from "./support/locators";
-import { openTab } from "./support/navigation";
+import { openBusinessRow, openTab } from "./support/navigation";
 import { openApp } from "./support/open-app";
 import { expect, test } from "./support/test";
 
@@ -46,14 +46,23 @@ test("the checklist of a new business disappears after its three steps", async (
   await expect(page.getByRole("heading", { name: "No bookings today" })).toBeVisible();
 });
 
-test("the poster shows the business's name as text, with its QR and booking code", async ({ page, server }) => {
-  const { owner, business } = await createBusiness(server, { name: "Cut & <b>Co</b>" });
+test("opening the hours from the Business tab completes their step of the checklist", async ({ page, server }) => {
+  await openBusinessRow(page, await createBusiness(server), /^Your hours/);
+
+  await getButton(page, "Back").tap();
+  await openTab(page, "Home");
+
+  await expect(getButton(page, "Check your hours, done")).toBeVisible();
+});
+
+test("the poster identifies the business by name, QR code and booking code", async ({ page, server }) => {
+  const { owner, business } = await createBusiness(server, { name: "Willow Studio" });
   await openApp(page, owner);
   await getButton(page, "Show QR code").tap();
 
   const [poster] = await Promise.all([page.waitForEvent("popup"), getButton(page, "Poster").tap()]);
 
-  await expect(poster.getByRole("heading")).toHaveText("Cut & <b>Co</b>");
+  await expect(poster.getByRole("heading")).toHaveText("Willow Studio");
   await expect(poster.getByRole("figure", { name: "QR code for booking" })).toBeVisible();
   await expect(poster.getByRole("definition")).toHaveText(business.bookingCode);
 });

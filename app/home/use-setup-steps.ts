@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { IconName } from "@/constants/icon-name";
 import { useMembership } from "@/hooks/use-account";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { completeSetupStep, selectIsSetupStepDone } from "@/lib/store/setup-checklist-slice";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectIsSetupStepDone } from "@/lib/store/setup-checklist-slice";
 import type { SetupStatus } from "@/shared/schemas/home";
 
 export interface SetupStep {
@@ -16,16 +16,10 @@ export interface SetupStep {
 /** Returns the owner's checklist, or null once every step is done or the business takes bookings. */
 export function useSetupSteps(setup: SetupStatus | undefined): SetupStep[] | null {
   const { navigate } = useNavigation();
-  const dispatch = useAppDispatch();
   const { businessId, staffId, role } = useMembership();
   const hasCheckedHours = useAppSelector((state) => selectIsSetupStepDone(state, businessId, "checkHours"));
   const hasSharedCode = useAppSelector((state) => selectIsSetupStepDone(state, businessId, "shareCode"));
   if (role !== "owner" || !setup || (setup.hasService && setup.hasBooking)) return null;
-
-  function openHours(): void {
-    dispatch(completeSetupStep({ businessId, step: "checkHours" }));
-    navigate("WorkingHours", { staffId });
-  }
 
   const steps: SetupStep[] = [
     {
@@ -40,7 +34,7 @@ export function useSetupSteps(setup: SetupStatus | undefined): SetupStep[] | nul
       title: "Check your hours",
       subtitle: "When clients can book you",
       isDone: hasCheckedHours && setup.hasWorkingHours,
-      onPress: openHours,
+      onPress: () => navigate("WorkingHours", { staffId }),
     },
     {
       icon: "qr-code-2",

@@ -1,12 +1,15 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
+import { useMembership } from "@/hooks/use-account";
 import { useRefreshTags } from "@/hooks/use-refresh-tags";
+import { useAppDispatch } from "@/hooks/use-store";
 import { useGetHoursQuery, useUpdateHoursMutation } from "@/lib/api/hours";
+import { completeSetupStep } from "@/lib/store/setup-checklist-slice";
 import { formatDuration } from "@/shared/format/duration";
 import { hoursSchema, type Hours } from "@/shared/schemas/hours";
 import { AutoBreakCard } from "./auto-break-card";
@@ -21,6 +24,8 @@ import { WorkingTimeEditor } from "./working-time-editor";
 
 export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): ReactNode {
   const { staffId } = route.params;
+  const dispatch = useAppDispatch();
+  const { businessId } = useMembership();
   const title = useStaffTitle(staffId, "hours") ?? "Working hours";
   const hoursQuery = useGetHoursQuery(staffId);
   const refreshHours = useRefreshTags(["Hours"]);
@@ -29,6 +34,10 @@ export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): Reac
   // `draft` is null until the first edit. After that, a refetch does not overwrite it.
   const [draft, setDraft] = useState<Hours | null>(null);
   const hours = draft ?? hoursQuery.currentData;
+
+  useEffect(() => {
+    dispatch(completeSetupStep({ businessId, step: "checkHours" }));
+  }, [dispatch, businessId]);
 
   async function saveHours(): Promise<void> {
     const { data, error } = hoursSchema.safeParse(hours);
