@@ -1,4 +1,3 @@
-import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
 import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
@@ -59,13 +58,4 @@ export function describeInboxItem(item: InboxItem, context: DisplayContext): Inb
     summary: `${item.clientName ?? WALK_IN_LABEL} · ${item.serviceName} with ${getShortName(item.staffName)}`,
     details: [describeStart(item, context), ...describeOtherChanges(item, context.currency)],
   };
-}
-
-/** Returns `Now`, `4 min` or `1 h` for an item of today, and the time of day for an older one. */
-export function formatItemAge(createdAt: string, nowMs: number, timeZone: string): string {
-  const createdAtMs = Date.parse(createdAt);
-  if (toLocalDate(createdAtMs, timeZone) < toLocalDate(nowMs, timeZone)) return formatTime(createdAtMs, timeZone);
-  const ageMin = Math.floor((nowMs - createdAtMs) / millisecondsInMinute);
-  if (ageMin < 1) return "Now";
-  return ageMin < minutesInHour ? `${ageMin} min` : `${Math.floor(ageMin / minutesInHour)} h`;
 }

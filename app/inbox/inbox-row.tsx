@@ -8,13 +8,23 @@ import { RADII, SPACING, type Tone } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { defineStyles } from "@/hooks/use-theme";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
-import type { BookingEventType } from "@/shared/schemas/booking";
+import type { BookingStatus } from "@/shared/schemas/booking";
 import type { InboxItem } from "@/shared/schemas/inbox";
-import { describeInboxItem, formatItemAge, type DetailLine } from "./describe-inbox-item";
+import { describeInboxItem, type DetailLine } from "./describe-inbox-item";
+import { formatItemAge } from "./format-item-age";
 
-const EVENT_TILES: Record<BookingEventType, { icon: IconName; tone: Tone }> = {
-  created: { icon: "event-available", tone: "primary" },
-  changed: { icon: "edit-calendar", tone: "warning" },
+interface Tile {
+  icon: IconName;
+  tone: Tone;
+}
+
+const CREATED_TILE: Tile = { icon: "event-available", tone: "primary" };
+
+/** The tile of a change or cancellation, by the booking's status after it. */
+const STATUS_TILES: Record<BookingStatus, Tile> = {
+  confirmed: { icon: "edit-calendar", tone: "warning" },
+  completed: { icon: "task-alt", tone: "primary" },
+  no_show: { icon: "person-off", tone: "warning" },
   cancelled: { icon: "event-busy", tone: "danger" },
 };
 
@@ -58,7 +68,7 @@ export const InboxRow = memo(function InboxRow({ item, nowMs, onPress }: InboxRo
 
   return (
     <Touchable label={label} onPress={() => onPress(item)} style={styles.row}>
-      <IconTile {...EVENT_TILES[item.type]} />
+      <IconTile {...(item.type === "created" ? CREATED_TILE : STATUS_TILES[item.after.status])} />
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text variant={isUnread ? "bodyStrong" : "body"} style={styles.title}>
