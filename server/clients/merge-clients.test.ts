@@ -41,7 +41,7 @@ it("keeps the notes and contact data of both clients", async () => {
   expect(await getClient(salon, client.id)).toMatchObject({
     phone: "+493023125001",
     email: "mia@example.com",
-    note: "Sensitive scalp\nMornings\nOther phone: +493023125002",
+    note: "Sensitive scalp\nMornings\nOther phone: +49 30 23125002",
   });
 });
 

@@ -19,7 +19,7 @@ it("appends each replaced value to the note", () => {
   const duplicate = buildDetails({ name: "Mia K.", phone: "+493023125002", email: "mk@example.com" });
 
   expect(mergeClientDetails(client, duplicate).note).toBe(
-    "Other name: Mia K.\nOther phone: +493023125002\nOther email: mk@example.com",
+    "Other name: Mia K.\nOther phone: +49 30 23125002\nOther email: mk@example.com",
   );
 });
 

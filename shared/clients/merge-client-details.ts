@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js";
 import type { ClientProfile } from "@/shared/schemas/client";
 
 export type ClientDetails = Pick<ClientProfile, "userId" | "name" | "phone" | "email" | "note" | "blocked">;
@@ -7,6 +8,10 @@ const LABELLED_FIELDS = [
   ["phone", "Other phone"],
   ["email", "Other email"],
 ] as const;
+
+function formatInternationalPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
 
 /** Records that are linked to different users belong to different people. */
 export function canMergeClients(first: Pick<ClientDetails, "userId">, second: Pick<ClientDetails, "userId">): boolean {
@@ -22,8 +27,8 @@ export function mergeClientDetails(client: ClientDetails, duplicate: ClientDetai
   const contact = { name, phone: primary.phone ?? secondary.phone, email: primary.email ?? secondary.email };
   const replacedValueLines = LABELLED_FIELDS.flatMap(([field, label]) =>
     [client[field], duplicate[field]]
-      .filter((value) => value !== null && value !== contact[field])
-      .map((value) => `${label}: ${value}`),
+      .filter((value): value is string => value !== null && value !== contact[field])
+      .map((value) => `${label}: ${field === "phone" ? formatInternationalPhone(value) : value}`),
   );
   const noteParts = new Set([client.note, duplicate.note, ...replacedValueLines]);
   return {
