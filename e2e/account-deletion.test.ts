@@ -11,7 +11,7 @@ import { openTab } from "./support/navigation";
 import { openApp, openAppLink } from "./support/open-app";
 import { expect, test } from "./support/test";
 
-test("a client's deletion cancels their appointment and tells the business", async ({ page, server }) => {
+test("a client's deletion reaches the business as a cancellation", async ({ page, server }) => {
   const salon = await createSalon(server);
   const client = await createUser(server);
   await createClientBooking(salon, client, "2027-03-09 09:00");
@@ -56,7 +56,7 @@ test("an owner's deletion closes the business for its clients", async ({ page, s
   await expect(page.getByText("Willow Studio no longer takes bookings on Dayleaf.")).toBeVisible();
 });
 
-test("a failed deletion is reported and keeps the user signed in", async ({ page, server }) => {
+test("a failed deletion shows its error on the same screen", async ({ page, server }) => {
   await openApp(page, await createUser(server));
   await openDeleteAccount(page, "Settings");
   await page.route("**/me", (route) => (route.request().method() === "DELETE" ? route.abort() : route.continue()));

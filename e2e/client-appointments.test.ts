@@ -37,21 +37,25 @@ test("a client reschedules an appointment to another day", async ({ page, server
   await expect(page.getByText("Thursday, 11:30 AM", { exact: true })).toBeVisible();
 });
 
-test("a cold start offline shows the upcoming appointment and saved places, with writes disabled", async ({
-  page,
-  server,
-}) => {
-  await openApp(page, await createBookedClient(server));
-  await page.waitForFunction(
-    () => Object.keys(JSON.parse(localStorage.getItem("dayleaf.clientCache") ?? "{}")).length === 2,
-  );
+test.describe("after a cold start offline", () => {
+  test.beforeEach(async ({ page, server }) => {
+    await openApp(page, await createBookedClient(server));
+    await page.waitForFunction(
+      () => Object.keys(JSON.parse(localStorage.getItem("dayleaf.clientCache") ?? "{}")).length === 2,
+    );
+    await restartOffline(page);
+  });
 
-  await restartOffline(page);
+  test("a saved business is listed but cannot be booked", async ({ page }) => {
+    await expect(getButton(page, "Book at Willow Studio")).toBeDisabled();
+  });
 
-  await expect(getButton(page, "Book at Willow Studio")).toBeDisabled();
-  await getButton(page, "View details").tap();
-  await expect(page.getByText("Tuesday, 9:00 – 9:30 AM")).toBeVisible();
-  await expect(getButton(page, "Cancel")).toBeDisabled();
+  test("the upcoming appointment opens read-only", async ({ page }) => {
+    await getButton(page, "View details").tap();
+
+    await expect(page.getByText("Tuesday, 9:00 – 9:30 AM")).toBeVisible();
+    await expect(getButton(page, "Cancel")).toBeDisabled();
+  });
 });
 
 test("scrolling past the first 50 appointments loads the next page", async ({ page, server }) => {

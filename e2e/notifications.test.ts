@@ -14,10 +14,7 @@ import { openTab, scrollToRow } from "./support/navigation";
 import { openApp } from "./support/open-app";
 import { expect, test } from "./support/test";
 
-test("a client's booking reaches the owner and the staff member as a push and shows in the inbox", async ({
-  page,
-  server,
-}) => {
+test("a client's booking is pushed to the owner and the assigned staff member", async ({ page, server }) => {
   const salon = await createSalon(server);
   const employee = await createEmployee(salon);
   await registerDevice(employee);
@@ -33,7 +30,17 @@ test("a client's booking reaches the owner and the staff member as a push and sh
   const expectedPushes = [{ data: { type: "created", bookingId: booking.id } }];
   await expect.poll(() => server.pushGateway.listPushes(salon.owner.id)).toMatchObject(expectedPushes);
   await expect.poll(() => server.pushGateway.listPushes(employee.id)).toMatchObject(expectedPushes);
-  await expect(getButton(page, /^Unread, Booking created, Mia Kranz · Cut with Ben, Tomorrow, 9:00 AM/)).toBeVisible();
+});
+
+test("a client's booking appears in the open inbox as created", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await openApp(page, salon.owner);
+  await openTab(page, "Inbox");
+  await page.getByText("Nothing here yet").waitFor();
+
+  await createClientBooking(salon, await createUser(server), "2027-03-09 09:00");
+
+  await expect(getButton(page, /^Unread, Booking created, Mia Kranz · Cut with Ana, Tomorrow, 9:00 AM/)).toBeVisible();
 });
 
 test("booking tomorrow at 15:00 schedules reminders for today at 15:00 and tomorrow at 13:00", async ({
