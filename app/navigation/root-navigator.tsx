@@ -29,6 +29,7 @@ import { selectAccount, selectMembership } from "@/lib/store/account-slice";
 import { selectIsSignedOut } from "@/lib/store/session-slice";
 import { deleteSessionData } from "@/lib/store/session-thunks";
 import type { RootState } from "@/lib/store/store";
+import { navigationRef } from "./open-above-tabs";
 import { SessionEffects } from "./session-effects";
 import { Stack } from "./stack";
 import { Tabs } from "./tabs";
@@ -73,7 +74,7 @@ export function RootNavigator(): ReactNode {
   }
 
   return (
-    <NavigationContainer theme={toNavigationTheme(theme)} onReady={handleReady}>
+    <NavigationContainer ref={navigationRef} theme={toNavigationTheme(theme)} onReady={handleReady}>
       <StatusBar style={stage === "ready" && theme.name === "light" ? "dark" : "light"} />
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

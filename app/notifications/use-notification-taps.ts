@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
+import { openAboveTabs } from "@/app/navigation/open-above-tabs";
 import { showToast } from "@/components/ui/toast";
 import { useAccount } from "@/hooks/use-account";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
@@ -30,7 +31,7 @@ export function useNotificationTaps(): void {
   const handleTap = useEffectEvent((data: PushData) => {
     const { audience, businessId, bookingId } = data;
     if (audience === "client") {
-      if (bookingId !== null) navigation.dispatch(StackActions.push("Appointment", { bookingId }));
+      if (bookingId !== null) openAboveTabs("Appointment", { bookingId });
     } else if (businessId === currentBusinessId) {
       openTeamBooking(data);
     } else if (memberships.some((membership) => membership.businessId === businessId)) {
