@@ -5,6 +5,8 @@ import { showToast } from "@/components/ui/toast";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
 import { useConfirm } from "@/hooks/use-confirm";
 import type { DeviceCalendarEvent } from "@/lib/device/device-calendar";
+import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { formatPhone } from "@/lib/format/phone";
 import type { Appointment } from "@/shared/schemas/booking";
 
 function buildCalendarEvent({ serviceName, staffName, startAt, endAt, business }: Appointment): DeviceCalendarEvent {
@@ -13,7 +15,7 @@ function buildCalendarEvent({ serviceName, staffName, startAt, endAt, business }
     startAt,
     endAt,
     location: business.address ?? undefined,
-    notes: `With ${staffName}. Phone: ${business.phone}`,
+    notes: `With ${staffName}. Phone: ${formatPhone(business.phone, DEVICE_LOCALE.country)}`,
   };
 }
 

@@ -8,7 +8,6 @@ import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import type { IconName } from "@/constants/icon-name";
 import { useNowMs } from "@/hooks/use-now";
 import { formatDate } from "@/lib/format/date";
-import { formatPrice } from "@/lib/format/price";
 import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -16,6 +15,7 @@ import type { Appointment } from "@/shared/schemas/booking";
 import { formatCountdown, getStartDate } from "./appointment-text";
 import { DATE_TILE_WIDTH, DateTile } from "./date-tile";
 import { DirectionsRow } from "./directions-row";
+import { formatClientPrice } from "./format-client-price";
 
 /** In a narrower window, a full weekday name pushes the end time onto a second line. */
 const MIN_FULL_WEEKDAY_WIDTH = 390;
@@ -51,13 +51,14 @@ export function AppointmentSummary({
   isUpcoming = true,
   hasDirections,
 }: AppointmentSummaryProps): ReactNode {
-  const { business, serviceName, staffName, startAt, endAt, priceMinor, currency } = appointment;
+  const { business, serviceName, staffName, startAt, endAt } = appointment;
   const { timeZone, address } = business;
   const nowMs = useNowMs();
   const date = getStartDate(appointment);
   const weekdayStyle = useWindowDimensions().width < MIN_FULL_WEEKDAY_WIDTH ? "shortWeekday" : "weekday";
   const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, weekdayStyle);
   const timeRange = formatTimeRange(startAt, endAt, timeZone);
+  const price = formatClientPrice(appointment);
   const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
 
   return (
@@ -71,7 +72,7 @@ export function AppointmentSummary({
         leading={<RowIcon name={BUSINESS_CATEGORIES[business.category].icon} />}
         title={serviceName}
         subtitle={`with ${staffName ? getShortName(staffName) : "anyone available"}`}
-        trailing={<Text variant="bodyStrong">{formatPrice(priceMinor, currency)}</Text>}
+        trailing={price && <Text variant="bodyStrong">{price}</Text>}
       />
       {hasDirections && address ? (
         <DirectionsRow leading={<RowIcon name="place" />} title={business.name} subtitle={address} address={address} />

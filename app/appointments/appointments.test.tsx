@@ -154,6 +154,7 @@ describe("an appointment", () => {
       {
         title: "Cut at Willow Studio",
         location: "Lindenstraße 14",
+        notes: "With Ana Silva. Phone: +49 30 23125000",
         startAt: "2027-03-09T08:00:00.000Z",
         endAt: "2027-03-09T08:30:00.000Z",
       },

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { RowContent } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
@@ -16,6 +16,9 @@ import type { Business } from "@/shared/schemas/business";
 import { ContactBusinessButtons } from "./contact-business-buttons";
 import { DirectionsRow } from "./directions-row";
 
+/** With larger text, the name needs the width of the icon. */
+const MAX_ICON_FONT_SCALE = 1.35;
+
 /** A saved business with its Book button. Pressing the name opens its contact details and the way to remove it. */
 export function SavedBusinessRow({ business }: { business: Business }): ReactNode {
   const navigation = useNavigation();
@@ -23,6 +26,7 @@ export function SavedBusinessRow({ business }: { business: Business }): ReactNod
   const [removeSavedBusiness] = useRemoveSavedBusinessMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { icon, label: categoryLabel } = BUSINESS_CATEGORIES[business.category];
+  const hasIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
 
   function startBooking(): void {
     setIsSheetOpen(false);
@@ -44,7 +48,7 @@ export function SavedBusinessRow({ business }: { business: Business }): ReactNod
     <View style={styles.row}>
       <Touchable label={`About ${business.name}`} onPress={() => setIsSheetOpen(true)} style={styles.summary}>
         <RowContent
-          icon={icon}
+          icon={hasIcon ? icon : undefined}
           title={business.name}
           subtitle={business.category === "other" ? business.address : categoryLabel}
         />

@@ -1,10 +1,11 @@
 import { nanoid } from "@reduxjs/toolkit";
 import { useState, type ReactNode } from "react";
+import { formatClientPrice } from "@/app/appointments/format-client-price";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { useGetBusinessCatalogQuery } from "@/lib/api/saved-businesses";
-import { formatDurationAndPrice } from "@/lib/format/service";
+import { formatDuration } from "@/shared/format/duration";
 import type { BusinessCatalog } from "@/shared/schemas/business";
 import { CatalogContent } from "./catalog-content";
 import { ClientSlotPicker, ClientSlotPickerSkeleton } from "./client-slot-picker";
@@ -36,7 +37,7 @@ export function ChooseTimeScreen({ navigation, route }: ScreenProps<"ChooseTime"
         business={business}
         serviceId={serviceId}
         serviceName={service.name}
-        serviceDetail={formatDurationAndPrice(service)}
+        serviceDetail={[formatDuration(service.durationMin), formatClientPrice(service)].filter(Boolean).join(" · ")}
         staffMembers={staff.filter(({ id }) => service.staffIds.includes(id))}
         initialStaffId={staffId}
         onSelect={(slot) => navigation.navigate("ConfirmBooking", { business, service, slot, idempotencyKey })}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatClientPrice } from "@/app/appointments/format-client-price";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -10,7 +11,6 @@ import { Text } from "@/components/ui/text";
 import { RADII, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { useListAppointmentsInfiniteQuery } from "@/lib/api/appointments";
-import { formatPrice } from "@/lib/format/price";
 import { formatDuration } from "@/shared/format/duration";
 import { getShortName } from "@/shared/format/name";
 import type { BusinessCatalog } from "@/shared/schemas/business";
@@ -24,7 +24,7 @@ function describeVisit({ service, staffMember }: LastVisit): string {
 function ServiceRow({ service, onPress }: { service: Service; onPress: () => void }): ReactNode {
   const styles = useStyles();
   const duration = formatDuration(service.durationMin);
-  const price = formatPrice(service.priceMinor, service.currency);
+  const price = formatClientPrice(service);
   return (
     <ListRow
       title={service.name}
@@ -33,7 +33,7 @@ function ServiceRow({ service, onPress }: { service: Service; onPress: () => voi
       onPress={onPress}
     >
       <Text variant="secondary" style={styles.durationAndPrice}>
-        {`${duration} · `}
+        {price ? `${duration} · ` : duration}
         <Text variant="label" color="primaryText">
           {price}
         </Text>

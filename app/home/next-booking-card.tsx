@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactNode } from "react";
 import { Touchable } from "@/components/ui/touchable";
 import { WALK_IN_LABEL } from "@/constants/booking-statuses";

@@ -55,7 +55,9 @@ export function SlotPicker({
   const [chosenDate, setChosenDate] = useState(initialDate);
   const staffId = resolveStaffId(staffMembers, chosenStaffId);
   const hasStaffChoice = staffMembers.length > 1;
-  const chosenStaffName = hasStaffChoice ? staffMembers.find(({ id }) => id === staffId)?.name : undefined;
+  // To a client, a day off of the only person who offers the service is a closed day.
+  const isStaffNamed = hasStaffChoice || filter.source === "staff";
+  const chosenStaffName = isStaffNamed ? staffMembers.find(({ id }) => id === staffId)?.name : undefined;
   const search = {
     filter: { ...filter, staffId },
     today,

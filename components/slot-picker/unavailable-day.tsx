@@ -11,7 +11,7 @@ import { useFirstFreeDate, type DayAvailability, type SlotSearch } from "./use-a
 interface UnavailableDayProps {
   search: SlotSearch;
   day: DayAvailability;
-  /** The person chosen among several. They can be off while the business is open. */
+  /** The chosen person, who can be off while the business is open. */
   staffName: string | undefined;
   /** Offered if no later date is free. */
   fallbackAction?: ButtonProps;

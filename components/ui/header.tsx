@@ -36,6 +36,8 @@ export function Header({ title, navigationButton = "back", onNavigate, children 
         variant="heading"
         role="heading"
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={1 / MAX_TITLE_FONT_SCALE}
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
