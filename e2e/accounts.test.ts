@@ -98,3 +98,15 @@ test("signing out everywhere returns another open phone to the welcome screen", 
 
   await expect(page.getByText("How will you use Dayleaf?")).toBeVisible();
 });
+
+test("a code that failed to reach the server signs in without being typed again", async ({ page, server }) => {
+  const { email } = await createUser(server);
+  await page.goto("/");
+  await getButton(page, /^I book appointments/).tap();
+  await page.route("**/auth/code/verify", (route) => route.abort(), { times: 1 });
+  await signInWithCode(page, server, email);
+
+  await getButton(page, "Sign in").tap();
+
+  await expect(page.getByRole("tab", { name: "Appointments" })).toBeVisible();
+});

@@ -8,12 +8,14 @@ import { Button } from "@/components/ui/button";
 import { useRequestCodeMutation } from "@/lib/api/auth";
 import { requestCodeSchema } from "@/shared/schemas/auth";
 import { OnboardingStep } from "./onboarding-layout";
-import type { PasskeyFallback, SignInIntent } from "./screens";
+import type { EmailEntryReason } from "./screens";
 
-const DESCRIPTIONS: Record<SignInIntent | PasskeyFallback, string> = {
+const DESCRIPTIONS: Record<EmailEntryReason, string> = {
   owner: "We’ll email you a code to open your business, or to set up a new one. No password needed.",
   staff: "Use the address that your invite was sent to. We’ll email you a code.",
-  client: "We’ll email you a code to sign in, and later your booking confirmations. No password needed.",
+  client: "We’ll email you a code to sign in, so there’s no password to remember.",
+  booking: "Sign in to pick your time. We’ll email you a code now, and your confirmation later.",
+  appointment: "Sign in to see your appointment. Use the address that the link was sent to.",
   passkeyUnused: "No passkey on this phone? We’ll email you a code to sign in instead.",
   passkeyRejected:
     "That passkey didn’t work. It may have been removed from your account. We’ll email you a code instead.",
@@ -29,7 +31,7 @@ export function EmailEntryScreen({ navigation, route }: ScreenProps<"EmailEntry"
   });
 
   return (
-    <OnboardingStep title="What’s your email?" description={DESCRIPTIONS[route.params.intent]} hasBackButton>
+    <OnboardingStep title="What’s your email?" description={DESCRIPTIONS[route.params.reason]} hasBackButton>
       <EmailField
         control={form.control}
         name="email"

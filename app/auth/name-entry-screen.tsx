@@ -5,6 +5,7 @@ import { z } from "zod";
 import { createSubmitHandler } from "@/components/form/create-submit-handler";
 import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
+import { useAccount } from "@/hooks/use-account";
 import { useUpdateUserMutation } from "@/lib/api/account";
 import { nameSchema } from "@/shared/schemas/common";
 import { OnboardingStep } from "./onboarding-layout";
@@ -15,7 +16,8 @@ const nameFormSchema = z.object({ name: nameSchema });
 export function NameEntryScreen(): ReactNode {
   const { signOut, isSigningOut } = useSignOut();
   const [updateUser] = useUpdateUserMutation();
-  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: "" } });
+  const [invite] = useAccount().invitations;
+  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: invite?.inviteeName ?? "" } });
   const submit = createSubmitHandler(form, (values) => updateUser(values).unwrap());
 
   return (

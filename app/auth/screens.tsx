@@ -5,14 +5,14 @@ import { EmailEntryScreen } from "./email-entry-screen";
 import { NameEntryScreen } from "./name-entry-screen";
 import { WelcomeScreen } from "./welcome-screen";
 
-export type SignInIntent = "owner" | "staff" | "client";
+export type SignInRole = "owner" | "staff" | "client";
 
-/** Why sign-in with a passkey fell back to the email code. */
-export type PasskeyFallback = "passkeyUnused" | "passkeyRejected";
+/** The role that the user chose, the link that they followed, or why sign-in with a passkey fell back to a code. */
+export type EmailEntryReason = SignInRole | "booking" | "appointment" | "passkeyUnused" | "passkeyRejected";
 
 export type AuthParamList = {
   Welcome: undefined;
-  EmailEntry: { intent: SignInIntent | PasskeyFallback };
+  EmailEntry: { reason: EmailEntryReason };
   CodeEntry: { email: string };
   AccountLoading: undefined;
   NameEntry: undefined;

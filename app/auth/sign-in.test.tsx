@@ -6,6 +6,7 @@ import { readStorageText } from "@/dev/testing/read-storage-text";
 import { enterText, pressButton, renderApp, server } from "@/dev/testing/render-app";
 import { requestSignInCode } from "@/dev/testing/request-sign-in-code";
 import { setAppState } from "@/dev/testing/set-app-state";
+import { createStaffMember } from "@/dev/testing/staff-fixtures";
 
 it("shows an error under an incomplete email address", async () => {
   await renderApp();
@@ -36,14 +37,20 @@ it("accepts a code pasted with a space", async () => {
   expect(await screen.findByText("What’s your name?")).toBeOnTheScreen();
 });
 
-it("explains a wrong code and clears the boxes", async () => {
-  await renderApp();
-  const code = await requestSignInCode(/^I book appointments/, buildEmail());
+describe("a wrong code", () => {
+  beforeEach(async () => {
+    await renderApp();
+    const code = await requestSignInCode(/^I book appointments/, buildEmail());
+    await enterText("Sign-in code", code === "000000" ? "000001" : "000000");
+  });
 
-  await enterText("Sign-in code", code === "000000" ? "000001" : "000000");
+  it("is explained", async () => {
+    expect(await screen.findByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
+  it("is cleared for the next attempt", async () => {
+    await waitFor(() => expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue(""));
+  });
 });
 
 it("explains a failure of the phone's secure storage", async () => {
@@ -67,6 +74,16 @@ it.each([
   await enterText("Sign-in code", await requestSignInCode(roleLabel, owner.email));
 
   expect(await screen.findByRole("tab", { name: expectedTab })).toBeOnTheScreen();
+});
+
+it("suggests the name on a new user's invite", async () => {
+  const email = buildEmail();
+  await createStaffMember(await createSalon(server), { name: "Dev Patel", email });
+  await renderApp();
+
+  await enterText("Sign-in code", await requestSignInCode(/^Invited to a team/, email));
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Dev Patel");
 });
 
 it("refreshes a rejected session token without asking the user", async () => {

@@ -20,12 +20,12 @@ export function PasskeySignInButton(): ReactNode {
 
   async function signIn(): Promise<void> {
     const result = passkeys.isSupported() ? await passkeys.getCredential(await createOptions().unwrap()) : undefined;
-    if (result?.status !== "completed") return navigation.navigate("EmailEntry", { intent: "passkeyUnused" });
+    if (result?.status !== "completed") return navigation.navigate("EmailEntry", { reason: "passkeyUnused" });
     await dispatch(startSession(await signInWithPasskey(result.credential).unwrap()));
   }
 
   function handleError(error: unknown): void {
-    if (isApiError(error, "unauthorized")) navigation.navigate("EmailEntry", { intent: "passkeyRejected" });
+    if (isApiError(error, "unauthorized")) navigation.navigate("EmailEntry", { reason: "passkeyRejected" });
     else showErrorToast(error);
   }
 

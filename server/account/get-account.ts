@@ -24,6 +24,7 @@ function listInvites({ db }: ServerContext, user: UserRow): Promise<Invite[]> {
       title: staffMembers.title,
       businessName: businesses.name,
       inviterName: users.name,
+      inviteeName: staffMembers.name,
     })
     .from(staffMembers)
     .innerJoin(businesses, eq(businesses.id, staffMembers.businessId))

@@ -32,7 +32,13 @@ describe("sending an invite", () => {
     const response = await invitee.api.get("/me");
 
     expect(response.body.invitations).toEqual([
-      { staffId, businessName: "Willow Studio", inviterName: "Ana Silva", title: "Colourist" },
+      {
+        staffId,
+        businessName: "Willow Studio",
+        inviterName: "Ana Silva",
+        inviteeName: "Dev Patel",
+        title: "Colourist",
+      },
     ]);
   });
 

@@ -27,6 +27,8 @@ const inviteSchema = z.object({
   staffId: idSchema,
   businessName: z.string(),
   inviterName: z.string(),
+  /** The name that the owner entered for the invited person. */
+  inviteeName: z.string(),
   title: z.string(),
 });
 
