@@ -5,7 +5,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
-import { formatCount } from "@/shared/format/text";
+import { formatCount } from "@/shared/format/count";
 import type { Closure } from "@/shared/schemas/account-deletion";
 import { describeCancellations, describeClientNotices } from "./describe-deletion";
 
@@ -30,7 +30,7 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
           icon="storefront"
           tone="danger"
           title="Your business will close"
-          subtitle={`The code ${business.bookingCode} stops working and your client list is erased. Clients still see the business’s name on their past appointments.`}
+          subtitle={`Its code ${business.bookingCode} stops working and its client list is erased. Clients still see its name on past appointments.`}
         />
         {bookingCount > 0 && (
           <ListRow
@@ -45,7 +45,7 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
             icon="group-off"
             tone="danger"
             title={`${formatCount(employeeCount, "team member")} will lose access`}
-            subtitle="Their own Dayleaf accounts stay."
+            subtitle="They can still use Dayleaf elsewhere."
           />
         )}
       </ListGroup>

@@ -7,6 +7,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
+import { SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { usePreviewDeletionQuery } from "@/lib/api/account-deletion";
@@ -62,9 +63,7 @@ function DeletionConsequences({ preview }: { preview: DeletionPreview }): ReactN
         <Text variant="title" role="heading">
           Before you go
         </Text>
-        <Text color="textSecondary">
-          Deleting <Text variant="bodyStrong">{user.email}</Text> can’t be undone. Here’s what happens.
-        </Text>
+        <Text color="textSecondary">Deleting your account can’t be undone. Here’s what happens.</Text>
       </View>
       {closures.map((closure) => (
         <ClosureSection key={closure.business.id} closure={closure} />
@@ -83,9 +82,20 @@ function DeletionConsequences({ preview }: { preview: DeletionPreview }): ReactN
           icon="logout"
           tone="neutral"
           title="You’ll be signed out everywhere"
-          subtitle="You can sign up again any time."
+          subtitle={`You can sign up again any time with ${user.email}.`}
         />
       </ListGroup>
+    </>
+  );
+}
+
+function ConsequencesSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock width="45%" height={26} />
+      <SkeletonBlock width="90%" height={14} />
+      <SkeletonRows rowCount={1} />
+      <SkeletonRows rowCount={2} />
     </>
   );
 }
@@ -110,7 +120,9 @@ export function DeleteAccountScreen(): ReactNode {
       }
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{(data) => <DeletionConsequences preview={data} />}</QueryContent>
+      <QueryContent query={query} skeleton={<ConsequencesSkeleton />}>
+        {(data) => <DeletionConsequences preview={data} />}
+      </QueryContent>
     </Screen>
   );
 }

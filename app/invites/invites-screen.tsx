@@ -7,10 +7,12 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
+import { Skeleton, SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
+import { RADII } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
 import { useGetAccountQuery } from "@/lib/api/account";
-import { ReceivedInviteCard } from "./received-invite-card";
 import { NoInvitesState } from "./no-invites-state";
+import { ReceivedInviteCard } from "./received-invite-card";
 
 function StaffFeatures(): ReactNode {
   return (
@@ -22,6 +24,15 @@ function StaffFeatures(): ReactNode {
         <ListRow icon="notifications" title="Instant updates" subtitle="Hear when a client books or cancels" />
       </ListGroup>
     </>
+  );
+}
+
+function InviteSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={236} radius={RADII.hero} />
+      <SkeletonRows rowCount={3} />
+    </Skeleton>
   );
 }
 
@@ -46,7 +57,7 @@ export function InvitesScreen({ navigation }: ScreenProps<"Invites">): ReactNode
       );
     }
     if (error) return <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;
-    return <NoInvitesState isChecking={isFetching} onCheckAgain={refetch} />;
+    return isFetching ? <InviteSkeleton /> : <NoInvitesState onCheckAgain={refetch} />;
   }
 
   return (

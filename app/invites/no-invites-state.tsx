@@ -30,12 +30,7 @@ function AlreadyJoinedState({ business }: { business: Business }): ReactNode {
   );
 }
 
-interface NoInvitesStateProps {
-  isChecking: boolean;
-  onCheckAgain: () => void;
-}
-
-export function NoInvitesState({ isChecking, onCheckAgain }: NoInvitesStateProps): ReactNode {
+export function NoInvitesState({ onCheckAgain }: { onCheckAgain: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { signOut, isSigningOut } = useSignOut();
@@ -61,12 +56,12 @@ export function NoInvitesState({ isChecking, onCheckAgain }: NoInvitesStateProps
           icon="mail-outline"
           title="No invite for this address"
           message={`You’re signed in as ${user.email}. Ask the owner to invite this address, or use the one that got the invite.`}
-          action={{ label: "Check again", icon: "refresh", isPending: isChecking, onPress: onCheckAgain }}
+          action={{ label: "Check again", icon: "refresh", onPress: onCheckAgain }}
         />
       )}
       <Button
         label="Use another email"
-        variant="secondary"
+        variant="text"
         requiresNetwork
         isPending={isSigningOut}
         onPress={switchAccount}

@@ -14,6 +14,7 @@ import { useAcceptInviteMutation, useDeclineInviteMutation } from "@/lib/api/inv
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { openNewBusiness } from "@/lib/store/session-thunks";
 import type { Invite } from "@/shared/schemas/user";
+import { getInviterName } from "./get-inviter-name";
 
 interface ReceivedInviteCardProps {
   invite: Invite;
@@ -22,7 +23,7 @@ interface ReceivedInviteCardProps {
 
 export function ReceivedInviteCard({ invite, onDeclined }: ReceivedInviteCardProps): ReactNode {
   const { staffId, businessName, title } = invite;
-  const inviterName = invite.inviterName || "The owner";
+  const inviterName = getInviterName(invite);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();

@@ -18,8 +18,8 @@ export function PasskeyOfferCard(): ReactNode {
   return (
     <OptInCard
       icon="key"
-      title="Skip the code next time"
-      message="With a passkey you sign in by face, fingerprint or screen lock."
+      title="Sign in faster next time"
+      message="A passkey uses your face, fingerprint or screen lock instead of an email."
       acceptButton={{ label: "Add a passkey", requiresNetwork: true, isPending: isAdding, onPress: addPasskey }}
       declineButton={{
         label: "Not now",

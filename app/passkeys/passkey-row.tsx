@@ -1,6 +1,6 @@
 import { formatISO } from "date-fns/formatISO";
 import type { ReactNode } from "react";
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
@@ -29,7 +29,7 @@ export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {
     if (!shouldRemove) return;
     const { error } = await deletePasskey(passkey.id);
     if (error) showErrorToast(error);
-    else showToast({ message: "Passkey removed" });
+    else showToast({ message: "Passkey removed." });
   }
 
   return (
@@ -38,19 +38,18 @@ export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {
       title={passkey.name}
       subtitle={`Added ${creationDate}`}
       trailing={
-        <Button
-          label="Remove"
-          accessibilityLabel={`Remove ${passkey.name}, added ${creationDate}`}
-          variant="dangerText"
-          size="inline"
+        <IconButton
+          icon="delete-outline"
+          label={`Remove ${passkey.name}, added ${creationDate}`}
+          variant="danger"
           requiresNetwork
-          isPending={isLoading}
+          isDisabled={isLoading}
           onPress={removePasskey}
         />
       }
     >
       <Text variant="secondary" color="textSecondary">
-        {passkey.lastUsedAt ? `Used ${formatDeviceDate(passkey.lastUsedAt)}` : "Not used yet"}
+        {passkey.lastUsedAt ? `Last used ${formatDeviceDate(passkey.lastUsedAt)}` : "Not used yet"}
       </Text>
     </ListRow>
   );

@@ -30,7 +30,7 @@ export function PasskeysScreen(): ReactNode {
 
   return (
     <Screen onRefresh={passkeysQuery.refetch} header={<Header title="Passkeys" />}>
-      {!isSupported && <Notice tone="warning" message="This phone’s system is too old to use passkeys." />}
+      {!isSupported && <Notice tone="warning" message="Passkeys need a newer version of your phone’s system." />}
       <QueryContent query={passkeysQuery} skeleton={<SkeletonRows rowCount={2} />}>
         {({ items }) =>
           items.length === 0 ? (

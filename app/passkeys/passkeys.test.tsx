@@ -64,7 +64,7 @@ it("removes the offer from Home when it is dismissed", async () => {
 
   await pressButton("Not now, skip the passkey");
 
-  await waitFor(() => expect(screen.queryByText("Skip the code next time")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Sign in faster next time")).toBeNull());
 });
 
 describe("the passkey list", () => {

@@ -8,9 +8,9 @@ import { FormHeader } from "@/components/form/form-header";
 import { PhoneField } from "@/components/form/phone-field";
 import { TextField } from "@/components/form/text-field";
 import { Card } from "@/components/ui/card";
-import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
+import { Field } from "@/components/ui/field";
 import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useUpdateUserMutation } from "@/lib/api/account";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
@@ -56,14 +56,13 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): R
           onSubmitEditing={submit}
         />
       </Card>
-      <ListGroup>
-        <ListRow
-          icon="mail-outline"
-          tone="neutral"
-          title={user.email}
-          subtitle="You sign in with this address, and confirmations go to it."
-        />
-      </ListGroup>
+      <Card>
+        <Field label="Email" hint="You sign in with this address, and confirmations go to it.">
+          <Text variant="bodyStrong" selectable>
+            {user.email}
+          </Text>
+        </Field>
+      </Card>
     </Screen>
   );
 }

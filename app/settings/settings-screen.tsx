@@ -6,11 +6,13 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
+import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useAppSelector } from "@/hooks/use-store";
 import { useGetAccountQuery } from "@/lib/api/account";
 import { selectMembership } from "@/lib/store/account-slice";
 import { AccountSection } from "./account-section";
+import { AppVersion } from "./app-version";
 import { AppearanceControl } from "./appearance-control";
 import { BookingAlertsRow } from "./booking-alerts-row";
 import { ClientRemindersMenuRow } from "./reminders/client-reminders-menu-row";
@@ -20,7 +22,8 @@ import { WorkspaceList } from "./workspaces/workspace-list";
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const isTab = useRoute().name === "SettingsTab";
-  const { user, memberships } = useAccount();
+  const { user, memberships, invitations } = useAccount();
+  const isClientOnly = memberships.length === 0 && invitations.length === 0;
   const membership = useAppSelector(selectMembership);
   const { refetch } = useGetAccountQuery();
 
@@ -30,14 +33,17 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           leading={<Avatar name={user.name} size={52} />}
           title={user.name}
-          subtitle={user.email}
           accessibilityLabel={`Profile, ${user.name}, ${user.email}`}
           onPress={() => navigation.navigate("ProfileForm")}
-        />
+        >
+          <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
+        </ListRow>
       </ListGroup>
 
       {memberships.length > 0 && <SectionLabel label="Switch view" />}
-      <WorkspaceList />
+      {!isClientOnly && <WorkspaceList />}
 
       {membership && (
         <>
@@ -68,8 +74,16 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel label="Appearance" />
       <AppearanceControl />
 
+      {isClientOnly && (
+        <>
+          <SectionLabel label="For businesses" />
+          <WorkspaceList />
+        </>
+      )}
+
       <SectionLabel label="Account" />
       <AccountSection />
+      <AppVersion />
     </Screen>
   );
 }

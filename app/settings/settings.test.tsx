@@ -86,7 +86,7 @@ describe("reminders", () => {
     await pressButton(/^Remind me by/);
     await pressControl("switch", "Text message (SMS)");
 
-    expect(await screen.findByText("Your profile has no phone number to text.")).toBeOnTheScreen();
+    expect(await screen.findByText("No number to text.")).toBeOnTheScreen();
   });
 
   it("are set for the business from the Business tab", async () => {

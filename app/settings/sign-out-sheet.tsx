@@ -33,7 +33,7 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
         onPress={signOutEverywhere}
       />
       <Text variant="secondary" color="textSecondary" align="center">
-        Lost a phone? Remove your passkeys first.
+        Lost a phone? Remove its passkey in Settings, then sign out everywhere.
       </Text>
     </Sheet>
   );

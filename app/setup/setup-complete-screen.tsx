@@ -20,11 +20,11 @@ export function SetupCompleteScreen({ navigation, route }: ScreenProps<"SetupCom
   return (
     <Screen
       footer={
-        <Button
-          label="Add your services"
-          isDisabled={!isBusinessLoaded}
-          onPress={() => navigation.replace("Services")}
-        />
+        isBusinessLoaded ? (
+          <Button label="Add your services" onPress={() => navigation.replace("Services")} />
+        ) : (
+          <Button label="Done" onPress={navigation.goBack} />
+        )
       }
     >
       <View style={styles.introduction}>

@@ -20,6 +20,9 @@ const BUTTON_VARIANTS = {
   onForestPlain: { background: undefined, foreground: "onForest" },
 } as const satisfies Record<string, { background?: ColorName; foreground: ColorName }>;
 
+const DISABLED_COLORS = { background: "neutralFill", foreground: "textSecondary" } as const;
+const DISABLED_COLORS_ON_FOREST = { background: "onForestFill", foreground: "onForestSecondary" } as const;
+
 export interface ButtonStateProps {
   variant?: keyof typeof BUTTON_VARIANTS;
   isDisabled?: boolean;
@@ -52,10 +55,11 @@ export function useButtonState({
   const isOnline = useIsOnline();
   const isEnabled = !isDisabled && (isOnline || !requiresNetwork);
   const { background, foreground } = BUTTON_VARIANTS[variant];
+  const disabledColors = variant.startsWith("onForest") ? DISABLED_COLORS_ON_FOREST : DISABLED_COLORS;
   return {
     isEnabled,
-    backgroundColor: background && colors[isEnabled ? background : "neutralFill"],
-    foreground: isEnabled ? foreground : "textSecondary",
+    backgroundColor: background && colors[isEnabled ? background : disabledColors.background],
+    foreground: isEnabled ? foreground : disabledColors.foreground,
   };
 }
 

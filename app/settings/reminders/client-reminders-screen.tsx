@@ -26,7 +26,7 @@ export function ClientRemindersScreen({ navigation }: ScreenProps<"ClientReminde
 
   return (
     <Screen header={<FormHeader title="Client reminders" formState={form.formState} onSave={submit} />}>
-      <Text color="textSecondary">{`When should we remind the clients of ${business.name}?`}</Text>
+      <Text color="textSecondary">When should we remind your clients?</Text>
       <OffsetPicker offsetsMin={offsetsMin} onChange={onChange} />
       <SectionLabel label="How they arrive" />
       <ListGroup>
@@ -39,7 +39,7 @@ export function ClientRemindersScreen({ navigation }: ScreenProps<"ClientReminde
         <ListRow
           icon="sms"
           title="Clients with only a phone number"
-          subtitle="One text, which you send yourself from Texts to send."
+          subtitle="One text, which you send yourself from “Texts to send”."
         />
       </ListGroup>
     </Screen>

@@ -18,13 +18,13 @@ const CHANNEL_ROWS: Record<ReminderChannel, RowContentProps> = {
   push: {
     icon: "notifications",
     title: "Push notification",
-    subtitle: "If it can’t be delivered to your phone, we email you instead.",
+    subtitle: "If it can’t reach your phone, we email you instead.",
   },
   email: { icon: "mail", title: "Email", subtitle: "Every reminder, to the address you sign in with." },
   sms: {
     icon: "sms",
     title: "Text message (SMS)",
-    subtitle: "We ask the business to text you once. They send it themselves, so it may not come.",
+    subtitle: "One text, if the business sends it from their phone.",
   },
 };
 
@@ -57,7 +57,8 @@ export function ReminderChannelsScreen({ navigation }: ScreenProps<"ReminderChan
         <Notice
           tone="warning"
           icon="sms-failed"
-          message="Your profile has no phone number to text."
+          title="No number to text."
+          message="Add yours to your profile."
           action={{ label: "Add number", onPress: () => navigation.navigate("ProfileForm") }}
         />
       )}

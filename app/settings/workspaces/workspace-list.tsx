@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useUnreadBadge } from "@/app/inbox/use-unread-badge";
+import { getInviterName } from "@/app/invites/get-inviter-name";
 import { Badge } from "@/components/ui/badge";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import { useAccount } from "@/hooks/use-account";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectMembership } from "@/lib/store/account-slice";
@@ -26,7 +28,7 @@ function BusinessRow({ membership: { business, role }, isCurrent, onPress }: Bus
   return (
     <ChoiceRow
       role="radio"
-      icon="storefront"
+      icon={BUSINESS_CATEGORIES[business.category].icon}
       title={business.name}
       subtitle={ROLE_LABELS[role]}
       accessibilityLabel={[business.name, ROLE_LABELS[role], unreadLabel].filter(Boolean).join(", ")}
@@ -75,13 +77,13 @@ export function WorkspaceList({ onNavigate }: { onNavigate?: () => void }): Reac
           onPress={() => openWorkspace({ type: "client" })}
         />
       )}
-      {invitations.map(({ staffId, businessName, inviterName }) => (
+      {invitations.map((invite) => (
         <ListRow
-          key={staffId}
+          key={invite.staffId}
           icon="mark-email-unread"
           tone="warning"
-          title={businessName}
-          subtitle={`${inviterName} invited you to join`}
+          title={invite.businessName}
+          subtitle={`${getInviterName(invite)} invited you to join`}
           onPress={() => openScreen("Invites")}
         />
       ))}
