@@ -22,14 +22,15 @@ main {
   border-radius: 24px; background: var(--card); color: var(--text);
 }
 hgroup { display: grid; gap: 6px; }
-h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; text-wrap: balance; }
+h1 { font-size: clamp(1.25rem, 6.2vw, 1.5rem); line-height: 1.25; letter-spacing: -0.02em; text-wrap: balance; }
 h2 { font-size: 0.9375rem; font-weight: 600; }
 p, dt { color: var(--textSecondary); text-wrap: balance; }
 dl { padding: 12px; border: 1px dashed var(--inputBorder); border-radius: 16px; }
 dt, .hint { font-size: 0.8125rem; }
 dd { color: var(--primaryText); font-size: 2rem; font-weight: 700; letter-spacing: 0.16em; text-indent: 0.16em; user-select: all; }
-section { display: grid; gap: 8px; }
-nav { display: grid; grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr)); gap: 8px; }
+section { display: grid; gap: 8px; margin-top: 4px; }
+nav { display: flex; flex-wrap: wrap; gap: 8px; }
+nav a { flex: 1; white-space: nowrap; }
 a {
   display: block; padding: 15px 8px; border-radius: 14px; background: var(--primary); color: var(--onPrimary);
   font-weight: 600; text-decoration: none;

@@ -44,11 +44,11 @@ const renderTemplate = Handlebars.compile<LinkPage & { storeLinks: StoreLink[] }
     {{#if appPath}}
       {{#if storeLinks}}
       <section>
-        <h2>New here? Get the app first</h2>
+        <h2>1. Get the app</h2>
         <nav>{{#each storeLinks}}<a href="{{url}}">{{label}}</a>{{/each}}</nav>
       </section>
       <section>
-        <h2>Then come back and continue</h2>
+        <h2>2. Come back to continue</h2>
         <a class="secondary" href="dayleaf://{{appPath}}">Open in Dayleaf</a>
       </section>
       {{else}}

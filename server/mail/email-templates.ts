@@ -32,14 +32,17 @@ const CODE = `
 <p class="highlight" style="margin:20px 0 0;padding:20px 0 20px 8px;background:${COLORS.fill};border-radius:14px;text-align:center;
   font-size:34px;line-height:40px;font-weight:700;letter-spacing:8px;color:${COLORS.forest}">{{code}}</p>`;
 
+const CANCELLED_STYLE = "{{#if isCancelled}}text-decoration:line-through{{/if}}";
 const CARD = `
 <table ${TABLE_ATTRIBUTES} width="100%" style="margin:20px 0 8px"><tr>
   <td class="{{#if isCancelled}}cancelled{{else}}highlight{{/if}}" style="padding:16px 18px;border-radius:14px;
     {{#if isCancelled}}background:${COLORS.dangerFill};color:${COLORS.danger}
     {{else}}background:${COLORS.fill};color:${COLORS.forest}{{/if}}">
-    <div style="font-size:18px;line-height:26px;font-weight:700;{{#if isCancelled}}text-decoration:line-through{{/if}}">{{title}}</div>
+    <div style="font-size:18px;line-height:26px;font-weight:700;{{#unless lines}}${CANCELLED_STYLE}{{/unless}}">{{title}}</div>
     <div>{{subtitle}}</div>
-    {{#each lines}}<div class="line" style="padding-top:8px;font-size:15px;line-height:21px;color:${COLORS.text}">{{this}}</div>{{/each}}
+    <div style="${CANCELLED_STYLE}">
+      {{#each lines}}<div class="line" style="padding-top:8px;font-size:15px;line-height:21px;color:${COLORS.text}">{{this}}</div>{{/each}}
+    </div>
   </td>
 </tr></table>`;
 

@@ -16,8 +16,9 @@ function selectMethod({ type, visits }: Notice): ICalCalendarMethod {
  */
 function buildOrganizer(businessName: string, mailFrom: string): ICalOrganizer {
   const [sender] = parseAddresses(mailFrom, { flatten: true });
+  if (!sender) throw new Error(`mailFrom contains no address: ${mailFrom}`);
   // A parameter value cannot contain a double quote, and ical-generator's backslash escape for it is invalid.
-  return { name: businessName.replaceAll('"', "'"), email: sender?.address };
+  return { name: businessName.replaceAll('"', "'"), email: sender.address };
 }
 
 /** The UID is the booking's id and the SEQUENCE follows its version, so a calendar updates its entry. */

@@ -45,15 +45,20 @@ export function buildNoticeCard(notice: Notice, describeVisit: (visit: ChangedVi
   };
 }
 
-/** Lists the service and the staff member that the visits share, and what a single moved visit was before. */
-export function listNoticeDetails({ type, visits, business }: Notice): EmailDetail[] {
-  const details = [
+/** Lists the service and the staff member, if all `visits` share them. */
+export function listServiceDetails(visits: Visit[]): EmailDetail[] {
+  return [
     { label: "Service", value: getCommonValue(visits.map(({ serviceName }) => serviceName)) },
     {
       label: "With",
       value: getCommonValue(visits.map(({ staffName }) => (isErasedName(staffName) ? null : staffName))),
     },
   ];
+}
+
+/** As `listServiceDetails`, preceded by what a single moved visit was before. */
+export function listNoticeDetails({ type, visits, business }: Notice): EmailDetail[] {
+  const details = listServiceDetails(visits);
   const [visit] = visits;
   const { before } = visit;
   if (type !== "changed" || visits.length > 1 || !before || !isMove(before, visit)) return details;

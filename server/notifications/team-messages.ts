@@ -24,7 +24,8 @@ export function buildTeamTitle({ visits }: Notice): string {
 
 /** Returns `Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 09:00`. */
 export function buildTeamSummary({ visits, business }: Notice): string {
-  const description = getCommonValue(visits.map(describeVisit)) ?? business.name;
+  const staffName = getCommonValue(visits.map((visit) => visit.staffName));
+  const description = getCommonValue(visits.map(describeVisit)) ?? (staffName ? `With ${staffName}` : business.name);
   const dateTime = formatDateTime(visits[0].startAt, business);
   return visits.length === 1 ? `${description}, ${dateTime}` : `${description}, from ${dateTime}`;
 }

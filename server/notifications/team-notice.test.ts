@@ -98,6 +98,20 @@ describe.concurrent("recipients", () => {
     });
   });
 
+  it("names the new staff member of a reassignment of different clients' bookings", async () => {
+    const { salon, owner, employee, client } = await createTeam();
+    const { staffId } = employee;
+    const bookings = [
+      await createStaffBooking(salon, "2027-03-09 09:00", { staffId }),
+      await createClientBooking(salon, client, "2027-03-09 11:00", { staffId }),
+    ];
+    await waitForJobs(server);
+
+    await readBody(owner.api.post(`/staff/${staffId}/reassign-bookings`).send({ bookings, targetStaffId: "any" }));
+
+    expect((await readPushes(server, employee)).at(-1)?.body).toBe("With Ana Silva, from Tue, Mar 9 at 09:00");
+  });
+
   it("sends a pending invitee only the invite", async () => {
     const salon = await createSalon(server);
     const invitee = await createUser(server, { name: "Ben Adler" });

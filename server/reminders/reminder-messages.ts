@@ -1,6 +1,6 @@
 import type { BusinessRow } from "@/drizzle/schema";
 import type { EmailContent } from "@/server/mail/email-content";
-import { buildVisitCard, describeService } from "@/server/notifications/build-visit-card";
+import { buildVisitCard, describeService, listServiceDetails } from "@/server/notifications/build-visit-card";
 import {
   buildChangeStep,
   formatVisitPrice,
@@ -10,7 +10,6 @@ import {
 import { formatDateTime, formatTime } from "@/server/notifications/format-business-time";
 import type { Visit } from "@/server/notifications/load-notice";
 import type { PushMessage } from "@/server/push/push-gateway";
-import { isErasedName } from "@/shared/format/erased-names";
 import { getShortName } from "@/shared/format/name";
 import { countDaysBetween } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -53,8 +52,7 @@ export function buildReminderEmail(visit: Visit, business: BusinessRow, options:
     introduction: `Hi ${getShortName(client.name)}, your appointment at ${business.name} is coming up.`,
     card: buildVisitCard(visit, business),
     details: [
-      { label: "Service", value: visit.serviceName },
-      { label: "With", value: isErasedName(visit.staffName) ? null : visit.staffName },
+      ...listServiceDetails([visit]),
       { label: "Price", value: formatVisitPrice(visit, business) },
       ...listContactDetails(business),
     ],
