@@ -9,6 +9,7 @@ import {
   createService,
   createStaffBooking,
   createUser,
+  deleteAccount,
   readBody,
 } from "@/dev/testing/fixtures";
 import { runMinuteCron } from "@/dev/testing/jobs";
@@ -53,7 +54,10 @@ test("the emails of one booking", async ({ page, server }) => {
   const movedBooking = await moveBooking(salon.owner, booking, "2027-03-10 10:00");
   await captureLastEmail(page, server, client, "change");
 
-  await cancelBooking(salon.owner, movedBooking);
+  const rescheduledBooking = await moveBooking(client, movedBooking, "2027-03-11 11:00");
+  await captureLastEmail(page, server, salon.owner, "staff-alert-move");
+
+  await cancelBooking(salon.owner, rescheduledBooking);
   await captureLastEmail(page, server, client, "cancellation");
 });
 
@@ -65,6 +69,9 @@ test("emails to a client without an account", async ({ page, server }) => {
     salon.owner.api.post("/series").send({ ...buildBookingInput(salon, "2027-03-09 15:00"), client, recurrence }),
   );
   await captureLastEmail(page, server, client, "series");
+
+  await deleteAccount(salon.owner);
+  await captureLastEmail(page, server, client, "business-closed");
 
   const clinic = await createSalon(server, { name: "Gemeinschaftspraxis für Physiotherapie und Osteopathie am Park" });
   const service = await createService(clinic, {

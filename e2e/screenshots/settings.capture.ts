@@ -1,4 +1,11 @@
-import { buildBusinessInput, createClientBooking, createSalon, createUser, readBody } from "@/dev/testing/fixtures";
+import {
+  buildBusinessInput,
+  createClientBooking,
+  createSalon,
+  createUser,
+  joinSalon,
+  readBody,
+} from "@/dev/testing/fixtures";
 import { createPasskey } from "@/dev/testing/passkey-fixtures";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import { addVirtualAuthenticator } from "../support/add-virtual-authenticator";
@@ -25,6 +32,32 @@ test("a client's settings", async ({ page, server }) => {
   await getButton(page, "Add number").tap();
   await getTextbox(page, "Phone (optional)").fill("5035550142");
   await captureScreen(page, "settings/profile");
+  await getTextbox(page, "Phone (optional)").fill("503");
+  await getButton(page, "Save").last().tap();
+  await captureScreen(page, "settings/profile-errors");
+});
+
+test("a staff member's settings", async ({ page, server }) => {
+  const user = await createUser(server, {
+    name: "Maximiliane von Hohenzollern-Sigmaringen",
+    email: "maximiliane.von.hohenzollern@correspondence.example",
+  });
+  await joinSalon(await createSalon(server), user);
+  await readBody(
+    user.api.patch("/me").send({ reminderOffsetsMin: [10080, 4320, 1440, 120, 30], reminderChannels: [] }),
+  );
+  await openApp(page, user);
+  await page.evaluate(() => window.fakeAdapters.push.setPermission("granted"));
+  await page.reload();
+  await openTab(page, "Me");
+  await getButton(page, "Settings").tap();
+  await captureScreen(page, "settings/staff-long-names");
+  await getButton(page, /^Reminder timing/).tap();
+  await captureScreen(page, "settings/reminder-timing-limit");
+  await getButton(page, "Close").tap();
+  await getButton(page, /^Remind me by/).tap();
+  await page.context().setOffline(true);
+  await captureScreen(page, "settings/reminder-channels-none-offline");
 });
 
 test("an owner's settings", async ({ page, server }) => {
@@ -73,6 +106,15 @@ test("passkeys", async ({ page, server }) => {
   });
   await getButton(page, "Add a passkey").tap();
   await captureScreen(page, "passkeys/list");
+  await page.getByRole("alert").waitFor({ state: "hidden" });
   await getButton(page, /^Remove Google/).tap();
   await captureScreen(page, "passkeys/remove");
+});
+
+test("a phone without passkey support", async ({ page, server }) => {
+  await page.addInitScript(() => delete window.PublicKeyCredential);
+  await openApp(page, await createUser(server));
+  await openTab(page, "Settings");
+  await getButton(page, /^Passkeys/).tap();
+  await captureScreen(page, "passkeys/unsupported");
 });
