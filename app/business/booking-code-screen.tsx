@@ -24,8 +24,8 @@ export function BookingCodeScreen(): ReactNode {
       <ListGroup>
         <ListRow
           title="Link for your website or bio"
-          subtitle={business.bookingUrl}
-          trailing={<IconButton icon="link" label="Copy booking link" onPress={copyLink} />}
+          subtitle={business.bookingUrl.replace(/^https?:\/\//, "")}
+          trailing={<IconButton icon="content-copy" iconSize={20} label="Copy booking link" onPress={copyLink} />}
         />
       </ListGroup>
       <Text variant="secondary" color="textSecondary" align="center">

@@ -3,20 +3,17 @@ import { useWatch } from "react-hook-form";
 import { PresetField } from "@/components/form/preset-field";
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
-import { formatLocalTime, omitDayPeriod } from "@/lib/format/time";
 import { formatDuration, formatOptionalDuration } from "@/shared/format/duration";
 import { formatCount } from "@/shared/format/count";
-import { fromMinuteOfDay, toMinuteOfDay } from "@/shared/scheduling/local-time";
 import { SLOT_STEPS_MIN } from "@/shared/schemas/business";
+import { describeNotice, describeSlotStep } from "./describe-booking-rules";
 import type { BusinessForm } from "./use-edit-business-form";
 
-function describeSlotStep(slotStepMin: number): string {
-  const times = [0, 1, 2].map((index) => fromMinuteOfDay(toMinuteOfDay("09:00") + index * slotStepMin));
-  return `Clients see ${times.map((time) => omitDayPeriod(formatLocalTime(time))).join(", ")} and so on.`;
-}
-
 export function BookingRulesFields({ form: { control } }: { form: BusinessForm }): ReactNode {
-  const slotStepMin = useWatch({ control, name: "slotStepMin" });
+  const [slotStepMin, leadTimeMin, cancelCutoffMin] = useWatch({
+    control,
+    name: ["slotStepMin", "leadTimeMin", "cancelCutoffMin"],
+  });
   return (
     <Card>
       <PresetField
@@ -32,7 +29,7 @@ export function BookingRulesFields({ form: { control } }: { form: BusinessForm }
         control={control}
         name="leadTimeMin"
         label="Notice to book"
-        hint="Clients can’t book a time that starts sooner than this."
+        hint={describeNotice("book", leadTimeMin)}
         presets={[0, 60, 120, 1440]}
         formatPreset={formatOptionalDuration}
         customUnit="minutes"
@@ -42,7 +39,7 @@ export function BookingRulesFields({ form: { control } }: { form: BusinessForm }
         control={control}
         name="cancelCutoffMin"
         label="Notice to cancel or reschedule"
-        hint="After that, clients have to contact you."
+        hint={describeNotice("cancel", cancelCutoffMin)}
         presets={[0, 120, 1440, 2880]}
         formatPreset={formatOptionalDuration}
         customUnit="minutes"

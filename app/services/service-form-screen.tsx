@@ -122,7 +122,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
             <SwitchRow
               icon="inventory-2"
               title="Archived"
-              subtitle="Hides it from clients. Its bookings stay."
+              subtitle="Stops new bookings"
               isOn={archived.field.value ?? false}
               onChange={archived.field.onChange}
             />

@@ -43,6 +43,7 @@ test("business details", async ({ page, server }) => {
   await getButton(page, /^Time zone/).tap();
   await captureScreen(page, "business/time-zone-picker");
   await page.getByRole("radio", { name: /^Berlin/ }).tap();
+  await getTextbox(page, "Search").waitFor({ state: "detached" });
   await getTextbox(page, "Business name").fill("");
   await getTextbox(page, "Email").fill("hello@");
   await getButton(page, "Save").tap();
