@@ -59,6 +59,24 @@ test("removing a staff member reassigns their bookings first", async ({ page, se
   await expect(getButton(page, "Ana Silva, Owner, 2 bookings · 1 h 20 min of 8 h")).toBeVisible();
 });
 
+test("a sick day leads to reassigning its bookings and back to the profile", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const { staffId } = await createEmployee(salon);
+  await createStaffBooking(salon, "2027-03-08 14:00", { staffId });
+  await createStaffBooking(salon, "2027-03-08 15:00", { staffId });
+  await createStaffBooking(salon, "2027-03-15 15:00", { staffId });
+  await openBusinessRow(page, salon, /^Team/);
+  await getButton(page, /^Ben Adler/).tap();
+
+  await getButton(page, "Add time off").tap();
+  await getButton(page, "Save").tap();
+  await getButton(page, "Save and reassign").tap();
+  await getButton(page, "Reassign all").tap();
+  await getButton(page, "Reassign").tap();
+
+  await expect(getButton(page, "Reassign bookings, 1 upcoming booking")).toBeVisible();
+});
+
 test("a staff member's uploaded photo is shown on their profile", async ({ page, server }) => {
   await openApp(page, await createEmployee(await createSalon(server)));
   await openTab(page, "Me");

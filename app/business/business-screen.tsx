@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ClosedDatesMenuRow } from "@/app/hours/closed-dates-menu-row";
+import { ClosedDatesMenuRow } from "@/app/hours/closed-dates/closed-dates-menu-row";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { ReportsMenuRow } from "@/app/reports/reports-menu-row";
 import { ServicesMenuRow } from "@/app/services/services-menu-row";
@@ -15,15 +15,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { useMembership } from "@/hooks/use-account";
 import { useRefreshTags } from "@/hooks/use-refresh-tags";
-import { formatDuration } from "@/shared/format/duration";
-import type { Business } from "@/shared/schemas/business";
 import { BookingCodeBanner } from "./booking-code-banner";
-
-function summarizeRules({ slotStepMin, cancelCutoffMin }: Business): string {
-  const cancellation =
-    cancelCutoffMin === 0 ? "cancel any time" : `cancel up to ${formatDuration(cancelCutoffMin)} before`;
-  return `Every ${slotStepMin} min · ${cancellation}`;
-}
+import { summarizeBookingRules } from "./describe-booking-rules";
 
 export function BusinessScreen(): ReactNode {
   const navigation = useNavigation();
@@ -61,7 +54,7 @@ export function BusinessScreen(): ReactNode {
         <ListRow
           icon="tune"
           title="Booking rules"
-          subtitle={summarizeRules(business)}
+          subtitle={summarizeBookingRules(business)}
           onPress={() => navigation.navigate("BookingRules")}
         />
       </ListGroup>

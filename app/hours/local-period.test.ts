@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { buildBerlinRange } from "@/dev/testing/hours-fixtures";
-import { changeFirstDate, changeStartTime, toInstantRange, toLocalPeriod } from "./local-period";
+import { changeFirstDate, changeStartTime, suggestPartialTimes, toInstantRange, toLocalPeriod } from "./local-period";
 
 describe("toInstantRange", () => {
   it("gives the whole of 2027-03-28 in Berlin 23 hours", () => {
@@ -29,6 +29,18 @@ describe("toLocalPeriod", () => {
     const period = { firstDate: "2027-09-05", lastDate: "2027-09-05", start: "00:00", end: "24:00" };
 
     expect(toLocalPeriod(toInstantRange(period, "America/Santiago"), "America/Santiago")).toEqual(period);
+  });
+});
+
+describe("suggestPartialTimes", () => {
+  const nowMs = Date.parse("2027-03-08T14:20:00+01:00");
+
+  it("suggests the rest of today", () => {
+    expect(suggestPartialTimes("2027-03-08", nowMs, "Europe/Berlin")).toEqual({ start: "14:15", end: "24:00" });
+  });
+
+  it("suggests the morning of another date", () => {
+    expect(suggestPartialTimes("2027-03-09", nowMs, "Europe/Berlin")).toEqual({ start: "09:00", end: "12:00" });
   });
 });
 

@@ -1,10 +1,19 @@
 import { parseInterval, serializeInterval } from "@/shared/scheduling/interval";
 import { addDaysToDate, countDaysBetween, type DateRange, type LocalDate } from "@/shared/scheduling/local-date";
-import type { LocalTime } from "@/shared/scheduling/local-time";
-import { getDateRangeInterval, getIntervalDateRange, toInstantMs, toLocalTime } from "@/shared/scheduling/time-zone";
+import { fromMinuteOfDay, toMinuteOfDay, type LocalTime } from "@/shared/scheduling/local-time";
+import {
+  getDateRangeInterval,
+  getIntervalDateRange,
+  toInstantMs,
+  toLocalDate,
+  toLocalTime,
+} from "@/shared/scheduling/time-zone";
 import type { InstantRange } from "@/shared/schemas/common";
 import type { TimeRange } from "@/shared/schemas/hours";
-import { WHOLE_DAY } from "./shift-editing";
+import { WHOLE_DAY } from "./shifts/shift-editing";
+
+const MORNING: TimeRange = { start: "09:00", end: "12:00" };
+const START_GRID_MIN = 15;
 
 /** The wall-clock time from `start` on `firstDate` to `end` on `lastDate`. */
 export type LocalPeriod = DateRange & TimeRange;
@@ -34,6 +43,13 @@ export function coversWholeDays({ start, end }: LocalPeriod): boolean {
 
 export function countDays({ firstDate, lastDate }: DateRange): number {
   return countDaysBetween(firstDate, lastDate) + 1;
+}
+
+/** Returns the times that part-day time off on `date` starts with: the morning, or the rest of the day if it is today. */
+export function suggestPartialTimes(date: LocalDate, nowMs: number, timeZone: string): TimeRange {
+  if (date !== toLocalDate(nowMs, timeZone)) return MORNING;
+  const nowMin = toMinuteOfDay(toLocalTime(nowMs, timeZone));
+  return { start: fromMinuteOfDay(nowMin - (nowMin % START_GRID_MIN)), end: WHOLE_DAY.end };
 }
 
 /** Sets the first date. A single day, or a range that would otherwise end before it starts, moves as a whole. */

@@ -2,11 +2,11 @@ import { MODAL_OPTIONS, Stack } from "@/app/navigation/stack";
 import type { ClosedPeriod } from "@/shared/schemas/closed-period";
 import type { Shift, ShiftOverride } from "@/shared/schemas/hours";
 import type { TimeOff } from "@/shared/schemas/time-off";
-import { ClosedDatesScreen } from "./closed-dates-screen";
-import { ClosedPeriodFormScreen } from "./closed-period-form-screen";
-import { ShiftOverrideFormScreen } from "./shift-override-form-screen";
-import { TimeOffFormScreen } from "./time-off-form-screen";
-import { WorkingHoursScreen } from "./working-hours-screen";
+import { ClosedDatesScreen } from "./closed-dates/closed-dates-screen";
+import { ClosedPeriodFormScreen } from "./closed-dates/closed-period-form-screen";
+import { ShiftOverrideFormScreen } from "./overrides/shift-override-form-screen";
+import { TimeOffFormScreen } from "./time-off/time-off-form-screen";
+import { WorkingHoursScreen } from "./weekly/working-hours-screen";
 
 export type HoursParamList = {
   WorkingHours: { staffId: string };

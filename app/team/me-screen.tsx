@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { BookingCodeBanner } from "@/app/business/booking-code-banner";
-import { TimeOffSection } from "@/app/hours/time-off-section";
+import { TimeOffSection } from "@/app/hours/time-off/time-off-section";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import { WorkspaceSwitcherButton } from "@/app/settings/workspaces/workspace-switcher-button";
 import { TextsMenuRow } from "@/app/texts/texts-menu-row";

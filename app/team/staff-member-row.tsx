@@ -8,9 +8,13 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
+import { useMembership } from "@/hooks/use-account";
+import { useToday } from "@/hooks/use-now";
+import { useListTimeOffQuery } from "@/lib/api/time-off";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "./staff-status";
 import { STAFF_STATUS_BADGES } from "./staff-status-badges";
+import { summarizeNextTimeOff } from "./team-summaries";
 
 interface StaffMemberRowProps {
   staffMember: StaffMember;
@@ -23,13 +27,17 @@ interface StaffMemberRowProps {
 export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMemberRowProps): ReactNode {
   const navigation = useNavigation();
   const { id, name, title, colour, bookable } = staffMember;
+  const { timeZone } = useMembership().business;
+  const today = useToday(timeZone);
+  const { currentData: timeOff } = useListTimeOffQuery(id);
+  const nextTimeOff = summarizeNextTimeOff(timeOff?.items ?? [], timeZone, today);
   const badge = STAFF_STATUS_BADGES[getStaffStatus(staffMember)];
   // Without a job title or a badge, nothing would name the role.
   const roleLabel = title || (badge ? "" : "Staff");
   const subtitle = [roleLabel, !bookable && "Not bookable"].filter(Boolean).join(" · ");
   return (
     <Touchable
-      label={[name, badge?.label, subtitle, summary.join(" · ")].filter(Boolean).join(", ")}
+      label={[name, badge?.label, subtitle, summary.join(" · "), nextTimeOff].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("StaffProfile", { staffId: id })}
       style={styles.row}
     >
@@ -54,6 +62,11 @@ export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMe
             </Text>
           ))}
         </View>
+        {nextTimeOff !== null && (
+          <Text variant="secondary" color="primaryText">
+            {nextTimeOff}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-right" color="textSecondary" />
     </Touchable>

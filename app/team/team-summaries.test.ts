@@ -1,5 +1,12 @@
 import { expect, it } from "vitest";
-import { summarizeAbsence, summarizeLoad, summarizeNames, summarizeUpcomingBookings } from "./team-summaries";
+import { buildBerlinRange } from "@/dev/testing/hours-fixtures";
+import {
+  summarizeAbsence,
+  summarizeLoad,
+  summarizeNames,
+  summarizeNextTimeOff,
+  summarizeUpcomingBookings,
+} from "./team-summaries";
 
 const TODAY = "2027-03-08";
 
@@ -22,7 +29,7 @@ it.each([
 it("replaces the minutes of a load with its early finish", () => {
   const load = { bookingCount: 2, bookedMin: 90, workingMin: 195 };
 
-  expect(summarizeLoad(load, "12:15 PM")).toEqual(["2 bookings", "off from 12:15 PM"]);
+  expect(summarizeLoad(load, "12:15 PM")).toEqual(["2 bookings", "Off from 12:15 PM"]);
 });
 
 it.each([
@@ -35,6 +42,15 @@ it.each([
     expect(summarizeUpcomingBookings(totalCount, outsideHoursCount)).toBe(expectedSummary);
   },
 );
+
+it("names the next time off, not the one that has started", () => {
+  const timeOff = [
+    buildBerlinRange("2027-03-08 12:00", "2027-03-09 24:00"),
+    buildBerlinRange("2027-04-19 00:00", "2027-04-23 24:00"),
+  ];
+
+  expect(summarizeNextTimeOff(timeOff, "Europe/Berlin", TODAY)).toBe("Time off: Apr 19 – 23");
+});
 
 it.each([
   ["2027-03-09", "Back tomorrow"],

@@ -1,9 +1,12 @@
 import { daysInWeek } from "date-fns/constants";
+import { toLocalPeriod } from "@/app/hours/local-period";
 import { formatDate } from "@/lib/format/date";
+import { formatDateRange } from "@/lib/format/date-range";
 import { formatDuration } from "@/shared/format/duration";
 import { formatCount } from "@/shared/format/count";
 import type { DayLoad } from "@/shared/scheduling/day-load";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
+import type { InstantRange } from "@/shared/schemas/common";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "./staff-status";
 
@@ -25,7 +28,7 @@ export function summarizeTeam(team: StaffMember[]): string {
 /** Returns one or two phrases. `earlyFinishTime` is the formatted time at which time off ends the working day. */
 export function summarizeLoad({ bookingCount, bookedMin, workingMin }: DayLoad, earlyFinishTime?: string): string[] {
   const bookings = bookingCount === 0 ? "No bookings" : formatCount(bookingCount, "booking");
-  if (earlyFinishTime) return [bookings, `off from ${earlyFinishTime}`];
+  if (earlyFinishTime) return [bookings, `Off from ${earlyFinishTime}`];
   if (bookingCount === 0) return [bookings, `${formatDuration(workingMin)} free`];
   if (bookedMin === 0) return [`${bookings} outside hours`];
   return [bookings, `${formatDuration(bookedMin)} of ${formatDuration(workingMin)}`];
@@ -34,6 +37,13 @@ export function summarizeLoad({ bookingCount, bookedMin, workingMin }: DayLoad, 
 export function summarizeUpcomingBookings(totalCount: number, outsideHoursCount: number): string {
   if (outsideHoursCount > 0) return `${formatCount(outsideHoursCount, "booking")} outside hours`;
   return totalCount === 0 ? "No upcoming bookings" : formatCount(totalCount, "upcoming booking");
+}
+
+/** Describes the first entry of `timeOff` that starts after `today`, or returns null. The entries are earliest first. */
+export function summarizeNextTimeOff(timeOff: InstantRange[], timeZone: string, today: LocalDate): string | null {
+  const periods = timeOff.map((range) => toLocalPeriod(range, timeZone));
+  const nextPeriod = periods.find(({ firstDate }) => firstDate > today);
+  return nextPeriod ? `Time off: ${formatDateRange(nextPeriod, today)}` : null;
 }
 
 export function summarizeAbsence(nextWorkingDate: LocalDate | null, today: LocalDate): string {

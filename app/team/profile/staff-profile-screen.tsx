@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { TimeOffSection } from "@/app/hours/time-off-section";
+import { TimeOffSection } from "@/app/hours/time-off/time-off-section";
 import { WorkingHoursMenuRow } from "@/app/hours/working-hours-menu-row";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";

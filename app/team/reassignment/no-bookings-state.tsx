@@ -9,7 +9,7 @@ export function NoBookingsState({ title }: { title: string }): ReactNode {
       shape="calendar"
       icon="check"
       title={title}
-      message="There’s nothing to reassign or cancel."
+      message="There’s nothing to move or cancel."
       action={{ label: "Done", variant: "secondary", onPress: navigation.goBack }}
     />
   );

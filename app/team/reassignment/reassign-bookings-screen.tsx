@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
@@ -55,6 +56,13 @@ export function ReassignBookingsScreen({ navigation, route }: ScreenProps<"Reass
   const isLeaving = staffMember && (isRemoving || getStaffStatus(staffMember) === "accountDeleted");
   const leavingMember = isLeaving ? staffMember : undefined;
   const hasScopeControl = scope === "outsideHours" || (!leavingMember && outsideHoursBookings.length > 0);
+
+  // The toast has reported the result, so an empty list would only cost another tap.
+  const isFocused = useIsFocused();
+  const isFinished = actions.hasSucceeded && bookings.length === 0 && !leavingMember;
+  useEffect(() => {
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
 
   function openSheet(selection: ReassignableBooking[]): void {
     setSelectedBookings(selection);

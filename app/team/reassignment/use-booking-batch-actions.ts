@@ -13,6 +13,8 @@ import { listPhoneOnlyClients } from "./list-phone-only-clients";
 export interface BookingBatchActions {
   isReassigning: boolean;
   isCancelling: boolean;
+  /** True if the latest reassignment or cancellation succeeded. */
+  hasSucceeded: boolean;
   reassignBookings: (bookings: Booking[], targetStaffId: string) => Promise<void>;
   /** Asks, cancels, and then lists the clients who got no notice. */
   cancelBookings: (bookings: ReassignableBooking[]) => Promise<void>;
@@ -73,6 +75,7 @@ export function useBookingBatchActions(staffId: string): BookingBatchActions {
   return {
     isReassigning: reassignment.isLoading,
     isCancelling: cancellation.isLoading,
+    hasSucceeded: reassignment.isSuccess || cancellation.isSuccess,
     reassignBookings,
     cancelBookings,
   };

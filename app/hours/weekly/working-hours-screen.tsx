@@ -12,15 +12,15 @@ import { useGetHoursQuery, useUpdateHoursMutation } from "@/lib/api/hours";
 import { completeSetupStep } from "@/lib/store/setup-checklist-slice";
 import { formatDuration } from "@/shared/format/duration";
 import { hoursSchema, type Hours } from "@/shared/schemas/hours";
+import { useWorkingTimeChange } from "../editor/use-working-time-change";
+import { WorkingTimeEditor } from "../editor/working-time-editor";
+import { ShiftOverrideSection } from "../overrides/shift-override-section";
+import { sumWorkingMin } from "../shifts/shift-editing";
+import { TimeOffSection } from "../time-off/time-off-section";
+import { useStaffTitle } from "../use-staff-title";
 import { AutoBreakCard } from "./auto-break-card";
-import { sumWorkingMin } from "./shift-editing";
-import { ShiftOverrideSection } from "./shift-override-section";
-import { TimeOffSection } from "./time-off-section";
-import { useStaffTitle } from "./use-staff-title";
-import { useWorkingTimeChange } from "./use-working-time-change";
 import { WeeklyGrid } from "./weekly-grid";
 import { WeeklyGridSkeleton } from "./weekly-grid-skeleton";
-import { WorkingTimeEditor } from "./working-time-editor";
 
 export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): ReactNode {
   const { staffId } = route.params;
@@ -73,7 +73,7 @@ export function WorkingHoursScreen({ route }: ScreenProps<"WorkingHours">): Reac
       <WeeklyGrid weeklyShifts={hours.shifts} onChange={(shifts) => setDraft({ ...hours, shifts })} />
       <Text variant="secondary" color="textSecondary" align="center">
         {hours.shifts.length > 0
-          ? `${formatDuration(sumWorkingMin(hours.shifts))} a week · Tap a day to change it`
+          ? `${formatDuration(sumWorkingMin(hours.shifts))} a week. Tap a day to change it.`
           : "No weekly hours. Switch a day on to take bookings."}
       </Text>
       <AutoBreakCard rule={hours.autoBreakRule} onChange={(autoBreakRule) => setDraft({ ...hours, autoBreakRule })} />

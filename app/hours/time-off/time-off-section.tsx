@@ -4,8 +4,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { useListTimeOffQuery } from "@/lib/api/time-off";
+import { EntryListSection } from "../entry-list-section";
 import { describeTimeOff } from "./describe-time-off";
-import { EntryListSection } from "./entry-list-section";
 
 export function TimeOffSection({ staffId }: { staffId: string }): ReactNode {
   const navigation = useNavigation();

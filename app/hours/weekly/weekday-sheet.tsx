@@ -8,8 +8,8 @@ import { toggleItem } from "@/lib/forms/array-edits";
 import { formatCount } from "@/shared/format/count";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { Shift } from "@/shared/schemas/hours";
-import { DayShiftsEditor } from "./day-shifts-editor";
-import { getWeekdayShifts, replaceWeekdayShifts } from "./shift-editing";
+import { DayShiftsEditor } from "../shifts/day-shifts-editor";
+import { getWeekdayShifts, replaceWeekdayShifts } from "../shifts/shift-editing";
 
 interface WeekdaySheetProps {
   isOpen: boolean;

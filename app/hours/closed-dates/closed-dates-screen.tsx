@@ -13,7 +13,7 @@ import { useToday } from "@/hooks/use-now";
 import { useListClosedPeriodsQuery } from "@/lib/api/closed-periods";
 import { formatDateRange } from "@/lib/format/date-range";
 import { formatCount } from "@/shared/format/count";
-import { countDays } from "./local-period";
+import { countDays } from "../local-period";
 
 export function ClosedDatesScreen({ navigation }: ScreenProps<"ClosedDates">): ReactNode {
   const { business } = useMembership();

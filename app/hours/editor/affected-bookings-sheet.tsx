@@ -1,20 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsSolo } from "@/app/team/use-is-solo";
 import { BookingRow } from "@/components/booking-row";
 import type { BadgeProps } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
+import { EqualColumns } from "@/components/ui/equal-columns";
 import { ExpandableListGroup } from "@/components/ui/expandable-list-group";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { useMembership } from "@/hooks/use-account";
 import { useGetBookingQuery } from "@/lib/api/bookings";
 import { formatCount } from "@/shared/format/count";
 import type { Booking } from "@/shared/schemas/booking";
 import type { WorkingTimeChange } from "./use-working-time-change";
 
 /** Keeps the buttons in view on a phone. */
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 3;
 const MOVED_BADGE: BadgeProps = { label: "Moved", tone: "success" };
 
 /** Once opened, the booking may be moved or cancelled, so from then on the row shows its current state. */
@@ -35,6 +38,44 @@ function AffectedBookingRow({ booking }: { booking: Booking }): ReactNode {
       badge={isMoved && currentBooking.status === "confirmed" ? MOVED_BADGE : undefined}
       onPress={openBooking}
     />
+  );
+}
+
+/** An owner can go straight on to the bookings, if they all belong to one person. */
+function WarningActions({ change }: { change: WorkingTimeChange }): ReactNode {
+  const { affectedBookings, isPending, acceptWarning, closeWarning } = change;
+  const isOwner = useMembership().role === "owner";
+  const isSolo = useIsSolo();
+  const staffIds = [...new Set(affectedBookings.map(({ staffId }) => staffId))];
+  const saveProps = { requiresNetwork: true, isPending };
+
+  if (!isOwner || staffIds.length > 1) {
+    return (
+      <>
+        <Button label="Save anyway" {...saveProps} onPress={() => acceptWarning()} />
+        <Button label="Keep editing" variant="secondary" isDisabled={isPending} onPress={closeWarning} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={isSolo ? "Save and reschedule" : "Save and reassign"}
+        {...saveProps}
+        onPress={() => acceptWarning(staffIds[0])}
+      />
+      <EqualColumns>
+        <Button
+          label="Save anyway"
+          variant="secondary"
+          size="compact"
+          requiresNetwork
+          isDisabled={isPending}
+          onPress={() => acceptWarning()}
+        />
+        <Button label="Keep editing" variant="secondary" size="compact" isDisabled={isPending} onPress={closeWarning} />
+      </EqualColumns>
+    </>
   );
 }
 
@@ -64,8 +105,7 @@ export function AffectedBookingsSheet({ change, conflictLabel }: AffectedBooking
         initialRowCount={INITIAL_ROW_COUNT}
         renderRow={(booking) => <AffectedBookingRow key={booking.id} booking={booking} />}
       />
-      <Button label="Save anyway" requiresNetwork isPending={change.isPending} onPress={change.acceptWarning} />
-      <Button label="Keep editing" variant="secondary" isDisabled={change.isPending} onPress={change.closeWarning} />
+      <WarningActions change={change} />
     </Sheet>
   );
 }

@@ -19,11 +19,11 @@ import { formatDate } from "@/lib/format/date";
 import { formatDayShifts } from "@/lib/format/weekly-hours";
 import { addDaysToDate, getWeekday, type LocalDate } from "@/shared/scheduling/local-date";
 import { shiftOverrideSchema, type DayShift } from "@/shared/schemas/hours";
-import { DayShiftsEditor } from "./day-shifts-editor";
-import { getWeekdayShifts, sortRanges, suggestDayShifts } from "./shift-editing";
+import { useWorkingTimeChange } from "../editor/use-working-time-change";
+import { WorkingTimeEditor } from "../editor/working-time-editor";
+import { DayShiftsEditor } from "../shifts/day-shifts-editor";
+import { getWeekdayShifts, sortRanges, suggestDayShifts } from "../shifts/shift-editing";
 import { ShiftOverrideNotice } from "./shift-override-notice";
-import { useWorkingTimeChange } from "./use-working-time-change";
-import { WorkingTimeEditor } from "./working-time-editor";
 
 export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideForm">): ReactNode {
   const { staffId, weeklyShifts, shiftOverride } = route.params;

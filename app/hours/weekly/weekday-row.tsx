@@ -13,8 +13,8 @@ import {
 } from "@/lib/format/weekly-hours";
 import { findShiftError } from "@/shared/scheduling/shift-validation";
 import type { DayShift, TimeRange } from "@/shared/schemas/hours";
+import { sortRanges } from "../shifts/shift-editing";
 import { DayTimeline } from "./day-timeline";
-import { sortRanges } from "./shift-editing";
 
 const DAY_NAME_WIDTH = 38;
 

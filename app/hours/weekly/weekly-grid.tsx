@@ -2,8 +2,8 @@ import { useState, type ReactNode } from "react";
 import { ListGroup } from "@/components/ui/list-group";
 import { ORDERED_WEEKDAYS } from "@/lib/format/weekly-hours";
 import type { Shift } from "@/shared/schemas/hours";
+import { getWeekdayShifts, replaceWeekdayShifts, suggestDayShifts } from "../shifts/shift-editing";
 import { getTimelineScale } from "./day-timeline";
-import { getWeekdayShifts, replaceWeekdayShifts, suggestDayShifts } from "./shift-editing";
 import { WeekdayRow } from "./weekday-row";
 import { WeekdaySheet } from "./weekday-sheet";
 

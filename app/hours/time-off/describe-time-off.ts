@@ -2,7 +2,7 @@ import { formatDateRange } from "@/lib/format/date-range";
 import { formatShortTime, formatShortTimeRange } from "@/lib/format/weekly-hours";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { TimeOff } from "@/shared/schemas/time-off";
-import { countDays, coversWholeDays, toLocalPeriod, type LocalPeriod } from "./local-period";
+import { countDays, coversWholeDays, toLocalPeriod, type LocalPeriod } from "../local-period";
 
 function formatPeriodDuration(period: LocalPeriod): string {
   const dayCount = countDays(period);

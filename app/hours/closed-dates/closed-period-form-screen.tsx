@@ -11,11 +11,11 @@ import { useDeleteClosedPeriodMutation, useSaveClosedPeriodMutation } from "@/li
 import { formatDateRange } from "@/lib/format/date-range";
 import { addDaysToDate, buildDateRange, type DateRange } from "@/shared/scheduling/local-date";
 import { saveClosedPeriodSchema } from "@/shared/schemas/closed-period";
-import { DateRangeFields } from "./date-range-fields";
-import { DayShortcuts } from "./day-shortcuts";
-import { ReasonCard } from "./reason-card";
-import { useWorkingTimeChange } from "./use-working-time-change";
-import { WorkingTimeEditor } from "./working-time-editor";
+import { DateRangeFields } from "../editor/date-range-fields";
+import { DayShortcuts } from "../editor/day-shortcuts";
+import { ReasonCard } from "../editor/reason-card";
+import { useWorkingTimeChange } from "../editor/use-working-time-change";
+import { WorkingTimeEditor } from "../editor/working-time-editor";
 
 const REASON_PRESETS = ["Public holiday", "Team holiday"];
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { DateTimeField } from "@/components/ui/date-time-picker";
 import { formatCount } from "@/shared/format/count";
 import type { DateRange } from "@/shared/scheduling/local-date";
-import { changeFirstDate, countDays } from "./local-period";
+import { changeFirstDate, countDays } from "../local-period";
 
 interface DateRangeFieldsProps {
   range: DateRange;

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm, type ConfirmOptions } from "@/hooks/use-confirm";
@@ -27,7 +27,8 @@ export interface WorkingTimeChange {
   submitChange: (request: ChangeRequest) => Promise<void>;
   /** As `submitChange`, but asks first and shows an error as a toast. */
   submitRemoval: (confirmation: ConfirmOptions, request: ChangeRequest) => Promise<void>;
-  acceptWarning: () => Promise<void>;
+  /** With `staffId`, the screen is replaced by that person's bookings outside hours instead of closing. */
+  acceptWarning: (staffId?: string) => Promise<void>;
   closeWarning: () => void;
 }
 
@@ -39,11 +40,16 @@ export function useWorkingTimeChange(): WorkingTimeChange {
   const [status, setStatus] = useState<"idle" | "sending" | "saved">("idle");
   const [warning, setWarning] = useState<Warning | null>(null);
   const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const [reassignedStaffId, setReassignedStaffId] = useState<string>();
 
   // Closing in an effect guarantees that the unsaved-changes guard has already been rendered as disabled.
   useEffect(() => {
-    if (status === "saved" && isFocused) navigation.goBack();
-  }, [status, isFocused, navigation]);
+    if (status !== "saved" || !isFocused) return;
+    if (!reassignedStaffId) return navigation.goBack();
+    navigation.dispatch(
+      StackActions.replace("ReassignBookings", { staffId: reassignedStaffId, scope: "outsideHours" }),
+    );
+  }, [status, isFocused, reassignedStaffId, navigation]);
 
   async function submitChange(request: ChangeRequest, acknowledgement: Acknowledgement = {}): Promise<void> {
     setStatus("sending");
@@ -67,10 +73,16 @@ export function useWorkingTimeChange(): WorkingTimeChange {
     if (isConfirmed) await submitChange(request).catch(showErrorToast);
   }
 
-  async function acceptWarning(): Promise<void> {
+  async function acceptWarning(staffId?: string): Promise<void> {
     if (!warning) return;
+    setReassignedStaffId(staffId);
     const acknowledgedBookingIds = warning.bookings.map(({ id }) => id);
     await submitChange(warning.request, { acknowledgedBookingIds }).catch(showErrorToast);
+  }
+
+  function closeWarning(): void {
+    setIsWarningOpen(false);
+    setReassignedStaffId(undefined);
   }
 
   return {
@@ -80,6 +92,6 @@ export function useWorkingTimeChange(): WorkingTimeChange {
     submitChange,
     submitRemoval,
     acceptWarning,
-    closeWarning: () => setIsWarningOpen(false),
+    closeWarning,
   };
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { RADII } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import type { DayShift, TimeRange } from "@/shared/schemas/hours";
-import { getDurationMin, listWorkingRanges } from "./shift-editing";
+import { getDurationMin, listWorkingRanges } from "../shifts/shift-editing";
 
 const MIN_SCALE: TimeRange = { start: "07:00", end: "21:00" };
 

@@ -13,11 +13,11 @@ import type { LocalDate } from "@/shared/scheduling/local-date";
 import { getDayInterval } from "@/shared/scheduling/time-zone";
 import type { InstantRange } from "@/shared/schemas/common";
 import { saveTimeOffSchema } from "@/shared/schemas/time-off";
-import { ReasonCard } from "./reason-card";
+import { ReasonCard } from "../editor/reason-card";
+import { useWorkingTimeChange } from "../editor/use-working-time-change";
+import { WorkingTimeEditor } from "../editor/working-time-editor";
+import { useStaffTitle } from "../use-staff-title";
 import { TimeOffPeriodCard } from "./time-off-period-card";
-import { useStaffTitle } from "./use-staff-title";
-import { useWorkingTimeChange } from "./use-working-time-change";
-import { WorkingTimeEditor } from "./working-time-editor";
 
 const REASON_PRESETS = ["Holiday", "Sick", "Training"];
 

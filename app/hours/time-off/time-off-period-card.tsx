@@ -4,19 +4,22 @@ import { Card } from "@/components/ui/card";
 import { Field } from "@/components/ui/field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/theme";
+import { useNowMs } from "@/hooks/use-now";
 import type { InstantRange } from "@/shared/schemas/common";
-import { DateRangeFields } from "./date-range-fields";
-import { DateTimeButton, EndTimeButton } from "./date-time-button";
-import { DayShortcuts } from "./day-shortcuts";
+import type { TimeRange } from "@/shared/schemas/hours";
+import { DateRangeFields } from "../editor/date-range-fields";
+import { DateTimeButton, EndTimeButton } from "../editor/date-time-button";
+import { DayShortcuts } from "../editor/day-shortcuts";
 import {
   changeFirstDate,
   changeStartTime,
   coversWholeDays,
+  suggestPartialTimes,
   toInstantRange,
   toLocalPeriod,
   type LocalPeriod,
-} from "./local-period";
-import { WHOLE_DAY } from "./shift-editing";
+} from "../local-period";
+import { WHOLE_DAY } from "../shifts/shift-editing";
 
 const MODE_OPTIONS = [
   { value: "days", label: "Whole days" },
@@ -35,8 +38,9 @@ interface TimeOffPeriodCardProps {
 export function TimeOffPeriodCard({ range, timeZone, error, onChange }: TimeOffPeriodCardProps): ReactNode {
   const period = toLocalPeriod(range, timeZone);
   const [mode, setMode] = useState<Mode>(coversWholeDays(period) ? "days" : "times");
-  // The times that "Part of a day" starts with, or returns to.
-  const [partialTimes, setPartialTimes] = useState({ start: "09:00", end: "12:00" });
+  // The times that "Part of a day" returns to.
+  const [partialTimes, setPartialTimes] = useState<TimeRange>();
+  const nowMs = useNowMs();
 
   function changePeriod(changes: Partial<LocalPeriod>): void {
     onChange(toInstantRange({ ...period, ...changes }, timeZone));
@@ -45,8 +49,10 @@ export function TimeOffPeriodCard({ range, timeZone, error, onChange }: TimeOffP
   function changeMode(nextMode: Mode): void {
     if (nextMode === mode) return;
     setMode(nextMode);
-    if (nextMode === "days") setPartialTimes({ start: period.start, end: period.end });
-    changePeriod(nextMode === "days" ? WHOLE_DAY : partialTimes);
+    if (nextMode === "times")
+      return changePeriod(partialTimes ?? suggestPartialTimes(period.firstDate, nowMs, timeZone));
+    setPartialTimes({ start: period.start, end: period.end });
+    changePeriod(WHOLE_DAY);
   }
 
   return (

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { formatDuration } from "@/shared/format/duration";
 import type { TimeRange } from "@/shared/schemas/hours";
-import { DateTimeButton, EndTimeButton } from "./date-time-button";
+import { DateTimeButton, EndTimeButton } from "../editor/date-time-button";
 import { changeRangeStart, getDurationMin } from "./shift-editing";
 
 interface TimeRangeRowProps {

@@ -7,7 +7,7 @@ import { useListShiftOverridesQuery } from "@/lib/api/hours";
 import { formatDateRange } from "@/lib/format/date-range";
 import { formatDayBreaks, formatDayShifts } from "@/lib/format/weekly-hours";
 import type { Shift } from "@/shared/schemas/hours";
-import { EntryListSection } from "./entry-list-section";
+import { EntryListSection } from "../entry-list-section";
 
 export function ShiftOverrideSection({ staffId, weeklyShifts }: { staffId: string; weeklyShifts: Shift[] }): ReactNode {
   const navigation = useNavigation();
