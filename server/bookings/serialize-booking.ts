@@ -2,10 +2,9 @@ import type { BookingRow } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { loadWorkSchedules } from "@/server/schedule/load-schedules";
 import type { WorkSchedule } from "@/shared/scheduling/schedule";
-import { getIntervalDateRange } from "@/shared/scheduling/time-zone";
 import { isOutsideHours } from "@/shared/scheduling/working-time";
 import type { Booking } from "@/shared/schemas/booking";
-import { toOccupiedInterval } from "./booking-times";
+import { getOccupiedDateRange, toOccupiedInterval } from "./booking-times";
 
 /** A booking row with the current names of its staff member and client. */
 export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffColour" | "clientName">;
@@ -53,12 +52,8 @@ export async function loadBookingSchedules(
 ): Promise<WorkSchedule[]> {
   const confirmedRows = rows.filter(({ status }) => status === "confirmed");
   if (confirmedRows.length === 0) return [];
-  const span = confirmedRows.map(toOccupiedInterval).reduce((first, second) => ({
-    startMs: Math.min(first.startMs, second.startMs),
-    endMs: Math.max(first.endMs, second.endMs),
-  }));
   const staffIds = [...new Set(confirmedRows.map(({ staffId }) => staffId))];
-  return loadWorkSchedules(db, { staffIds, timeZone, dateRange: getIntervalDateRange(span, timeZone) });
+  return loadWorkSchedules(db, { staffIds, timeZone, dateRange: getOccupiedDateRange(confirmedRows, timeZone) });
 }
 
 /** Returns the booking as its client sees it. */

@@ -1,6 +1,6 @@
 import { and, eq, not } from "drizzle-orm";
 import { bookings, clients, type BookingRow, type BusinessRow, type UserRow } from "@/drizzle/schema";
-import { toOccupiedInterval } from "@/server/bookings/booking-times";
+import { getOccupiedDateRange, toOccupiedInterval } from "@/server/bookings/booking-times";
 import { namedBookingColumns } from "@/server/bookings/queries";
 import { serializeBooking } from "@/server/bookings/serialize-booking";
 import { clientHasEmail } from "@/server/clients/queries";
@@ -10,7 +10,6 @@ import { loadStaffSchedules } from "@/server/schedule/load-schedules";
 import { isUpcomingBookingOf, listStaffMemberRows } from "@/server/staff/queries";
 import { findBookingConflict } from "@/shared/scheduling/booking-conflict";
 import type { StaffSchedule } from "@/shared/scheduling/schedule";
-import { getIntervalDateRange } from "@/shared/scheduling/time-zone";
 import {
   MAX_BOOKING_BATCH_SIZE,
   type ReassignableBooking,
@@ -22,12 +21,8 @@ import { requireEmployer } from "./require-employer";
 /** Loads the schedules of the whole team for the period that `rows`, which must not be empty, cover. */
 async function loadTeamSchedules(db: Database, business: BusinessRow, rows: BookingRow[]): Promise<StaffSchedule[]> {
   const { timeZone } = business;
-  const period = {
-    startMs: Math.min(...rows.map(({ startAt }) => startAt.getTime())),
-    endMs: Math.max(...rows.map(({ occupiedUntil }) => occupiedUntil.getTime())),
-  };
   const staffIds = (await listStaffMemberRows(db, business.id)).map(({ id }) => id);
-  return loadStaffSchedules(db, { staffIds, timeZone, dateRange: getIntervalDateRange(period, timeZone) });
+  return loadStaffSchedules(db, { staffIds, timeZone, dateRange: getOccupiedDateRange(rows, timeZone) });
 }
 
 function listFreeColleagues(
