@@ -1,11 +1,11 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { violatesAutoBreakRule } from "./auto-break";
 import type { BookingWindow } from "./booking-window";
-import { isWithinAny, hasOverlap, subtractIntervals, type Interval } from "./interval";
-import { addDaysToDate, listDates, type DateRange, type LocalDate } from "./local-date";
+import { hasOverlap, subtractIntervals, type Interval } from "./interval";
+import { addDaysToDate, buildDateRange, listDates, type DateRange, type LocalDate } from "./local-date";
 import { getOccupiedInterval, type BookingLength, type StaffSchedule } from "./schedule";
 import { toLocalDate } from "./time-zone";
-import { getWorkDay, joinWorkDays } from "./working-time";
+import { getWorkDay, joinWorkDays, type WorkDay } from "./working-time";
 
 export interface SlotOptions extends BookingLength {
   slotStepMin: number;
@@ -20,43 +20,59 @@ export interface DayAvailability {
   slots: number[];
 }
 
-/** Returns the starts on the grid of `shift` at which the whole booking fits into free working time. */
-function listShiftSlots(
-  schedule: StaffSchedule,
-  shift: Interval,
-  workingIntervals: Interval[],
-  options: SlotOptions,
-): number[] {
-  const searchInterval = { startMs: shift.startMs - millisecondsInDay, endMs: shift.endMs + millisecondsInDay };
-  const nearbyBookings = schedule.bookings.filter((booking) => hasOverlap(booking, searchInterval));
-  const confirmedBookings = nearbyBookings.filter(({ status }) => status === "confirmed");
-  const freeIntervals = subtractIntervals(workingIntervals, confirmedBookings);
-
-  const slots: number[] = [];
-  for (let startMs = shift.startMs; startMs < shift.endMs; startMs += options.slotStepMin * millisecondsInMinute) {
-    const occupied = getOccupiedInterval(startMs, options);
-    const isAvailable =
-      startMs >= options.bookingWindow.earliestStartMs &&
-      isWithinAny(occupied, freeIntervals) &&
-      !violatesAutoBreakRule(nearbyBookings, schedule.autoBreakRule, occupied);
-    if (isAvailable) slots.push(startMs);
-  }
-  return slots;
+/** One staff member's schedule for a range of dates, as elapsed time. */
+interface Timeline {
+  schedule: StaffSchedule;
+  workDays: WorkDay[];
+  workingIntervals: Interval[];
+  /** `workingIntervals` without the confirmed bookings. */
+  freeIntervals: Interval[];
 }
 
-function getDayAvailability(schedules: StaffSchedule[], date: LocalDate, options: SlotOptions): DayAvailability {
+function buildTimeline(schedule: StaffSchedule, dates: LocalDate[]): Timeline {
+  const workDays = dates.map((date) => getWorkDay(schedule, date));
+  const workingIntervals = joinWorkDays(workDays, schedule.timeOff);
+  const confirmedBookings = schedule.bookings.filter(({ status }) => status === "confirmed");
+  const freeIntervals = subtractIntervals(workingIntervals, confirmedBookings);
+  return { schedule, workDays, workingIntervals, freeIntervals };
+}
+
+/** Returns the starts on the grid of `shift` at which the whole booking fits into one of `freeIntervals`. */
+function listGridStarts(shift: Interval, freeIntervals: Interval[], options: SlotOptions): number[] {
+  const stepMs = options.slotStepMin * millisecondsInMinute;
+  const starts: number[] = [];
+  for (const freeInterval of freeIntervals) {
+    if (!hasOverlap(freeInterval, shift)) continue;
+    const earliestMs = Math.max(shift.startMs, freeInterval.startMs, options.bookingWindow.earliestStartMs);
+    let startMs = shift.startMs + Math.ceil((earliestMs - shift.startMs) / stepMs) * stepMs;
+    while (startMs < shift.endMs && getOccupiedInterval(startMs, options).endMs <= freeInterval.endMs) {
+      starts.push(startMs);
+      startMs += stepMs;
+    }
+  }
+  return starts;
+}
+
+function listShiftSlots({ schedule, freeIntervals }: Timeline, shift: Interval, options: SlotOptions): number[] {
+  const starts = listGridStarts(shift, freeIntervals, options);
+  if (!schedule.autoBreakRule) return starts;
+
+  const searchInterval = { startMs: shift.startMs - millisecondsInDay, endMs: shift.endMs + millisecondsInDay };
+  const nearbyBookings = schedule.bookings.filter((booking) => hasOverlap(booking, searchInterval));
+  return starts.filter(
+    (startMs) => !violatesAutoBreakRule(nearbyBookings, schedule.autoBreakRule, getOccupiedInterval(startMs, options)),
+  );
+}
+
+function getDayAvailability(timelines: Timeline[], date: LocalDate, options: SlotOptions): DayAvailability {
   if (date > options.bookingWindow.lastDate) return { date, isOpen: false, slots: [] };
 
   const slots = new Set<number>();
   let isOpen = false;
-  // A booking that starts before midnight can run into a shift of the next date.
-  const nextDate = addDaysToDate(date, 1);
-  for (const schedule of schedules) {
-    const workDay = getWorkDay(schedule, date);
-    const workingIntervals = joinWorkDays([workDay, getWorkDay(schedule, nextDate)], schedule.timeOff);
-    for (const shift of workDay.shifts) {
-      isOpen ||= workingIntervals.some((workingInterval) => hasOverlap(workingInterval, shift));
-      for (const startMs of listShiftSlots(schedule, shift, workingIntervals, options)) slots.add(startMs);
+  for (const timeline of timelines) {
+    for (const shift of timeline.workDays.find((workDay) => workDay.date === date)?.shifts ?? []) {
+      isOpen ||= timeline.workingIntervals.some((workingInterval) => hasOverlap(workingInterval, shift));
+      for (const startMs of listShiftSlots(timeline, shift, options)) slots.add(startMs);
     }
   }
   return { date, isOpen, slots: [...slots].sort((first, second) => first - second) };
@@ -68,9 +84,14 @@ export function listAvailability(
   dateRange: DateRange,
   options: SlotOptions,
 ): DayAvailability[] {
-  return listDates(dateRange).map((date) => getDayAvailability(schedules, date, options));
+  const dates = listDates(dateRange);
+  // A booking that starts before midnight can run into a shift of the next date.
+  const timelineDates = [...dates, addDaysToDate(dateRange.lastDate, 1)];
+  const timelines = schedules.map((schedule) => buildTimeline(schedule, timelineDates));
+  return dates.map((date) => getDayAvailability(timelines, date, options));
 }
 
 export function isSlotAvailable(schedule: StaffSchedule, startMs: number, options: SlotOptions): boolean {
-  return getDayAvailability([schedule], toLocalDate(startMs, schedule.timeZone), options).slots.includes(startMs);
+  const dateRange = buildDateRange(toLocalDate(startMs, schedule.timeZone), 1);
+  return listAvailability([schedule], dateRange, options).some(({ slots }) => slots.includes(startMs));
 }

@@ -39,7 +39,9 @@ export function subtractIntervals(intervals: readonly Interval[], exclusions: re
   const remainder: Interval[] = [];
   for (const interval of intervals) {
     let startMs = interval.startMs;
-    for (const exclusion of mergedExclusions.filter((candidate) => hasOverlap(candidate, interval))) {
+    for (const exclusion of mergedExclusions) {
+      if (exclusion.endMs <= startMs) continue;
+      if (exclusion.startMs >= interval.endMs) break;
       if (exclusion.startMs > startMs) remainder.push({ startMs, endMs: exclusion.startMs });
       startMs = exclusion.endMs;
     }
