@@ -63,8 +63,8 @@ async function tryDeleteAccount(context: ServerContext, db: Database, user: User
   await db.delete(signInCodes).where(eq(signInCodes.email, user.email));
   // Cascades to sessions, passkeys, saved businesses, inbox items and idempotency keys.
   await db.delete(users).where(eq(users.id, user.id));
-  // Any change makes the broadcaster close the sockets of ended sessions, which signs out the user's other phones.
-  await publishChange(db, { scope: "inbox", userId: user.id });
+  // Closes the sockets of the user's other phones, which signs them out.
+  await publishChange(db, { scope: "subscription", userId: user.id });
   return true;
 }
 

@@ -52,5 +52,5 @@ export async function deleteSession({ db }: SessionContext, sessionId: string): 
 /** Signs `userId` out on every phone, which also removes their push tokens and closes their sockets. */
 export async function deleteAllSessions({ db }: SessionContext, userId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.userId, userId));
-  await publishChange(db, { scope: "sessions" });
+  await publishChange(db, { scope: "subscription", userId });
 }

@@ -5,6 +5,7 @@ import type { Database } from "@/server/db/database";
 import { runTransaction } from "@/server/db/run-transaction";
 import { parsePhoneField } from "@/server/http/parse-phone-field";
 import { consumeHourlyLimit } from "@/server/http/rate-limits";
+import { publishChange } from "@/server/live/changes";
 import { insertStaffMember } from "@/server/staff/insert-staff-member";
 import { BOOKING_CODE_ALPHABET, BOOKING_CODE_LENGTH } from "@/shared/input/booking-code";
 import { DEFAULT_MAX_ADVANCE_DAYS, type Business, type CreateBusinessInput } from "@/shared/schemas/business";
@@ -59,6 +60,7 @@ export async function createBusiness(
       role: "owner",
       inviteStatus: "accepted",
     });
+    await publishChange(transaction, { scope: "subscription", userId: user.id });
     return serializeBusiness(business, context.config.publicUrl);
   });
 }

@@ -20,9 +20,17 @@ export interface Broadcaster {
   waitUntilIdle(): Promise<void>;
 }
 
+function getChangedId(change: Change): string {
+  return "userId" in change ? change.userId : change.businessId;
+}
+
+function isAffected({ userId, memberBusinessIds, clientBusinessIds }: Subscription, changedIds: Set<string>): boolean {
+  return [userId, ...memberBusinessIds, ...clientBusinessIds].some((id) => changedIds.has(id));
+}
+
 /**
- * Tells this process's sockets what to refetch. It reloads their subscriptions for each batch of changes, so the code
- * that ends a session, removes a staff member or saves a business does not have to report that.
+ * Tells this process's sockets what to refetch. It first reloads the subscriptions that a batch of changes affects, so
+ * an ended session or a removed staff member learns nothing more.
  */
 export function createBroadcaster({ db, logger }: ServerContext): Broadcaster {
   const subscriptionBySocket = new Map<WebSocket, Subscription>();
@@ -30,7 +38,9 @@ export function createBroadcaster({ db, logger }: ServerContext): Broadcaster {
   let draining: Promise<void> | undefined;
 
   async function deliverChanges(changes: Change[]): Promise<void> {
-    const recipients = [...subscriptionBySocket];
+    const changedIds = new Set(changes.map(getChangedId));
+    const recipients = [...subscriptionBySocket].filter(([, subscription]) => isAffected(subscription, changedIds));
+    if (recipients.length === 0) return;
     const sessionIds = recipients.map(([, { sessionId }]) => sessionId);
     const currentSubscriptions = await loadSubscriptions(db, sessionIds);
 
@@ -60,25 +70,31 @@ export function createBroadcaster({ db, logger }: ServerContext): Broadcaster {
     draining = undefined;
   }
 
+  function announceChange(change: Change): void {
+    if (subscriptionBySocket.size === 0) return;
+    queuedChanges.push(change);
+    draining ??= drainQueue();
+  }
+
   return {
     addSocket(socket, subscription) {
       subscriptionBySocket.set(socket, subscription);
       socket.once("close", () => subscriptionBySocket.delete(socket));
+      // A change can have arrived while `subscription` was loading.
+      announceChange({ scope: "subscription", userId: subscription.userId });
     },
 
     countSockets(userId) {
       return [...subscriptionBySocket.values()].filter((subscription) => subscription.userId === userId).length;
     },
 
-    announceChange(change) {
-      if (subscriptionBySocket.size === 0) return;
-      queuedChanges.push(change);
-      draining ??= drainQueue();
-    },
+    announceChange,
 
     announceMissedChanges() {
-      const resources = liveResourceSchema.options;
-      for (const socket of subscriptionBySocket.keys()) sendMessage(socket, { type: "refetch", resources });
+      for (const [socket, { userId }] of subscriptionBySocket) {
+        sendMessage(socket, { type: "refetch", resources: liveResourceSchema.options });
+        announceChange({ scope: "subscription", userId });
+      }
     },
 
     async waitUntilIdle() {

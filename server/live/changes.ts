@@ -10,8 +10,8 @@ const businessScopeSchema = z.enum(["bookings", "business"]);
 export const changeSchema = z.discriminatedUnion("scope", [
   z.object({ scope: businessScopeSchema, businessId: z.string() }),
   z.object({ scope: z.literal("inbox"), userId: z.string() }),
-  // Makes no resource stale. Like any change, it closes the sockets of sessions that have ended.
-  z.object({ scope: z.literal("sessions") }),
+  // Required whenever a user joins or saves a business, or their sessions end: it reloads their subscriptions.
+  z.object({ scope: z.literal("subscription"), userId: z.string() }),
 ]);
 
 export type BusinessScope = z.infer<typeof businessScopeSchema>;

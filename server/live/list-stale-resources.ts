@@ -13,7 +13,7 @@ const CLIENT_RESOURCES: Record<BusinessScope, LiveResource[]> = {
 };
 
 function listChangedResources(change: Change, subscription: Subscription): LiveResource[] {
-  if (change.scope === "sessions") return [];
+  if (change.scope === "subscription") return [];
   if (change.scope === "inbox") return change.userId === subscription.userId ? ["Inbox"] : [];
   return [
     ...(subscription.memberBusinessIds.includes(change.businessId) ? MEMBER_RESOURCES[change.scope] : []),
@@ -21,10 +21,17 @@ function listChangedResources(change: Change, subscription: Subscription): LiveR
   ];
 }
 
+function hasAdditionalId(ids: string[], otherIds: string[]): boolean {
+  return ids.some((id) => !otherIds.includes(id));
+}
+
 /** Returns what a session must refetch, given its subscription before and after `changes`. */
 export function listStaleResources(changes: Change[], before: Subscription, after: Subscription): LiveResource[] {
-  const resources = new Set(changes.flatMap((change) => listChangedResources(change, after)));
-  const hasLostMembership = before.memberBusinessIds.some((id) => !after.memberBusinessIds.includes(id));
-  if (hasLostMembership) resources.add("Account");
-  return [...resources];
+  const resources = [
+    ...changes.flatMap((change) => listChangedResources(change, after)),
+    ...(hasAdditionalId(after.memberBusinessIds, before.memberBusinessIds) ? MEMBER_RESOURCES.business : []),
+    ...(hasAdditionalId(after.clientBusinessIds, before.clientBusinessIds) ? CLIENT_RESOURCES.business : []),
+  ];
+  if (hasAdditionalId(before.memberBusinessIds, after.memberBusinessIds)) resources.push("Account");
+  return [...new Set(resources)];
 }

@@ -1,7 +1,8 @@
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { startDevServer } from "@/dev/server";
 import {
+  buildBusinessInput,
   createClientBooking,
   createEmployee,
   createSalon,
@@ -11,7 +12,8 @@ import {
 } from "@/dev/testing/fixtures";
 import { openUserSocket } from "@/dev/testing/live-socket";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
-import { removeStaffMember } from "@/dev/testing/staff-fixtures";
+import { createStaffMember, removeStaffMember } from "@/dev/testing/staff-fixtures";
+import { sessions } from "@/drizzle/schema";
 import { liveResourceSchema } from "@/shared/schemas/live";
 import { LISTENER_APPLICATION_NAME } from "./change-listener";
 import { publishChange } from "./changes";
@@ -60,6 +62,26 @@ describe("a member", () => {
     await createService(salon);
 
     expect((await liveSocket.readMessage()).resources).toContain("Service");
+  });
+
+  it("is notified of a business that they created after connecting", async () => {
+    const user = await createUser(server);
+    const liveSocket = await connectUser(user);
+
+    await user.api.post("/businesses").send(buildBusinessInput());
+
+    expect((await liveSocket.readMessage()).resources).toContain("Account");
+  });
+
+  it("is notified of a business that they joined after connecting", async () => {
+    const salon = await createSalon(server);
+    const user = await createUser(server);
+    const { id: staffId } = await createStaffMember(salon, { email: user.email });
+    const liveSocket = await connectUser(user);
+
+    await user.api.post(`/staff/${staffId}/accept`);
+
+    expect((await liveSocket.readMessage()).resources).toContain("Account");
   });
 
   it("is notified that another phone of theirs has read the inbox", async () => {
@@ -142,6 +164,20 @@ describe("a client", () => {
 });
 
 describe("the server", () => {
+  it("does not reload the subscription of a socket that a change does not affect", async () => {
+    const salon = await createSalon(server);
+    const user = await createUser(server);
+    const liveSocket = await connectUser(user);
+    await waitForAnnouncements();
+    // A reload would find that the session has ended, and close the socket with 4401.
+    await server.context.db.delete(sessions).where(eq(sessions.userId, user.id));
+
+    await createStaffBooking(salon, "2027-03-09 09:00");
+    await readRemainingMessages(liveSocket);
+
+    expect(await liveSocket.closeCode).toBe(1005);
+  });
+
   it("announces a write that another process made", async () => {
     const otherServer = await startDevServer({
       databaseUrl: server.databaseUrl,

@@ -6,6 +6,7 @@ import { findUserClient } from "@/server/clients/queries";
 import type { ServerContext } from "@/server/context";
 import { buildPlaceholders } from "@/server/db/build-placeholders";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { publishChange } from "@/server/live/changes";
 import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { Business } from "@/shared/schemas/business";
 
@@ -18,7 +19,8 @@ const getInsertQuery = definePreparedQuery((db) =>
 );
 
 export async function insertSavedBusiness({ db, business, now }: ScheduleTransaction, user: UserRow): Promise<void> {
-  await getInsertQuery(db).execute({ userId: user.id, businessId: business.id, createdAt: now });
+  const { rowCount } = await getInsertQuery(db).execute({ userId: user.id, businessId: business.id, createdAt: now });
+  if (rowCount) await publishChange(db, { scope: "subscription", userId: user.id });
 }
 
 export async function listSavedBusinesses({ db, config }: ServerContext, user: UserRow): Promise<Business[]> {

@@ -2,6 +2,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import { staffMembers, type StaffMemberRow, type UserRow } from "@/drizzle/schema";
 import type { ServerContext } from "@/server/context";
 import { NotFoundError } from "@/server/http/errors";
+import { publishChange } from "@/server/live/changes";
 import { runScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffMemberRow } from "./queries";
@@ -29,6 +30,7 @@ async function answerInvite(
       )
       .returning();
     if (!staffMember) throw new NotFoundError("invite", staffId);
+    await publishChange(db, { scope: "subscription", userId: user.id });
     return staffMember;
   });
 }
