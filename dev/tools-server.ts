@@ -4,7 +4,7 @@ import cors from "cors";
 import express, { json } from "express";
 import { z } from "zod";
 import { findOrCreateUser } from "@/server/account/find-or-create-user";
-import { signSessionToken, importSigningKey, verifySessionToken } from "@/server/auth/session-token";
+import { signSessionToken, verifySessionToken } from "@/server/auth/session-token";
 import { createSession, type SessionContext } from "@/server/auth/sessions";
 import { requestCodeSchema, type SignInResult } from "@/shared/schemas/auth";
 import type { FakePushGateway } from "./fake-push-gateway";
@@ -25,7 +25,7 @@ interface ToolsServer {
 async function signInWithoutCode(context: SessionContext, email: string): Promise<SignInResult> {
   const { authSecret } = context.config;
   const session = await createSession(context, await findOrCreateUser(context, email));
-  const sessionId = await verifySessionToken(session.token, await importSigningKey(authSecret), context.clock.getNow());
+  const { sessionId } = await verifySessionToken(session.token, authSecret, context.clock.getNow());
   return { ...session, token: await signSessionToken(sessionId, authSecret, TOKEN_ISSUE_TIME) };
 }
 

@@ -164,6 +164,14 @@ describe("a session", () => {
     expect((await getAccount(token)).status).toBe(401);
   });
 
+  it("has a token that also expires if it was used before", async () => {
+    const { token } = await signIn();
+    await getAccount(token).expect(200);
+    server.setNow("2027-03-08T10:20:00Z");
+
+    expect((await getAccount(token)).status).toBe(401);
+  });
+
   it("rejects a token with a changed signature", async () => {
     const { token } = await signIn();
 

@@ -1,5 +1,5 @@
 import type { WebSocket } from "ws";
-import { importSigningKey, verifySessionToken } from "@/server/auth/session-token";
+import { verifySessionToken } from "@/server/auth/session-token";
 import type { ServerContext } from "@/server/context";
 import { UnauthorizedError } from "@/server/http/errors";
 import { parseJson } from "@/shared/input/parse-json";
@@ -12,7 +12,7 @@ import { loadSubscriptions, type Subscription } from "./subscriptions";
 async function authenticateMessage({ db, config, clock }: ServerContext, text: string): Promise<Subscription> {
   const message = parseJson(text, liveAuthenticationSchema);
   if (!message) throw new UnauthorizedError("first message has no token");
-  const sessionId = await verifySessionToken(message.token, await importSigningKey(config.authSecret), clock.getNow());
+  const { sessionId } = await verifySessionToken(message.token, config.authSecret, clock.getNow());
   const subscription = (await loadSubscriptions(db, [sessionId])).get(sessionId);
   if (!subscription) throw new UnauthorizedError(`session ${sessionId} has ended`);
   return subscription;
