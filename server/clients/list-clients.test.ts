@@ -128,6 +128,13 @@ describe("order", () => {
     expect(await listNames(salon, { sort: "recent" })).toEqual(["Cora", "Bea", "Ada"]);
   });
 
+  it("sorts the clients without a visit by name", async () => {
+    const salon = await createBusiness(server);
+    for (const name of ["Finn", "Dora", "Gus", "Emil"]) await createClient(salon, { name });
+
+    expect(await listNames(salon, { sort: "recent" })).toEqual(["Dora", "Emil", "Finn", "Gus"]);
+  });
+
   it("sorts a staff member's list by their own visits", async () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);

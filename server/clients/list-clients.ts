@@ -1,4 +1,4 @@
-import { and, desc, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 import { clients, type UserRow } from "@/drizzle/schema";
 import { requireMember } from "@/server/access/membership";
 import { isVisibleBooking } from "@/server/bookings/booking-access";
@@ -30,14 +30,17 @@ function listByName(db: Database, scope: ClientScope, { isMatch, cursor }: PageR
 }
 
 /**
- * Lists clients by their last visit, and then those without one, newest first. Sorting all clients costs one index
- * lookup each, so the clients of the latest visits are tried first: if they fill the page, no other client is on it.
+ * Lists the clients with a visit, latest first. Sorting all clients costs one index lookup each, so the clients of the
+ * latest visits are tried first: if they fill the page, no other client is on it.
  */
-async function listByLastVisit(db: Database, scope: ClientScope, { isMatch, cursor }: PageRequest): Promise<Client[]> {
-  const lastVisitAt = sql`coalesce(${selectLastVisitAt(scope)}, '-infinity')`;
+async function listVisitors(db: Database, scope: ClientScope, { isMatch, cursor }: PageRequest): Promise<Client[]> {
+  const lastVisitAt = selectLastVisitAt(scope);
   const sortColumns = [lastVisitAt, clients.createdAt, clients.id];
   const sortKey = sql.join(sortColumns, sql`, `);
-  const isAfterCursor = cursor ? sql`(${sortKey}) < ${selectCursorKey(scope, sortKey, cursor)}` : undefined;
+  // A comparison with a null `lastVisitAt` is never true.
+  const isAfterCursor = cursor
+    ? sql`(${sortKey}) < ${selectCursorKey(scope, sortKey, cursor)}`
+    : isNotNull(lastVisitAt);
   const condition = and(isMatch, isAfterCursor);
   const ordering = { orderBy: sortColumns.map(desc), limit: ROW_LIMIT };
 
@@ -51,6 +54,19 @@ async function listByLastVisit(db: Database, scope: ClientScope, { isMatch, curs
   ))`;
   const candidates = await listVisibleClients(db, scope, { ...ordering, condition: and(isCandidate, condition) });
   return candidates.length === ROW_LIMIT ? candidates : listVisibleClients(db, scope, { ...ordering, condition });
+}
+
+/** Lists clients by their last visit, and then those without one by name. */
+async function listByLastVisit(db: Database, scope: ClientScope, { isMatch, cursor }: PageRequest): Promise<Client[]> {
+  const isMatchWithoutVisit = and(isMatch, isNull(selectLastVisitAt(scope)));
+  if (cursor) {
+    const [cursorClient] = await listVisibleClients(db, scope, { condition: eq(clients.id, cursor), limit: 1 });
+    if (!cursorClient?.lastVisitAt) return listByName(db, scope, { isMatch: isMatchWithoutVisit, cursor });
+  }
+
+  const visitors = await listVisitors(db, scope, { isMatch, cursor });
+  if (visitors.length === ROW_LIMIT) return visitors;
+  return [...visitors, ...(await listByName(db, scope, { isMatch: isMatchWithoutVisit, cursor: undefined }))];
 }
 
 export async function listClients(
