@@ -9,6 +9,8 @@ import {
 } from "@/dev/testing/fixtures";
 import { createClosedPeriod, listSlotTimes } from "@/dev/testing/hours-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { closedDates } from "@/drizzle/schema";
+import { buildDateRange, listDates } from "@/shared/scheduling/local-date";
 
 const server = await setUpTestServer();
 
@@ -31,6 +33,19 @@ describe("POST /businesses/:id/closed-dates", () => {
     await createClosedPeriod(salon, "2027-03-09", "2027-03-10");
 
     expect(await listSlotTimes(salon, "2027-03-10")).toEqual([]);
+  });
+
+  it.each([
+    [999, 201],
+    [1000, 400],
+  ])("with %i upcoming closed dates responds to another with %i", async (dateCount, expectedStatus) => {
+    const salon = await createBusiness(server);
+    const dates = listDates(buildDateRange("2027-04-01", dateCount));
+    await server.context.db.insert(closedDates).values(dates.map((date) => ({ businessId: salon.business.id, date })));
+
+    const response = await salon.owner.api.post(buildPath(salon)).send(TUESDAY);
+
+    expect(response.status).toBe(expectedStatus);
   });
 
   it("lists the affected bookings of every staff member", async () => {

@@ -2,6 +2,8 @@ import { describe, expect, it } from "vitest";
 import { buildShift, createBusiness, createSalon, createStaffBooking, setDailyHours } from "@/dev/testing/fixtures";
 import { createShiftOverride, listSlotTimes } from "@/dev/testing/hours-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { shiftOverrides } from "@/drizzle/schema";
+import { buildDateRange, listDates } from "@/shared/scheduling/local-date";
 
 const server = await setUpTestServer();
 
@@ -32,6 +34,21 @@ describe("PUT /staff/:id/shift-overrides/:date", () => {
     await createShiftOverride(salon.owner, SATURDAY, [buildShift("14:00-15:00")]);
 
     expect(await listSlotTimes(salon, SATURDAY)).toEqual(["14:00", "14:15"]);
+  });
+
+  it.each([
+    [729, 200],
+    [730, 400],
+  ])("with %i upcoming overrides responds to another with %i", async (overrideCount, expectedStatus) => {
+    const { owner } = await createBusiness(server);
+    const dates = listDates(buildDateRange("2027-04-01", overrideCount));
+    await server.context.db
+      .insert(shiftOverrides)
+      .values(dates.map((date) => ({ staffId: owner.staffId, date, shifts: [] })));
+
+    const response = await owner.api.put(`/staff/${owner.staffId}/shift-overrides/${SATURDAY}`).send({ shifts: [] });
+
+    expect(response.status).toBe(expectedStatus);
   });
 
   it.each([

@@ -1,7 +1,7 @@
 import type { Job, Task } from "graphile-worker";
 import type { z } from "zod";
 import type { ServerContext } from "@/server/context";
-import { JOB_TIMEOUT_MS } from "./job-timeouts";
+import { enforceJobTimeout } from "./job-timeouts";
 
 type JobHandler<Payload> = (context: ServerContext, payload: Payload, job: Job) => Promise<void>;
 
@@ -13,15 +13,6 @@ function getErrorCode(error: unknown): string {
   return error.cause ? getErrorCode(error.cause) : error.constructor.name;
 }
 
-class JobTimeoutError extends Error {}
-
-function enforceTimeout(work: Promise<void>): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new JobTimeoutError(`job exceeded ${JOB_TIMEOUT_MS} ms`)), JOB_TIMEOUT_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
-
 /** Adapts `handleJob` to graphile-worker, which retries a job whose task throws. */
 export function createTask<Payload>(
   context: ServerContext,
@@ -30,7 +21,7 @@ export function createTask<Payload>(
 ): Task {
   return async (payload, { job }) => {
     try {
-      await enforceTimeout(handleJob(context, payloadSchema.parse(payload), job));
+      await enforceJobTimeout(handleJob(context, payloadSchema.parse(payload), job));
     } catch (error) {
       context.logger.warn({ error, jobId: job.id, task: job.task_identifier, attempt: job.attempts }, "job failed");
       // The message is stored in `last_error`, and the original one can quote an email address.
