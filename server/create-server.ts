@@ -9,6 +9,9 @@ import { startJobRunners } from "./jobs/start-job-runners";
 import type { JobRunner } from "./jobs/start-runner";
 import { createLiveUpdates } from "./live/create-live-updates";
 
+/** Longer than the idle timeout of common proxies, which answer 502 if they reuse a connection just as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
+
 export interface Server {
   context: ServerContext;
   /** Starts serving and returns the bound port, which the system chooses if `port` is 0. */
@@ -20,7 +23,7 @@ export interface Server {
 /** `extraMiddleware` runs before the server's own middleware and routes. */
 export function createServer(dependencies: ServerDependencies, extraMiddleware: RequestHandler[] = []): Server {
   const context: ServerContext = { ...dependencies, db: createDatabase(dependencies.pools.general) };
-  const httpServer = createHttpServer(createApp(context, extraMiddleware));
+  const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context, extraMiddleware));
   const liveUpdates = createLiveUpdates(context, httpServer);
   let jobRunners: JobRunner | undefined;
 
