@@ -1,6 +1,7 @@
 import type { UserRow } from "@/drizzle/schema";
 import { findMember, type Member } from "@/server/access/membership";
 import type { ServerContext } from "@/server/context";
+import { awaitPipelined } from "@/server/db/await-pipelined";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
 import { insertSavedBusiness } from "@/server/saved-businesses/saved-businesses";
 import { runScheduleTransaction, type ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
@@ -11,7 +12,7 @@ import { rejectStaffOnlyFields } from "./booking-access";
 import { buildBookingTimes } from "./booking-times";
 import { createBookingOnce } from "./idempotency";
 import { listCandidateStaffIds } from "./list-candidate-staff-ids";
-import { loadBooking, loadNamedBookingRow } from "./queries";
+import { loadBooking } from "./queries";
 import { recordBookingChanges } from "./record-booking-changes";
 import { resolveChosenClientId, resolveOwnClientId } from "./resolve-client";
 import { selectFreeStaffMember } from "./select-free-staff-member";
@@ -43,28 +44,21 @@ async function bookSlot(transaction: ScheduleTransaction, user: UserRow, input: 
   const durationMin = input.durationMin ?? service.durationMin;
   const times = buildBookingTimes(new Date(input.startAt), { durationMin, bufferMin: service.bufferMin });
   const staffIds = await listCandidateStaffIds(db, service, input.staffId, member);
-  const staffId = await selectFreeStaffMember(transaction, { staffIds, times, member, allowOutsideHours });
-
-  const clientId = member
-    ? await resolveChosenClientId(transaction, input)
-    : await resolveOwnClientId(transaction, user, input.contact);
-  if (!member) await insertSavedBusiness(transaction, user);
+  const [staffId, clientId] = await awaitPipelined([
+    selectFreeStaffMember(transaction, { staffIds, times, member, allowOutsideHours }),
+    member ? resolveChosenClientId(transaction, input) : resolveOwnClientId(transaction, user, input.contact),
+  ]);
 
   const source = member ? "staff" : "client";
-  const booking = await insertBookingRow(transaction, service, {
-    ...times,
-    staffId,
-    clientId,
-    source,
-    note,
-    staffNote,
-    priceMinor,
-  });
+  const [booking] = await awaitPipelined([
+    insertBookingRow(transaction, service, { ...times, staffId, clientId, source, note, staffNote, priceMinor }),
+    member ? undefined : insertSavedBusiness(transaction, user),
+  ]);
   const changes = [{ before: null, after: booking }];
   await recordBookingChanges(transaction, { type: "created", changes, actorId: user.id, notifyClient });
   if (member) return loadBooking(db, business, booking.id);
   // A client can book only inside working hours, so no schedule is needed to derive `isOutsideHours`.
-  return omitStaffNote(toBooking(await loadNamedBookingRow(db, booking.id), { isInWorkingTime: true }));
+  return omitStaffNote(toBooking(booking, { isInWorkingTime: true }));
 }
 
 export async function createBooking(

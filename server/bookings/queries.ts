@@ -6,11 +6,8 @@ import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { ERASED_CLIENT_NAME } from "@/shared/format/erased-names";
 import type { Booking } from "@/shared/schemas/booking";
-import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from "@/shared/schemas/service";
-import { loadBookingSchedules, serializeBooking, type NamedBookingRow } from "./serialize-booking";
-
-/** Bounds `start_at` in overlap queries, so that they read a short range of its index instead of all history. */
-export const MAX_OCCUPIED_MIN = MAX_DURATION_MIN + MAX_BUFFER_MIN;
+import { MAX_OCCUPIED_MIN } from "@/shared/schemas/service";
+import { loadBookingSchedules, serializeBooking } from "./serialize-booking";
 
 /** Selects the client's name from `bookings`, or null for a walk-in. */
 export const bookingClientName = sql<string | null>`coalesce(
@@ -55,12 +52,8 @@ const getBookingQuery = definePreparedQuery((db) =>
     .prepare("booking"),
 );
 
-export async function loadNamedBookingRow(db: Database, bookingId: string): Promise<NamedBookingRow> {
-  return getFirstRow(await getBookingQuery(db).execute({ bookingId }));
-}
-
 /** Returns a booking that is known to exist, as the team sees it. */
 export async function loadBooking(db: Database, business: BusinessRow, bookingId: string): Promise<Booking> {
-  const row = await loadNamedBookingRow(db, bookingId);
+  const row = getFirstRow(await getBookingQuery(db).execute({ bookingId }));
   return serializeBooking(row, await loadBookingSchedules(db, [row], business.timeZone));
 }

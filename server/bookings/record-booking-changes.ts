@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { BookingRow } from "@/drizzle/schema";
+import { awaitPipelined } from "@/server/db/await-pipelined";
 import { enqueueJobs } from "@/server/jobs/message-queue";
 import { planClientJobs, planTeamNotices, type RecordedChange } from "@/server/notifications/plan-notices";
 import { listClientRecipients, listTeamRecipients } from "@/server/notifications/recipients";
@@ -57,8 +58,10 @@ export async function recordBookingChanges(
   const bookingRows = changes.flatMap(({ before, after }) => (before ? [before, after] : [after]));
   const staffIds = bookingRows.map(({ staffId }) => staffId);
   const clientIds = bookingRows.flatMap(({ clientId }) => clientId ?? []);
-  const team = await listTeamRecipients(db, business.id, staffIds);
-  const clients = await listClientRecipients(db, clientIds);
+  const [team, clients] = await awaitPipelined([
+    listTeamRecipients(db, business.id, staffIds),
+    listClientRecipients(db, clientIds),
+  ]);
 
   const events = changes.map(({ eventId, before, after }) => ({
     id: eventId,
@@ -74,7 +77,9 @@ export async function recordBookingChanges(
   const { inboxItems, jobs: teamJobs } = planTeamNotices(action, team);
   const clientJobs = notifyClient ? planClientJobs(action, clients) : [];
 
-  await db.$client.query({ ...INSERT_EVENTS_STATEMENT, values: [JSON.stringify(events), JSON.stringify(inboxItems)] });
-  await updateReminders(transaction, changes, clients);
-  await enqueueJobs(db, [...teamJobs, ...clientJobs]);
+  await awaitPipelined([
+    db.$client.query({ ...INSERT_EVENTS_STATEMENT, values: [JSON.stringify(events), JSON.stringify(inboxItems)] }),
+    enqueueJobs(db, [...teamJobs, ...clientJobs]),
+    updateReminders(transaction, changes, clients),
+  ]);
 }

@@ -7,7 +7,9 @@ import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transac
 import type { BookingStatus } from "@/shared/schemas/booking";
 import type { Service } from "@/shared/schemas/service";
 import type { BookingTimes } from "./booking-times";
+import { namedBookingColumns } from "./queries";
 import type { BookingChange } from "./record-booking-changes";
+import type { NamedBookingRow } from "./serialize-booking";
 
 type NewBookingValues = BookingTimes &
   Pick<BookingRow, "staffId" | "clientId" | "source"> &
@@ -21,7 +23,7 @@ const getInsertQuery = definePreparedQuery((db) =>
       ...buildPlaceholders("startAt", "endAt", "occupiedUntil", "bufferMin", "createdAt", "updatedAt"),
       ...buildPlaceholders("staffId", "clientId", "seriesId", "source", "note", "staffNote"),
     })
-    .returning()
+    .returning(namedBookingColumns)
     .prepare("insert_booking"),
 );
 
@@ -30,7 +32,7 @@ export async function insertBookingRow(
   { db, now }: ScheduleTransaction,
   service: Service,
   values: NewBookingValues,
-): Promise<BookingRow> {
+): Promise<NamedBookingRow> {
   const { id: serviceId, name: serviceName, businessId, currency } = service;
   const { priceMinor = service.priceMinor, seriesId = null, note = null, staffNote = null } = values;
   const serviceCopy = { businessId, serviceId, serviceName, priceMinor, currency };

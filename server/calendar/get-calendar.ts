@@ -1,19 +1,18 @@
-import type { StaffMemberRow, TimeOffRow, UserRow } from "@/drizzle/schema";
+import type { StaffMemberRow, UserRow } from "@/drizzle/schema";
 import { canManageStaffMember, requireMember, type Member } from "@/server/access/membership";
 import { toOccupiedInterval } from "@/server/bookings/booking-times";
 import { toBooking, type NamedBookingRow } from "@/server/bookings/serialize-booking";
 import type { ServerContext } from "@/server/context";
 import { ForbiddenError, NotFoundError } from "@/server/http/errors";
-import { loadStaffSchedules } from "@/server/schedule/load-schedules";
+import { loadStaffSchedules, type StoredStaffSchedule } from "@/server/schedule/load-schedules";
 import { serializePublicStaffMember } from "@/server/staff/serialize-staff-member";
 import { listAutoBreaks } from "@/shared/scheduling/auto-break";
 import { hasOverlap, isWithinAny, serializeInterval, sortIntervals } from "@/shared/scheduling/interval";
 import { addDaysToDate, buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
-import type { StaffSchedule } from "@/shared/scheduling/schedule";
 import { getDateRangeInterval, getDayInterval } from "@/shared/scheduling/time-zone";
 import { getWorkDay, listWorkingIntervals } from "@/shared/scheduling/working-time";
 import type { Calendar, CalendarColumn, CalendarQuery } from "@/shared/schemas/calendar";
-import { listCalendarStaffRows, listOverlappingBookings, listOverlappingTimeOff } from "./queries";
+import { listCalendarStaffRows, listOverlappingBookings } from "./queries";
 
 function filterVisibleStaff(
   staffRows: StaffMemberRow[],
@@ -29,12 +28,7 @@ function filterVisibleStaff(
   return [staffRow];
 }
 
-function buildColumn(
-  schedule: StaffSchedule,
-  date: LocalDate,
-  bookingRows: NamedBookingRow[],
-  timeOffRows: TimeOffRow[],
-): CalendarColumn {
+function buildColumn(schedule: StoredStaffSchedule, date: LocalDate, bookingRows: NamedBookingRow[]): CalendarColumn {
   const { staffId } = schedule;
   const day = getDayInterval(date, schedule.timeZone);
   const workDay = getWorkDay(schedule, date);
@@ -52,17 +46,9 @@ function buildColumn(
       ...serializeInterval(range),
       isAutomatic: autoBreaks.includes(range),
     })),
-    timeOff: timeOffRows
-      .filter(
-        (row) =>
-          row.staffId === staffId && hasOverlap({ startMs: row.startAt.getTime(), endMs: row.endAt.getTime() }, day),
-      )
-      .map(({ id, startAt, endAt, reason }) => ({
-        id,
-        startAt: startAt.toISOString(),
-        endAt: endAt.toISOString(),
-        reason,
-      })),
+    timeOff: sortIntervals(schedule.timeOff)
+      .filter((timeOff) => hasOverlap(timeOff, day))
+      .map((timeOff) => ({ id: timeOff.id, ...serializeInterval(timeOff), reason: timeOff.reason })),
     bookings: bookingRows
       .filter((row) => row.staffId === staffId && hasOverlap(toOccupiedInterval(row), day))
       .map((row) => toBooking(row, { isInWorkingTime: isWithinAny(toOccupiedInterval(row), workingIntervals) })),
@@ -94,13 +80,12 @@ export async function getCalendar(
   const staffRows = filterVisibleStaff(await listCalendarStaffRows(db, businessId, interval), member, query.staffId);
   const staffIds = staffRows.map(({ id }) => id);
 
-  const [schedules, bookingRows, timeOffRows] = await Promise.all([
-    loadStaffSchedules(db, { staffIds, timeZone, dateRange }),
+  const [bookingRows, schedules] = await Promise.all([
     listOverlappingBookings(db, staffIds, interval),
-    listOverlappingTimeOff(db, staffIds, interval),
+    loadStaffSchedules(db, { staffIds, timeZone, dateRange }),
   ]);
   const columns = listDates(dateRange).flatMap((date) =>
-    schedules.map((schedule) => buildColumn(schedule, date, bookingRows, timeOffRows)),
+    schedules.map((schedule) => buildColumn(schedule, date, bookingRows)),
   );
   const staff = staffRows.map((row) => ({
     ...serializePublicStaffMember(row),

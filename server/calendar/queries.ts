@@ -1,12 +1,14 @@
 import { subMinutes } from "date-fns/subMinutes";
 import { and, eq, gt, isNull, lt, ne, or, sql } from "drizzle-orm";
-import { bookings, staffMembers, timeOff, type StaffMemberRow, type TimeOffRow } from "@/drizzle/schema";
-import { MAX_OCCUPIED_MIN, namedBookingColumns } from "@/server/bookings/queries";
+import { bookings, staffMembers, type StaffMemberRow } from "@/drizzle/schema";
+import { namedBookingColumns } from "@/server/bookings/queries";
 import type { NamedBookingRow } from "@/server/bookings/serialize-booking";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { hideParameter } from "@/server/db/hide-parameter";
 import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { Interval } from "@/shared/scheduling/interval";
+import { MAX_OCCUPIED_MIN } from "@/shared/schemas/service";
 
 const getStaffQuery = definePreparedQuery((db) =>
   db
@@ -31,29 +33,14 @@ const getBookingsQuery = definePreparedQuery((db) =>
     .where(
       and(
         matchesAnyId(staffMembers.id, "staffIds"),
-        gt(bookings.startAt, sql.placeholder("earliestStart")),
-        lt(bookings.startAt, sql.placeholder("until")),
-        gt(bookings.occupiedUntil, sql.placeholder("from")),
+        gt(bookings.startAt, hideParameter("earliestStart", "timestamptz")),
+        lt(bookings.startAt, hideParameter("until", "timestamptz")),
+        gt(bookings.occupiedUntil, hideParameter("from", "timestamptz")),
         ne(bookings.status, "cancelled"),
       ),
     )
     .orderBy(bookings.startAt, bookings.createdAt)
     .prepare("calendar_bookings"),
-);
-
-const getTimeOffQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(timeOff)
-    .where(
-      and(
-        matchesAnyId(timeOff.staffId, "staffIds"),
-        lt(timeOff.startAt, sql.placeholder("until")),
-        gt(timeOff.endAt, sql.placeholder("from")),
-      ),
-    )
-    .orderBy(timeOff.startAt)
-    .prepare("calendar_time_off"),
 );
 
 /** Returns the current staff, and those who were removed late enough to have a booking that overlaps the interval. */
@@ -72,12 +59,4 @@ export function listOverlappingBookings(
 ): Promise<NamedBookingRow[]> {
   const earliestStart = subMinutes(startMs, MAX_OCCUPIED_MIN);
   return getBookingsQuery(db).execute({ staffIds, earliestStart, from: new Date(startMs), until: new Date(endMs) });
-}
-
-export function listOverlappingTimeOff(
-  db: Database,
-  staffIds: string[],
-  { startMs, endMs }: Interval,
-): Promise<TimeOffRow[]> {
-  return getTimeOffQuery(db).execute({ staffIds, from: new Date(startMs), until: new Date(endMs) });
 }

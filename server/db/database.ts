@@ -10,7 +10,11 @@ const JOB_POOL_SIZE = 5;
 /** Both are shorter than the app's 8 s request timeout, so that the app receives a 503 instead of no response. */
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 6000;
+
 const ERASURE_QUERY_TIMEOUT_MS = 120_000;
+
+/** A job whose result cannot be recorded runs again, so the queue waits longer than a request does. */
+const JOB_QUERY_TIMEOUT_MS = 30_000;
 
 /** PostgreSQL ends a transaction that is idle for this long, so a host that crashes does not keep a business locked. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
@@ -32,6 +36,8 @@ export function createPool(databaseUrl: string, logger: Logger, size: number, qu
   const pool = new Pool({
     connectionString: databaseUrl,
     max: size,
+    // Lets `awaitPipelined` send a statement before the previous one has returned.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // The first ends the wait for an unresponsive database. The second stops the abandoned statement in a working one.
     query_timeout: queryTimeoutMs,
@@ -49,7 +55,7 @@ export function createPools(databaseUrl: string, logger: Logger): DatabasePools 
     general: createPool(databaseUrl, logger, GENERAL_POOL_SIZE, QUERY_TIMEOUT_MS),
     schedule: createPool(databaseUrl, logger, SCHEDULE_POOL_SIZE, QUERY_TIMEOUT_MS),
     erasure: createPool(databaseUrl, logger, ERASURE_POOL_SIZE, ERASURE_QUERY_TIMEOUT_MS),
-    jobs: createPool(databaseUrl, logger, JOB_POOL_SIZE),
+    jobs: createPool(databaseUrl, logger, JOB_POOL_SIZE, JOB_QUERY_TIMEOUT_MS),
   };
 }
 

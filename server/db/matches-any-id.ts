@@ -1,9 +1,7 @@
 import { sql, type Column, type SQL } from "drizzle-orm";
+import { hideParameter } from "./hide-parameter";
 
-/**
- * Matches `column` against the array of ids in the placeholder `placeholderName`.
- * The subquery hides the array's length, for which PostgreSQL would otherwise plan every execution again.
- */
+/** Matches `column` against the array of ids in the placeholder `placeholderName`. */
 export function matchesAnyId(column: Column, placeholderName: string): SQL {
-  return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
+  return sql`${column} = any(${hideParameter(placeholderName, "uuid[]")})`;
 }

@@ -7,7 +7,7 @@ import { serializeInterval } from "@/shared/scheduling/interval";
 import { getDayInterval, toLocalDate } from "@/shared/scheduling/time-zone";
 import { MAX_UNMARKED_COUNT, type HomeSummary } from "@/shared/schemas/home";
 import { sumField } from "@/shared/sum-field";
-import { listOutsideHoursSlots } from "./outside-hours";
+import { listOutsideHoursBookingIds } from "./outside-hours";
 import { getClientFlagsQuery, getSetupStatusQuery, getStaffCountsQuery } from "./queries";
 
 type AttentionCounts = Pick<HomeSummary, "unmarkedCount" | "outsideHoursCount" | "deletedAccounts">;
@@ -19,7 +19,7 @@ async function getAttentionCounts(db: Database, member: Member, now: Date): Prom
   const staffIds = rows.map(({ staffId }) => staffId);
   return {
     unmarkedCount: Math.min(sumField(rows, "unmarkedCount"), MAX_UNMARKED_COUNT),
-    outsideHoursCount: (await listOutsideHoursSlots(db, staffIds, timeZone, now)).length,
+    outsideHoursCount: (await listOutsideHoursBookingIds(db, staffIds, timeZone, now)).length,
     deletedAccounts: rows
       .filter(({ orphanedCount }) => orphanedCount > 0)
       .map(({ staffId, orphanedCount }) => ({ staffId, bookingCount: orphanedCount })),

@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import { businesses, clients, staffMembers } from "@/drizzle/schema";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { hideParameter } from "@/server/db/hide-parameter";
 import { MAX_UNMARKED_COUNT } from "@/shared/schemas/home";
 
 const businessId = sql.placeholder("businessId");
@@ -13,7 +14,7 @@ export const getStaffCountsQuery = definePreparedQuery((db) =>
       unmarkedCount: sql`(
         select count(*) from (
           select from bookings
-          where staff_id = staff_members.id and status = 'confirmed' and end_at <= ${sql.placeholder("now")}
+          where staff_id = staff_members.id and status = 'confirmed' and end_at <= ${hideParameter("now", "timestamptz")}
           order by end_at desc limit ${sql.raw(String(MAX_UNMARKED_COUNT))}
         ) unmarked
       )`.mapWith(Number),
@@ -22,7 +23,7 @@ export const getStaffCountsQuery = definePreparedQuery((db) =>
         select count(*) from bookings
         where staff_members.user_id is null and staff_members.invite_status = 'accepted'
           and staff_members.removed_at is null
-          and staff_id = staff_members.id and status = 'confirmed' and end_at > ${sql.placeholder("now")}
+          and staff_id = staff_members.id and status = 'confirmed' and end_at > ${hideParameter("now", "timestamptz")}
       )`.mapWith(Number),
     })
     .from(staffMembers)
@@ -41,7 +42,7 @@ export const getClientFlagsQuery = definePreparedQuery((db) =>
       isNew: sql<boolean>`(
         select max(start_at) is null from bookings
         where client_id = clients.id and ${isVisibleBooking}
-          and status in ('confirmed', 'completed') and start_at < ${sql.placeholder("startAt")}
+          and status in ('confirmed', 'completed') and start_at < ${hideParameter("startAt", "timestamptz")}
       )`,
       noShowCount: sql`(
         select count(*) from bookings
@@ -54,7 +55,7 @@ export const getClientFlagsQuery = definePreparedQuery((db) =>
       sql`clients.id = any(array(
         select client_id from bookings
         where business_id = ${businessId} and ${isVisibleBooking} and status <> 'cancelled'
-          and start_at >= ${sql.placeholder("startAt")} and start_at < ${sql.placeholder("endAt")}
+          and start_at >= ${hideParameter("startAt", "timestamptz")} and start_at < ${hideParameter("endAt", "timestamptz")}
       ))`,
     )
     .prepare("home_client_flags"),

@@ -2,8 +2,17 @@ import { and, eq, ne, sql } from "drizzle-orm";
 import type { Pool } from "pg";
 import { sessions } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
+import { definePreparedQuery } from "@/server/db/define-prepared-query";
 import { runTransaction } from "@/server/db/run-transaction";
 import type { PushToken } from "./push-gateway";
+
+const getDevicesQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: sessions.id, pushToken: sessions.pushToken, pushPlatform: sessions.pushPlatform })
+    .from(sessions)
+    .where(eq(sessions.userId, sql.placeholder("userId")))
+    .prepare("user_devices"),
+);
 
 /** Stores `token` on its session and removes it from any other, since a device serves one account at a time. */
 export async function storePushToken(pool: Pool, userId: string, token: PushToken): Promise<void> {
@@ -22,7 +31,7 @@ export async function storePushToken(pool: Pool, userId: string, token: PushToke
 }
 
 export async function listPushTokens(db: Database, userId: string): Promise<PushToken[]> {
-  const rows = await db.select().from(sessions).where(eq(sessions.userId, userId));
+  const rows = await getDevicesQuery(db).execute({ userId });
   return rows.flatMap(({ id, pushToken, pushPlatform }) =>
     pushToken && pushPlatform ? [{ value: pushToken, platform: pushPlatform, sessionId: id }] : [],
   );

@@ -1,9 +1,11 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { daysInWeek, millisecondsInDay } from "date-fns/constants";
-import { sql } from "drizzle-orm";
-import { autoBreakRules, staffMembers } from "@/drizzle/schema";
+import { daysInWeek, minutesInDay } from "date-fns/constants";
+import { subMinutes } from "date-fns/subMinutes";
+import { eq, sql } from "drizzle-orm";
+import { autoBreakRules, staffMembers, type TimeOffRow } from "@/drizzle/schema";
 import type { Database } from "@/server/db/database";
 import { definePreparedQuery } from "@/server/db/define-prepared-query";
+import { hideParameter } from "@/server/db/hide-parameter";
 import { matchesAnyId } from "@/server/db/matches-any-id";
 import type { Interval } from "@/shared/scheduling/interval";
 import {
@@ -17,16 +19,21 @@ import {
 } from "@/shared/scheduling/local-date";
 import type { ScheduledBooking, StaffSchedule, WorkSchedule } from "@/shared/scheduling/schedule";
 import { getDateRangeInterval } from "@/shared/scheduling/time-zone";
-import type { AutoBreakRule, Shift, ShiftOverride } from "@/shared/schemas/hours";
-import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from "@/shared/schemas/service";
+import type { Shift, ShiftOverride } from "@/shared/schemas/hours";
+import { MAX_OCCUPIED_MIN } from "@/shared/schemas/service";
 
 /** Bookings that cross midnight and auto-break sequences make a date depend on the time around it. */
-const MARGIN_MS = millisecondsInDay;
+const MARGIN_MIN = minutesInDay;
 
-export interface ScheduleQuery {
+interface ScheduleQuery {
   staffIds: string[];
   timeZone: string;
   dateRange: DateRange;
+}
+
+/** The calendar shows the `id` and `reason` of time off. The scheduling rules do not need them. */
+export interface StoredStaffSchedule extends StaffSchedule {
+  timeOff: (Interval & Pick<TimeOffRow, "id" | "reason">)[];
 }
 
 const workScheduleColumns = {
@@ -37,7 +44,7 @@ const workScheduleColumns = {
         select json_build_object('start', breaks.start_time, 'end', breaks.end_time)
         from breaks where shift_id = shifts.id
       ) as breaks
-      from shifts where staff_id = staff_members.id and array[weekday] <@ (select ${sql.placeholder("weekdays")}::int[])
+      from shifts where staff_id = staff_members.id and weekday = any(${hideParameter("weekdays", "int[]")})
     ) shift
   ))`,
   shiftOverrides: sql<ShiftOverride[]>`array_to_json(array(
@@ -49,28 +56,31 @@ const workScheduleColumns = {
     where business_id = staff_members.business_id
       and date between ${sql.placeholder("firstDate")} and ${sql.placeholder("lastDate")}
   ))`,
-  timeOff: sql<Interval[]>`array_to_json(array(
-    select json_build_object('startMs', to_epoch_ms(start_at), 'endMs', to_epoch_ms(end_at)) from time_off
+  timeOff: sql<StoredStaffSchedule["timeOff"]>`array_to_json(array(
+    select json_build_object('id', id, 'reason', reason, 'startMs', to_epoch_ms(start_at), 'endMs', to_epoch_ms(end_at))
+    from time_off
     where staff_id = staff_members.id and end_at > ${sql.placeholder("from")} and start_at < ${sql.placeholder("until")}
   ))`,
 };
 
-// Only the auto-break rule needs the other bookings of the margin.
-const canOverlapSlot = sql`occupied_until > ${sql.placeholder("rangeStart")} and start_at < ${sql.placeholder("lastSlotEnd")}`;
-const hasAutoBreakRule = sql`staff_members.id in (select staff_id from auto_break_rules where ${matchesAnyId(autoBreakRules.staffId, "staffIds")})`;
+const rangeStart = sql`${sql.placeholder("rangeStart")}::timestamptz`;
+const rangeEnd = sql`${sql.placeholder("rangeEnd")}::timestamptz`;
+const hasAutoBreakRule = sql`auto_break_rules.staff_id is not null`;
+
+/** Without an auto-break rule, only the bookings that can overlap a slot matter. */
+const bookingMargin = sql`make_interval(mins => case
+  when ${hasAutoBreakRule} then ${sql.raw(String(MARGIN_MIN))} else ${sql.raw(String(MAX_OCCUPIED_MIN))}
+end)`;
 
 const staffScheduleColumns = {
   ...workScheduleColumns,
-  autoBreakRule: sql<AutoBreakRule | null>`(
-    select json_build_object('afterMin', after_min, 'breakMin', break_min) from auto_break_rules
-    where staff_id = staff_members.id
-  )`,
+  autoBreakRule: { afterMin: autoBreakRules.afterMin, breakMin: autoBreakRules.breakMin },
   bookings: sql<ScheduledBooking[]>`array_to_json(array(
     select booking from (
       select to_epoch_ms(start_at) as "startMs", to_epoch_ms(occupied_until) as "endMs", status from bookings
       where staff_id = staff_members.id and status <> 'cancelled'
-        and start_at >= ${sql.placeholder("from")} and start_at < ${sql.placeholder("until")}
-        and (${canOverlapSlot} or ${hasAutoBreakRule})
+        and start_at >= ${rangeStart} - ${bookingMargin} and start_at < ${rangeEnd} + ${bookingMargin}
+        and (occupied_until > ${rangeStart} or ${hasAutoBreakRule})
         and id is distinct from ${sql.placeholder("excludeBookingId")}
     ) booking
   ))`,
@@ -91,6 +101,7 @@ const getStaffSchedulesQuery = definePreparedQuery((db) =>
   db
     .select(staffScheduleColumns)
     .from(staffMembers)
+    .leftJoin(autoBreakRules, eq(autoBreakRules.staffId, staffMembers.id))
     .where(hasRequestedId)
     .orderBy(staffMembers.sequenceNumber)
     .prepare("staff_schedules"),
@@ -107,9 +118,9 @@ function buildQueryParameters({ staffIds, timeZone, dateRange }: ScheduleQuery):
     lastDate,
     weekdays: listDates(buildDateRange(firstDate, weekdayCount)).map(getWeekday),
     rangeStart: new Date(startMs),
-    lastSlotEnd: addMinutes(endMs, MAX_DURATION_MIN + MAX_BUFFER_MIN),
-    from: new Date(startMs - MARGIN_MS),
-    until: new Date(endMs + MARGIN_MS),
+    rangeEnd: new Date(endMs),
+    from: subMinutes(startMs, MARGIN_MIN),
+    until: addMinutes(endMs, MARGIN_MIN),
   };
 }
 
@@ -123,7 +134,7 @@ export async function loadWorkSchedules(db: Database, query: ScheduleQuery): Pro
 export async function loadStaffSchedules(
   db: Database,
   query: ScheduleQuery & { excludeBookingId?: string },
-): Promise<StaffSchedule[]> {
+): Promise<StoredStaffSchedule[]> {
   const excludeBookingId = query.excludeBookingId ?? null;
   const rows = await getStaffSchedulesQuery(db).execute({ ...buildQueryParameters(query), excludeBookingId });
   return rows.map((row) => ({ ...row, timeZone: query.timeZone }));

@@ -2,8 +2,11 @@ import { z } from "zod";
 import { allowBlank, buildTextSchema, idSchema, nameSchema, priceMinorSchema } from "./common";
 import { MAX_STAFF_COUNT } from "./staff";
 
-export const MAX_DURATION_MIN = 480;
-export const MAX_BUFFER_MIN = 120;
+const MAX_DURATION_MIN = 480;
+const MAX_BUFFER_MIN = 120;
+
+/** Bounds `start_at` in overlap queries, so that they read a short range of its index instead of all history. */
+export const MAX_OCCUPIED_MIN = MAX_DURATION_MIN + MAX_BUFFER_MIN;
 export const MAX_SERVICE_COUNT = 500;
 
 const DURATION_MESSAGE = `Enter 5 to ${MAX_DURATION_MIN} minutes`;
