@@ -157,6 +157,10 @@ export function buildSampleRequests(booking: Booking): Record<string, SampleRequ
     "POST /series/preview": { body: series },
     "POST /series": { body: { ...series, ...STAFF_OPTIONS, clientId, skippedStarts: [START_AT] } },
     "GET /bookings/:id/series": forBooking,
+    "POST /bookings/:id/move-following": {
+      ...forBooking,
+      body: { version, staffId, startAt: START_AT, allowOutsideHours: true, notifyClient: false },
+    },
     "POST /bookings/:id/cancel-following": { ...forBooking, body: { version, notifyClient: false } },
 
     "GET /businesses/:id/clients": { ...forBusiness, query: { query: "mia", sort: "recent", cursor: clientId } },

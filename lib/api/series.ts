@@ -4,6 +4,7 @@ import { buildListSchema, type List } from "@/shared/schemas/common";
 import {
   seriesPreviewSchema,
   type CreateSeriesInput,
+  type MoveFollowingInput,
   type PreviewSeriesInput,
   type SeriesPreview,
 } from "@/shared/schemas/series";
@@ -13,6 +14,7 @@ export const {
   usePreviewSeriesQuery,
   useListSeriesBookingsQuery,
   useCreateSeriesMutation,
+  useMoveFollowingBookingsMutation,
   useCancelFollowingBookingsMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,6 +37,11 @@ export const {
         headers: { "Idempotency-Key": idempotencyKey },
       }),
       responseSchema: buildListSchema(bookingSchema),
+      invalidatesTags: BOOKING_CHANGE_TAGS,
+    }),
+    moveFollowingBookings: build.mutation<Booking, MoveFollowingInput & { bookingId: string }>({
+      query: ({ bookingId, ...data }) => ({ method: "POST", url: `/bookings/${bookingId}/move-following`, data }),
+      responseSchema: bookingSchema,
       invalidatesTags: BOOKING_CHANGE_TAGS,
     }),
     cancelFollowingBookings: build.mutation<Booking, CancelBookingInput & { bookingId: string }>({

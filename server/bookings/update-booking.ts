@@ -4,54 +4,17 @@ import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { ConflictError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
-import { getServiceOffer } from "@/server/services/queries";
 import { listStaffMemberRows } from "@/server/staff/queries";
 import type { Booking } from "@/shared/schemas/booking";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
 import { rejectStaffOnlyFields, type BookingAccess } from "./booking-access";
-import { enforceCancelCutoff, rejectUnstartedBooking } from "./booking-guards";
-import { buildBookingTimes, getBookingLength } from "./booking-times";
-import { listCandidateStaffIds } from "./list-candidate-staff-ids";
+import { rejectUnstartedBooking } from "./booking-guards";
 import { recordBookingChanges } from "./record-booking-changes";
-import { rejectBlockedClient, resolveChosenClientId } from "./resolve-client";
+import { resolveChosenClientId } from "./resolve-client";
+import { resolveMove } from "./resolve-move";
 import { runBookingTransaction } from "./run-booking-transaction";
 import { selectFreeStaffMember } from "./select-free-staff-member";
 import { updateBookingRow } from "./write-booking-row";
-
-/** Checks the time, length and staff member that `input` asks for, and returns the columns to change. */
-async function resolveMove(
-  transaction: ScheduleTransaction,
-  access: BookingAccess,
-  input: UpdateBookingInput,
-): Promise<Partial<BookingRow>> {
-  const { booking, member } = access;
-  const { durationMin, bufferMin } = getBookingLength(booking);
-  const times = buildBookingTimes(new Date(input.startAt ?? booking.startAt), {
-    durationMin: input.durationMin ?? durationMin,
-    bufferMin,
-  });
-  const staffSelection = input.staffId ?? booking.staffId;
-  const isUnchanged =
-    staffSelection === booking.staffId &&
-    times.startAt.getTime() === booking.startAt.getTime() &&
-    times.endAt.getTime() === booking.endAt.getTime();
-  if (isUnchanged) return {};
-
-  const status = input.status ?? booking.status;
-  if (status !== "confirmed") throw new ConflictError("invalid_status", `cannot move a booking with status ${status}`);
-  enforceCancelCutoff(access, transaction.now);
-  if (!member) rejectBlockedClient(access.client);
-
-  const { service } = await getServiceOffer(transaction.db, booking.serviceId);
-  const staffId = await selectFreeStaffMember(transaction, {
-    staffIds: await listCandidateStaffIds(transaction.db, service, staffSelection, member),
-    times,
-    member,
-    allowOutsideHours: input.allowOutsideHours,
-    excludeBookingId: booking.id,
-  });
-  return { ...times, staffId };
-}
 
 /** A removed staff member must not have an upcoming booking, which would have prevented their removal. */
 async function rejectRemovedStaffMember({ db, business }: ScheduleTransaction, booking: BookingRow): Promise<void> {

@@ -1,12 +1,11 @@
-import { and, gte } from "drizzle-orm";
-import { bookings, type UserRow } from "@/drizzle/schema";
+import type { UserRow } from "@/drizzle/schema";
 import { rejectUnconfirmedBooking } from "@/server/bookings/booking-guards";
 import { cancelMatchingBookings } from "@/server/bookings/cancel-matching-bookings";
 import { runBookingTransaction } from "@/server/bookings/run-booking-transaction";
 import type { ServerContext } from "@/server/context";
 import type { Booking } from "@/shared/schemas/booking";
 import type { CancelBookingInput } from "@/shared/schemas/booking-input";
-import { isVisibleInSeries, requireTeamAccess } from "./series-access";
+import { isVisibleFollowing, requireTeamAccess } from "./series-access";
 
 /** Cancels `bookingId` and the later confirmed bookings of its series that `user` manages. Returns the first. */
 export function cancelFollowingBookings(
@@ -20,7 +19,6 @@ export function cancelFollowingBookings(
     const member = requireTeamAccess(access);
     rejectUnconfirmedBooking(booking);
 
-    const isFollowing = and(isVisibleInSeries(booking, member), gte(bookings.startAt, booking.startAt));
-    await cancelMatchingBookings(transaction, isFollowing, { actorId: user.id, notifyClient });
+    await cancelMatchingBookings(transaction, isVisibleFollowing(booking, member), { actorId: user.id, notifyClient });
   });
 }

@@ -48,8 +48,9 @@ async function bookVisits(
   const clientId = await resolveChosenClientId(transaction, input);
   const commonValues = { seriesId: randomUUID(), source: "staff", staffId, clientId, staffNote, priceMinor } as const;
   const rows: BookingRow[] = [];
-  for (const { times } of visits)
+  for (const { times } of visits) {
     rows.push(await insertBookingRow(transaction, service, { ...commonValues, ...times }));
+  }
   const changes = rows.map((after) => ({ before: null, after }));
   await recordBookingChanges(transaction, { type: "created", changes, actorId: user.id, notifyClient });
   return loadBooking(db, business, getFirstRow(rows).id);

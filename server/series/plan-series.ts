@@ -3,14 +3,14 @@ import { buildBookingTimes, toOccupiedInterval, type BookingTimes } from "@/serv
 import { listCandidateStaffIds } from "@/server/bookings/list-candidate-staff-ids";
 import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
-import { NotFoundError, ValidationError } from "@/server/http/errors";
+import { NotFoundError } from "@/server/http/errors";
 import { loadStaffSchedules } from "@/server/schedule/load-schedules";
 import { findBookingConflict, type BookingConflict } from "@/shared/scheduling/booking-conflict";
 import { listRecurringStarts } from "@/shared/scheduling/recurrence";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
-import { instantInputSchema } from "@/shared/schemas/common";
 import type { PreviewSeriesInput } from "@/shared/schemas/series";
 import type { Service } from "@/shared/schemas/service";
+import { validateLastStart } from "./validate-last-start";
 
 export interface PlannedVisit {
   times: BookingTimes;
@@ -30,9 +30,7 @@ export async function planSeries(
   const { timeZone } = member.business;
   const starts = listRecurringStarts(Date.parse(input.startAt), input.recurrence, timeZone);
   const lastStartMs = Math.max(...starts);
-  if (!instantInputSchema.safeParse(new Date(lastStartMs).toISOString()).success) {
-    throw new ValidationError({ "recurrence.visitCount": "The last visit must be before 2100" });
-  }
+  validateLastStart(lastStartMs, "recurrence.visitCount");
 
   const dateRange = {
     firstDate: toLocalDate(Math.min(...starts), timeZone),

@@ -3,10 +3,11 @@ import type { ServerContext } from "@/server/context";
 import { toList } from "@/server/http/lists";
 import { cancelBookingSchema, idempotencyHeadersSchema } from "@/shared/schemas/booking-input";
 import { idParamsSchema } from "@/shared/schemas/common";
-import { createSeriesSchema, previewSeriesSchema } from "@/shared/schemas/series";
+import { createSeriesSchema, moveFollowingSchema, previewSeriesSchema } from "@/shared/schemas/series";
 import { cancelFollowingBookings } from "./cancel-following-bookings";
 import { createSeries } from "./create-series";
 import { listSeriesBookings } from "./list-series-bookings";
+import { moveFollowingBookings } from "./move-following-bookings";
 import { previewSeries } from "./preview-series";
 
 export function createSeriesRouter(context: ServerContext): Router {
@@ -26,6 +27,12 @@ export function createSeriesRouter(context: ServerContext): Router {
   router.get("/bookings/:id/series", async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     response.json(toList(await listSeriesBookings(context, request.user, id)));
+  });
+
+  router.post("/bookings/:id/move-following", async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    const input = moveFollowingSchema.parse(request.body);
+    response.json(await moveFollowingBookings(context, request.user, id, input));
   });
 
   router.post("/bookings/:id/cancel-following", async (request, response) => {

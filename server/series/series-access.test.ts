@@ -6,15 +6,15 @@ import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 const server = await setUpTestServer();
 
 describe.each([
-  { caller: "no token", preview: 401, create: 401, list: 401, cancel: 401 },
-  { caller: "another client", preview: 404, create: 404, list: 404, cancel: 404 },
-  { caller: "the booking's client", preview: 404, create: 404, list: 403, cancel: 403 },
-  { caller: "a colleague", preview: 403, create: 403, list: 404, cancel: 404 },
-  { caller: "the assigned staff member", preview: 200, create: 201, list: 200, cancel: 200 },
-  { caller: "a removed staff member", preview: 404, create: 404, list: 404, cancel: 404 },
-  { caller: "the owner", preview: 200, create: 201, list: 200, cancel: 200 },
-  { caller: "another business's owner", preview: 404, create: 404, list: 404, cancel: 404 },
-] as const)("series routes called by $caller", ({ caller, preview, create, list, cancel }) => {
+  { caller: "no token", preview: 401, create: 401, list: 401, change: 401 },
+  { caller: "another client", preview: 404, create: 404, list: 404, change: 404 },
+  { caller: "the booking's client", preview: 404, create: 404, list: 403, change: 403 },
+  { caller: "a colleague", preview: 403, create: 403, list: 404, change: 404 },
+  { caller: "the assigned staff member", preview: 200, create: 201, list: 200, change: 200 },
+  { caller: "a removed staff member", preview: 404, create: 404, list: 404, change: 404 },
+  { caller: "the owner", preview: 200, create: 201, list: 200, change: 200 },
+  { caller: "another business's owner", preview: 404, create: 404, list: 404, change: 404 },
+] as const)("series routes called by $caller", ({ caller, preview, create, list, change }) => {
   it.each([
     ["/series/preview", preview],
     ["/series", create],
@@ -35,11 +35,20 @@ describe.each([
     expect(response.status).toBe(list);
   });
 
-  it(`POST /bookings/:id/cancel-following returns ${cancel}`, async () => {
+  it(`POST /bookings/:id/move-following returns ${change}`, async () => {
+    const { api, booking } = await createAccessScenario(server, caller);
+    const input = { version: 1, startAt: "2027-03-10T13:00:00Z" };
+
+    const response = await api.post(`/bookings/${booking.id}/move-following`).send(input);
+
+    expect(response.status).toBe(change);
+  });
+
+  it(`POST /bookings/:id/cancel-following returns ${change}`, async () => {
     const { api, booking } = await createAccessScenario(server, caller);
 
     const response = await api.post(`/bookings/${booking.id}/cancel-following`).send({ version: 1 });
 
-    expect(response.status).toBe(cancel);
+    expect(response.status).toBe(change);
   });
 });

@@ -1,5 +1,5 @@
-import { and, eq, type SQL } from "drizzle-orm";
-import { bookings } from "@/drizzle/schema";
+import { and, eq, gte, type SQL } from "drizzle-orm";
+import { bookings, type BookingRow } from "@/drizzle/schema";
 import type { Member } from "@/server/access/membership";
 import { isVisibleBooking, type BookingAccess } from "@/server/bookings/booking-access";
 import { ForbiddenError } from "@/server/http/errors";
@@ -17,4 +17,9 @@ export function isVisibleInSeries(booking: Pick<Booking, "id" | "seriesId">, mem
     booking.seriesId ? eq(bookings.seriesId, booking.seriesId) : eq(bookings.id, booking.id),
     isVisibleBooking(member),
   );
+}
+
+/** Matches `booking` and the later bookings of its series that `member` may see. */
+export function isVisibleFollowing(booking: BookingRow, member: Member): SQL | undefined {
+  return and(isVisibleInSeries(booking, member), gte(bookings.startAt, booking.startAt));
 }

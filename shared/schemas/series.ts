@@ -1,8 +1,9 @@
 import { z } from "zod";
-import { staffBookingOptionsSchema } from "./booking-input";
+import { staffBookingOptionsSchema, versionSchema } from "./booking-input";
 import { idSchema, instantInputSchema, instantSchema } from "./common";
 import { conflictCodeSchema } from "./error";
 import { durationMinSchema } from "./service";
+import { staffSelectionSchema } from "./staff";
 
 const MAX_INTERVAL_WEEKS = 8;
 const MIN_VISIT_COUNT = 2;
@@ -37,6 +38,16 @@ export const createSeriesSchema = previewSeriesSchema.extend({
   skippedStarts: z.array(instantInputSchema).max(MAX_VISIT_COUNT).optional(),
 });
 
+export const moveFollowingSchema = staffBookingOptionsSchema
+  .pick({ allowOutsideHours: true, notifyClient: true })
+  .extend({
+    version: versionSchema,
+    /** The new start of the first visit that moves. */
+    startAt: instantInputSchema,
+    /** Without it, each visit keeps its staff member. */
+    staffId: staffSelectionSchema.optional(),
+  });
+
 const seriesVisitSchema = z.object({
   startAt: instantSchema,
   conflict: conflictCodeSchema.extract(["slot_taken", "outside_hours"]).nullable(),
@@ -47,5 +58,6 @@ export const seriesPreviewSchema = z.object({ visits: z.array(seriesVisitSchema)
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type PreviewSeriesInput = z.infer<typeof previewSeriesSchema>;
 export type CreateSeriesInput = z.infer<typeof createSeriesSchema>;
+export type MoveFollowingInput = z.infer<typeof moveFollowingSchema>;
 export type SeriesVisit = z.infer<typeof seriesVisitSchema>;
 export type SeriesPreview = z.infer<typeof seriesPreviewSchema>;
