@@ -1,8 +1,10 @@
-import { toast, ToastPosition, Toasts } from "@backpackapp-io/react-native-toast";
-import type { ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { toast, useToaster } from "@backpackapp-io/react-native-toast";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, Pressable, useWindowDimensions, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FLOATING_SHADOW, RADII, SPACING } from "@/constants/theme";
+import { FLOATING_SHADOW, RADII, SIZES, SPACING } from "@/constants/theme";
 import { defineStyles } from "@/hooks/use-theme";
 import { getErrorMessage } from "@/lib/api/api-error";
 import { Icon } from "./icon";
@@ -10,9 +12,10 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 /** Lifts toasts above a tab bar or a footer button. */
-const BOTTOM_INSET = 32;
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
+const BOTTOM_OFFSET = 72;
+const MAX_WIDTH = 360;
+const SLIDE_DISTANCE = 16;
+const DURATIONS_MS = { plain: 3000, error: 6000, withAction: 10_000 };
 
 interface ToastContent {
   message: string;
@@ -21,13 +24,7 @@ interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-interface ToastCardProps extends ToastContent {
-  width?: number;
-  /** The library leaves a dismissed toast mounted if the screen changes during its exit animation. */
-  isVisible: boolean;
-}
-
-function ToastCard({ message, title, isError, action, width, isVisible }: ToastCardProps): ReactNode {
+function ToastCard({ message, title, isError, action }: ToastContent): ReactNode {
   const styles = useStyles();
 
   function handleActionPress(): void {
@@ -36,18 +33,20 @@ function ToastCard({ message, title, isError, action, width, isVisible }: ToastC
   }
 
   return (
-    <View accessible role="alert" aria-hidden={!isVisible} style={[styles.toast, { width }]}>
-      <Icon name={isError ? "error-outline" : "check-circle-outline"} color="background" />
-      <View style={styles.text}>
-        {title ? (
-          <Text variant="bodyStrong" color="background">
-            {title}
-          </Text>
-        ) : null}
-        <Text color="background">{message}</Text>
-      </View>
+    <View style={styles.card}>
+      <Pressable role="alert" onPress={() => toast.dismiss()} style={styles.content}>
+        <Icon name={isError ? "error-outline" : "check-circle-outline"} color="background" />
+        <View style={styles.text}>
+          {title ? (
+            <Text variant="bodyStrong" color="background">
+              {title}
+            </Text>
+          ) : null}
+          <Text color="background">{message}</Text>
+        </View>
+      </Pressable>
       {action && (
-        <Touchable label={action.label} hitSlop={SPACING.card} onPress={handleActionPress}>
+        <Touchable label={action.label} onPress={handleActionPress} style={styles.action}>
           <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -57,16 +56,17 @@ function ToastCard({ message, title, isError, action, width, isVisible }: ToastC
   );
 }
 
+function getDurationMs({ action, isError }: ToastContent): number {
+  if (action) return DURATIONS_MS.withAction;
+  return isError ? DURATIONS_MS.error : DURATIONS_MS.plain;
+}
+
 export function showToast(content: ToastContent): void {
-  AccessibilityInfo.announceForAccessibility(content.message);
+  const { title, message, action } = content;
+  const actionHint = action && `${action.label} is at the bottom of the screen`;
+  AccessibilityInfo.announceForAccessibility([title, message, actionHint].filter(Boolean).join("\n"));
   toast.remove();
-  toast(content.message, {
-    position: ToastPosition.BOTTOM,
-    duration: content.isError || content.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    disableShadow: true,
-    onPress: ({ id }) => toast.dismiss(id),
-    customToast: ({ width, visible }) => <ToastCard {...content} width={width} isVisible={visible} />,
-  });
+  toast(message, { duration: getDurationMs(content), customToast: () => <ToastCard {...content} /> });
 }
 
 export function hideToast(): void {
@@ -77,23 +77,44 @@ export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorMessage(error), isError: true });
 }
 
-export function ToastHost(): ReactNode {
+/** Positions and fades a toast. The library keeps a dismissed one mounted for a second. */
+function ToastFrame({ isVisible, children }: { isVisible: boolean; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The library moves a bottom toast down by the top inset, and counts the bottom inset twice.
-  const extraInsets = { top: -insets.top, bottom: BOTTOM_INSET - insets.bottom };
-  return <Toasts preventScreenReaderFromHiding fixAndroidInsets={false} extraInsets={extraInsets} />;
+  const width = Math.min(useWindowDimensions().width - 2 * SPACING.page, MAX_WIDTH);
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(isVisible ? 1 : 0)), [opacity, isVisible]);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ translateY: (1 - opacity.get()) * SLIDE_DISTANCE }],
+  }));
+
+  return (
+    <KeyboardStickyView
+      aria-hidden={!isVisible}
+      offset={{ opened: insets.bottom }}
+      style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET, width }, !isVisible && styles.dismissed]}
+    >
+      <Animated.View style={fadeStyle}>{children}</Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+/** The library's own host makes a toast one accessibility element, inside which VoiceOver cannot reach the action. */
+export function ToastHost(): ReactNode {
+  return useToaster().toasts.map((item) => (
+    <ToastFrame key={item.id} isVisible={item.visible}>
+      {item.customToast?.(item)}
+    </ToastFrame>
+  ));
 }
 
 const useStyles = defineStyles((colors) => ({
-  toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    padding: SPACING.card,
-    borderRadius: RADII.button,
-    backgroundColor: colors.text,
-    boxShadow: FLOATING_SHADOW,
-  },
+  frame: { position: "absolute", alignSelf: "center" },
+  dismissed: { pointerEvents: "none" },
+  card: { flexDirection: "row", borderRadius: RADII.button, backgroundColor: colors.text, boxShadow: FLOATING_SHADOW },
+  content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: SPACING.card },
   text: { flex: 1 },
+  action: { minWidth: SIZES.touchTarget, justifyContent: "center", paddingRight: SPACING.card },
   actionLabel: { textDecorationLine: "underline" },
 }));
