@@ -72,6 +72,27 @@ test("holding a booking at the bottom edge scrolls to later hours", async ({ pag
   await expect(booking).not.toBeInViewport();
 });
 
+test("a tap just under a five-minute booking opens it", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: "Pia Roth" }, durationMin: 5 });
+  await openCalendar(page, salon.owner);
+  const center = await getCenter(getButton(page, /^Pia Roth/));
+
+  await page.touchscreen.tap(center.x, center.y + 20);
+
+  await expect(page.getByRole("dialog", { name: "Booking" })).toContainText("11:00 – 11:05 AM");
+});
+
+test("zooming in keeps the same time at the top of the day", async ({ page, server }) => {
+  await openCalendar(page, (await createTwoBookings(server)).owner);
+  const hours = page.getByTestId("calendar-hours");
+  await expect(hours).toHaveJSProperty("scrollTop", 530 * 1.6);
+
+  await getButton(page, "Zoom in").tap();
+
+  await expect(hours).toHaveJSProperty("scrollTop", 530 * 3);
+});
+
 test("a staff member sees only their own column", async ({ page, server }) => {
   await openCalendar(page, (await createTwoBookings(server)).ben);
 

@@ -58,6 +58,20 @@ test.describe("the warning about affected bookings", () => {
     expect(await readBody(salon.owner.api.get(`/bookings/${id}`))).toMatchObject({ isOutsideHours: false });
   });
 
+  test("marks a booking that was opened from it and moved", async ({ page, server }) => {
+    await openWarning(page, await createSalon(server));
+
+    await getButton(page, /^Tess Moran/).tap();
+    await getButton(page, "Move").tap();
+    await page.getByRole("radio", { name: "Thursday, March 11" }).tap();
+    await getButton(page, "2:00 PM").tap();
+    await getButton(page, "Move to 2:00 PM").tap();
+    await page.getByText(/^You moved it from/).waitFor();
+    await page.touchscreen.tap(195, 20);
+
+    await expect(getButton(page, "Tess Moran, Cut · Ana, Mar 11, 2:00 PM, Moved")).toBeVisible();
+  });
+
   test("marks a booking that was opened from it and cancelled", async ({ page, server }) => {
     await openWarning(page, await createSalon(server));
 

@@ -53,6 +53,21 @@ test("a retry after a lost response books once", async ({ page, server }) => {
   expect(formatSlotTimes((await listBookings(salon)).map(({ startAt }) => startAt))).toEqual(["09:00"]);
 });
 
+test("a changed retry after a lost response opens the booking that went through", async ({ page, server }) => {
+  await openCalendar(page, (await createSalon(server)).owner);
+  await selectSlotAndService(page);
+  await page.route("**/bookings", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, "Book 9:00 AM").tap();
+  await page.getByText("Can’t reach Dayleaf").waitFor();
+
+  await getButton(page, /^Duration, price and note/).tap();
+  await page.getByRole("radio", { name: "Duration: 45 min" }).tap();
+  await getButton(page, "Book 9:00 AM").tap();
+
+  await expect(page.getByText("Your earlier booking already went through.")).toBeVisible();
+  await expect(page.getByRole("dialog", { name: "Booking" })).toContainText("9:00 – 9:30 AM");
+});
+
 test("a no-show counts against the client until it is undone", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-08 10:00", { client: { name: "Tom Reyes" } });

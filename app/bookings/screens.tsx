@@ -4,7 +4,7 @@ import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { Booking } from "@/shared/schemas/booking";
 import { BookingDetailScreen } from "./detail/booking-detail-screen";
 import { EditBookingScreen } from "./edit-booking-screen";
-import { MoveBookingScreen } from "./move-booking-screen";
+import { MoveBookingScreen } from "./move/move-booking-screen";
 import { NewBookingScreen } from "./new/new-booking-screen";
 
 export type BookingsParamList = {

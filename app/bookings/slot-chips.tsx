@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from "react";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { StaffAvatar } from "@/components/staff-avatar";
-import { Chip, ChipScroller } from "@/components/ui/chip";
-import { ChoiceRow } from "@/components/ui/choice-row";
+import { Chip, ChipGroup } from "@/components/ui/chip";
 import { DateTimePicker } from "@/components/ui/date-time-picker";
-import { ListGroup } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
@@ -15,15 +13,17 @@ import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { LocalTime } from "@/shared/scheduling/local-time";
 import { toInstantMs, toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";
 import type { PublicStaffMember } from "@/shared/schemas/staff";
+import { StaffChoiceList, type PlannedBooking } from "./staff-choice-list";
 
 interface SlotChipsProps {
   slot: SlotSelection;
+  booking: PlannedBooking;
   /** With a single person there is no staff chip. */
   staffMembers: PublicStaffMember[];
   onChange: (changes: Partial<SlotSelection>) => void;
 }
 
-function StaffChip({ slot, staffMembers, onChange }: SlotChipsProps): ReactNode {
+function StaffChip({ slot, booking, staffMembers, onChange }: SlotChipsProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selected = staffMembers.find(({ id }) => id === slot.staffId);
   const label = selected ? getShortName(selected.name) : "Any available";
@@ -44,26 +44,14 @@ function StaffChip({ slot, staffMembers, onChange }: SlotChipsProps): ReactNode 
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Who is it with?" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <ListGroup>
-          {staffMembers.map((staffMember) => (
-            <ChoiceRow
-              key={staffMember.id}
-              role="radio"
-              leading={<StaffAvatar staffMember={staffMember} />}
-              title={staffMember.name}
-              subtitle={staffMember.title}
-              isChecked={staffMember === selected}
-              onPress={() => selectStaffMember(staffMember.id)}
-            />
-          ))}
-        </ListGroup>
+        <StaffChoiceList slot={slot} staffMembers={staffMembers} booking={booking} onSelect={selectStaffMember} />
       </Sheet>
     </>
   );
 }
 
 /** Shows the date, time and staff member of a slot. Each chip opens a picker that allows any value, free or not. */
-export function SlotChips({ slot, staffMembers, onChange }: SlotChipsProps): ReactNode {
+export function SlotChips({ slot, booking, staffMembers, onChange }: SlotChipsProps): ReactNode {
   const { timeZone } = useMembership().business;
   const today = useToday(timeZone);
   const startMs = Date.parse(slot.startAt);
@@ -77,7 +65,7 @@ export function SlotChips({ slot, staffMembers, onChange }: SlotChipsProps): Rea
   }
 
   return (
-    <ChipScroller>
+    <ChipGroup>
       <DateTimePicker title="Date" mode="date" value={date} onChange={(nextDate) => changeStart(nextDate, time)}>
         {(openPicker) => (
           <Chip
@@ -100,7 +88,9 @@ export function SlotChips({ slot, staffMembers, onChange }: SlotChipsProps): Rea
           />
         )}
       </DateTimePicker>
-      {staffMembers.length > 1 && <StaffChip slot={slot} staffMembers={staffMembers} onChange={onChange} />}
-    </ChipScroller>
+      {staffMembers.length > 1 && (
+        <StaffChip slot={slot} booking={booking} staffMembers={staffMembers} onChange={onChange} />
+      )}
+    </ChipGroup>
   );
 }

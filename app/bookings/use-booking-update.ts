@@ -1,9 +1,7 @@
-import { isApiError } from "@/lib/api/api-error";
 import { useUpdateBookingMutation } from "@/lib/api/bookings";
 import type { Booking } from "@/shared/schemas/booking";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
-import { useOutsideHoursPrompt } from "./use-outside-hours-prompt";
-import { useStaleBookingPrompt } from "./use-stale-booking-prompt";
+import { useBookingChangePrompts } from "./use-booking-change-prompts";
 
 type BookingChanges = Omit<UpdateBookingInput, "version">;
 
@@ -16,19 +14,12 @@ interface BookingUpdate {
 
 export function useBookingUpdate({ id: bookingId, version }: Booking): BookingUpdate {
   const [updateBooking, { isLoading, originalArgs }] = useUpdateBookingMutation();
-  const sendWithOutsideHoursPrompt = useOutsideHoursPrompt("Save anyway");
-  const offerReload = useStaleBookingPrompt();
+  const sendWithPrompts = useBookingChangePrompts(bookingId);
 
-  async function saveChanges(changes: BookingChanges): Promise<Booking | null> {
-    try {
-      return await sendWithOutsideHoursPrompt((options) =>
-        updateBooking({ ...changes, ...options, bookingId, version }).unwrap(),
-      );
-    } catch (error) {
-      if (!isApiError(error, "stale")) throw error;
-      await offerReload(bookingId);
-      return null;
-    }
+  function saveChanges(changes: BookingChanges): Promise<Booking | null> {
+    return sendWithPrompts({ confirmLabel: "Save anyway" }, (options) =>
+      updateBooking({ ...changes, ...options, bookingId, version }).unwrap(),
+    );
   }
 
   return { saveChanges, pendingChanges: isLoading ? originalArgs : undefined };

@@ -11,29 +11,25 @@ import { FLOATING_SHADOW, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useCachedStaff } from "@/hooks/use-calendar-cache";
 import { useCalendarColumns } from "@/hooks/use-calendar-columns";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useToday } from "@/hooks/use-now";
 import { isApiError } from "@/lib/api/api-error";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
-import { formatDate } from "@/lib/format/date";
 import { formatFetchTime } from "@/lib/format/fetch-time";
 import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { buildDateRange, listDates, type LocalDate } from "@/shared/scheduling/local-date";
 import { CalendarHeader } from "./calendar-header";
 import { CalendarPlaceholder } from "./calendar-placeholder";
+import { describeGrid } from "./describe-grid";
 import { CalendarGrid } from "./grid/calendar-grid";
+import { GridMessageCard } from "./grid-message-card";
 import { listGridColumns } from "./layout/grid-columns";
 import type { CalendarMode } from "./layout/grid-metrics";
-import { NoBookingsCard } from "./no-bookings-card";
 import { StaffSelector } from "./staff-selector";
 import { useGridMetrics } from "./use-grid-metrics";
 import { WeekStrip } from "./week-strip";
 
 const DAY_COUNTS: Record<CalendarMode, number> = { day: 1, week: 7 };
-
-function formatPeriod(mode: CalendarMode, date: LocalDate, today: LocalDate): string {
-  if (mode === "week") return "this week";
-  return date === today ? "today" : `on ${formatDate(date, "weekday")}`;
-}
 
 /** The selected date is the route's `date` parameter. Without one the screen follows today, also past midnight. */
 export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabParamList, "CalendarTab">): ReactNode {
@@ -41,6 +37,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
   const membership = useMembership();
   const { timeZone } = membership.business;
   const today = useToday(timeZone);
+  const isOnline = useIsOnline();
   const team = useCachedStaff();
   const [mode, setMode] = useState<CalendarMode>("day");
   const [chosenStaffId, setChosenStaffId] = useState<string>();
@@ -56,6 +53,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
   const { status, staff, columns, fetchedAtMs } = calendar;
   const gridColumns = useMemo(() => listGridColumns(dates, staff, columns), [dates, staff, columns]);
   const metrics = useGridMetrics(mode, gridColumns.length);
+  const gridMessage = describeGrid(gridColumns, { mode, date, today, isOnline });
   const fetchTimeLabel = fetchedAtMs === undefined ? undefined : formatFetchTime(fetchedAtMs, today, timeZone);
   // The offline banner already reports a request that got no response.
   const hasServerError = isApiError(calendar.error) && calendar.error.code !== "network_error";
@@ -123,12 +121,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
           onStaffPress={showWeek}
         />
       )}
-      {status === "ready" && columns.every(({ bookings }) => bookings.length === 0) && (
-        <NoBookingsCard
-          periodLabel={formatPeriod(mode, date, today)}
-          isClosed={columns.every(({ isClosed }) => isClosed)}
-        />
-      )}
+      {columns.length > 0 && gridMessage && <GridMessageCard {...gridMessage} />}
       {!dates.includes(today) && (
         <Button
           label="Today"
@@ -145,5 +138,5 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.smallGap },
-  todayButton: { position: "absolute", left: SPACING.page, bottom: 24, boxShadow: FLOATING_SHADOW },
+  todayButton: { position: "absolute", alignSelf: "center", bottom: 24, boxShadow: FLOATING_SHADOW },
 });

@@ -172,7 +172,7 @@ describe("a removed staff member", () => {
     await createEmployee(salon, { name: "Cleo Varga" });
     await createStaffBooking(salon, "2027-03-08 09:00", { staffId });
     await removeStaffMember(salon, staffId);
-    await renderBooking(salon);
+    return renderBooking(salon);
   }
 
   it("keeps their past booking in the day view", async () => {
@@ -185,6 +185,15 @@ describe("a removed staff member", () => {
     await renderRemovedEmployee();
 
     expect(screen.getByLabelText(/^Not working, .*, Ben$/)).toBeDisabled();
+  });
+
+  it("takes no booking that is dropped on their column", async () => {
+    const { id } = await renderRemovedEmployee();
+
+    await firePan(`drag-${id}`, { x: 300 });
+
+    expect(await screen.findByText("Ben is no longer on your team.")).toBeOnTheScreen();
+    expect(await findBooking("11:00 – 11:30 AM, Ana")).toBeOnTheScreen();
   });
 
   it("cannot be chosen in the week view", async () => {

@@ -108,6 +108,7 @@ export function buildGridMetrics(overrides?: Partial<GridMetrics>): GridMetrics 
     columnCount: 3,
     screenWidth: 350,
     systemFontScale: 1,
+    isZoomed: false,
   });
   return { ...metrics, minuteHeight: 1, minBlockHeight: 15, ...overrides };
 }

@@ -1,16 +1,11 @@
-import {
-  createEmployee,
-  createSalon,
-  createService,
-  createStaffBooking,
-  readBody,
-  setDailyHours,
-} from "@/dev/testing/fixtures";
-import { parseBerlinTime } from "@/dev/testing/test-time";
+import { updateBooking } from "@/dev/testing/change-booking";
+import { createEmployee, createSalon, createService, createStaffBooking, setDailyHours } from "@/dev/testing/fixtures";
+import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { getButton } from "../support/locators";
-import { openTab } from "../support/navigation";
+import { openCalendar, openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
 import { test } from "../support/test";
 import { getCenter, startBookingDrag } from "../support/touch";
@@ -28,13 +23,8 @@ async function createBusySalon(server) {
   const trim = await createService(salon, { name: "Beard trim", bufferMin: 0 });
   const patchTest = await createService(salon, { name: "Patch test", durationMin: 5, bufferMin: 0 });
 
-  for (const [staffMember, start, end, reason] of [
-    [cleo, "2027-03-08 13:00", "2027-03-09 00:00", "Dentist"],
-    [ana, "2027-03-12 00:00", "2027-03-13 00:00", null],
-  ]) {
-    const timeOff = { startAt: parseBerlinTime(start), endAt: parseBerlinTime(end), reason };
-    await readBody(ana.api.post(`/staff/${staffMember.staffId}/time-off`).send(timeOff));
-  }
+  await createTimeOff(cleo, "2027-03-08 13:00", "2027-03-09 00:00", "Dentist");
+  await createTimeOff(ana, "2027-03-12 00:00", "2027-03-13 00:00");
   for (const [{ staffId }, time, service, name, status] of [
     [ana, "08 09:00", colour, "Lena Fischer"],
     [ana, "08 11:00", finish, "Mia Kranz"],
@@ -57,28 +47,27 @@ async function createBusySalon(server) {
     [ana, "13 09:00", colour, "Cora Diaz"],
   ]) {
     const input = { staffId, serviceId: service.id, client: { name }, allowOutsideHours: true };
-    const { id, version } = await createStaffBooking(salon, `2027-03-${time}`, input);
-    if (status) await readBody(ana.api.patch(`/bookings/${id}`).send({ version, status }));
+    const booking = await createStaffBooking(salon, `2027-03-${time}`, input);
+    if (status) await updateBooking(ana, booking, { status });
   }
   return salon;
 }
 
-test("calendar", async ({ page, server }) => {
-  await openApp(page, (await createBusySalon(server)).owner);
-  await openTab(page, "Calendar");
-  await captureScreen(page, "calendar/day");
-  await getButton(page, /^Mia Kranz/).tap();
-  await captureScreen(page, "calendar/booking-detail");
-  await page.touchscreen.tap(195, 20);
-  await getButton(page, /^Eva Novak/).tap({ trial: true });
-
-  const touch = await startBookingDrag(page, getButton(page, /^Eva Novak/));
-  const target = await getCenter(getButton(page, /^Noor Haddad/));
-  await touch.moveTo({ x: target.x, y: target.y + 36 });
+test("calendar drag", async ({ page, server }) => {
+  await openCalendar(page, (await createBusySalon(server)).owner);
+  const touch = await startBookingDrag(page, getButton(page, /^Mia Kranz/));
+  await touch.moveTo(await getCenter(getButton(page, /^Noor Haddad/)));
   await captureScreen(page, "calendar/drag-conflict");
   await touch.release();
   await captureScreen(page, "calendar/drag-refused");
-  await page.getByRole("alert").waitFor({ state: "hidden" });
+});
+
+test("calendar", async ({ page, server }) => {
+  await openCalendar(page, (await createBusySalon(server)).owner);
+  await captureScreen(page, "calendar/day");
+  await getButton(page, "Zoom in").tap();
+  await captureScreen(page, "calendar/day-zoomed");
+  await getButton(page, "Zoom out").tap();
 
   await page.getByRole("radio", { name: "Week" }).tap();
   await captureScreen(page, "calendar/week");
@@ -97,17 +86,34 @@ test("calendar of a staff member", async ({ page, server }) => {
   const salon = await createSalon(server);
   const employee = await createEmployee(salon);
   await createStaffBooking(salon, "2027-03-08 11:00", { staffId: employee.staffId, client: { name: "Mia Kranz" } });
-  await openApp(page, employee);
-  await openTab(page, "Calendar");
+  await openCalendar(page, employee);
   await captureScreen(page, "calendar/staff");
+  await page.getByRole("radio", { name: "Week" }).tap();
+  await getButton(page, /choose a date$/).tap();
+  await page.getByRole("dialog").getByRole("radio", { name: "Tuesday, March 23" }).tap();
+  await captureScreen(page, "calendar/week-empty");
+});
+
+test("calendar with a removed staff member", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  const { staffId } = await createEmployee(salon);
+  await createStaffBooking(salon, "2027-03-08 09:00", { staffId, client: { name: "Tom Reyes" } });
+  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: "Mia Kranz" } });
+  await removeStaffMember(salon, staffId);
+  await openCalendar(page, salon.owner);
+  await captureScreen(page, "calendar/removed-staff");
+
+  const touch = await startBookingDrag(page, getButton(page, /^Mia Kranz/));
+  await touch.moveTo({ x: 300, y: 450 });
+  await touch.release();
+  await captureScreen(page, "calendar/removed-staff-drop");
 });
 
 test("calendar states", async ({ page, server }) => {
   const salon = await createSalon(server, { timeZone: "Europe/London" });
   const names = ["Ben Adler", "Dr. Ngozi Okafor-Williams", "Maximiliane Roth", "Dev Patel", "Eli Stone"];
   for (const [index, name] of names.entries()) await createEmployee(salon, { name, colour: STAFF_COLOURS[index + 1] });
-  const closedPeriod = { firstDate: "2027-03-09", lastDate: "2027-03-09" };
-  await readBody(salon.owner.api.post(`/businesses/${salon.business.id}/closed-dates`).send(closedPeriod));
+  await createClosedPeriod(salon, "2027-03-09", "2027-03-09");
   await createStaffBooking(salon, "2027-03-10 11:00");
 
   await captureLoadingAndError(page, "calendar/day", /\/calendar\?/, async () => {
@@ -117,6 +123,9 @@ test("calendar states", async ({ page, server }) => {
   await captureScreen(page, "calendar/empty");
   await page.getByRole("radio", { name: "Tuesday, March 9" }).tap();
   await captureScreen(page, "calendar/closed");
+  await captureLoadingAndError(page, "calendar/refresh", /\/calendar\?/, () =>
+    page.getByRole("radio", { name: "Thursday, March 11" }).tap(),
+  );
 
   await page.getByRole("radio", { name: "Wednesday, March 10" }).tap();
   const touch = await startBookingDrag(page, getButton(page, /^Walk-in/));
@@ -124,8 +133,4 @@ test("calendar states", async ({ page, server }) => {
   await page.getByRole("status").getByText("Eli").waitFor();
   await touch.release();
   await captureScreen(page, "calendar/moved");
-
-  await captureLoadingAndError(page, "calendar/refresh", /\/calendar\?/, () =>
-    page.getByRole("radio", { name: "Tuesday, March 9" }).tap(),
-  );
 });

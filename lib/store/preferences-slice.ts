@@ -5,14 +5,20 @@ export type Appearance = "system" | "light" | "dark";
 /** Settings of this phone. They outlast the session. */
 export const preferencesSlice = createSlice({
   name: "preferences",
-  initialState: { appearance: "system" as Appearance },
+  initialState: { appearance: "system" as Appearance, isCalendarZoomed: false },
   reducers: {
     setAppearance(state, action: PayloadAction<Appearance>) {
       state.appearance = action.payload;
     },
+    toggleCalendarZoom(state) {
+      state.isCalendarZoomed = !state.isCalendarZoomed;
+    },
   },
-  selectors: { selectAppearance: (state) => state.appearance },
+  selectors: {
+    selectAppearance: (state) => state.appearance,
+    selectIsCalendarZoomed: (state) => state.isCalendarZoomed,
+  },
 });
 
-export const { setAppearance } = preferencesSlice.actions;
-export const { selectAppearance } = preferencesSlice.selectors;
+export const { setAppearance, toggleCalendarZoom } = preferencesSlice.actions;
+export const { selectAppearance, selectIsCalendarZoomed } = preferencesSlice.selectors;

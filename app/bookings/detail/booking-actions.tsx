@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { StackParamList } from "@/app/navigation/stack";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { EqualColumns } from "@/components/ui/equal-columns";
+import { EqualColumns, MAX_SIDE_BY_SIDE_FONT_SCALE } from "@/components/ui/equal-columns";
 import { IconButton } from "@/components/ui/icon-button";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
@@ -33,6 +33,7 @@ export function BookingActions({ booking, onCancel }: BookingActionsProps): Reac
   const { saveChanges, pendingChanges } = useBookingUpdate(booking);
   const hasStarted = useNowMs() >= Date.parse(booking.startAt);
   const isConfirmed = booking.status === "confirmed";
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
 
   function getStatusButtonProps(status: UpdateBookingInput["status"]): Pick<ButtonProps, "isPending" | "onPress"> {
     return {
@@ -52,6 +53,11 @@ export function BookingActions({ booking, onCancel }: BookingActionsProps): Reac
     navigation.dispatch(StackActions.replace("NewBooking", params));
   }
 
+  const editProps = {
+    icon: "edit",
+    label: "Edit booking",
+    onPress: () => navigation.navigate("EditBooking", { booking }),
+  } as const;
   const bookAgainButton = (
     <ActionButton label="Book again" variant={isConfirmed ? "secondary" : "primary"} onPress={bookAgain} />
   );
@@ -67,33 +73,31 @@ export function BookingActions({ booking, onCancel }: BookingActionsProps): Reac
       )}
       <View style={styles.row}>
         <View style={styles.columns}>
-          <EqualColumns>
-            {isConfirmed ? (
+          {isConfirmed ? (
+            <EqualColumns>
               <ActionButton
                 label="Move"
                 icon="edit-calendar"
                 variant={hasStarted ? "secondary" : "primary"}
                 onPress={() => navigation.navigate("MoveBooking", { booking })}
               />
-            ) : (
+              {bookAgainButton}
+            </EqualColumns>
+          ) : (
+            <EqualColumns>
+              {bookAgainButton}
               <ActionButton
                 label="Undo"
                 accessibilityLabel={booking.status === "no_show" ? "Undo no-show" : "Undo completed"}
                 icon="undo"
                 {...getStatusButtonProps("confirmed")}
               />
-            )}
-            {bookAgainButton}
-          </EqualColumns>
+            </EqualColumns>
+          )}
         </View>
-        <IconButton
-          icon="edit"
-          label="Edit booking"
-          requiresNetwork
-          onPress={() => navigation.navigate("EditBooking", { booking })}
-          style={styles.editButton}
-        />
+        {!isStacked && <IconButton {...editProps} requiresNetwork style={styles.editButton} />}
       </View>
+      {isStacked && <ActionButton {...editProps} />}
       {isConfirmed && <ActionButton label="Cancel booking" variant="dangerText" size="compact" onPress={onCancel} />}
     </View>
   );

@@ -13,7 +13,7 @@ import { isApiError } from "@/lib/api/api-error";
 import { useGetBookingQuery } from "@/lib/api/bookings";
 import type { Booking } from "@/shared/schemas/booking";
 import { BookingActions } from "./booking-actions";
-import { BookingHistory } from "./booking-history";
+import { BookingHistory, BookingHistorySkeleton } from "./booking-history";
 import { BookingSummary } from "./booking-summary";
 import { CancelBookingPanel } from "./cancel-booking-panel";
 import { ClientHeader } from "./client-header";
@@ -82,11 +82,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
         )}
         <BookingSummary booking={booking} clientNote={detail?.client?.note} />
         {detail && <BookingHistory booking={detail} />}
-        {!detail && !query.error && (
-          <Skeleton>
-            <SkeletonBlock height={SIZES.button} radius={RADII.input} />
-          </Skeleton>
-        )}
+        {!detail && !query.error && <BookingHistorySkeleton />}
         {!detail && query.error && isOnline && (
           <Notice
             tone="warning"

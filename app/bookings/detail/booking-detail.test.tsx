@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { updateBooking } from "@/dev/testing/change-booking";
-import { createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { moveBooking, updateBooking } from "@/dev/testing/change-booking";
+import { createClientBooking, createSalon, createStaffBooking, createUser, readBody } from "@/dev/testing/fixtures";
 import { enterText, findButton, pressButton, pressControl, renderTab, server } from "@/dev/testing/render-app";
 import { createSeries } from "@/dev/testing/series-fixtures";
+import { formatSlotTimes } from "@/dev/testing/test-time";
 
 const CLIENT = { name: "Tom Reyes", phone: "030 23125001" };
 
@@ -62,9 +63,39 @@ it("moves a booking outside hours after asking", async () => {
   await pressControl("radio", "Hour 18");
   await pressButton("Done");
   await pressButton("Move to 6:00 PM");
-  await pressButton("Save anyway");
+  await pressButton("Move anyway");
 
   expect(await screen.findByText("Outside hours")).toBeOnTheScreen();
+});
+
+it("moves a repeat visit and those on the later Mondays", async () => {
+  const salon = await createSalon(server);
+  const [first] = await createSeries(salon, "2027-03-01 11:00");
+  await renderDetail(salon);
+
+  await pressButton("Move");
+  await pressButton("2:00 PM");
+  await pressControl("radio", "This and all later Mondays, 2 visits move to Mondays at 2:00 PM");
+  await pressButton("Move 2 visits");
+  await screen.findByText("Moved 2 visits to Mondays at 2:00 PM.");
+
+  const { body } = await salon.owner.api.get(`/bookings/${first.id}/series`);
+  expect(formatSlotTimes(body.items.map(({ startAt }) => startAt))).toEqual(["11:00", "14:00", "14:00"]);
+});
+
+it("does not offer to notify a former client", async () => {
+  const salon = await createSalon(server);
+  const user = await createUser(server);
+  const booking = await createClientBooking(salon, user, "2027-03-08 11:00");
+  await moveBooking(salon.owner, booking, "2027-03-08 09:00");
+  await readBody(user.api.delete("/me"));
+  await renderTab(salon.owner, "Calendar");
+  await pressButton(/^Former client, Cut/);
+
+  await pressButton("Cancel booking");
+
+  await findButton("Yes, cancel it");
+  expect(screen.queryByRole("switch")).toBeNull();
 });
 
 it("gives a walk-in a client", async () => {

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { SectionLabel } from "@/components/ui/section-title";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
@@ -18,6 +19,18 @@ import { describeBookingEvent } from "./describe-booking-event";
 /** Keeps the actions under the history on screen. */
 const COLLAPSED_EVENT_COUNT = 3;
 
+export function BookingHistorySkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.history}>
+      <SectionLabel label="History" />
+      <Skeleton>
+        <SkeletonBlock width="60%" height={20} />
+      </Skeleton>
+    </View>
+  );
+}
+
 export function BookingHistory({ booking }: { booking: BookingDetail }): ReactNode {
   const styles = useStyles();
   const { source, currency, business } = booking;
@@ -25,6 +38,7 @@ export function BookingHistory({ booking }: { booking: BookingDetail }): ReactNo
   const userId = useAccount().user.id;
   const today = useToday(timeZone);
   const staffMembers = useListStaffQuery(business.id).currentData?.items ?? [];
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const events = [...booking.events].reverse();
@@ -41,7 +55,9 @@ export function BookingHistory({ booking }: { booking: BookingDetail }): ReactNo
       <SectionLabel label="History" />
       {visibleEvents.map((event, index) => (
         <View key={event.id} accessible style={styles.event}>
-          <View style={[styles.dot, index === 0 && styles.latestDot]} />
+          <View style={[styles.dotLine, { height: TYPOGRAPHY.body.lineHeight * fontScale }]}>
+            <View style={[styles.dot, index === 0 && styles.latestDot]} />
+          </View>
           <Text style={styles.description}>
             {describeBookingEvent(event, { source, currency, timeZone, userId, staffMembers })}
           </Text>
@@ -66,7 +82,8 @@ export function BookingHistory({ booking }: { booking: BookingDetail }): ReactNo
 const useStyles = defineStyles((colors) => ({
   history: { gap: 6, marginBottom: SPACING.smallGap },
   event: { flexDirection: "row", gap: SPACING.gap },
-  dot: { width: 8, height: 8, marginTop: 6, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
+  dotLine: { justifyContent: "center" },
+  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
   latestDot: { backgroundColor: colors.primary },
   description: { flex: 1, fontSize: 14 },
   time: { marginTop: 1 },

@@ -10,6 +10,7 @@ import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import type { IconName } from "@/constants/icon-name";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
@@ -18,7 +19,7 @@ import { formatDuration } from "@/shared/format/duration";
 import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Booking } from "@/shared/schemas/booking";
-import { useSeriesVisits } from "./use-series-visits";
+import { useSeriesVisits } from "../use-series-visits";
 
 interface BookingSummaryProps {
   booking: Booking;
@@ -56,6 +57,8 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
     `with ${getShortName(booking.staffName)}`,
     visitIndex >= 0 && `visit ${visitIndex + 1} of ${visits.length}`,
   ];
+  const statusBadge = <Badge {...BOOKING_STATUSES[booking.status]} />;
+  const hasBadgeRow = !useHasTrailingSpace() || booking.isOutsideHours;
 
   return (
     <ListGroup>
@@ -63,11 +66,12 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
         leading={<Icon name="schedule" />}
         title={formatTimeRange(startAt, endAt, timeZone)}
         subtitle={timeDetails.filter(Boolean).join(" · ")}
-        trailing={<Badge {...BOOKING_STATUSES[booking.status]} />}
+        trailing={!hasBadgeRow && statusBadge}
       >
-        {booking.isOutsideHours && (
-          <View style={styles.badge}>
-            <Badge label="Outside hours" tone="warning" />
+        {hasBadgeRow && (
+          <View style={styles.badges}>
+            {statusBadge}
+            {booking.isOutsideHours && <Badge label="Outside hours" tone="warning" />}
           </View>
         )}
       </ListRow>
@@ -85,7 +89,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: "flex-start", marginTop: 3 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 5 },
   noteRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingVertical: 11 },
   noteText: { flex: 1, gap: 1 },
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { BookingRow } from "@/components/booking-row";
 import { Button } from "@/components/ui/button";
-import { ChoiceRow } from "@/components/ui/choice-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { Text } from "@/components/ui/text";
 import { showErrorToast, showToast } from "@/components/ui/toast";
@@ -11,10 +10,10 @@ import { useCancelBookingMutation } from "@/lib/api/bookings";
 import { useCancelFollowingBookingsMutation } from "@/lib/api/series";
 import { formatInstantDate } from "@/lib/format/date";
 import type { Booking } from "@/shared/schemas/booking";
-import { NotifyClientSwitch } from "../notify-client-switch";
-import { useClientHasEmail } from "../use-client-has-email";
+import { NotifyBookedClientCard } from "../notify-booked-client-card";
+import { SeriesScopeChoice } from "../series-scope-choice";
+import { useFollowingVisits } from "../use-series-visits";
 import { useStaleBookingPrompt } from "../use-stale-booking-prompt";
-import { useSeriesVisits } from "./use-series-visits";
 
 interface CancelBookingPanelProps {
   booking: Booking;
@@ -26,17 +25,14 @@ interface CancelBookingPanelProps {
 export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBookingPanelProps): ReactNode {
   const { timeZone } = useMembership().business;
   const offerReload = useStaleBookingPrompt();
-  const hasEmail = useClientHasEmail(booking.id);
   const singleCancellation = useCancelBookingMutation();
   const seriesCancellation = useCancelFollowingBookingsMutation();
   const [includesFollowing, setIncludesFollowing] = useState(false);
   const [notifyClient, setNotifyClient] = useState(true);
 
-  const { id: bookingId, version, startAt, clientName } = booking;
+  const { id: bookingId, version } = booking;
   const [sendCancellation, { isLoading }] = includesFollowing ? seriesCancellation : singleCancellation;
-  const followingVisits = useSeriesVisits(booking).filter(
-    (visit) => visit.status === "confirmed" && visit.startAt > startAt,
-  );
+  const followingVisits = useFollowingVisits(booking);
   const lastVisit = followingVisits.at(-1);
   const visitsLabel = `${followingVisits.length + 1} visits`;
 
@@ -54,7 +50,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
   return (
     <>
       <Text variant="heading" role="heading">
-        Cancel this booking?
+        {includesFollowing ? `Cancel ${visitsLabel}?` : "Cancel this booking?"}
       </Text>
       <Text color="textSecondary">
         It comes off the calendar, and the time can be booked again. This can’t be undone.
@@ -63,32 +59,14 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
         <BookingRow booking={booking} />
       </ListGroup>
       {lastVisit && (
-        <ListGroup>
-          <ChoiceRow
-            role="radio"
-            title="Only this visit"
-            isChecked={!includesFollowing}
-            onPress={() => setIncludesFollowing(false)}
-          />
-          <ChoiceRow
-            role="radio"
-            title="This and all that follow"
-            subtitle={`${visitsLabel}, until ${formatInstantDate(lastVisit.startAt, timeZone, "short")}`}
-            isChecked={includesFollowing}
-            onPress={() => setIncludesFollowing(true)}
-          />
-        </ListGroup>
+        <SeriesScopeChoice
+          followingTitle="This and all that follow"
+          followingSubtitle={`${visitsLabel}, until ${formatInstantDate(lastVisit.startAt, timeZone, "short")}`}
+          includesFollowing={includesFollowing}
+          onChange={setIncludesFollowing}
+        />
       )}
-      {booking.clientId && clientName ? (
-        <ListGroup>
-          <NotifyClientSwitch
-            clientName={clientName}
-            hasEmail={hasEmail}
-            isOn={notifyClient}
-            onChange={setNotifyClient}
-          />
-        </ListGroup>
-      ) : null}
+      <NotifyBookedClientCard booking={booking} isOn={notifyClient} onChange={setNotifyClient} />
       <Button
         label={includesFollowing ? `Yes, cancel ${visitsLabel}` : "Yes, cancel it"}
         variant="danger"

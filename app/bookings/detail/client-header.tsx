@@ -11,6 +11,7 @@ import { useContactActions } from "@/components/use-contact-actions";
 import { WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { formatInstantDate } from "@/lib/format/date";
 import { formatCount } from "@/shared/format/count";
 import type { Booking, BookingClient } from "@/shared/schemas/booking";
@@ -30,6 +31,7 @@ export function ClientHeader({ booking: { clientId, clientName }, client }: Clie
   const navigation = useNavigation();
   const { timeZone } = useMembership().business;
   const { callPhone, textPhone } = useContactActions();
+  const hasTrailingSpace = useHasTrailingSpace(clientName ?? undefined);
 
   if (!clientId || !clientName) {
     return (
@@ -54,7 +56,7 @@ export function ClientHeader({ booking: { clientId, clientName }, client }: Clie
         onPress={openProfile}
         style={[styles.identity, styles.fill]}
       >
-        <Avatar name={clientName} size={SIZES.touchTarget} />
+        {(hasTrailingSpace || !phone) && <Avatar name={clientName} size={SIZES.touchTarget} />}
         <View style={styles.fill}>
           <View style={styles.nameRow}>
             <Text variant="heading" numberOfLines={3} style={styles.name}>

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { formatPrice } from "@/lib/format/price";
 import { formatDateTime, formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";

@@ -1,8 +1,7 @@
-import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactNode } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
-import { useGetClientQuery } from "@/lib/api/clients";
-import { NotifyClientSwitch } from "../notify-client-switch";
+import { NotifyClientRow } from "../notify-client-row";
+import { useCanNotifyClient } from "../use-can-notify-client";
 import type { BookingFormValues } from "./booking-form-schema";
 
 interface NotifyClientFieldProps {
@@ -15,8 +14,7 @@ export function NotifyClientField({ clientName, bookedClientId }: NotifyClientFi
   const { control } = useFormContext<BookingFormValues>();
   const { value, onChange } = useController({ control, name: "notifyClient" }).field;
   const { kind, existing, email } = useWatch({ control, name: "client" });
-  const clientId = kind === "existing" ? existing.id : bookedClientId;
-  const { currentData: storedClient } = useGetClientQuery(clientId ?? skipToken);
-  const hasEmail = kind === "new" ? email.trim() !== "" : storedClient?.email !== null;
-  return <NotifyClientSwitch clientName={clientName} hasEmail={hasEmail} isOn={value} onChange={onChange} />;
+  const canNotifyStoredClient = useCanNotifyClient(kind === "existing" ? existing.id : bookedClientId);
+  const canNotify = kind === "new" ? email.trim() !== "" : canNotifyStoredClient;
+  return <NotifyClientRow clientName={clientName} canNotify={canNotify} isOn={value} onChange={onChange} />;
 }

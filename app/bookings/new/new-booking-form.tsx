@@ -112,7 +112,7 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
           />
         }
       >
-        <SlotChips slot={slot} staffMembers={staffMembers} onChange={changeSlot} />
+        <SlotChips slot={slot} booking={service} staffMembers={staffMembers} onChange={changeSlot} />
         {(!isInitialSlot || isOverlapping) && (
           <FreeTimes service={service} slot={slot} staffMembers={staffMembers} onSelect={changeSlot} />
         )}

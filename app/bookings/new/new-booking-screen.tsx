@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { QueryContent } from "@/components/query-content";
+import { ChipGroup } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { SectionLabel } from "@/components/ui/section-title";
 import { SkeletonBlock, SkeletonRows } from "@/components/ui/skeleton";
 import { RADII, SIZES } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
@@ -15,8 +17,13 @@ import { NewBookingHeader } from "./new-booking-header";
 
 const FORM_SKELETON = (
   <>
-    <SkeletonBlock width="80%" height={SIZES.touchTarget} radius={RADII.pill} />
+    <ChipGroup>
+      <SkeletonBlock width={96} height={SIZES.touchTarget} radius={RADII.pill} />
+      <SkeletonBlock width={116} height={SIZES.touchTarget} radius={RADII.pill} />
+    </ChipGroup>
+    <SectionLabel label="Service" />
     <SkeletonRows rowCount={3} />
+    <SectionLabel label="Client" />
     <SkeletonBlock height={SIZES.input} radius={RADII.input} />
   </>
 );

@@ -134,6 +134,18 @@ it("keeps the form open if the time was just taken", async () => {
   expect(await screen.findByRole("radio", { name: /Overlaps the 9:00 AM booking/ })).toBeChecked();
 });
 
+it("tells who is free at the chosen time", async () => {
+  const salon = await createSalon(server);
+  const { staffId } = await createEmployee(salon);
+  await createStaffBooking(salon, "2027-03-08 09:00", { staffId });
+  await renderNewBooking(salon.owner);
+
+  await pressButton("With Ana");
+
+  expect(await screen.findByRole("radio", { name: "Ana Silva, Free at 9:00 AM" })).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "Ben Adler, Overlaps the 9:00 AM booking" })).toBeOnTheScreen();
+});
+
 it("offers a staff member no choice of colleague", async () => {
   await renderNewBooking(await createEmployee(await createSalon(server)), "New booking");
 
@@ -172,6 +184,17 @@ it("books only the repeat visits whose time is free", async () => {
   await pressButton("Book 5 visits");
 
   expect(await screen.findByText("Booked 5 visits from Mon, Mar 8 at 9:00 AM.")).toBeOnTheScreen();
+});
+
+it("books a chosen repeat visit outside hours without asking again", async () => {
+  await renderNewBooking((await createSalon(server)).owner);
+  await pressControl("switch", "Repeat");
+  await pressControl("checkbox", "Saturday");
+
+  await pressControl("checkbox", "Sat, Mar 13, Outside hours");
+  await pressButton("Book 4 visits");
+
+  expect(await screen.findByText("Booked 4 visits from Mon, Mar 8 at 9:00 AM.")).toBeOnTheScreen();
 });
 
 it("offers to add a service to a business without any", async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { QueryContent } from "@/components/query-content";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
@@ -17,6 +17,8 @@ import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { SeriesPlan, VisitChoice } from "./use-series-plan";
 
 const CONFLICT_LABELS = { slot_taken: "Already taken", outside_hours: "Outside hours" };
+/** Below this width, divided by the text size, a date does not fit half a row. */
+const MIN_TWO_COLUMN_WIDTH = 310;
 
 interface VisitTileProps {
   visit: VisitChoice;
@@ -26,6 +28,7 @@ interface VisitTileProps {
 
 function VisitTile({ visit, dateLabel, onToggle }: VisitTileProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const { conflict, isIncluded } = visit;
   const conflictLabel = conflict && CONFLICT_LABELS[conflict];
   const skippedIcon = conflict === "slot_taken" ? "block" : "radio-button-unchecked";
@@ -36,7 +39,7 @@ function VisitTile({ visit, dateLabel, onToggle }: VisitTileProps): ReactNode {
   }
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: width / fontScale >= MIN_TWO_COLUMN_WIDTH ? "50%" : "100%" }]}>
       <Touchable
         role="checkbox"
         label={conflictLabel ? `${dateLabel}, ${conflictLabel}` : dateLabel}
@@ -117,7 +120,7 @@ export function SeriesPreview({ plan }: { plan: SeriesPlan }): ReactNode {
 
 const useStyles = defineStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.smallGap / 2 },
-  cell: { width: "50%", padding: SPACING.smallGap / 2 },
+  cell: { padding: SPACING.smallGap / 2 },
   tile: {
     flexGrow: 1,
     flexDirection: "row",

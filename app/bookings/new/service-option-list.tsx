@@ -37,9 +37,11 @@ export function ServiceOptionList({
   const [searchText, setSearchText] = useState("");
 
   function listVisibleServices(): Service[] {
-    if (isExpanded)
+    if (isExpanded) {
       return services.filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(searchText)));
-    if (services.length <= COLLAPSED_SERVICE_COUNT) return services;
+    }
+    // The button that shows all services is as tall as one more row.
+    if (services.length <= COLLAPSED_SERVICE_COUNT + 1) return services;
     const offered = services.filter(({ staffIds }) => staffIds.includes(staffId)).slice(0, COLLAPSED_SERVICE_COUNT);
     return services.filter((service) => offered.includes(service) || service.id === selectedService?.id);
   }

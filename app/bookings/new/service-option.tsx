@@ -11,7 +11,7 @@ import { formatPrice } from "@/lib/format/price";
 import { formatTime } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
 import type { Service } from "@/shared/schemas/service";
-import type { SlotConflict } from "./describe-slot-conflict";
+import type { SlotConflict } from "../describe-slot-conflict";
 
 interface ServiceOptionProps {
   service: Service;

@@ -22,14 +22,21 @@ export function useBookingCreation(): (input: BookingInput, seriesPlan: SeriesPl
   const { timeZone } = useMembership().business;
   const [createBooking] = useCreateBookingMutation();
   const [createSeries] = useCreateSeriesMutation();
-  const sendWithOutsideHoursPrompt = useOutsideHoursPrompt("Book anyway");
+  const sendWithOutsideHoursPrompt = useOutsideHoursPrompt();
   // One key for the life of the form, so that a retry after a lost response cannot book twice.
   const [idempotencyKey] = useState(() => nanoid());
 
   async function sendRequest(input: BookingInput, seriesPlan: SeriesPlan | null): Promise<Booking[]> {
     if (!seriesPlan) return [await createBooking({ ...input, source: "staff", idempotencyKey }).unwrap()];
-    const { recurrence, skippedStarts } = seriesPlan;
-    return (await createSeries({ ...input, recurrence, skippedStarts, idempotencyKey }).unwrap()).items;
+    const { recurrence, skippedStarts, allowOutsideHours } = seriesPlan;
+    const series = await createSeries({
+      allowOutsideHours,
+      ...input,
+      recurrence,
+      skippedStarts,
+      idempotencyKey,
+    }).unwrap();
+    return series.items;
   }
 
   function closeWithConfirmation(firstBooking: Booking, visitCount: number): void {
@@ -54,7 +61,8 @@ export function useBookingCreation(): (input: BookingInput, seriesPlan: SeriesPl
   }
 
   return async function submitBooking(input, seriesPlan) {
-    const bookings = await sendWithOutsideHoursPrompt((options) =>
+    const prompt = { confirmLabel: "Book anyway", hasSeveralVisits: seriesPlan !== null };
+    const bookings = await sendWithOutsideHoursPrompt(prompt, (options) =>
       sendRequest({ ...input, ...options }, seriesPlan),
     ).catch(handleConflict);
     if (bookings?.[0]) closeWithConfirmation(bookings[0], bookings.length);

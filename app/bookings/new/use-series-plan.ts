@@ -19,6 +19,8 @@ export interface SeriesPlan {
   visitsQuery: QueryState<VisitChoice[]>;
   includedStarts: string[];
   skippedStarts: string[];
+  /** True if the user has chosen a visit that is marked as outside hours, which needs no second confirmation. */
+  allowOutsideHours: boolean;
   toggleVisit: (visit: VisitChoice) => void;
 }
 
@@ -47,6 +49,7 @@ export function useSeriesPlan(values: RecurrenceValues, service: Service, slot: 
     visitsQuery: { ...query, currentData: query.currentData && visits },
     includedStarts: visits.filter(({ isIncluded }) => isIncluded).map(({ startAt }) => startAt),
     skippedStarts: visits.filter(({ isIncluded }) => !isIncluded).map(({ startAt }) => startAt),
+    allowOutsideHours: visits.some(({ isIncluded, conflict }) => isIncluded && conflict === "outside_hours"),
     toggleVisit: ({ startAt, isIncluded }) => setIsIncludedByStart({ ...isIncludedByStart, [startAt]: !isIncluded }),
   };
 }

@@ -4,7 +4,7 @@ import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { formatDuration } from "@/shared/format/duration";
 import { getOccupiedInterval, type BookingLength } from "@/shared/scheduling/schedule";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
-import { describeSlotConflict, type SlotConflict } from "./describe-slot-conflict";
+import { CONFLICT_DAY_COUNT, describeSlotConflict, type SlotConflict } from "../describe-slot-conflict";
 
 export type FindSlotConflict = (length: BookingLength) => SlotConflict | null;
 
@@ -12,8 +12,7 @@ export type FindSlotConflict = (length: BookingLength) => SlotConflict | null;
 export function useSlotConflicts({ startAt, staffId }: SlotSelection): FindSlotConflict {
   const { timeZone } = useMembership().business;
   const startMs = Date.parse(startAt);
-  // A booking can run past midnight.
-  const { status, columns } = useCalendarColumns(toLocalDate(startMs, timeZone), 2, staffId);
+  const { status, columns } = useCalendarColumns(toLocalDate(startMs, timeZone), CONFLICT_DAY_COUNT, staffId);
 
   return function findConflict({ durationMin, bufferMin }) {
     if (status !== "ready") return null;

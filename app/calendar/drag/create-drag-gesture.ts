@@ -1,11 +1,12 @@
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
+import type { Point } from "./drag-geometry";
 import type { ActiveDrag, DragController } from "./use-booking-drag";
 
 export const LONG_PRESS_DURATION_MS = 320;
 
-/** Returns the gesture that moves one booking. `blockLeft` is the distance of its block from the first column. */
-export function createDragGesture(drag: ActiveDrag, blockLeft: number, controller: DragController): PanGesture {
+/** Returns the gesture that moves one booking. `viewOrigin` is the position of the gesture's view in the grid. */
+export function createDragGesture(drag: ActiveDrag, viewOrigin: Point, controller: DragController): PanGesture {
   const { pointer, position, scrollX, scrollY, updatePosition, endDrag } = controller;
   const { columnIndex, top } = drag.origin;
   const bookingId = drag.booking.id;
@@ -17,7 +18,7 @@ export function createDragGesture(drag: ActiveDrag, blockLeft: number, controlle
     .onStart(({ x, y }) => {
       "worklet";
       if (pointer.get()) return;
-      const start = { x: blockLeft + x - scrollX.get(), y: top + y - scrollY.get() };
+      const start = { x: viewOrigin.x + x - scrollX.get(), y: viewOrigin.y + y - scrollY.get() };
       pointer.set({ bookingId, start, startScrollY: scrollY.get(), translation: { x: 0, y: 0 }, originTop: top });
       position.set({ columnIndex, top });
       scheduleOnRN(startDrag);

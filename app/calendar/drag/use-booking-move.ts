@@ -23,7 +23,7 @@ export function useBookingMove(): (booking: Booking, target: DropTarget) => Prom
   const { timeZone } = useMembership().business;
   const dispatch = useAppDispatch();
   const confirmReload = useReloadPrompt("booking", "It wasn’t moved.");
-  const sendWithOutsideHoursPrompt = useOutsideHoursPrompt("Move anyway");
+  const sendWithOutsideHoursPrompt = useOutsideHoursPrompt();
   const [updateBooking] = useUpdateBookingMutation({ selectFromResult: () => ({}) });
 
   async function undoMove({ id: bookingId, startAt, staffId }: Booking, version: number): Promise<void> {
@@ -59,7 +59,9 @@ export function useBookingMove(): (booking: Booking, target: DropTarget) => Prom
 
     const request = { bookingId: booking.id, version: booking.version, startAt, staffId: staffMember.id };
     try {
-      const moved = await sendWithOutsideHoursPrompt((options) => updateBooking({ ...request, ...options }).unwrap());
+      const moved = await sendWithOutsideHoursPrompt({ confirmLabel: "Move anyway" }, (options) =>
+        updateBooking({ ...request, ...options }).unwrap(),
+      );
       if (!moved) return false;
       await dispatch(updateCalendarQueries(moved));
       reportMove(booking, moved);

@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { createDragGesture, LONG_PRESS_DURATION_MS } from "@/app/calendar/drag/create-drag-gesture";
 import type { DragController } from "@/app/calendar/drag/use-booking-drag";
 import type { BookingLayout } from "@/app/calendar/layout/compute-booking-layouts";
+import type { TouchBounds } from "@/app/calendar/layout/compute-touch-bounds";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { showToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
@@ -19,7 +20,7 @@ import { BookingText, type BookingFlag } from "./booking-text";
 /** The space between neighbouring blocks. */
 const BLOCK_GAP = 2;
 
-interface BookingBlockProps extends BookingLayout {
+interface BookingBlockProps extends BookingLayout, TouchBounds {
   columnIndex: number;
   /** The staff member or the weekday, for screen readers. */
   columnLabel: string;
@@ -43,13 +44,13 @@ function getDragRestriction({ status }: Booking, startsOnEarlierDate: boolean, i
 }
 
 export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps): ReactNode {
-  const { booking, top, left, height, occupiedHeight, columnIndex, metrics, controller } = props;
+  const { booking, top, left, height, occupiedHeight, touchTop, touchHeight, columnIndex, metrics, controller } = props;
   const navigation = useNavigation();
   const { colors, tintAlpha } = useTheme();
   const dragRestriction = getDragRestriction(booking, props.startsOnEarlierDate, useIsOnline());
   const gesture = createDragGesture(
     { booking, origin: { columnIndex, top } },
-    columnIndex * metrics.columnWidth + left,
+    { x: columnIndex * metrics.columnWidth + left, y: touchTop },
     controller,
   ).enabled(dragRestriction === null);
 
@@ -76,8 +77,8 @@ export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps)
           <View
             collapsable={false}
             style={[
-              styles.block,
-              { top, left, width, height: height - BLOCK_GAP, backgroundColor: colors.card },
+              styles.touchArea,
+              { top: touchTop, height: touchHeight, left, width: props.width },
               props.isDragged && styles.dragged,
             ]}
           >
@@ -86,9 +87,18 @@ export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps)
               onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
               onLongPress={explainDragRestriction}
               delayLongPress={LONG_PRESS_DURATION_MS}
-              style={[StyleSheet.absoluteFill, styles.tint, tintStyle]}
+              style={StyleSheet.absoluteFill}
             >
-              <BookingText booking={booking} flag={flag} width={width} height={height} metrics={metrics} />
+              <View
+                style={[
+                  styles.block,
+                  { top: top - touchTop, width, height: height - BLOCK_GAP, backgroundColor: colors.card },
+                ]}
+              >
+                <View style={[StyleSheet.absoluteFill, styles.tint, tintStyle]}>
+                  <BookingText booking={booking} flag={flag} width={width} height={height} metrics={metrics} />
+                </View>
+              </View>
             </Touchable>
           </View>
         </GestureDetector>
@@ -98,7 +108,8 @@ export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps)
 });
 
 const styles = StyleSheet.create({
-  block: { position: "absolute", zIndex: 2, margin: BLOCK_GAP / 2, borderRadius: RADII.block },
+  touchArea: { position: "absolute", zIndex: 2 },
+  block: { margin: BLOCK_GAP / 2, borderRadius: RADII.block },
   buffer: { position: "absolute", zIndex: 1, margin: BLOCK_GAP / 2, opacity: 0.4, pointerEvents: "none" },
   tint: { borderLeftWidth: 3, borderRadius: RADII.block },
   dragged: { opacity: 0.35 },

@@ -13,6 +13,8 @@ import { GridText } from "./grid-text";
 const VERTICAL_PADDING = 3;
 /** A narrower block shows only the client's first name and an icon. */
 const MIN_DETAILED_WIDTH = 62;
+/** From this width on, the time stands beside the client's name, so that a short block shows it too. */
+const MIN_INLINE_TIME_WIDTH = 220;
 
 export interface BookingFlag {
   label: string;
@@ -36,7 +38,7 @@ export function BookingText({ booking, flag, width, height, metrics }: BookingTe
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / (TYPOGRAPHY.caption.lineHeight * metrics.fontScale));
   const icon = flag?.icon && <Icon name={flag.icon} size={14} color={flag.color} />;
 
-  if (width < MIN_DETAILED_WIDTH) {
+  if (width < MIN_DETAILED_WIDTH * metrics.fontScale) {
     return (
       <View style={[styles.content, styles.narrow, lineCount < 2 && styles.titleRow]}>
         <GridText variant="captionStrong" ellipsizeMode="clip" style={styles.name}>
@@ -47,6 +49,12 @@ export function BookingText({ booking, flag, width, height, metrics }: BookingTe
     );
   }
 
+  const isTimeInline = width >= MIN_INLINE_TIME_WIDTH * metrics.fontScale;
+  const time = (
+    <GridText key="time" style={[styles.time, isTimeInline && styles.inlineTime]}>
+      {omitDayPeriod(formatTimeRange(booking.startAt, booking.endAt, metrics.timeZone))}
+    </GridText>
+  );
   const details = [
     flag?.isSpelledOut && (
       <GridText key="flag" variant="captionStrong" color={flag.color}>
@@ -54,9 +62,7 @@ export function BookingText({ booking, flag, width, height, metrics }: BookingTe
       </GridText>
     ),
     <GridText key="service">{booking.serviceName}</GridText>,
-    <GridText key="time" style={styles.time}>
-      {omitDayPeriod(formatTimeRange(booking.startAt, booking.endAt, metrics.timeZone))}
-    </GridText>,
+    !isTimeInline && time,
   ];
   return (
     <View style={styles.content}>
@@ -65,6 +71,7 @@ export function BookingText({ booking, flag, width, height, metrics }: BookingTe
           {clientName}
         </GridText>
         {icon}
+        {isTimeInline && time}
       </View>
       {details.filter(Boolean).slice(0, Math.max(0, lineCount - 1))}
     </View>
@@ -78,4 +85,5 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   // The secondary text colour lacks contrast on some tints.
   time: { opacity: 0.75 },
+  inlineTime: { flexShrink: 0, marginLeft: "auto", paddingHorizontal: 5 },
 });

@@ -8,6 +8,7 @@ import { useBookingDrag } from "@/app/calendar/drag/use-booking-drag";
 import type { GridColumn } from "@/app/calendar/layout/grid-columns";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { getColumnHeight } from "@/app/calendar/layout/timeline";
+import { IconButton } from "@/components/ui/icon-button";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { defineStyles } from "@/hooks/use-theme";
 import type { LocalDate } from "@/shared/scheduling/local-date";
@@ -17,6 +18,7 @@ import { MissingColumn } from "./missing-column";
 import { StaffHeader } from "./staff-header";
 import { TimeAxis } from "./time-axis";
 import { useGridScroll } from "./use-grid-scroll";
+import { useGridZoom } from "./use-grid-zoom";
 import { useInitialScroll } from "./use-initial-scroll";
 
 /** How many columns are mounted on each side of the visible ones. */
@@ -45,6 +47,7 @@ export function CalendarGrid({
   const { columnWidth, viewportWidth } = metrics;
   const scroll = useGridScroll(metrics, getColumnHeight(date, metrics));
   const initialOffset = useInitialScroll(scroll.vertical, date, columns, metrics);
+  const zoom = useGridZoom(scroll.vertical, metrics.minuteHeight);
   const { controller, activeDrag, targetPosition } = useBookingDrag(columns, metrics, scroll);
   const targetColumn = columns[targetPosition.columnIndex];
   const dropTarget =
@@ -72,13 +75,23 @@ export function CalendarGrid({
   return (
     <View style={styles.grid}>
       {metrics.mode === "day" && (
-        <StaffHeader columns={columns} metrics={metrics} scrollX={scroll.horizontal.offset} onPress={onStaffPress} />
+        <View style={styles.header}>
+          <IconButton
+            icon={zoom.isZoomed ? "zoom-out" : "zoom-in"}
+            label={zoom.isZoomed ? "Zoom out" : "Zoom in"}
+            variant="plain"
+            onPress={zoom.toggleZoom}
+            style={{ width: metrics.axisWidth }}
+          />
+          <StaffHeader columns={columns} metrics={metrics} scrollX={scroll.horizontal.offset} onPress={onStaffPress} />
+        </View>
       )}
       <View style={styles.viewport} onLayout={scroll.handleViewportLayout}>
         <Animated.ScrollView
           {...scroll.verticalProps}
           testID="calendar-hours"
           contentOffset={initialOffset}
+          onContentSizeChange={zoom.handleContentSizeChange}
           directionalLockEnabled
           refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         >
@@ -125,6 +138,7 @@ export function CalendarGrid({
 
 const useStyles = defineStyles((colors) => ({
   grid: { flex: 1, borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  header: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1, borderColor: colors.divider },
   viewport: { flex: 1 },
   column: { borderLeftWidth: 1, borderColor: colors.divider },
 }));

@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactNode } from "react";
 import type { DragController } from "@/app/calendar/drag/use-booking-drag";
 import { listColumnSegments } from "@/app/calendar/layout/column-segments";
 import { computeBookingLayouts } from "@/app/calendar/layout/compute-booking-layouts";
+import { computeTouchBounds } from "@/app/calendar/layout/compute-touch-bounds";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { formatDate } from "@/lib/format/date";
 import { getShortName } from "@/shared/format/name";
@@ -31,6 +32,7 @@ export const ColumnContent = memo(function ColumnContent({
   const columnLabel = metrics.mode === "day" ? getShortName(staffMember.name) : formatDate(column.date, "weekday");
   const commonProps = { column, columnLabel, metrics };
   const segments = useMemo(() => listColumnSegments(column, metrics.timeZone), [column, metrics]);
+  const layouts = computeBookingLayouts(column, metrics);
 
   const blocks = [
     ...segments.map((segment) => ({
@@ -48,12 +50,13 @@ export const ColumnContent = memo(function ColumnContent({
       startMs: Date.parse(timeOff.startAt),
       element: <TimeOffBlock key={timeOff.id} timeOff={timeOff} {...commonProps} />,
     })),
-    ...computeBookingLayouts(column, metrics).map((layout) => ({
+    ...layouts.map((layout) => ({
       startMs: Date.parse(layout.booking.startAt),
       element: (
         <BookingBlock
           key={layout.booking.id}
           {...layout}
+          {...computeTouchBounds(layout, layouts)}
           columnIndex={columnIndex}
           columnLabel={columnLabel}
           metrics={metrics}

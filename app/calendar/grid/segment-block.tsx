@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useRef, useState, type ReactNode } from "react";
 import { Pressable, View, type GestureResponderEvent } from "react-native";
 import type { ColumnSegment } from "@/app/calendar/layout/column-segments";
-import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
-import { getOffsetY, getSlotStartMs, getVerticalBounds } from "@/app/calendar/layout/timeline";
+import { hasRoomForLabels, type GridMetrics } from "@/app/calendar/layout/grid-metrics";
+import { getColumnHeight, getOffsetY, getSlotStartMs, getVerticalBounds } from "@/app/calendar/layout/timeline";
 import { Icon } from "@/components/ui/icon";
 import { RADII } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-is-online";
@@ -47,6 +47,8 @@ export const SegmentBlock = memo(function SegmentBlock({
   const pressedStartMsRef = useRef<number | null>(null);
   const { type, startMs, endMs } = segment;
   const { top, height } = getVerticalBounds(segment, date, metrics);
+  const isAllDay = height === getColumnHeight(date, metrics);
+  const timeLabel = isAllDay ? "all day" : formatTimeRange(startMs, endMs, metrics.timeZone);
 
   function openNewBooking(): void {
     const startAt = new Date(pressedStartMsRef.current ?? startMs).toISOString();
@@ -62,7 +64,7 @@ export const SegmentBlock = memo(function SegmentBlock({
   return (
     <Pressable
       role="button"
-      aria-label={`${SEGMENT_LABELS[type]}, ${formatTimeRange(startMs, endMs, metrics.timeZone)}, ${columnLabel}`}
+      aria-label={`${SEGMENT_LABELS[type]}, ${timeLabel}, ${columnLabel}`}
       accessibilityHint="Adds a booking"
       disabled={!canBook}
       unstable_pressDelay={PRESS_DELAY_MS}
@@ -78,7 +80,7 @@ export const SegmentBlock = memo(function SegmentBlock({
           {height >= metrics.minBlockHeight && (
             <View style={styles.breakLabel}>
               <Icon name={type === "break" ? "local-cafe" : "autorenew"} size={13} color="textSecondary" />
-              {metrics.mode === "day" && (
+              {hasRoomForLabels(metrics) && (
                 <GridText color="textSecondary" style={styles.breakText}>
                   {SEGMENT_LABELS.break}
                 </GridText>

@@ -3,7 +3,7 @@ import { useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 import { getDrawnTimeOff, getFirstUncoveredMs } from "@/app/calendar/layout/column-segments";
-import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
+import { hasRoomForLabels, type GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { getOffsetY, getVerticalBounds } from "@/app/calendar/layout/timeline";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII } from "@/constants/theme";
@@ -33,7 +33,7 @@ export function TimeOffBlock({ timeOff, column, columnLabel, metrics }: TimeOffB
   const { top, height } = getVerticalBounds(interval, date, metrics);
   const labelTop = getOffsetY(getFirstUncoveredMs(interval, column), date, metrics) - top;
   const timeRange = formatTimeRange(interval.startMs, interval.endMs, metrics.timeZone);
-  const isDayView = metrics.mode === "day";
+  const hasFullLabel = hasRoomForLabels(metrics);
 
   return (
     <Touchable
@@ -52,9 +52,9 @@ export function TimeOffBlock({ timeOff, column, columnLabel, metrics }: TimeOffB
       {height >= metrics.minBlockHeight && (
         <View style={[styles.label, { marginTop: labelTop }]}>
           <GridText variant="captionStrong" color="textSecondary">
-            {isDayView ? "Time off" : "Off"}
+            {hasFullLabel ? "Time off" : "Off"}
           </GridText>
-          {isDayView && timeOff.reason !== null && height >= 2 * metrics.minBlockHeight && (
+          {hasFullLabel && timeOff.reason !== null && height >= 2 * metrics.minBlockHeight && (
             <GridText color="textSecondary">{timeOff.reason}</GridText>
           )}
         </View>

@@ -28,6 +28,12 @@ describe("summarizeColumn", () => {
     ["Time off", { timeOff: [{ ...buildInstantRange("00:00-24:00"), id: "1", reason: null }] }],
     ["1 booked", { bookings: [buildCalendarBooking("2027-03-09 09:00", 30)] }],
   ])("returns %s", (expectedSummary, overrides) => {
-    expect(summarizeColumn(buildColumn(overrides))).toBe(expectedSummary);
+    expect(summarizeColumn({ staffMember: STAFF_MEMBER, data: buildColumn(overrides) })).toBe(expectedSummary);
+  });
+
+  it("returns Has left for a removed staff member", () => {
+    const staffMember = { ...STAFF_MEMBER, isRemoved: true };
+
+    expect(summarizeColumn({ staffMember, data: buildColumn() })).toBe("Has left");
   });
 });

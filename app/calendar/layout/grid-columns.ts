@@ -34,7 +34,9 @@ export function listGridColumns(
 }
 
 /** Returns the line under a staff member's name. */
-export function summarizeColumn(column: CalendarColumn): string {
+export function summarizeColumn({ staffMember, data: column }: Pick<GridColumn, "staffMember" | "data">): string {
+  if (staffMember.isRemoved) return "Has left";
+  if (!column) return "";
   if (column.bookings.length > 0) return `${column.bookings.length} booked`;
   if (column.isClosed) return "Closed";
   if (column.shifts.length === 0) return "Day off";

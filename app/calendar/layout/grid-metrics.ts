@@ -6,14 +6,18 @@ export type CalendarMode = "day" | "week";
 export const MAX_GRID_FONT_SCALE = 1.4;
 
 const AXIS_WIDTH = 50;
-const MIN_VISIBLE_STAFF_COUNT = 3;
+/** Above this scale, three columns on a phone are too narrow for a booking's time. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 const TABLET_COLUMN_WIDTH = 130;
 /** The part of the next column that stays in view to show that the grid scrolls sideways. */
 const PARTIAL_COLUMN_FRACTION = 0.15;
+const MIN_LABELLED_COLUMN_WIDTH = 80;
 const MIN_BLOCK_HEIGHTS = { day: 24, week: 18 };
 const WEEK_MINUTE_HEIGHT = 1.2;
 /** A business with a short step has short bookings, which need a taller hour. */
 const DAY_MINUTE_HEIGHTS: Record<Business["slotStepMin"], number> = { 5: 2.4, 10: 2.4, 15: 1.6, 30: 1.6 };
+/** Zoomed in, a booking of 15 minutes, or of 10 with a short step, is a full touch target. */
+const ZOOMED_MINUTE_HEIGHTS: typeof DAY_MINUTE_HEIGHTS = { 5: 4.6, 10: 4.6, 15: 3, 30: 3 };
 
 /** The dimensions of the grid, in points. It holds only numbers and strings, so a worklet can capture it. */
 export interface GridMetrics {
@@ -35,11 +39,19 @@ interface GridOptions extends Pick<Business, "timeZone" | "slotStepMin"> {
   columnCount: number;
   screenWidth: number;
   systemFontScale: number;
+  /** Applies to the day view. */
+  isZoomed: boolean;
 }
 
-function countVisibleStaff(staffCount: number, viewportWidth: number): number {
-  const maxCount = Math.max(MIN_VISIBLE_STAFF_COUNT, Math.floor(viewportWidth / TABLET_COLUMN_WIDTH));
+function countVisibleStaff(staffCount: number, viewportWidth: number, fontScale: number): number {
+  const phoneCount = fontScale <= MAX_THREE_COLUMN_FONT_SCALE ? 3 : 2;
+  const maxCount = Math.max(phoneCount, Math.floor(viewportWidth / TABLET_COLUMN_WIDTH));
   return staffCount > maxCount ? maxCount + PARTIAL_COLUMN_FRACTION : Math.max(1, staffCount);
+}
+
+function getMinuteHeight({ mode, slotStepMin, isZoomed }: GridOptions): number {
+  if (mode === "week") return WEEK_MINUTE_HEIGHT;
+  return (isZoomed ? ZOOMED_MINUTE_HEIGHTS : DAY_MINUTE_HEIGHTS)[slotStepMin];
 }
 
 export function computeGridMetrics(options: GridOptions): GridMetrics {
@@ -52,11 +64,17 @@ export function computeGridMetrics(options: GridOptions): GridMetrics {
     timeZone,
     slotStepMin,
     fontScale,
-    minuteHeight: (mode === "week" ? WEEK_MINUTE_HEIGHT : DAY_MINUTE_HEIGHTS[slotStepMin]) * fontScale,
+    minuteHeight: getMinuteHeight(options) * fontScale,
     minBlockHeight: Math.floor(MIN_BLOCK_HEIGHTS[mode] * fontScale),
     axisWidth,
     viewportWidth,
-    columnWidth: viewportWidth / (mode === "week" ? columnCount : countVisibleStaff(columnCount, viewportWidth)),
+    columnWidth:
+      viewportWidth / (mode === "week" ? columnCount : countVisibleStaff(columnCount, viewportWidth, fontScale)),
     columnCount,
   };
+}
+
+/** Returns false for the week view on a phone, whose columns fit only an icon or a short word. */
+export function hasRoomForLabels({ mode, columnWidth }: GridMetrics): boolean {
+  return mode === "day" || columnWidth >= MIN_LABELLED_COLUMN_WIDTH;
 }

@@ -6,3 +6,8 @@ export function useSeriesVisits(booking: Booking): Booking[] {
   const { currentData } = useListSeriesBookingsQuery(booking.id, { skip: booking.seriesId === null });
   return currentData?.items.filter(({ status }) => status !== "cancelled") ?? [];
 }
+
+/** Returns the confirmed visits after `booking` in its series, earliest first. */
+export function useFollowingVisits(booking: Booking): Booking[] {
+  return useSeriesVisits(booking).filter(({ status, startAt }) => status === "confirmed" && startAt > booking.startAt);
+}

@@ -4,27 +4,19 @@ import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-add-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/constants/theme";
-import { useIsOnline } from "@/hooks/use-is-online";
 import { defineStyles } from "@/hooks/use-theme";
+import type { GridMessage } from "./describe-grid";
 
-interface NoBookingsCardProps {
-  /** Ends the title: `today`, `on Tuesday` or `this week`. */
-  periodLabel: string;
-  isClosed: boolean;
-}
-
-/** Floats over an empty grid and lets touches through, so that every slot stays bookable. */
-export function NoBookingsCard({ periodLabel, isClosed }: NoBookingsCardProps): ReactNode {
+/** Floats over the grid and lets touches through, so that every slot stays bookable. */
+export function GridMessageCard({ icon, tone, title, subtitle }: GridMessage): ReactNode {
   const styles = useStyles();
-  const isOnline = useIsOnline();
-  const nextAction = isOnline ? "Tap a time to add one." : "Reconnect to add one.";
   return (
     <View accessible style={styles.card}>
-      <IconTile icon={isClosed ? "event-busy" : "event-available"} tone={isClosed ? "neutral" : "primary"} />
+      <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
-        <Text variant="bodyStrong">{`${isClosed ? "Closed" : "No bookings"} ${periodLabel}`}</Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary" color="textSecondary">
-          {isClosed ? "Clients can’t book." : nextAction}
+          {subtitle}
         </Text>
       </View>
     </View>

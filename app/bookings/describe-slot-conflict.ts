@@ -4,6 +4,9 @@ import { hasOverlap, mergeIntervals, parseInterval, sortIntervals, type Interval
 import { parseOccupiedInterval } from "@/shared/scheduling/parse-occupied-interval";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
 
+/** The number of dates to load for a check, since a booking can run past midnight. */
+export const CONFLICT_DAY_COUNT = 2;
+
 export interface SlotConflict {
   code: BookingConflict;
   /** The text that the user sees. */
