@@ -4,6 +4,8 @@ import { getInitials, getShortName } from "./name";
 it.each([
   ["Ana Silva", "Ana"],
   ["Dr. Ngozi Okafor", "Dr. Okafor"],
+  ["Miss Lee", "Miss Lee"],
+  ["Frau Dr. Anne Müller", "Frau Müller"],
   ["李", "李"],
   ["Former client", "Former client"],
 ])("shortens %s to %s", (name, expected) => {

@@ -1,6 +1,6 @@
 import { isErasedName } from "./erased-names";
 
-const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx)\.?$/i;
+const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx|miss|frau|herr|mme|mlle|sr|sra|srta|dra)\.?$/i;
 
 /** Returns the short form of a name: `Ana` for `Ana Silva`, and `Dr. Okafor` for `Dr. Ngozi Okafor`. */
 export function getShortName(name: string): string {
