@@ -55,6 +55,19 @@ it("finds a time zone by its city", async () => {
   expect(await findButton("Time zone, Sao Paulo")).toBeOnTheScreen();
 });
 
+it.each([
+  ["selects the currency of a chosen country", createBusiness, "Currency, Swiss Franc"],
+  ["keeps a fixed currency when the country changes", createSalon, "Currency, Euro"],
+])("%s", async (_title, createTestBusiness, expectedName) => {
+  await renderBusinessRow(await createTestBusiness(server), /^Business details/);
+
+  await pressButton("Country, Germany");
+  await enterText("Search", "switz");
+  await pressControl("radio", "Switzerland");
+
+  expect(await findButton(expectedName)).toBeOnTheScreen();
+});
+
 it("shares the booking code and its link", async () => {
   const testBusiness = await createBusiness(server);
   const { bookingCode } = testBusiness.business;

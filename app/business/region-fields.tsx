@@ -25,9 +25,19 @@ function listTimeZoneOptions(timeZones: string[], currentTimeZone: string): Sele
   }));
 }
 
-export function RegionFields({ form: { control }, isCurrencyLocked, isTimeZoneLocked }: RegionFieldsProps): ReactNode {
+export function RegionFields({
+  form: { control, setValue },
+  isCurrencyLocked,
+  isTimeZoneLocked,
+}: RegionFieldsProps): ReactNode {
   const regionOptionsQuery = useGetRegionOptionsQuery(undefined, { refetchOnFocus: false });
   const timeZone = useWatch({ control, name: "timeZone" });
+
+  function selectCountryCurrency(country: string): void {
+    const currency = regionOptionsQuery.data?.currencyByCountry[country];
+    if (currency && !isCurrencyLocked) setValue("currency", currency, { shouldDirty: true });
+  }
+
   return (
     <>
       <SectionLabel label="Region" />
@@ -43,6 +53,7 @@ export function RegionFields({ form: { control }, isCurrencyLocked, isTimeZoneLo
               name="country"
               label="Country"
               options={countries.map(({ code, name }) => ({ value: code, label: name }))}
+              onChange={selectCountryCurrency}
             />
             <SelectField
               control={control}

@@ -9,6 +9,8 @@ import { OptionList, type SelectOption } from "./option-list";
 interface SelectFieldProps<Values extends FieldValues, Output> extends FormFieldProps<Values, Output> {
   options: SelectOption[];
   isLocked?: boolean;
+  /** Called when the user chooses a value other than the current one. */
+  onChange?: (value: string) => void;
 }
 
 /** One value from a list that opens full screen, with a search if the list is long. */
@@ -16,6 +18,7 @@ export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
+  onChange,
   ...picker
 }: SelectFieldProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
@@ -35,6 +38,7 @@ export function SelectField<Values extends FieldValues, Output>({
   }
 
   function handleSelect(value: string): void {
+    if (value !== field.value) onChange?.(value);
     field.onChange(value);
     closeList();
   }

@@ -1,6 +1,7 @@
 import { getCountries } from "libphonenumber-js";
 import { ValidationError } from "@/server/http/errors";
 import type { Business, RegionOptions } from "@/shared/schemas/business";
+import { CURRENCY_BY_COUNTRY } from "./country-currencies";
 
 function listNamedCodes(codes: string[], type: "region" | "currency"): { code: string; name: string }[] {
   const displayNames = new Intl.DisplayNames("en", { type });
@@ -22,12 +23,15 @@ const RENAMED_TIME_ZONES: Record<string, string> = {
 };
 
 const INTL_TIME_ZONES = [...Intl.supportedValuesOf("timeZone"), "UTC"];
+/** Includes withdrawn currencies, which are not offered but stay valid for a business that uses one. */
+const INTL_CURRENCIES = Intl.supportedValuesOf("currency");
 
 /** The API serves these lists because Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`. */
 export const REGION_OPTIONS: RegionOptions = {
   timeZones: INTL_TIME_ZONES.map((name) => RENAMED_TIME_ZONES[name] ?? name).sort(),
   countries: listNamedCodes(getCountries(), "region"),
-  currencies: listNamedCodes(Intl.supportedValuesOf("currency"), "currency"),
+  currencies: listNamedCodes([...new Set(Object.values(CURRENCY_BY_COUNTRY))], "currency"),
+  currencyByCountry: CURRENCY_BY_COUNTRY,
 };
 
 /** Returns the name under which `REGION_OPTIONS` lists a zone that is given by an alias or in another letter case. */
@@ -46,7 +50,7 @@ type RegionFields = Pick<Business, "timeZone" | "currency">;
 export function parseRegionFields(fields: RegionFields): RegionFields {
   const timeZone = findTimeZone(fields.timeZone);
   if (!timeZone) throw new ValidationError({ timeZone: "Choose a time zone from the list" });
-  if (!REGION_OPTIONS.currencies.some(({ code }) => code === fields.currency)) {
+  if (!INTL_CURRENCIES.includes(fields.currency)) {
     throw new ValidationError({ currency: "Choose a currency from the list" });
   }
   return { timeZone, currency: fields.currency };

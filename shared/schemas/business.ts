@@ -103,6 +103,7 @@ export const regionOptionsSchema = z.object({
   timeZones: z.array(z.string()),
   countries: z.array(namedCodeSchema),
   currencies: z.array(namedCodeSchema),
+  currencyByCountry: z.record(z.string(), z.string()),
 });
 
 export type Business = z.infer<typeof businessSchema>;
