@@ -1,4 +1,4 @@
-import { createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
+import { createClientBooking, createEmployee, createSalon, createUser } from "@/dev/testing/fixtures";
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 import { getButton } from "./support/locators";
@@ -35,6 +35,20 @@ test("a client reschedules an appointment to another day", async ({ page, server
   await getButton(page, "Done").tap();
 
   await expect(page.getByText("Thursday, 11:30 AM", { exact: true })).toBeVisible();
+});
+
+test("an employee blocks the time of her own appointment in her work calendar", async ({ page, server }) => {
+  const employee = await createEmployee(await createSalon(server));
+  await createClientBooking(await createSalon(server, { name: "Harbour Dental" }), employee, "2027-03-09 14:00");
+  await openApp(page, employee, { type: "client" });
+
+  await getButton(page, "View details").tap();
+  await getButton(page, "Block this time").tap();
+
+  await expect(getButton(page, "Block this time")).toBeHidden();
+  expect((await employee.api.get(`/staff/${employee.staffId}/time-off`)).body.items).toMatchObject([
+    { startAt: "2027-03-09T13:00:00.000Z", endAt: "2027-03-09T13:30:00.000Z", reason: "Personal appointment" },
+  ]);
 });
 
 test.describe("after a cold start offline", () => {

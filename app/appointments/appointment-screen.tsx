@@ -22,6 +22,7 @@ import { describeChangeDeadline, describePassedCutoff, formatAppointmentStart } 
 import { ChangeAppointmentButtons } from "./change-appointment-buttons";
 import { ContactBusinessButtons } from "./contact-business-buttons";
 import { useAppointment } from "./use-appointments";
+import { WorkConflictNotices } from "./work-conflict-notices";
 
 interface AppointmentProps {
   appointment: Appointment;
@@ -69,6 +70,7 @@ function AppointmentDetails({ appointment, nowMs }: AppointmentProps): ReactNode
           </Card>
         </>
       )}
+      {isUpcoming(appointment, nowMs) && <WorkConflictNotices appointment={appointment} />}
       <PhaseNotice appointment={appointment} nowMs={nowMs} />
       {business.active && (
         <ContactBusinessButtons

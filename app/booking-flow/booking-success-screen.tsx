@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { AddToCalendarButton } from "@/app/appointments/add-to-calendar-button";
 import { AppointmentSummary } from "@/app/appointments/appointment-summary";
 import { describeReminders } from "@/app/appointments/appointment-text";
+import { WorkConflictNotices } from "@/app/appointments/work-conflict-notices";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { PushOfferCard } from "@/app/notifications/push-offer-card";
 import { Button } from "@/components/ui/button";
@@ -79,6 +80,7 @@ export function BookingSuccessScreen({ navigation, route }: ScreenProps<"Booking
           <Notice message="Your earlier try went through, so we didn’t book a second time." />
         )}
         <AppointmentSummary appointment={appointment} />
+        <WorkConflictNotices appointment={appointment} />
         <PushOfferCard audience="client" />
       </View>
     </Screen>
