@@ -54,7 +54,13 @@ export default defineConfig([
   {
     files: ["{app,components,constants,hooks,lib,shared}/**/*.{ts,tsx}"],
     ignores: TEST_FILES,
-    rules: { "no-restricted-properties": ["error", ...PROPERTIES_MISSING_IN_HERMES] },
+    rules: {
+      "no-restricted-properties": ["error", ...PROPERTIES_MISSING_IN_HERMES],
+      "no-restricted-imports": [
+        "error",
+        { name: "date-fns", message: "Import a subpath, or Metro bundles every function." },
+      ],
+    },
   },
   {
     files: ["e2e/**"],

@@ -1,2 +1,0 @@
-export { formatCount } from "./count";
-export { getInitials, getShortName } from "./name";
