@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import type { IconName } from "@/constants/icon-name";
+import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useNowMs } from "@/hooks/use-now";
 import { formatDate } from "@/lib/format/date";
 import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
@@ -59,6 +60,8 @@ export function AppointmentSummary({
   const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, weekdayStyle);
   const timeRange = formatTimeRange(startAt, endAt, timeZone);
   const price = formatClientPrice(appointment);
+  const priceLabel = price && <Text variant="bodyStrong">{price}</Text>;
+  const isPriceTrailing = useHasTrailingSpace(serviceName);
   const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
 
   return (
@@ -72,8 +75,10 @@ export function AppointmentSummary({
         leading={<RowIcon name={BUSINESS_CATEGORIES[business.category].icon} />}
         title={serviceName}
         subtitle={`with ${staffName ? getShortName(staffName) : "anyone available"}`}
-        trailing={price && <Text variant="bodyStrong">{price}</Text>}
-      />
+        trailing={isPriceTrailing && priceLabel}
+      >
+        {!isPriceTrailing && priceLabel}
+      </ListRow>
       {hasDirections && address ? (
         <DirectionsRow leading={<RowIcon name="place" />} title={business.name} subtitle={address} address={address} />
       ) : (

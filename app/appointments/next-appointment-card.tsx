@@ -33,10 +33,10 @@ export function NextAppointmentCard({ appointment, nowMs }: { appointment: Appoi
           <Text variant="label" color="onForestAccent">
             {dayName}, {formatZonedTime(startAt, business.timeZone)}
           </Text>
-          <Text variant="heading" color="onForest">
+          <Text variant="heading" color="onForest" numberOfLines={2}>
             {serviceName}
           </Text>
-          <Text variant="secondary" color="onForestSecondary">
+          <Text variant="secondary" color="onForestSecondary" numberOfLines={2}>
             {business.name} · with {getShortName(staffName)}
           </Text>
         </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { AppointmentSummary } from "@/app/appointments/appointment-summary";
-import { describeChangeDeadline, formatAppointmentStart } from "@/app/appointments/appointment-text";
+import { describeChangeDeadline, formatAppointmentStart, getStartDate } from "@/app/appointments/appointment-text";
+import { DateTile } from "@/app/appointments/date-tile";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -61,8 +62,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
       <SectionLabel label="From" />
       <ListGroup>
         <ListRow
-          icon="event-busy"
-          tone="neutral"
+          leading={<DateTile date={getStartDate(appointment)} variant="past" />}
           title={formatAppointmentStart(appointment)}
           subtitle={`with ${getShortName(appointment.staffName)}`}
         />
