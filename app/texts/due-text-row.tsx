@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
@@ -14,23 +13,19 @@ import type { DueText } from "@/shared/schemas/due-text";
 interface DueTextRowProps {
   text: DueText;
   isPending: boolean;
+  onSelect: (text: DueText) => void;
   onSend: (text: DueText) => void;
 }
 
-export function DueTextRow({ text, isPending, onSend }: DueTextRowProps): ReactNode {
-  const navigation = useNavigation();
+export function DueTextRow({ text, isPending, onSelect, onSend }: DueTextRowProps): ReactNode {
   const { timeZone } = useMembership().business;
-  const { bookingId, clientName, serviceName, startAt } = text;
+  const { clientName, serviceName, startAt } = text;
   const hasTrailingSpace = useHasTrailingSpace();
   const time = formatZonedTime(startAt, timeZone);
   const content = { title: clientName, subtitle: `${time} · ${serviceName}` };
   return (
     <View style={styles.row}>
-      <Touchable
-        label={getRowLabel(content)}
-        onPress={() => navigation.navigate("BookingDetail", { bookingId })}
-        style={styles.booking}
-      >
+      <Touchable label={getRowLabel(content)} onPress={() => onSelect(text)} style={styles.content}>
         <RowContent {...content} leading={hasTrailingSpace && <Avatar name={clientName} />} />
       </Touchable>
       <Button
@@ -47,5 +42,5 @@ export function DueTextRow({ text, isPending, onSend }: DueTextRowProps): ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.smallGap },
-  booking: { flex: 1 },
+  content: { flex: 1 },
 });

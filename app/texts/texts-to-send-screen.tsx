@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { PagedSectionList } from "@/components/paged-section-list";
@@ -15,6 +15,7 @@ import { defineStyles } from "@/hooks/use-theme";
 import type { DueText } from "@/shared/schemas/due-text";
 import { buildReminderText } from "./build-reminder-text";
 import { DueTextRow } from "./due-text-row";
+import { DueTextSheet } from "./due-text-sheet";
 import { useDueTexts } from "./use-due-texts";
 import { useTextSender } from "./use-text-sender";
 
@@ -36,9 +37,17 @@ function MessagePreview({ text }: { text: DueText }): ReactNode {
 export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): ReactNode {
   const getDayLabel = useDayLabel("startAt");
   const textsQuery = useDueTexts();
-  const { pendingTextId, sendText } = useTextSender();
+  const { pendingTextId, sendText, recordSentText } = useTextSender();
+  // `selectedText` outlasts `isSheetOpen`, so that the sheet keeps its content while it closes.
+  const [selectedText, setSelectedText] = useState<DueText>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const texts = textsQuery.currentData?.items ?? [];
   const [firstText] = texts;
+
+  function openSheet(text: DueText): void {
+    setSelectedText(text);
+    setIsSheetOpen(true);
+  }
 
   return (
     <Screen
@@ -51,7 +60,9 @@ export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): R
         <PagedSectionList
           items={texts}
           getSectionLabel={getDayLabel}
-          renderRow={(text) => <DueTextRow text={text} isPending={text.id === pendingTextId} onSend={sendText} />}
+          renderRow={(text) => (
+            <DueTextRow text={text} isPending={text.id === pendingTextId} onSelect={openSheet} onSend={sendText} />
+          )}
           header={<MessagePreview text={firstText} />}
           onRefresh={textsQuery.refetch}
         />
@@ -67,6 +78,14 @@ export function TextsToSendScreen({ navigation }: ScreenProps<"TextsToSend">): R
             />
           )}
         </QueryContent>
+      )}
+      {selectedText && (
+        <DueTextSheet
+          text={selectedText}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+          onMarkSent={recordSentText}
+        />
       )}
     </Screen>
   );

@@ -45,6 +45,15 @@ it("removes the row once the text is sent", async () => {
   expect(await screen.findByText("No texts to send")).toBeOnTheScreen();
 });
 
+it("removes the row of a client who was reminded another way", async () => {
+  await renderDueText("cancelled");
+
+  await pressButton(/^Iris Lund/);
+  await pressButton(/^Already reminded/);
+
+  expect(await screen.findByText("No texts to send")).toBeOnTheScreen();
+});
+
 it("keeps the row when the composer is cancelled", async () => {
   const { salon } = await renderDueText("cancelled");
 

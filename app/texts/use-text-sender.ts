@@ -13,6 +13,8 @@ interface TextSender {
   pendingTextId: string | null;
   /** Opens the composer, and marks the reminder as sent unless the user backs out. */
   sendText: (text: DueText) => Promise<void>;
+  /** Marks the reminder as sent, and offers a retry if that fails. */
+  recordSentText: (text: DueText) => Promise<void>;
 }
 
 export function useTextSender(): TextSender {
@@ -34,7 +36,6 @@ export function useTextSender(): TextSender {
     });
   }
 
-  /** Offers a retry, because the only other way to clear the row is to text the client a second time. */
   async function recordSentText(text: DueText): Promise<void> {
     const { error } = await markTextSent(text.id);
     const wasReminderReplaced = isApiError(error, "not_found");
@@ -55,5 +56,5 @@ export function useTextSender(): TextSender {
     setPendingTextId(null);
   }
 
-  return { pendingTextId, sendText };
+  return { pendingTextId, sendText, recordSentText };
 }

@@ -25,6 +25,9 @@ test("texts to send", async ({ page, server }) => {
   server.setNow(TEST_NOW);
   await openTexts();
   await captureScreen(page, "texts/list");
+  await getButton(page, /^Iris Lund/).tap();
+  await captureScreen(page, "texts/alternatives");
+  await getButton(page, "Close").tap();
   await page.evaluate(() => (window.fakeAdapters.smsComposer.result = "unknown"));
   await getButton(page, "Text Iris Lund").tap();
   // The fake composer reports itself in a toast, which would cover the dialog.
