@@ -13,7 +13,6 @@ import { useMembership } from "@/hooks/use-account";
 import { useDayLabel } from "@/hooks/use-day-label";
 import { useListAttentionBookingsQuery } from "@/lib/api/home";
 import { formatRangeDuration, formatTime } from "@/lib/format/time";
-import { OUTSIDE_HOURS_DAY_COUNT } from "@/shared/schemas/home";
 import { CompleteAllButton } from "./complete-all-button";
 import { ReassignmentLinks } from "./reassignment-links";
 
@@ -28,7 +27,7 @@ const SCREEN_TEXTS = {
     title: "Outside hours",
     hint: "These bookings stay in the calendar unless you move or cancel them.",
     overflowHint: "Later bookings appear once these are dealt with.",
-    emptyMessage: `Every booking in the next ${OUTSIDE_HOURS_DAY_COUNT} days is within working hours.`,
+    emptyMessage: "Every upcoming booking is within working hours.",
   },
 };
 

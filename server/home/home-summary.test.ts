@@ -69,17 +69,17 @@ describe("unmarked bookings", () => {
 });
 
 describe("bookings outside hours", () => {
-  it("are those that start from now until 30 dates ahead", async () => {
+  it("are the upcoming ones, also months ahead", async () => {
     const salon = await createSalon(server);
     const options = { allowOutsideHours: true };
     await createStaffBooking(salon, "2027-03-08 07:00", options);
     const tonight = await createStaffBooking(salon, "2027-03-08 16:30", options);
-    const lastDate = await createStaffBooking(salon, "2027-04-06 23:45", options);
-    await createStaffBooking(salon, "2027-04-07 07:00", options);
+    const inNovember = await createStaffBooking(salon, "2027-11-09 23:45", options);
+    await createStaffBooking(salon, "2027-11-08 09:00");
     await createStaffBooking(salon, "2027-03-09 09:00");
 
     expect((await getSummary(salon)).outsideHoursCount).toBe(2);
-    expect((await getAttentionList(salon, "outside_hours")).items).toEqual([tonight, lastDate]);
+    expect((await getAttentionList(salon, "outside_hours")).items).toEqual([tonight, inNovember]);
   });
 
   it("are no longer counted once the hours cover them", async () => {

@@ -1,3 +1,5 @@
+import { addDays } from "date-fns/addDays";
+import { min } from "date-fns/min";
 import { inArray } from "drizzle-orm";
 import { bookings } from "@/drizzle/schema";
 import { canManageStaffMember, type Member } from "@/server/access/membership";
@@ -6,14 +8,26 @@ import type { Database } from "@/server/db/database";
 import { loadWorkSchedules } from "@/server/schedule/load-schedules";
 import { listStaffMemberRows } from "@/server/staff/queries";
 import type { Interval } from "@/shared/scheduling/interval";
-import { buildDateRange } from "@/shared/scheduling/local-date";
+import { addDaysToDate, type DateRange } from "@/shared/scheduling/local-date";
 import { toInstantMs, toLocalDate } from "@/shared/scheduling/time-zone";
 import { listWorkingIntervals } from "@/shared/scheduling/working-time";
 import type { Booking } from "@/shared/schemas/booking";
-import { OUTSIDE_HOURS_DAY_COUNT } from "@/shared/schemas/home";
 import { MAX_BOOKING_BATCH_SIZE } from "@/shared/schemas/reassignment";
 
-/** The working time goes to the database, because few of a month's bookings are outside it. */
+/** The longest booking window that a business can set. It bounds the working time that is computed. */
+const MAX_CHECKED_DAY_COUNT = 730;
+
+const LAST_START_STATEMENT = {
+  name: "last_confirmed_start",
+  text: `
+    select max(latest.start_at) as "lastStartAt" from unnest($1::uuid[]) as staff(id), lateral (
+      select start_at from bookings
+      where staff_id = staff.id and status = 'confirmed' and start_at >= $2
+      order by start_at desc limit 1
+    ) latest`,
+};
+
+/** The working time goes to the database, because few of the upcoming bookings are outside it. */
 const OUTSIDE_HOURS_STATEMENT = {
   name: "outside_hours_bookings",
   text: `
@@ -30,6 +44,19 @@ function formatMultirange(intervals: Interval[]): string {
   return `{${intervals.map(({ startMs, endMs }) => `[${startMs},${endMs})`).join(",")}}`;
 }
 
+/** Returns the dates from today to the day after the last confirmed booking starts, on which that booking can end. */
+async function getCheckedDateRange(db: Database, staffIds: string[], timeZone: string, now: Date): Promise<DateRange> {
+  const { rows } = await db.$client.query<{ lastStartAt: Date | null }>({
+    ...LAST_START_STATEMENT,
+    values: [staffIds, now],
+  });
+  const lastStartAt = min([rows[0]?.lastStartAt ?? now, addDays(now, MAX_CHECKED_DAY_COUNT)]);
+  return {
+    firstDate: toLocalDate(now.getTime(), timeZone),
+    lastDate: addDaysToDate(toLocalDate(lastStartAt.getTime(), timeZone), 1),
+  };
+}
+
 /** Returns the ids of the confirmed bookings outside hours that have not started, earliest first. */
 export async function listOutsideHoursBookingIds(
   db: Database,
@@ -37,8 +64,7 @@ export async function listOutsideHoursBookingIds(
   timeZone: string,
   now: Date,
 ): Promise<string[]> {
-  // A booking on the last checked date can end on the next one.
-  const dateRange = buildDateRange(toLocalDate(now.getTime(), timeZone), OUTSIDE_HOURS_DAY_COUNT + 1);
+  const dateRange = await getCheckedDateRange(db, staffIds, timeZone, now);
   const until = new Date(toInstantMs(dateRange.lastDate, "00:00", timeZone));
   const schedules = await loadWorkSchedules(db, { staffIds, timeZone, dateRange });
 

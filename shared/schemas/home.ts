@@ -5,9 +5,6 @@ import { idSchema } from "./common";
 /** Counting stops here, so that years of unmarked bookings cost no more than a week of them. */
 export const MAX_UNMARKED_COUNT = 100;
 
-/** The number of dates, from today on, that are checked for bookings outside hours. */
-export const OUTSIDE_HOURS_DAY_COUNT = 30;
-
 const clientFlagsSchema = z.object({
   clientId: idSchema,
   /** True if the client had no visit before today. */
