@@ -4,47 +4,74 @@ import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
+import type { IconName } from "@/constants/icon-name";
 import { useDeviceAdapters } from "@/hooks/use-app-environment";
 import { useToday } from "@/hooks/use-now";
 import { getErrorMessage, isApiError } from "@/lib/api/api-error";
 import { useDownloadExportMutation } from "@/lib/api/exports";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import type { DateRange } from "@/shared/scheduling/local-date";
 import type { Business } from "@/shared/schemas/business";
 import type { ExportResource } from "@/shared/schemas/export";
 import { ActionRow } from "./action-row";
 
-const EXPORT_OPTIONS = [
-  { resource: "clients", icon: "group", title: "Client list", subtitle: "Contact details, visits and notes" },
+interface ExportOption {
+  resource: ExportResource;
+  dateRange?: DateRange;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
+
+interface ExportPeriod {
+  label: string;
+  dateRange: DateRange;
+}
+
+const COMPLETE_EXPORTS: ExportOption[] = [
   { resource: "bookings", icon: "event-note", title: "All bookings", subtitle: "Times, services and prices" },
-] as const;
+  { resource: "clients", icon: "group", title: "Client list", subtitle: "Contact details, visits and notes" },
+];
 
 const SHARE_FAILURE_MESSAGE = "The file couldn’t be shared. Check that your phone has free space and try again.";
 
 interface ExportSheetProps {
   business: Business;
+  /** Adds an export of the bookings in this period. */
+  period?: ExportPeriod;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function ExportSheet({ business, isOpen, onClose }: ExportSheetProps): ReactNode {
+function listExportOptions(period: ExportPeriod | undefined): ExportOption[] {
+  if (!period) return COMPLETE_EXPORTS;
+  const { label, dateRange } = period;
+  return [
+    { resource: "bookings", dateRange, icon: "date-range", title: label, subtitle: "Only the bookings in this report" },
+    ...COMPLETE_EXPORTS,
+  ];
+}
+
+export function ExportSheet({ business, period, isOpen, onClose }: ExportSheetProps): ReactNode {
   const today = useToday(business.timeZone);
   const { share } = useDeviceAdapters();
   const [downloadExport] = useDownloadExportMutation();
-  const [pendingResource, setPendingResource] = useState<ExportResource>();
+  const [pendingTitle, setPendingTitle] = useState<string>();
 
-  async function shareExport(resource: ExportResource): Promise<void> {
-    setPendingResource(resource);
+  async function shareExport({ resource, dateRange, title }: ExportOption): Promise<void> {
+    setPendingTitle(title);
+    const dateLabel = dateRange ? `${dateRange.firstDate}-to-${dateRange.lastDate}` : today;
     const decimalSeparator = DEVICE_LOCALE.decimalSeparator === "," ? "," : ".";
-    const download = downloadExport({ businessId: business.id, resource, decimalSeparator });
+    const download = downloadExport({ businessId: business.id, resource, decimalSeparator, ...dateRange });
     try {
-      await share.shareCsvFile(`dayleaf-${resource}-${today}.csv`, await download.unwrap());
+      await share.shareCsvFile(`dayleaf-${resource}-${dateLabel}.csv`, await download.unwrap());
       onClose();
     } catch (error) {
       showToast({ message: isApiError(error) ? getErrorMessage(error) : SHARE_FAILURE_MESSAGE, isError: true });
     } finally {
       // Removes the file's content from the store.
       download.reset();
-      setPendingResource(undefined);
+      setPendingTitle(undefined);
     }
   }
 
@@ -52,13 +79,15 @@ export function ExportSheet({ business, isOpen, onClose }: ExportSheetProps): Re
     <Sheet isOpen={isOpen} onClose={onClose} title="Export to a spreadsheet">
       <Text color="textSecondary">A CSV file for Excel, Numbers or Sheets.</Text>
       <ListGroup>
-        {EXPORT_OPTIONS.map(({ resource, ...content }) => (
+        {listExportOptions(period).map((option) => (
           <ActionRow
-            key={resource}
-            {...content}
-            isPending={pendingResource === resource}
-            isDisabled={pendingResource !== undefined}
-            onPress={() => shareExport(resource)}
+            key={option.title}
+            icon={option.icon}
+            title={option.title}
+            subtitle={option.subtitle}
+            isPending={pendingTitle === option.title}
+            isDisabled={pendingTitle !== undefined}
+            onPress={() => shareExport(option)}
           />
         ))}
       </ListGroup>

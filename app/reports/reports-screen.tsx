@@ -39,6 +39,7 @@ export function ReportsScreen(): ReactNode {
   const [offset, setOffset] = useState(0);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const range = getPeriodRange(period, offset, today);
+  const periodLabel = period === "month" ? formatDate(range.firstDate, "monthYear") : formatDateRange(range, today);
   const query = useGetReportQuery({ businessId, period, date: range.firstDate }, { refetchOnMountOrArgChange: true });
 
   function changePeriod(nextPeriod: ReportPeriod): void {
@@ -63,7 +64,7 @@ export function ReportsScreen(): ReactNode {
       <View style={styles.periodRow}>
         <IconButton icon="chevron-left" label={`Previous ${period}`} onPress={showPreviousPeriod} />
         <Text variant="button" role="heading" aria-live="polite" align="center" style={styles.periodLabel}>
-          {period === "month" ? formatDate(range.firstDate, "monthYear") : formatDateRange(range, today)}
+          {periodLabel}
         </Text>
         <IconButton
           icon="chevron-right"
@@ -89,7 +90,12 @@ export function ReportsScreen(): ReactNode {
         requiresNetwork
         onPress={() => setIsExportOpen(true)}
       />
-      <ExportSheet business={business} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+      <ExportSheet
+        business={business}
+        period={{ label: periodLabel, dateRange: range }}
+        isOpen={isExportOpen}
+        onClose={() => setIsExportOpen(false)}
+      />
     </Screen>
   );
 }

@@ -50,11 +50,13 @@ it("offers no month after the current one", async () => {
   expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();
 });
 
-it("exports the bookings", async () => {
+it("exports the bookings of the shown month", async () => {
   const { share } = await renderMonthReport(await createSalon(server));
 
   await pressButton("Export to a spreadsheet");
-  await pressButton(/^All bookings/);
+  await pressButton(/^March 2027/);
 
-  await waitFor(() => expect(share.sharedFiles).toMatchObject([{ fileName: "dayleaf-bookings-2027-03-08.csv" }]));
+  await waitFor(() =>
+    expect(share.sharedFiles).toMatchObject([{ fileName: "dayleaf-bookings-2027-03-01-to-2027-03-31.csv" }]),
+  );
 });

@@ -29,6 +29,9 @@ test("nothing marked", async ({ page, server, context }) => {
   await createStaffBooking(salon, "2027-03-08 09:00");
   await openBusinessRow(page, salon, /^Reports/);
   await captureScreen(page, "reports/unmarked");
+  await getButton(page, "Export to a spreadsheet").tap();
+  await captureScreen(page, "reports/export");
+  await getButton(page, "Close").tap();
   await context.setOffline(true);
   await getButton(page, "Previous week").tap();
   await captureScreen(page, "reports/offline");

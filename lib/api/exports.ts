@@ -1,4 +1,4 @@
-import type { ExportQuery, ExportResource } from "@/shared/schemas/export";
+import type { BookingExportQuery, ExportResource } from "@/shared/schemas/export";
 import { api } from "./api";
 
 /** Years of bookings take longer to download than the default timeout allows. */
@@ -9,7 +9,7 @@ const BYTE_ORDER_MARK = "\uFEFF";
 export const { useDownloadExportMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     // A mutation, so that the file is neither cached nor refetched.
-    downloadExport: build.mutation<string, ExportQuery & { businessId: string; resource: ExportResource }>({
+    downloadExport: build.mutation<string, BookingExportQuery & { businessId: string; resource: ExportResource }>({
       query: ({ businessId, resource, ...params }) => ({
         url: `/businesses/${businessId}/exports/${resource}`,
         params,

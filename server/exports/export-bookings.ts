@@ -1,11 +1,11 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, gte, lt, sql, type SQL } from "drizzle-orm";
 import { bookings, clients, staffMembers, type BookingRow, type UserRow } from "@/drizzle/schema";
 import { requireOwner } from "@/server/access/membership";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
-import { toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";
+import { getDayInterval, toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";
 import type { BookingSource, BookingStatus } from "@/shared/schemas/booking";
-import type { ExportQuery } from "@/shared/schemas/export";
+import type { BookingExportQuery } from "@/shared/schemas/export";
 import { formatDecimalPrice, type CsvTable } from "./csv-table";
 import { BATCH_SIZE, readBatches } from "./read-batches";
 
@@ -27,7 +27,11 @@ interface ExportedBooking {
   client: { name: string; phone: string | null; email: string | null } | null;
 }
 
-function loadBookingBatch(db: Database, businessId: string, lastRow?: ExportedBooking): Promise<ExportedBooking[]> {
+function loadBookingBatch(
+  db: Database,
+  condition: SQL | undefined,
+  lastRow?: ExportedBooking,
+): Promise<ExportedBooking[]> {
   const { id, startAt, endAt, serviceName, status, priceMinor, currency, source, note, staffNote } = bookings;
   const isAfterLastRow = lastRow && sql`(${startAt}, ${id}) > (${lastRow.booking.startAt}, ${lastRow.booking.id})`;
   return db
@@ -39,19 +43,25 @@ function loadBookingBatch(db: Database, businessId: string, lastRow?: ExportedBo
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
     .leftJoin(clients, eq(clients.id, bookings.clientId))
-    .where(and(eq(bookings.businessId, businessId), isAfterLastRow))
+    .where(and(condition, isAfterLastRow))
     .orderBy(startAt, id)
     .limit(BATCH_SIZE);
 }
 
-/** Returns all bookings of the business, earliest first, with dates and times in its time zone. */
+/** Returns the bookings of the business, earliest first, with dates and times in its time zone. */
 export async function exportBookings(
   { db }: ServerContext,
   user: UserRow,
   businessId: string,
-  query: ExportQuery,
+  query: BookingExportQuery,
 ): Promise<CsvTable<ExportedBooking>> {
   const { timeZone } = (await requireOwner(db, user, businessId)).business;
+  const { firstDate, lastDate } = query;
+  const condition = and(
+    eq(bookings.businessId, businessId),
+    firstDate ? gte(bookings.startAt, new Date(getDayInterval(firstDate, timeZone).startMs)) : undefined,
+    lastDate ? lt(bookings.startAt, new Date(getDayInterval(lastDate, timeZone).endMs)) : undefined,
+  );
   return {
     fileName: "bookings.csv",
     columns: {
@@ -70,6 +80,6 @@ export async function exportBookings(
       "Client note": ({ booking }) => booking.note,
       "Team note": ({ booking }) => booking.staffNote,
     },
-    batches: readBatches((lastRow) => loadBookingBatch(db, businessId, lastRow)),
+    batches: readBatches((lastRow) => loadBookingBatch(db, condition, lastRow)),
   };
 }

@@ -84,6 +84,17 @@ describe("GET /businesses/:id/exports/clients", () => {
 });
 
 describe("GET /businesses/:id/exports/bookings", () => {
+  it("holds only the bookings that start from firstDate to lastDate in the business's zone", async () => {
+    const salon = await createSalon(server);
+    for (const berlinTime of ["2027-02-28 23:00", "2027-03-01 00:00", "2027-03-07 23:15", "2027-03-08 00:00"]) {
+      await createPastVisit(salon, berlinTime);
+    }
+
+    const lines = await downloadDataLines(salon, "bookings", { firstDate: "2027-03-01", lastDate: "2027-03-07" });
+
+    expect(lines.map((line) => line.slice(0, 16))).toEqual(["2027-03-01,00:00", "2027-03-07,23:15"]);
+  });
+
   it("writes bookings earliest first, in the business's local time across a clock change", async () => {
     const salon = await createSalon(server);
     const client = { name: "Zoë", phone: "030 23125042" };

@@ -1,7 +1,7 @@
 import { Router } from "express";
 import type { ServerContext } from "@/server/context";
 import { idParamsSchema } from "@/shared/schemas/common";
-import { exportQuerySchema } from "@/shared/schemas/export";
+import { bookingExportQuerySchema, exportQuerySchema } from "@/shared/schemas/export";
 import { sendCsvTable } from "./csv-table";
 import { exportBookings } from "./export-bookings";
 import { exportClients } from "./export-clients";
@@ -17,7 +17,7 @@ export function createExportsRouter(context: ServerContext): Router {
 
   router.get("/businesses/:id/exports/bookings", async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const query = exportQuerySchema.parse(request.query);
+    const query = bookingExportQuerySchema.parse(request.query);
     await sendCsvTable(response, await exportBookings(context, request.user, id, query), query);
   });
 
