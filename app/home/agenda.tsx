@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
-import { Button } from "@/components/ui/button";
-import { ListGroup } from "@/components/ui/list-group";
+import type { ReactNode } from "react";
+import { ExpandableListGroup } from "@/components/ui/expandable-list-group";
 import { SectionTitle } from "@/components/ui/section-title";
 import { useCachedStaff } from "@/hooks/use-calendar-cache";
 import type { LocalDate } from "@/shared/scheduling/local-date";
@@ -10,7 +9,7 @@ import type { ClientFlags } from "@/shared/schemas/home";
 import { AgendaRow } from "./agenda-row";
 
 /** Home stays mounted and re-renders every minute, so it draws further rows only on request. */
-const ROW_COUNT_INCREMENT = 20;
+const INITIAL_ROW_COUNT = 20;
 
 interface AgendaProps {
   title: string;
@@ -24,8 +23,6 @@ interface AgendaProps {
 export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: AgendaProps): ReactNode {
   const navigation = useNavigation();
   const hasColleagues = useCachedStaff().length > 1;
-  const [rowLimit, setRowLimit] = useState(ROW_COUNT_INCREMENT);
-  const hiddenCount = bookings.length - rowLimit;
 
   return (
     <>
@@ -37,8 +34,10 @@ export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: Agend
           onPress: () => navigation.navigate("Tabs", { screen: "CalendarTab", params: { date } }),
         }}
       />
-      <ListGroup>
-        {bookings.slice(0, rowLimit).map((booking) => (
+      <ExpandableListGroup
+        items={bookings}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderRow={(booking) => (
           <AgendaRow
             key={booking.id}
             booking={booking}
@@ -46,16 +45,8 @@ export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: Agend
             hasStarted={Date.parse(booking.startAt) <= nowMs}
             isStaffNameShown={hasColleagues}
           />
-        ))}
-      </ListGroup>
-      {hiddenCount > 0 && (
-        <Button
-          label={`Show more (${hiddenCount} left)`}
-          variant="secondary"
-          size="compact"
-          onPress={() => setRowLimit(rowLimit + ROW_COUNT_INCREMENT)}
-        />
-      )}
+        )}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ChipScroller } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { getRowLabel, ListRow } from "@/components/ui/list-row";
@@ -26,18 +25,16 @@ export function AttentionSection({ summary, isCompact }: AttentionSectionProps):
   if (isCompact) {
     return (
       <View style={styles.chips}>
-        <ChipScroller>
-          {items.map((item) => (
-            <Touchable key={item.id} label={getRowLabel(item)} onPress={item.onPress} style={styles.target}>
-              <View style={styles.chip}>
-                <Icon name={item.icon} size={16} color="warning" />
-                <Text variant="label" color="warning">
-                  {item.title}
-                </Text>
-              </View>
-            </Touchable>
-          ))}
-        </ChipScroller>
+        {items.map((item) => (
+          <Touchable key={item.id} label={getRowLabel(item)} onPress={item.onPress} style={styles.target}>
+            <View style={styles.chip}>
+              <Icon name={item.icon} size={16} color="warning" />
+              <Text variant="label" color="warning" style={styles.label}>
+                {item.title}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
       </View>
     );
   }
@@ -54,8 +51,9 @@ export function AttentionSection({ summary, isCompact }: AttentionSectionProps):
 }
 
 const useStyles = defineStyles((colors) => ({
-  chips: { marginVertical: -4 },
-  target: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: 4 },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.smallGap, marginVertical: -4 },
+  target: { maxWidth: "100%", minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: 4 },
+  label: { flexShrink: 1 },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -12,10 +12,12 @@ import { useCalendarColumns } from "@/hooks/use-calendar-columns";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNowMs } from "@/hooks/use-now";
 import { useRefreshTags } from "@/hooks/use-refresh-tags";
+import { useAppSelector } from "@/hooks/use-store";
 import { useGetHomeSummaryQuery } from "@/lib/api/home";
 import { formatDate } from "@/lib/format/date";
 import { formatFetchTime } from "@/lib/format/fetch-time";
 import { getTimeZoneLabel } from "@/lib/format/time";
+import { selectCachedBusinesses } from "@/lib/store/client-cache-slice";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import { HomeContent } from "./home-content";
 import { HomePlaceholder } from "./home-placeholder";
@@ -27,6 +29,7 @@ export function BusinessHomeScreen(): ReactNode {
   const { navigate } = useNavigation();
   const { id: businessId, name, timeZone } = useMembership().business;
   const hasSeveralBusinesses = useAccount().memberships.length > 1;
+  const isAlsoClient = useAppSelector((state) => Boolean(selectCachedBusinesses(state)?.length));
   const isOnline = useIsOnline();
   const nowMs = useNowMs();
   const today = toLocalDate(nowMs, timeZone);
@@ -46,7 +49,7 @@ export function BusinessHomeScreen(): ReactNode {
     <Screen
       header={
         <TabHeader title={name} overline={overline}>
-          {hasSeveralBusinesses && <WorkspaceSwitcherButton />}
+          {(hasSeveralBusinesses || isAlsoClient) && <WorkspaceSwitcherButton />}
           <IconButton icon="qr-code-2" label="Show QR code" onPress={() => navigate("BookingCode")} />
         </TabHeader>
       }

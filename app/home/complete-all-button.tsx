@@ -11,24 +11,32 @@ import { formatCount } from "@/shared/format/count";
 import type { AttentionList } from "@/shared/schemas/home";
 import { sumField } from "@/shared/sum-field";
 
-const STALE_MESSAGE = "One of these bookings was just changed, so none were marked. Check the list and try again.";
+const STALE_MESSAGE = "A booking was just changed, so none were marked. Check the list and try again.";
 
-export function CompleteAllButton({ list: { items, hasMore } }: { list: AttentionList }): ReactNode {
+function getButtonLabel({ items, hasMore }: AttentionList): string {
+  if (hasMore) return `Mark these ${items.length} completed`;
+  return items.length === 1 ? "Mark completed" : "Mark all completed";
+}
+
+export function CompleteAllButton({ list }: { list: AttentionList }): ReactNode {
+  const { items } = list;
   const { businessId, business } = useMembership();
   const confirm = useConfirm();
   const [completeBookings, { isLoading }] = useCompleteBookingsMutation();
+  const countLabel = formatCount(items.length, "booking");
 
-  async function completeAllBookings(): Promise<void> {
-    const countLabel = formatCount(items.length, "booking");
+  function confirmCompletion(): Promise<boolean> {
     const total = formatPrice(sumField(items, "priceMinor"), business.currency);
-    const isConfirmed = await confirm({
+    return confirm({
       title: `Mark ${countLabel} completed?`,
       message: `This adds ${total} to completed revenue. Clients aren’t notified, and you can undo it on each booking.`,
       confirmLabel: "Mark completed",
       cancelLabel: "Not yet",
     });
-    if (!isConfirmed) return;
+  }
 
+  async function completeAllBookings(): Promise<void> {
+    if (items.length > 1 && !(await confirmCompletion())) return;
     const { error } = await completeBookings({ ...toBookingBatch(items), businessId });
     if (!error) showToast({ message: `${countLabel} marked completed.` });
     else if (isApiError(error, "stale")) showToast({ message: STALE_MESSAGE, isError: true });
@@ -37,7 +45,7 @@ export function CompleteAllButton({ list: { items, hasMore } }: { list: Attentio
 
   return (
     <Button
-      label={hasMore ? `Mark these ${items.length} completed` : "Mark all completed"}
+      label={getButtonLabel(list)}
       icon="done-all"
       requiresNetwork
       isPending={isLoading}

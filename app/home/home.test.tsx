@@ -61,7 +61,7 @@ describe("a day with bookings", () => {
     const salon = await createSalonWith24Bookings();
     await renderApp(salon.owner);
 
-    await pressButton("Show more (4 left)");
+    await pressButton("Show 4 more");
 
     expect(screen.getByLabelText("Walk-in, Cut, 4:45 PM, 5 min")).toBeOnTheScreen();
   });
@@ -149,8 +149,9 @@ describe("bookings that need attention", () => {
   it("explains why none were marked if one has just changed", async () => {
     const salon = await createSalon(server);
     const booking = await createStaffBooking(salon, "2027-03-01 09:00");
+    await createStaffBooking(salon, "2027-03-02 09:00");
     await renderApp(salon.owner);
-    await pressButton(/^1 booking to mark/);
+    await pressButton(/^2 bookings to mark/);
     await pressButton("Mark all completed");
 
     await updateBooking(salon.owner, booking, { priceMinor: 100 });

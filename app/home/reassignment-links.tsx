@@ -13,6 +13,7 @@ export function ReassignmentLinks({ bookings }: { bookings: Booking[] }): ReactN
   const { staffId: ownStaffId } = useMembership();
   const hasColleagues = useCachedStaff().length > 1;
   const staffNameById = new Map(bookings.map(({ staffId, staffName }) => [staffId, staffName]));
+  if (!hasColleagues && bookings.length === 1) return null;
 
   return (
     <ListGroup>

@@ -13,7 +13,7 @@ import {
 } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { staffMembers } from "@/drizzle/schema";
-import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
+import { captureLoadingAndError, captureScreen, UNAVAILABLE_RESPONSE } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
 import { openTab } from "../support/navigation";
@@ -93,14 +93,14 @@ test("last booking in progress", async ({ page, server, context }) => {
   await getButton(page, "Not now").tap();
   await captureScreen(page, "home/in-progress");
 
-  await page.route(/\/home$/, (route) => route.fulfill({ status: 500 }));
+  await page.route(/\/home$/, (route) => route.fulfill(UNAVAILABLE_RESPONSE));
   await page.reload();
   await getButton(page, "Retry").waitFor();
   await captureScreen(page, "home/refresh-failed");
   await page.unroute(/\/home$/);
   await getButton(page, "Retry").tap();
   await getButton(page, /^1 booking to mark/).tap();
-  await getButton(page, "Mark all completed").waitFor();
+  await getButton(page, "Mark completed").waitFor();
   await context.setOffline(true);
   await captureScreen(page, "home/unmarked-offline");
 });

@@ -6,6 +6,11 @@ import sharp from "sharp";
 const PANEL_GAP = 16;
 const SETTLE_DELAY_MS = 450;
 
+export const UNAVAILABLE_RESPONSE = {
+  status: 503,
+  json: { error: { code: "unavailable", message: "simulated failure", details: {} } },
+};
+
 export const PHONE = { width: 390, height: 844 };
 const VARIANTS = [
   { colorScheme: "light", ...PHONE },
@@ -61,10 +66,7 @@ export async function captureLoadingAndError(
   const released = new Promise((resolve) => (releaseRequest = resolve));
   await page.route(urlPattern, async (route) => {
     await released;
-    await route.fulfill({
-      status: 503,
-      json: { error: { code: "unavailable", message: "simulated failure", details: {} } },
-    });
+    await route.fulfill(UNAVAILABLE_RESPONSE);
   });
   await openScreen();
   await captureVariants(page, `${name}-loading`);
