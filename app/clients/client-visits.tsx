@@ -72,7 +72,7 @@ export function ClientVisits({ client, header, onRefresh }: ClientVisitsProps): 
   const getSectionLabel = useCallback(
     ({ startAt }: Booking) => {
       const year = getYear(toLocalDate(Date.parse(startAt), timeZone));
-      return year === currentYear ? "Past" : year;
+      return year === currentYear ? "History" : year;
     },
     [currentYear, timeZone],
   );

@@ -77,7 +77,13 @@ export function MergeClientScreen({ navigation, route }: ScreenProps<"MergeClien
           query ? (
             <NoMatchState query={query} />
           ) : (
-            <EmptyState shape="people" icon="check" title="Nothing to merge" message="You have no other clients yet." />
+            <EmptyState
+              shape="people"
+              icon="check"
+              title="Nothing to merge"
+              message="You have no other clients yet."
+              action={{ label: "Done", variant: "secondary", onPress: navigation.goBack }}
+            />
           )
         }
         onSelect={openPreview}

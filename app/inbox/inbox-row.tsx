@@ -74,10 +74,12 @@ export const InboxRow = memo(function InboxRow({ item, nowMs, onPress }: InboxRo
           <Text variant={isUnread ? "bodyStrong" : "body"} style={styles.title}>
             {title}
           </Text>
-          <Text variant="secondary" color="textSecondary">
-            {age}
-          </Text>
-          {isUnread && <View style={styles.unreadDot} />}
+          <View style={styles.age}>
+            <Text variant="secondary" color="textSecondary">
+              {age}
+            </Text>
+            {isUnread && <View style={styles.unreadDot} />}
+          </View>
         </View>
         <Text variant="secondary" color="textSecondary">
           {summary}
@@ -93,7 +95,8 @@ export const InboxRow = memo(function InboxRow({ item, nowMs, onPress }: InboxRo
 const useStyles = defineStyles((colors) => ({
   row: { flexDirection: "row", gap: SPACING.gap, paddingVertical: SPACING.gap },
   text: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: 6 },
+  titleLine: { flexDirection: "row", alignItems: "flex-start", gap: 6 },
+  age: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 1 },
   title: { flex: 1 },
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.primary },
   detail: { flexDirection: "row", flexWrap: "wrap", columnGap: 4 },

@@ -20,7 +20,7 @@ export function BreakdownRow({ title, amount, detail, fraction, colour, leading 
       {leading}
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="bodyStrong" style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.text}>
             {title}
           </Text>
           <Text variant="bodyStrong">{amount}</Text>

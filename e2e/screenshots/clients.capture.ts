@@ -131,7 +131,7 @@ test("client profile variants", async ({ page, server }) => {
   await openApp(page, employee);
   await openTab(page, "Clients");
   await getButton(page, /^Ada Whitlock/).tap();
-  await page.getByRole("heading", { name: "Past" }).waitFor();
+  await page.getByRole("heading", { name: "History" }).waitFor();
   await page.context().setOffline(true);
   await captureScreen(page, "clients/profile-staff-offline");
 });
