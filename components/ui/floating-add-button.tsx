@@ -1,7 +1,9 @@
-import type { ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { use, useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { FLOATING_SHADOW, SPACING } from "@/constants/theme";
 import { IconButton } from "./icon-button";
+import { RaiseToastsContext } from "./toast";
 
 const BUTTON_SIZE = 56;
 
@@ -9,6 +11,10 @@ const BUTTON_SIZE = 56;
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.page;
 
 export function FloatingAddButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  const isFocused = useIsFocused();
+  const raiseToasts = use(RaiseToastsContext);
+  useEffect(() => (isFocused ? raiseToasts?.(BUTTON_SIZE + SPACING.page) : undefined), [isFocused, raiseToasts]);
+
   return (
     <IconButton
       icon="add"

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ConfirmContext, type ConfirmOptions } from "@/hooks/use-confirm";
 import { ConfirmDialog } from "./confirm-dialog";
 import { HideScreenContext } from "./sheet";
-import { ToastHost } from "./toast";
+import { RaiseToastsContext, ToastHost } from "./toast";
 
 interface PendingConfirmation {
   options: ConfirmOptions;
@@ -18,6 +18,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [toastOffset, setToastOffset] = useState(0);
 
   const confirm = useCallback((options: ConfirmOptions) => {
     Keyboard.dismiss();
@@ -27,6 +28,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const hideScreen = useCallback(() => {
     setOpenSheetCount((count) => count + 1);
     return () => setOpenSheetCount((count) => count - 1);
+  }, []);
+
+  const raiseToasts = useCallback((distance: number) => {
+    setToastOffset((offset) => offset + distance);
+    return () => setToastOffset((offset) => offset - distance);
   }, []);
 
   function handleAnswer(isConfirmed: boolean): void {
@@ -41,14 +47,14 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           <View style={styles.layer} collapsable={false} aria-hidden={confirmation !== null}>
             <BottomSheetModalProvider>
               <View style={styles.layer} collapsable={false} aria-hidden={openSheetCount > 0}>
-                {children}
+                <RaiseToastsContext value={raiseToasts}>{children}</RaiseToastsContext>
               </View>
             </BottomSheetModalProvider>
           </View>
         </HideScreenContext>
       </ConfirmContext>
       {confirmation && <ConfirmDialog {...confirmation.options} onAnswer={handleAnswer} />}
-      {isFocused && <ToastHost />}
+      {isFocused && <ToastHost extraOffset={toastOffset} />}
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,5 @@
 import { toast, useToaster } from "@backpackapp-io/react-native-toast";
-import { useEffect, type ReactNode } from "react";
+import { createContext, useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, Pressable, useWindowDimensions, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -16,6 +16,9 @@ const BOTTOM_OFFSET = 72;
 const MAX_WIDTH = 360;
 const SLIDE_DISTANCE = 16;
 const DURATIONS_MS = { plain: 3000, error: 6000, withAction: 10_000 };
+
+/** Raises the screen's toasts by `distance` until the returned function is called. */
+export const RaiseToastsContext = createContext<((distance: number) => () => void) | null>(null);
 
 interface ToastContent {
   message: string;
@@ -77,8 +80,14 @@ export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorMessage(error), isError: true });
 }
 
+interface ToastFrameProps {
+  isVisible: boolean;
+  extraOffset: number;
+  children: ReactNode;
+}
+
 /** Positions and fades a toast. The library keeps a dismissed one mounted for a second. */
-function ToastFrame({ isVisible, children }: { isVisible: boolean; children: ReactNode }): ReactNode {
+function ToastFrame({ isVisible, extraOffset, children }: ToastFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width - 2 * SPACING.page, MAX_WIDTH);
@@ -93,7 +102,11 @@ function ToastFrame({ isVisible, children }: { isVisible: boolean; children: Rea
     <KeyboardStickyView
       aria-hidden={!isVisible}
       offset={{ opened: insets.bottom }}
-      style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET, width }, !isVisible && styles.dismissed]}
+      style={[
+        styles.frame,
+        { bottom: insets.bottom + BOTTOM_OFFSET + extraOffset, width },
+        !isVisible && styles.dismissed,
+      ]}
     >
       <Animated.View style={fadeStyle}>{children}</Animated.View>
     </KeyboardStickyView>
@@ -101,9 +114,9 @@ function ToastFrame({ isVisible, children }: { isVisible: boolean; children: Rea
 }
 
 /** The library's own host makes a toast one accessibility element, inside which VoiceOver cannot reach the action. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ extraOffset = 0 }: { extraOffset?: number }): ReactNode {
   return useToaster().toasts.map((item) => (
-    <ToastFrame key={item.id} isVisible={item.visible}>
+    <ToastFrame key={item.id} isVisible={item.visible} extraOffset={extraOffset}>
       {item.customToast?.(item)}
     </ToastFrame>
   ));
