@@ -16,6 +16,8 @@ export type BookingsParamList = {
     staffId?: string;
     serviceId?: string;
     client?: { id: string; name: string };
+    /** The start of the visit that is booked again. The form offers its time in later weeks. */
+    previousStartAt?: string;
   };
   MoveBooking: { booking: Booking };
   EditBooking: { booking: Booking };

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { TabParamList } from "@/app/navigation/stack";
 import { Button } from "@/components/ui/button";
@@ -31,7 +31,7 @@ import { WeekStrip } from "./week-strip";
 
 const DAY_COUNTS: Record<CalendarMode, number> = { day: 1, week: 7 };
 
-/** The selected date is the route's `date` parameter. Without one the screen follows today, also past midnight. */
+/** The selected date is the route's `date` parameter. Without one the screen shows today. */
 export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabParamList, "CalendarTab">): ReactNode {
   const { navigate } = useNavigation();
   const membership = useMembership();
@@ -57,6 +57,13 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
   const fetchTimeLabel = fetchedAtMs === undefined ? undefined : formatFetchTime(fetchedAtMs, today, timeZone);
   // The offline banner already reports a request that got no response.
   const hasServerError = isApiError(calendar.error) && calendar.error.code !== "network_error";
+
+  // The app can stay in memory for days, and should open on today each morning.
+  const previousTodayRef = useRef(today);
+  useEffect(() => {
+    if (previousTodayRef.current !== today) navigation.setParams({ date: undefined });
+    previousTodayRef.current = today;
+  }, [today, navigation]);
 
   function selectDate(nextDate: LocalDate): void {
     navigation.setParams({ date: nextDate === today ? undefined : nextDate });

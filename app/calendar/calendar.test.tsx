@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 import { moveBooking } from "@/dev/testing/change-booking";
 import { createEmployee, createSalon, createStaffBooking, setDailyHours } from "@/dev/testing/fixtures";
 import { createTimeOff } from "@/dev/testing/hours-fixtures";
@@ -69,6 +70,20 @@ describe("the day view", () => {
     await pressControl("tab", "Calendar");
 
     expect(await screen.findByText("No bookings on Tuesday")).toBeOnTheScreen();
+  });
+
+  it("returns to today on a new day", async () => {
+    await renderCalendar(await createSalon(server));
+    await pressControl("radio", "Thursday, March 11");
+    await screen.findByText("No bookings on Thursday");
+    const getRealNow = Date.now;
+    const nowSpy = jest.spyOn(Date, "now").mockImplementation(() => getRealNow() + millisecondsInDay);
+
+    const selectedDay = await screen
+      .findByRole("radio", { name: /^Today/, checked: true })
+      .finally(() => nowSpy.mockRestore());
+
+    expect(selectedDay).toBeOnTheScreen();
   });
 
   it("starts a new booking at the slot under the pointer", async () => {

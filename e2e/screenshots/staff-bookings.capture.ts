@@ -79,10 +79,6 @@ test("move of a repeat booking", async ({ page, server }) => {
   await openCalendar(page, salon.owner);
   await getButton(page, /^Noor Haddad, Cut, 11:00 –/).tap();
   await captureLoadingAndError(page, "bookings/move", /\/availability\?/, () => getButton(page, "Move").tap());
-  await page.reload();
-  await openTab(page, "Calendar");
-  await getButton(page, /^Noor Haddad, Cut, 11:00 –/).tap();
-  await getButton(page, "Move").tap();
   await page
     .getByRole("radio", { name: /Wednesday, March 10/ })
     .last()
@@ -110,7 +106,7 @@ test("edit", async ({ page, server }) => {
   await captureScreen(page, "bookings/edit-stale");
 });
 
-test("booking that ends while it is open", async ({ page, server }) => {
+test("booking that someone else changes while it is open", async ({ page, server }) => {
   const salon = await createSalon(server);
   const employee = await createEmployee(salon);
   const { staffId } = employee;
@@ -139,6 +135,9 @@ test("started repeat booking", async ({ page, server }) => {
   await getButton(page, "Keep booking").tap();
   await getButton(page, "No-show").tap();
   await captureScreen(page, "bookings/detail-no-show");
+  await getButton(page, "Book again").tap();
+  await page.getByRole("radio", { name: "4 weeks later" }).tap();
+  await captureScreen(page, "bookings/new-again");
 });
 
 test("walk-in", async ({ page, server }) => {
@@ -175,6 +174,7 @@ test("new booking with conflicts", async ({ page, server }) => {
   await getButton(page, /^Duration, price and note/).tap();
   await getTextbox(page, "Price").fill("");
   await getButton(page, "Book 12:00 PM").tap();
+  await page.getByRole("switch", { name: "Repeat" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "bookings/new-details");
 });
 

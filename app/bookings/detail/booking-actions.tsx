@@ -49,7 +49,7 @@ export function BookingActions({ booking, onCancel }: BookingActionsProps): Reac
   function bookAgain(): void {
     const { serviceId, staffId, clientId, clientName } = booking;
     const client = clientId && clientName ? { id: clientId, name: clientName } : undefined;
-    const params: StackParamList["NewBooking"] = { serviceId, staffId, client };
+    const params: StackParamList["NewBooking"] = { serviceId, staffId, client, previousStartAt: booking.startAt };
     navigation.dispatch(StackActions.replace("NewBooking", params));
   }
 
@@ -58,7 +58,8 @@ export function BookingActions({ booking, onCancel }: BookingActionsProps): Reac
     label: "Edit booking",
     onPress: () => navigation.navigate("EditBooking", { booking }),
   } as const;
-  const bookAgainButton = (
+  const isFormerClient = booking.clientId === null && booking.clientName !== null;
+  const bookAgainButton = !isFormerClient && (
     <ActionButton label="Book again" variant={isConfirmed ? "secondary" : "primary"} onPress={bookAgain} />
   );
   if (booking.status === "cancelled") return bookAgainButton;

@@ -44,6 +44,16 @@ it("books the same client and service again at the next free time", async () => 
   expect(await findButton(/^Tom Reyes, Cut, 11:45 AM –/)).toBeOnTheScreen();
 });
 
+it("books the same client again at the same time in a later week", async () => {
+  await renderDetail(await createSalonWithBooking());
+
+  await pressButton("Book again");
+  await pressControl("radio", "6 weeks later");
+  await pressButton("Book 11:00 AM");
+
+  expect(await screen.findByText("Booked for Mon, Apr 19 at 11:00 AM.")).toBeOnTheScreen();
+});
+
 it("moves a booking to a free slot", async () => {
   await renderDetail(await createSalonWithBooking());
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsSolo } from "@/app/team/use-is-solo";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
@@ -14,7 +15,7 @@ import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatPrice } from "@/lib/format/price";
-import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
+import { formatRangeDuration, formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
 import { formatDuration } from "@/shared/format/duration";
 import { getShortName } from "@/shared/format/name";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
@@ -45,6 +46,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
   const { timeZone, category } = useMembership().business;
   const today = useToday(timeZone);
   const { startAt, endAt, bufferMin, note, staffNote } = booking;
+  const isSolo = useIsSolo();
   const visits = useSeriesVisits(booking);
   const visitIndex = visits.findIndex(({ id }) => id === booking.id);
   const clientName = booking.clientName ? getShortName(booking.clientName) : "the client";
@@ -54,7 +56,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
     bufferMin > 0 && `then ${formatDuration(bufferMin)} buffer`,
   ];
   const serviceDetails = [
-    `with ${getShortName(booking.staffName)}`,
+    isSolo ? formatRangeDuration(booking) : `with ${getShortName(booking.staffName)}`,
     visitIndex >= 0 && `visit ${visitIndex + 1} of ${visits.length}`,
   ];
   const statusBadge = <Badge {...BOOKING_STATUSES[booking.status]} />;
@@ -82,8 +84,8 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
         trailing={<Text variant="bodyStrong">{formatPrice(booking.priceMinor, booking.currency)}</Text>}
       />
       {note ? <NoteRow icon="sticky-note-2" label={`Note from ${clientName}`} note={note} /> : null}
-      {staffNote ? <NoteRow icon="lock" label="Team note on this booking" note={staffNote} /> : null}
-      {clientNote ? <NoteRow icon="person-pin" label={`Team note about ${clientName}`} note={clientNote} /> : null}
+      {staffNote ? <NoteRow icon="lock" label="Private note on this booking" note={staffNote} /> : null}
+      {clientNote ? <NoteRow icon="person-pin" label={`Private note about ${clientName}`} note={clientNote} /> : null}
     </ListGroup>
   );
 }

@@ -32,8 +32,8 @@ export function BookingDetailsFields({ initialDurationMin, currency }: BookingDe
       <TextField
         control={control}
         name="staffNote"
-        label="Team note (optional)"
-        hint="Only your team sees this."
+        label="Private note (optional)"
+        hint="Clients never see this."
         multiline
       />
     </>

@@ -52,6 +52,7 @@ export function ConfirmMoveSheet({
     isOnSameWeekday(Date.parse(startAt), move.fromMs, timeZone),
   );
   const visitsLabel = `${followingVisits.length + 1} visits`;
+  const staffSuffix = staffMembers.length > 1 ? ` with ${getShortName(booking.staffName)}` : "";
   const timeLabel = formatTime(target.startAt, timeZone);
   const weeklyTimeLabel = `${formatInstantDate(target.startAt, timeZone, "weekday")}s at ${timeLabel}`;
 
@@ -90,7 +91,7 @@ export function ConfirmMoveSheet({
       />
       <FieldError message={errorMessage} />
       <Text variant="secondary" color="textSecondary">
-        {`Instead of ${formatDateTime(booking.startAt, timeZone)} with ${getShortName(booking.staffName)}`}
+        {`Instead of ${formatDateTime(booking.startAt, timeZone)}${staffSuffix}`}
       </Text>
       {followingVisits.length > 0 && (
         <SeriesScopeChoice

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
+import { QuerySection } from "@/components/query-section";
 import type { SlotSelection } from "@/components/slot-picker/slot-picker";
 import { Notice } from "@/components/ui/notice";
 import { SectionLabel } from "@/components/ui/section-title";
 import { Sheet } from "@/components/ui/sheet";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { SkeletonBlock } from "@/components/ui/skeleton";
 import { RADII, SIZES } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useGetAvailabilityQuery } from "@/lib/api/availability";
@@ -28,26 +29,13 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
   const date = toLocalDate(Date.parse(slot.startAt), business.timeZone);
   const filter = { serviceId: service.id, durationMin: service.durationMin };
   const query = useGetAvailabilityQuery({ ...filter, source: "staff", staffId, date, dayCount: 1 });
-  const slots = query.currentData?.days[0]?.slots;
 
   function selectFromSheet(selection: SlotSelection): void {
     setIsSheetOpen(false);
     onSelect(selection);
   }
 
-  function renderSlots(): ReactNode {
-    if (!slots && query.error) {
-      return (
-        <Notice tone="warning" message="Free times didn’t load." action={{ label: "Retry", onPress: query.refetch }} />
-      );
-    }
-    if (!slots) {
-      return (
-        <Skeleton>
-          <SkeletonBlock height={SIZES.touchTarget} radius={RADII.pill} />
-        </Skeleton>
-      );
-    }
+  function renderSlots(slots: string[]): ReactNode {
     if (slots.length === 0) return <Notice tone="neutral" icon="event-busy" message="No free times on this day." />;
     return (
       <FreeTimeChips
@@ -64,7 +52,13 @@ export function FreeTimes({ service, slot, staffMembers, onSelect }: FreeTimesPr
         label="Free times"
         action={{ label: "See all", accessibilityLabel: "See all free times", onPress: () => setIsSheetOpen(true) }}
       />
-      {renderSlots()}
+      <QuerySection
+        query={query}
+        skeleton={<SkeletonBlock height={SIZES.touchTarget} radius={RADII.pill} />}
+        errorMessage="Free times didn’t load."
+      >
+        {({ days }) => renderSlots(days[0]?.slots ?? [])}
+      </QuerySection>
       <Sheet title="Free times" isOpen={isSheetOpen} isContentDraggable={false} onClose={() => setIsSheetOpen(false)}>
         <StaffSlotPicker
           {...filter}

@@ -22,6 +22,7 @@ import { BookingOptions } from "./booking-options";
 import { FreeTimes } from "./free-times";
 import { NewBookingHeader } from "./new-booking-header";
 import { buildNewBookingSchema, buildNewBookingValues } from "./new-booking-schema";
+import { RebookingChips } from "./rebooking-chips";
 import { ServiceOptionList } from "./service-option-list";
 import { useBookingCreation } from "./use-booking-creation";
 import { useNewBookingSlot } from "./use-new-booking-slot";
@@ -113,6 +114,13 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
         }
       >
         <SlotChips slot={slot} booking={service} staffMembers={staffMembers} onChange={changeSlot} />
+        {params.previousStartAt !== undefined && (
+          <RebookingChips
+            previousStartAt={params.previousStartAt}
+            selectedStartAt={slot.startAt}
+            onSelect={(startAt) => changeSlot({ startAt })}
+          />
+        )}
         {(!isInitialSlot || isOverlapping) && (
           <FreeTimes service={service} slot={slot} staffMembers={staffMembers} onSelect={changeSlot} />
         )}

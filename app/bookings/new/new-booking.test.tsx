@@ -71,7 +71,7 @@ it("books with a changed duration, price and team note", async () => {
   await pressButton(/^Duration, price and note/);
   await pressControl("radio", "Duration: 45 min");
   await enterText("Price", "31,50");
-  await enterText("Team note (optional)", "Bring the clippers");
+  await enterText("Private note (optional)", "Bring the clippers");
   await pressButton("Book 9:00 AM");
   await pressButton(/^Walk-in, Cut, 9:00 – 9:45 AM/);
 
