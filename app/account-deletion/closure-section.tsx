@@ -30,7 +30,7 @@ export function ClosureSection({ closure }: { closure: Closure }): ReactNode {
           icon="storefront"
           tone="danger"
           title="Your business will close"
-          subtitle={`Its code ${business.bookingCode} stops working and its client list is erased. Clients still see its name on past appointments.`}
+          subtitle={`The code ${business.bookingCode} stops working and your client list is erased. Past appointments keep the business’s name.`}
         />
         {bookingCount > 0 && (
           <ListRow

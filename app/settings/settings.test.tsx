@@ -121,6 +121,15 @@ describe("the workspace list", () => {
     expect(await screen.findByRole("radio", { name: "Willow Studio, Owner, 1 new" })).not.toBeChecked();
   });
 
+  it("is flagged on the client's Home while a business has unread items", async () => {
+    const salon = await createSalon(server);
+    await createClientBooking(salon, await createUser(server), "2027-03-09 10:00");
+
+    await renderApp(salon.owner, { workspace: { type: "client" } });
+
+    expect(await findButton("Switch view, unread updates")).toBeOnTheScreen();
+  });
+
   it("opens a pending invite", async () => {
     const user = await createUser(server);
     await createStaffMember(await createBusiness(server), { email: user.email });

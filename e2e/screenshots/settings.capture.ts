@@ -64,7 +64,7 @@ test("an owner's settings", async ({ page, server }) => {
   const salon = await createSalon(server);
   const { owner } = salon;
   const longName = "Dr. Okafor-Lindqvist Family Dentistry and Orthodontics";
-  await readBody(owner.api.post("/businesses").send(buildBusinessInput({ name: longName })));
+  await readBody(owner.api.post("/businesses").send(buildBusinessInput({ name: longName, category: "dental_clinic" })));
   await createClientBooking(salon, await createUser(server), "2027-03-09 10:00");
   await createStaffMember(await createSalon(server, { name: "Northside Fitness" }), { email: owner.email });
   await openApp(page, owner);
@@ -82,6 +82,11 @@ test("an owner's settings", async ({ page, server }) => {
   await captureScreen(page, "settings/sign-out");
   await page.context().setOffline(true);
   await captureScreen(page, "settings/sign-out-offline");
+  await page.context().setOffline(false);
+  await openApp(page, owner, { type: "client" });
+  await getButton(page, "Close").tap();
+  await getButton(page, "Switch view, unread updates").waitFor();
+  await captureScreen(page, "settings/switcher-unread");
 });
 
 test("passkeys", async ({ page, server }) => {
