@@ -72,7 +72,7 @@ describe("the contact data of a client's booking", () => {
     await createClientBooking(salon, user, "2027-03-09 09:00", { contact: { name: "M. K." } });
 
     const [email] = await readEmails(server, salon.owner);
-    expect(email.text).toContain("This booking was made by M. K.");
+    expect(email.text).toContain("This booking was created by M. K.");
   });
 
   it("withholds the account's phone number if the client has cleared the field", async () => {

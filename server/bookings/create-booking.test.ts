@@ -19,6 +19,15 @@ async function requestBooking(user, input) {
   return body.error?.code ?? body.status;
 }
 
+it("stores no client record for a booking that is refused", async () => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-09 09:00");
+
+  await (await createUser(server)).api.post("/bookings").send(buildBookingInput(salon, "2027-03-09 09:00")).expect(409);
+
+  expect((await salon.owner.api.get(`/businesses/${salon.business.id}/clients`)).body.items).toEqual([]);
+});
+
 it("copies the service onto the booking and excludes the buffer from endAt", async () => {
   const booking = await createClientBooking(await createSalon(server), await createUser(server), "2027-03-09 09:00");
 

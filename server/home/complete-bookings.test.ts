@@ -15,16 +15,24 @@ function getBooking({ owner }: TestSalon, { id }: Booking): Promise<BookingDetai
   return readBody(owner.api.get(`/bookings/${id}`));
 }
 
-it("completes each booking and records the change in its history", async () => {
+it("completes each booking", async () => {
   const salon = await createSalon(server);
   const first = await createStaffBooking(salon, "2027-03-01 09:00");
   const second = await createStaffBooking(salon, "2027-03-02 09:00");
 
   await readBody(completeBookings(salon, [first, second]));
 
-  const expected = { status: "completed", version: 2, events: [{ type: "created" }, { type: "changed" }] };
-  expect(await getBooking(salon, first)).toMatchObject(expected);
-  expect(await getBooking(salon, second)).toMatchObject(expected);
+  expect(await getBooking(salon, first)).toMatchObject({ status: "completed", version: 2 });
+  expect(await getBooking(salon, second)).toMatchObject({ status: "completed", version: 2 });
+});
+
+it("records the change in the booking's history", async () => {
+  const salon = await createSalon(server);
+  const booking = await createStaffBooking(salon, "2027-03-01 09:00");
+
+  await readBody(completeBookings(salon, [booking]));
+
+  expect(await getBooking(salon, booking)).toMatchObject({ events: [{ type: "created" }, { type: "changed" }] });
 });
 
 it("completes nothing if one version is stale", async () => {

@@ -81,13 +81,21 @@ describe("the scan", () => {
 });
 
 describe("a failed push", () => {
-  it("marks the row failed and sends an email", async () => {
+  it("marks the row failed", async () => {
     const scenario = await bookAsClient(server, { reminderOffsetsMin: [1440] });
     server.pushGateway.setFailing(true);
 
     await runCronAt("2027-03-08 15:00");
 
     expect(await listReminders(scenario)).toEqual(["03-08 15:00 push failed"]);
+  });
+
+  it("sends an email instead", async () => {
+    const scenario = await bookAsClient(server, { reminderOffsetsMin: [1440] });
+    server.pushGateway.setFailing(true);
+
+    await runCronAt("2027-03-08 15:00");
+
     expect(await readReminderSubjects(scenario.client)).toEqual([REMINDER_SUBJECT]);
   });
 

@@ -203,13 +203,21 @@ describe("DELETE /staff/:id", () => {
     expect((await employee.api.get(`/businesses/${salon.business.id}/staff`)).status).toBe(404);
   });
 
-  it("removes the person from the team and from their services", async () => {
+  it("removes the person from the team", async () => {
     const salon = await createSalon(server);
     const { staffId } = await createEmployee(salon);
 
     await removeStaffMember(salon, staffId);
 
     expect(await listStaffMembers(salon)).toMatchObject([{ name: "Ana Silva" }]);
+  });
+
+  it("removes the person from their services", async () => {
+    const salon = await createSalon(server);
+    const { staffId } = await createEmployee(salon);
+
+    await removeStaffMember(salon, staffId);
+
     expect(await listServices(salon)).toMatchObject([{ staffIds: [salon.owner.staffId] }]);
   });
 
