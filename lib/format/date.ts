@@ -1,9 +1,11 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { DEVICE_LOCALE } from "@/lib/device/device-locale";
+import { getDatePatterns, type DatePatterns } from "@/shared/format/date-patterns";
 import { countDaysBetween, type LocalDate } from "@/shared/scheduling/local-date";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 
-const DATE_PATTERNS = {
+const PART_PATTERNS = {
   day: "d",
   weekdayInitial: "EEEEE",
   shortWeekday: "EEE",
@@ -11,22 +13,16 @@ const DATE_PATTERNS = {
   shortMonth: "MMM",
   month: "MMMM",
   monthYear: "MMMM yyyy",
-  /** `Jan 14` */
-  monthDay: "MMM d",
-  /** `Jan 14, 2027` */
-  monthDayYear: "MMM d, yyyy",
-  /** `Thu, Jan 14` */
-  short: "EEE, MMM d",
-  /** `Thursday, January 14` */
-  long: "EEEE, MMMM d",
 };
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
-type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof PART_PATTERNS | keyof DatePatterns;
 
+/** The order of the day and the month follows the phone's region. */
 export function formatDate(date: LocalDate, style: DateStyle): string {
-  return format(parseISO(date), DATE_PATTERNS[style]);
+  const patterns = { ...PART_PATTERNS, ...getDatePatterns(DEVICE_LOCALE.isDayFirst) };
+  return format(parseISO(date), patterns[style]);
 }
 
 /** Returns `Yesterday`, `Today` or `Tomorrow`, or else the date in `style`. */
