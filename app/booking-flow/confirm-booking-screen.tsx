@@ -13,9 +13,9 @@ import { useNowMs } from "@/hooks/use-now";
 import { useUpdateUserMutation } from "@/lib/api/account";
 import { isApiError } from "@/lib/api/api-error";
 import { useCreateBookingMutation } from "@/lib/api/bookings";
-import { parsePhone } from "@/shared/input/phone";
 import { ConfirmFooter } from "./confirm-footer";
 import { describeRejection } from "./describe-rejection";
+import { getProfileChanges } from "./get-profile-changes";
 import { StepHeader } from "./step-header";
 import { useBookingForm } from "./use-booking-form";
 import { useConfirmStepNavigation } from "./use-confirm-step-navigation";
@@ -41,11 +41,6 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
     currency: service.currency,
   };
 
-  function savePhoneToProfile(phoneText: string): void {
-    const phone = parsePhone(phoneText, business.country);
-    if (phone && phone !== user.phone) void updateUser({ phone });
-  }
-
   const submit = createSubmitHandler(form, async (values) => {
     const { data: booking, error } = await createBooking({
       ...values,
@@ -55,7 +50,8 @@ export function ConfirmBookingScreen({ route }: ScreenProps<"ConfirmBooking">): 
       idempotencyKey,
     });
     if (booking) {
-      savePhoneToProfile(values.contact?.phone ?? "");
+      const profileChanges = values.contact && getProfileChanges(user, values.contact, business.country);
+      if (profileChanges) void updateUser(profileChanges);
       return showSuccess(booking, "booked");
     }
     const earlierBooking = isApiError(error, "idempotency_conflict") && error.details.bookings?.[0];
