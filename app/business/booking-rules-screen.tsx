@@ -10,7 +10,7 @@ export function BookingRulesScreen(): ReactNode {
   return (
     <Screen header={<FormHeader title="Booking rules" formState={form.formState} onSave={submit} />}>
       <BookingRulesFields form={form} />
-      <Notice message="These rules are for clients. You and your team can book, move or cancel at any time." />
+      <Notice message="These rules are for clients. In your calendar you can book, move or cancel at any time." />
     </Screen>
   );
 }

@@ -135,7 +135,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
           name="note"
           label="Note (optional)"
           placeholder="Preferences, allergies, anything to remember"
-          hint="Only your team sees this. It also shows on their bookings."
+          hint="Clients never see this. It also shows on their bookings."
           autoFocus={focusedField === "note"}
           multiline
         />

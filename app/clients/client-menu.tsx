@@ -69,7 +69,7 @@ export function ClientMenu({ client }: { client: ClientProfile }): ReactNode {
           <ActionRow
             icon={client.blocked ? "check-circle-outline" : "block"}
             title={client.blocked ? "Allow online booking" : "Block online booking"}
-            subtitle={client.blocked ? "Let them book in the app again" : "Only your team can book them"}
+            subtitle={client.blocked ? "Let them book in the app again" : "You can still book them yourself"}
             isPending={update.isLoading}
             onPress={client.blocked ? () => setBlocked(false) : confirmBlocking}
           />

@@ -39,7 +39,7 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
           tone="danger"
           icon="block"
           title="Blocked from booking online."
-          message="Your team can still book them."
+          message="You can still book them yourself."
         />
       )}
       <StatTiles
@@ -56,7 +56,7 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
       )}
       {note === null ? (
         <ListGroup>
-          <ListRow icon="edit-note" title="Add a note" subtitle="Only your team sees this" onPress={editNote} />
+          <ListRow icon="edit-note" title="Add a note" subtitle="Clients never see this" onPress={editNote} />
         </ListGroup>
       ) : (
         <Touchable label={`Edit note: ${note}`} onPress={editNote}>

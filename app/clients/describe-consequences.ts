@@ -2,7 +2,7 @@ import { formatCount } from "@/shared/format/count";
 import type { ClientProfile } from "@/shared/schemas/client";
 
 export function describeBlocking({ userId, email }: Pick<ClientProfile, "userId" | "email">): string {
-  const effect = "They can’t book or reschedule in the app. Their bookings stay, and your team can still book them.";
+  const effect = "They can’t book or reschedule in the app. Their bookings stay, and you can still book them yourself.";
   if (userId) return effect;
   return email
     ? `${effect}\n\nThis applies when they sign in with the same name and ${email}.`

@@ -11,7 +11,7 @@ export function TeamNoteCard({ note, isEditable = false }: { note: string; isEdi
       <View style={styles.text}>
         <Text>{note}</Text>
         <Text variant="secondary" color="textSecondary">
-          Only your team sees this
+          Clients never see this
         </Text>
       </View>
       {isEditable && <Icon name="edit" size={20} color="textSecondary" />}

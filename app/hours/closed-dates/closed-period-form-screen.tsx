@@ -17,7 +17,7 @@ import { ReasonCard } from "../editor/reason-card";
 import { useWorkingTimeChange } from "../editor/use-working-time-change";
 import { WorkingTimeEditor } from "../editor/working-time-editor";
 
-const REASON_PRESETS = ["Public holiday", "Team holiday"];
+const REASON_PRESETS = ["Public holiday", "Annual leave"];
 
 export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm">): ReactNode {
   const { closedPeriod } = route.params;
