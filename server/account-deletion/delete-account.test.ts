@@ -70,7 +70,7 @@ describe("a client", () => {
     await deleteAccount(client);
 
     expect(await readPushes(server, owner)).toMatchObject([
-      { title: "Booking cancelled", body: "Former client · Cut with Ana Silva, Tue, Mar 9 at 09:00" },
+      { title: "Booking cancelled", body: "Former client · Cut, Tue, 9 Mar at 09:00" },
     ]);
   });
 
@@ -209,7 +209,7 @@ describe("an owner", () => {
     await deleteAccount(owner);
 
     expect((await readEmails(server, client)).at(-1)).toMatchObject({
-      subject: "Cancelled: Cut, Tue, Mar 9 at 09:00 · Willow Studio",
+      subject: "Cancelled: Cut, Tue, 9 Mar at 09:00 · Willow Studio",
       text: expect.stringContaining("Willow Studio no longer takes bookings on Dayleaf."),
     });
   });
@@ -229,7 +229,7 @@ describe("an owner", () => {
     await deleteAccount(owner);
 
     expect(await readPushes(server, client)).toMatchObject([
-      { title: "Appointment cancelled · Willow Studio", body: "Cut, Tue, Mar 9 at 09:00" },
+      { title: "Appointment cancelled · Willow Studio", body: "Cut, Tue, 9 Mar at 09:00" },
     ]);
   });
 

@@ -19,8 +19,8 @@ import { DEFAULT_RATE_LIMITS } from "@/server/http/rate-limits";
 import { hasUndeliveredMessages } from "./message-queue";
 
 const EMAILS_PER_USER = 2;
-const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, Mar 9 at 15:00 · Willow Studio";
-const ALERT_SUBJECT = "Booking created: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
+const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, 9 Mar at 15:00 · Willow Studio";
+const ALERT_SUBJECT = "Booking created: Mia Kranz · Cut, Tue, 9 Mar at 15:00";
 
 const server = await setUpTestServer({
   rateLimits: { ...DEFAULT_RATE_LIMITS, hourly: { ...DEFAULT_RATE_LIMITS.hourly, emailsPerUser: EMAILS_PER_USER } },
@@ -81,7 +81,7 @@ describe("after an SMTP outage", () => {
 
     await endSmtpOutage(server);
 
-    expect(await readSubjects(server, client)).toContain("Cancelled: Cut, Tue, Mar 9 at 15:00 · Willow Studio");
+    expect(await readSubjects(server, client)).toContain("Cancelled: Cut, Tue, 9 Mar at 15:00 · Willow Studio");
   });
 
   it("ends the job of a client who has been erased", async () => {
@@ -186,8 +186,8 @@ describe("an email over the actor's hourly limit", () => {
     const client = await exceedLimit();
 
     expect(await readSubjects(server, client)).toEqual([
-      "Confirmed: Cut, Tue, Mar 9 at 13:00 · Willow Studio",
-      "Confirmed: Cut, Tue, Mar 9 at 14:00 · Willow Studio",
+      "Confirmed: Cut, Tue, 9 Mar at 13:00 · Willow Studio",
+      "Confirmed: Cut, Tue, 9 Mar at 14:00 · Willow Studio",
     ]);
   });
 

@@ -11,7 +11,7 @@ import { TEST_NOW } from "@/dev/testing/test-time";
 import { waitUntil } from "@/dev/testing/wait-until";
 import { cleanUpJobs } from "./clean-up-jobs";
 
-const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, Mar 9 at 15:00 · Willow Studio";
+const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, 9 Mar at 15:00 · Willow Studio";
 
 async function createDatabaseUrl() {
   const database = await createTemporaryDatabase(inject("templateUrl"));

@@ -61,7 +61,7 @@ function buildClientTitle({ type, visits }: Notice): string {
   return `${visits.length === 1 ? "Appointment" : "Appointments"} ${WORDING[type].participle}`;
 }
 
-/** Returns `Cut, Tue, Mar 9 at 09:00` or `4 visits from Tue, Mar 9 at 09:00`. */
+/** Returns `Cut, Tue, 9 Mar at 09:00` or `4 visits from Tue, 9 Mar at 09:00`. */
 function summarizeVisits({ visits, business }: Notice, describeVisit: (visit: Visit) => string): string {
   const dateTime = formatDateTime(visits[0].startAt, business);
   return visits.length === 1 ? `${describeVisit(visits[0])}, ${dateTime}` : `${visits.length} visits from ${dateTime}`;
@@ -89,12 +89,19 @@ export function buildClientEmail(notice: Notice, options: ClientEmailOptions): E
   };
 }
 
+/** Returns ` (was Tue, 9 Mar at 09:00)` if the start of a single visit changed, else an empty string. */
+function formatPreviousStart({ visits, business }: Notice): string {
+  const [{ before, startAt }] = visits;
+  if (visits.length > 1 || !before || before.startAt === startAt) return "";
+  return ` (was ${formatDateTime(before.startAt, business)})`;
+}
+
 export function buildClientPush(notice: Notice, clientId: string): PushMessage {
   const { type, business } = notice;
   const [{ bookingId, currentClientId }] = notice.visits;
   return {
     title: `${buildClientTitle(notice)} · ${business.name}`,
-    body: summarizeVisits(notice, describeService),
+    body: `${summarizeVisits(notice, describeService)}${formatPreviousStart(notice)}`,
     data: {
       audience: "client",
       type,

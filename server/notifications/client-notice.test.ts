@@ -21,7 +21,7 @@ import type { CreateBusinessInput } from "@/shared/schemas/business";
 
 const server = await setUpTestServer();
 
-const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, Mar 9 at 15:00 · Willow Studio";
+const CONFIRMATION_SUBJECT = "Confirmed: Cut, Tue, 9 Mar at 15:00 · Willow Studio";
 const ORGANIZER = "mailto:hello@dayleaf.example";
 
 async function bookAsClient(businessOverrides?: Partial<CreateBusinessInput>) {
@@ -57,7 +57,7 @@ describe.concurrent("the confirmation email", () => {
     expect(email?.text.split(/\n+/)).toEqual([
       "You’re booked",
       "Hi Mia, your appointment at Willow Studio has been confirmed.",
-      "Tuesday, March 9, 2027",
+      "Tuesday, 9 March 2027",
       "15:00 – 15:30 (Berlin time)",
       "Service: Cut",
       "With: Ana Silva",
@@ -105,8 +105,8 @@ describe("changes", () => {
     await moveBooking(client, booking, "2027-03-10 10:00");
 
     const [, email] = await readEmails(server, client);
-    expect(email?.subject).toBe("Changed: Cut, Wed, Mar 10 at 10:00 · Willow Studio");
-    expect(email?.text).toContain("Was: Tue, Mar 9 at 15:00 – 15:30\n");
+    expect(email?.subject).toBe("Changed: Cut, Wed, 10 Mar at 10:00 · Willow Studio");
+    expect(email?.text).toContain("Was: Tue, 9 Mar at 15:00 – 15:30\n");
   });
 
   it("emails the new and the previous staff member of a reassignment", async () => {
@@ -115,7 +115,7 @@ describe("changes", () => {
     await updateBooking(salon.owner, booking, { staffId: (await createEmployee(salon)).staffId });
 
     const [, email] = await readEmails(server, client);
-    expect(email?.text).toContain("Was: Tue, Mar 9 at 15:00 – 15:30, with Ana Silva\nService: Cut\nWith: Ben Adler");
+    expect(email?.text).toContain("Was: Tue, 9 Mar at 15:00 – 15:30, with Ana Silva\nService: Cut\nWith: Ben Adler");
   });
 
   it("pushes the business's change, but not the client's own", async () => {
@@ -126,9 +126,19 @@ describe("changes", () => {
     expect(await readPushes(server, client)).toMatchObject([
       {
         title: "Appointment cancelled · Willow Studio",
-        body: "Cut with Ana Silva, Tue, Mar 9 at 15:00",
+        body: "Cut with Ana Silva, Tue, 9 Mar at 15:00",
         data: { audience: "client", type: "cancelled", bookingId: booking.id },
       },
+    ]);
+  });
+
+  it("pushes a move with the previous start", async () => {
+    const { salon, client, booking } = await bookAsClient();
+
+    await moveBooking(salon.owner, booking, "2027-03-10 10:00");
+
+    expect(await readPushes(server, client)).toMatchObject([
+      { body: "Cut with Ana Silva, Wed, 10 Mar at 10:00 (was Tue, 9 Mar at 15:00)" },
     ]);
   });
 
@@ -164,7 +174,7 @@ describe("changes", () => {
 
     expect(await readSubjects(server, newClient)).toEqual([CONFIRMATION_SUBJECT]);
     expect(await readSubjects(server, client)).toEqual([
-      "Cancelled: Cut, Tue, Mar 9 at 15:00 · Willow Studio",
+      "Cancelled: Cut, Tue, 9 Mar at 15:00 · Willow Studio",
       CONFIRMATION_SUBJECT,
     ]);
   });
@@ -214,8 +224,8 @@ describe.concurrent("a series", () => {
 
     expect(await readEmails(server, client)).toMatchObject([
       {
-        subject: "Confirmed: 2 visits from Tue, Mar 23 at 15:00 · Willow Studio",
-        text: expect.stringContaining("- Tue, Mar 23 at 15:00\n- Tue, Mar 30 at 15:00\n"),
+        subject: "Confirmed: 2 visits from Tue, 23 Mar at 15:00 · Willow Studio",
+        text: expect.stringContaining("- Tue, 23 Mar at 15:00\n- Tue, 30 Mar at 15:00\n"),
       },
     ]);
   });

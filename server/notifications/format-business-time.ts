@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { BusinessRow } from "@/drizzle/schema";
+import { getDatePatterns, isDayFirstCountry, type DatePatterns } from "@/shared/format/date-patterns";
 import { toLocalDate, toLocalTime } from "@/shared/scheduling/time-zone";
 
 type Region = Pick<BusinessRow, "timeZone" | "country">;
@@ -19,13 +20,14 @@ function uses12HourClock(country: string): boolean {
   return is12HourClock;
 }
 
-function formatDate(instant: string, { timeZone }: Region, pattern: string): string {
+function formatDate(instant: string, { timeZone, country }: Region, style: keyof DatePatterns): string {
+  const pattern = getDatePatterns(isDayFirstCountry(country))[style];
   return format(parseISO(toLocalDate(Date.parse(instant), timeZone)), pattern);
 }
 
-/** Returns `Tuesday, March 9, 2027`. */
+/** Returns `Tuesday, 9 March 2027` or `Tuesday, March 9, 2027`. */
 export function formatLongDate(instant: string, region: Region): string {
-  return formatDate(instant, region, "EEEE, MMMM d, yyyy");
+  return formatDate(instant, region, "full");
 }
 
 /** Returns `14:30` or `2:30 PM`. */
@@ -34,9 +36,9 @@ export function formatTime(instant: string, { timeZone, country }: Region): stri
   return uses12HourClock(country) ? format(parseISO(`2000-01-01T${time}`), "h:mm a") : time;
 }
 
-/** Returns `Tue, Mar 9 at 14:30`. */
+/** Returns `Tue, 9 Mar at 14:30` or `Tue, Mar 9 at 2:30 PM`. */
 export function formatDateTime(instant: string, region: Region): string {
-  return `${formatDate(instant, region, "EEE, MMM d")} at ${formatTime(instant, region)}`;
+  return `${formatDate(instant, region, "short")} at ${formatTime(instant, region)}`;
 }
 
 /** Returns `Los Angeles time` for `America/Los_Angeles`. */

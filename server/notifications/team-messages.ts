@@ -9,8 +9,14 @@ function getClientName({ clientName }: ChangedVisit): string {
   return clientName ?? "Walk-in";
 }
 
-function describeVisit(visit: ChangedVisit): string {
-  return `${getClientName(visit)} · ${describeService(visit)}`;
+/** Returns true if `visit` belonged to the recipient both before and after the event, so their name adds nothing. */
+function isOwnVisit({ staffId, before }: ChangedVisit, recipientStaffId: string): boolean {
+  return staffId === recipientStaffId && (!before || before.staffId === staffId);
+}
+
+function describeVisit(visit: ChangedVisit, recipientStaffId: string): string {
+  const service = isOwnVisit(visit, recipientStaffId) ? visit.serviceName : describeService(visit);
+  return `${getClientName(visit)} · ${service}`;
 }
 
 /** Returns true if nobody's schedule changed, as after an edit of a note, the price or the attendance. */
@@ -22,25 +28,28 @@ export function buildTeamTitle({ visits }: Notice): string {
   return formatEventTitle({ before: visits[0].before, after: visits[0] }, visits.length);
 }
 
-/** Returns `Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 09:00`. */
-export function buildTeamSummary({ visits, business }: Notice): string {
-  const staffName = getCommonValue(visits.map((visit) => visit.staffName));
-  const description = getCommonValue(visits.map(describeVisit)) ?? (staffName ? `With ${staffName}` : business.name);
+/** Returns `Mia Kranz · Cut with Ana Silva, Tue, 9 Mar at 09:00`. */
+export function buildTeamSummary({ visits, business }: Notice, recipientStaffId: string): string {
+  const staffName = getCommonValue(
+    visits.map((visit) => (isOwnVisit(visit, recipientStaffId) ? null : visit.staffName)),
+  );
+  const commonDescription = getCommonValue(visits.map((visit) => describeVisit(visit, recipientStaffId)));
+  const description = commonDescription ?? (staffName ? `With ${staffName}` : business.name);
   const dateTime = formatDateTime(visits[0].startAt, business);
   return visits.length === 1 ? `${description}, ${dateTime}` : `${description}, from ${dateTime}`;
 }
 
-export function buildTeamEmail(notice: Notice): EmailContent {
+export function buildTeamEmail(notice: Notice, recipientStaffId: string): EmailContent {
   const { visits, business, actorName } = notice;
   const title = buildTeamTitle(notice);
   const participle = getChangeParticiple({ before: visits[0].before, after: visits[0] });
   const action = `${visits.length === 1 ? "This booking was" : "These bookings were"} ${participle}`;
   return {
-    subject: `${title}: ${buildTeamSummary(notice)}`,
+    subject: `${title}: ${buildTeamSummary(notice, recipientStaffId)}`,
     businessName: business.name,
     heading: title,
     introduction: actorName ? `${action} by ${actorName}.` : `${action}.`,
-    card: buildNoticeCard(notice, describeVisit),
+    card: buildNoticeCard(notice, (visit) => describeVisit(visit, recipientStaffId)),
     details: [
       ...listNoticeDetails(notice),
       { label: "Client", value: getCommonValue(visits.map(getClientName)) },

@@ -20,7 +20,7 @@ import { bookingEvents, inboxItems } from "@/drizzle/schema";
 const server = await setUpTestServer();
 const { db } = server.context;
 
-const CREATION_SUBJECT = "Booking created: Mia Kranz · Cut with Ana Silva, Tue, Mar 9 at 15:00";
+const CREATION_SUBJECT = "Booking created: Mia Kranz · Cut, Tue, 9 Mar at 15:00";
 
 async function createTeam() {
   const salon = await createSalon(server);
@@ -51,7 +51,7 @@ describe.concurrent("recipients", () => {
         {
           userId: recipient.id,
           title: "Booking created",
-          body: "Mia Kranz · Cut with Ben Adler, Tue, Mar 9 at 15:00",
+          body: expect.stringContaining("Mia Kranz · Cut"),
           data: {
             audience: "team",
             type: "created",
@@ -63,6 +63,15 @@ describe.concurrent("recipients", () => {
         },
       ]);
     }
+  });
+
+  it("names the assigned staff member to everyone but that person", async () => {
+    const { salon, owner, employee, client } = await createTeam();
+
+    await createClientBooking(salon, client, "2027-03-09 15:00", { staffId: employee.staffId });
+
+    expect((await readPushes(server, owner))[0]?.body).toBe("Mia Kranz · Cut with Ben Adler, Tue, 9 Mar at 15:00");
+    expect((await readPushes(server, employee))[0]?.body).toBe("Mia Kranz · Cut, Tue, 9 Mar at 15:00");
   });
 
   it("pushes each event once to an owner who is also the assigned staff member", async () => {
@@ -93,7 +102,7 @@ describe.concurrent("recipients", () => {
 
     expect((await readPushes(server, employee))[1]).toMatchObject({
       title: "Booking reassigned",
-      body: "Walk-in · Cut with Ana Silva, Tue, Mar 9 at 15:00",
+      body: "Walk-in · Cut with Ana Silva, Tue, 9 Mar at 15:00",
       data: { bookingId: null },
     });
   });
@@ -109,7 +118,7 @@ describe.concurrent("recipients", () => {
 
     await readBody(owner.api.post(`/staff/${staffId}/reassign-bookings`).send({ bookings, targetStaffId: "any" }));
 
-    expect((await readPushes(server, employee)).at(-1)?.body).toBe("With Ana Silva, from Tue, Mar 9 at 09:00");
+    expect((await readPushes(server, employee)).at(-1)?.body).toBe("With Ana Silva, from Tue, 9 Mar at 09:00");
   });
 
   it("sends a pending invitee only the invite", async () => {
@@ -144,7 +153,7 @@ describe.concurrent("recipients", () => {
 
     expect(await listInboxItems(employee)).toEqual([{ type: "created", bookingCount: 3, isRead: false }]);
     expect(await readPushes(server, employee)).toMatchObject([
-      { title: "3 bookings created", body: "Walk-in · Cut with Ben Adler, from Tue, Mar 9 at 15:00" },
+      { title: "3 bookings created", body: "Walk-in · Cut, from Tue, 9 Mar at 15:00" },
     ]);
   });
 });
@@ -222,7 +231,7 @@ describe("a change of attendance", () => {
     const owner = await markCompletedAsEmployee();
 
     expect(await readSubjects(server, owner)).toEqual([
-      "Booking completed: Walk-in · Cut with Ben Adler, Mon, Mar 8 at 09:00",
+      "Booking completed: Walk-in · Cut with Ben Adler, Mon, 8 Mar at 09:00",
     ]);
   });
 });

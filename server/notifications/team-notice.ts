@@ -42,7 +42,7 @@ export async function sendTeamPush(context: ServerContext, payload: TeamNoticePa
     isOwnChange: payload.userId === payload.actorId,
     isMinorChange: isMinorNotice(notice),
   };
-  const message = { title: buildTeamTitle(notice), body: buildTeamSummary(notice), data };
+  const message = { title: buildTeamTitle(notice), body: buildTeamSummary(notice, member.staffId), data };
   const isDelivered = await trySendPush(context, payload.userId, message);
   if (isDelivered || data.isOwnChange) return;
   await enqueueJobs(context.db, [{ task: "send_team_email", payload }]);
@@ -53,6 +53,6 @@ export async function sendTeamEmail(context: ServerContext, payload: TeamNoticeP
   const notice = await loadNotice(context.db, payload.eventIds);
   if (!member || !notice) return;
 
-  const content = buildTeamEmail(notice);
+  const content = buildTeamEmail(notice, member.staffId);
   await sendEmail(context, { to: member.email, replyTo: notice.business, date: notice.at, content });
 }

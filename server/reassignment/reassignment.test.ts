@@ -178,8 +178,8 @@ describe("POST /staff/:id/cancel-bookings", () => {
     await waitForJobs(server);
     const subjects = clients.map(({ email }) => server.mailbox.listEmails(email).at(-1)?.subject);
     expect(subjects).toEqual([
-      "Cancelled: Cut, Tue, Mar 9 at 09:00 · Willow Studio",
-      "Cancelled: Cut, Tue, Mar 9 at 14:00 · Willow Studio",
+      "Cancelled: Cut, Tue, 9 Mar at 09:00 · Willow Studio",
+      "Cancelled: Cut, Tue, 9 Mar at 14:00 · Willow Studio",
     ]);
   });
 });

@@ -21,7 +21,7 @@ function getRelativeDayName({ startAt }: Visit, { timeZone }: BusinessRow, now: 
   return RELATIVE_DAY_NAMES[dayCount];
 }
 
-/** Returns `tomorrow at 15:00` or `on Fri, Mar 12 at 15:00`. */
+/** Returns `tomorrow at 15:00` or `on Fri, 12 Mar at 15:00`. */
 function formatStart(visit: Visit, business: BusinessRow, now: Date): string {
   const dayName = getRelativeDayName(visit, business, now);
   if (!dayName) return `on ${formatDateTime(visit.startAt, business)}`;
