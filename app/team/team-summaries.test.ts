@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { buildBerlinRange } from "@/dev/testing/hours-fixtures";
 import {
   summarizeAbsence,
@@ -7,6 +7,8 @@ import {
   summarizeNextTimeOff,
   summarizeUpcomingBookings,
 } from "./team-summaries";
+
+vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: { isDayFirst: false } }));
 
 const TODAY = "2027-03-08";
 

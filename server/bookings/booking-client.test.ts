@@ -36,7 +36,7 @@ describe("a booking that the team gives to another client", () => {
   it("is cancelled for the previous client at the time that they had booked", async () => {
     const { previousClient } = await changeClient({ startAt: parseBerlinTime("2027-03-10 14:00") });
 
-    expect(await readSubjects(server, previousClient)).toContain("Cancelled: Cut, Tue, Mar 9 at 09:00 · Willow Studio");
+    expect(await readSubjects(server, previousClient)).toContain("Cancelled: Cut, Tue, 9 Mar at 09:00 · Willow Studio");
   });
 });
 

@@ -177,7 +177,7 @@ describe("POST /bookings/:id/move-following", () => {
 
     await moveFollowing(salon.owner, first, "2027-03-11 14:00");
 
-    expect(await readSubjects(server, client)).toEqual(["Changed: 3 visits from Thu, Mar 11 at 14:00 · Willow Studio"]);
+    expect(await readSubjects(server, client)).toEqual(["Changed: 3 visits from Thu, 11 Mar at 14:00 · Willow Studio"]);
   });
 
   it("refuses a last visit after 2099", async () => {
@@ -246,7 +246,7 @@ describe("POST /bookings/:id/cancel-following", () => {
     await cancelFollowing(salon.owner, first);
 
     expect(await readSubjects(server, client)).toEqual([
-      "Cancelled: 3 visits from Tue, Mar 9 at 09:00 · Willow Studio",
+      "Cancelled: 3 visits from Tue, 9 Mar at 09:00 · Willow Studio",
     ]);
   });
 

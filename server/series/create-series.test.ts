@@ -71,7 +71,7 @@ describe("POST /series", () => {
     await createSeries(await createSalon(server), FIRST_VISIT, { client });
 
     expect(await readSubjects(server, client)).toEqual([
-      "Confirmed: 3 visits from Tue, Mar 16 at 09:00 · Willow Studio",
+      "Confirmed: 3 visits from Tue, 16 Mar at 09:00 · Willow Studio",
     ]);
   });
 
