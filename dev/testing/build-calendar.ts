@@ -41,6 +41,7 @@ export function buildCalendarBooking(berlinTime: string, durationMin: number, ov
     staffColour: STAFF_MEMBER.colour,
     clientId: randomUUID(),
     clientName: "Lena Fischer",
+    clientPhone: "+491713920042",
     seriesId: null,
     startAt,
     endAt: addMinutes(startAt, durationMin).toISOString(),

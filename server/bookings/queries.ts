@@ -21,6 +21,7 @@ export const namedBookingColumns = {
   staffName: sql<string>`(select name from staff_members where id = bookings.staff_id)`,
   staffColour: sql<string>`(select colour from staff_members where id = bookings.staff_id)`,
   clientName: bookingClientName,
+  clientPhone: sql<string | null>`(select phone from clients where id = bookings.client_id)`,
 };
 
 /** Matches confirmed bookings that have not ended at `now`. */

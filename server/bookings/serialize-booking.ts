@@ -6,8 +6,8 @@ import { isOutsideHours } from "@/shared/scheduling/working-time";
 import type { Booking } from "@/shared/schemas/booking";
 import { getOccupiedDateRange, toOccupiedInterval } from "./booking-times";
 
-/** A booking row with the current names of its staff member and client. */
-export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffColour" | "clientName">;
+/** A booking row with the current names of its staff member and client, and the client's phone number. */
+export type NamedBookingRow = BookingRow & Pick<Booking, "staffName" | "staffColour" | "clientName" | "clientPhone">;
 
 /** Returns the booking as the team sees it. */
 export function toBooking(row: NamedBookingRow, { isInWorkingTime }: { isInWorkingTime: boolean }): Booking {
@@ -21,6 +21,7 @@ export function toBooking(row: NamedBookingRow, { isInWorkingTime }: { isInWorki
     staffColour: row.staffColour,
     clientId: row.clientId,
     clientName: row.clientName,
+    clientPhone: row.clientPhone,
     seriesId: row.seriesId,
     bufferMin: row.bufferMin,
     priceMinor: row.priceMinor,

@@ -18,6 +18,8 @@ export const bookingSchema = z.object({
   /** Null for a walk-in. */
   clientId: idSchema.nullable(),
   clientName: z.string().nullable(),
+  /** Lets the team call from the stored calendar while offline. */
+  clientPhone: z.string().nullable(),
   seriesId: idSchema.nullable(),
   startAt: instantSchema,
   /** Excludes the buffer. */

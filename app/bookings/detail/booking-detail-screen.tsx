@@ -86,7 +86,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
         {!detail && query.error && isOnline && (
           <Notice
             tone="warning"
-            message="The history and contact details didn’t load."
+            message="The history didn’t load."
             action={{ label: "Retry", onPress: query.refetch }}
           />
         )}

@@ -27,7 +27,10 @@ function formatVisits({ visitCount, lastVisitAt }: BookingClient, timeZone: stri
   return `${formatCount(visitCount, "visit")} · last on ${formatInstantDate(lastVisitAt, timeZone, "monthDay")}`;
 }
 
-export function ClientHeader({ booking: { clientId, clientName }, client }: ClientHeaderProps): ReactNode {
+export function ClientHeader({
+  booking: { clientId, clientName, clientPhone: phone },
+  client,
+}: ClientHeaderProps): ReactNode {
   const navigation = useNavigation();
   const { timeZone } = useMembership().business;
   const { callPhone, textPhone } = useContactActions();
@@ -46,7 +49,6 @@ export function ClientHeader({ booking: { clientId, clientName }, client }: Clie
 
   // iOS presents every screen above a modal as another modal, so the profile replaces the sheet.
   const openProfile = (): void => navigation.dispatch(StackActions.popTo("ClientProfile", { clientId }));
-  const phone = client?.phone;
   const visitsLabel = client && formatVisits(client, timeZone);
   const noShowLabel = client && client.noShowCount > 0 && formatCount(client.noShowCount, "no-show");
   return (
