@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { z } from "zod";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { BookingRow } from "@/components/booking-row";
@@ -13,7 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
 import { isApiError } from "@/lib/api/api-error";
 import { formatPriceInput } from "@/lib/format/price";
-import { BookingDetailsFields } from "./form/booking-details-fields";
+import { BookedServiceFields } from "./form/booked-service-fields";
 import { buildBookingFormSchema, buildClientValues, getChosenClientName } from "./form/booking-form-schema";
 import { ClientField } from "./form/client-field";
 import { SEARCH_RESULTS_MARGIN } from "./form/client-search";
@@ -22,24 +23,28 @@ import { useBookingUpdate } from "./use-booking-update";
 
 export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBooking">): ReactNode {
   const { booking } = route.params;
-  const { currency } = booking;
+  const { currency, serviceId } = booking;
   const { saveChanges } = useBookingUpdate(booking);
   const durationMin = differenceInMinutes(booking.endAt, booking.startAt);
 
   const form = useForm({
-    resolver: zodResolver(buildBookingFormSchema(currency)),
+    resolver: zodResolver(buildBookingFormSchema(currency).and(z.object({ serviceId: z.string() }))),
     defaultValues: {
       client: buildClientValues(),
+      serviceId,
       durationMin,
       priceMinor: formatPriceInput(booking.priceMinor, currency),
       staffNote: booking.staffNote ?? "",
       notifyClient: true,
     },
   });
-  const [clientValues, nextDurationMin] = useWatch({ control: form.control, name: ["client", "durationMin"] });
+  const [clientValues, nextServiceId, nextDurationMin] = useWatch({
+    control: form.control,
+    name: ["client", "serviceId", "durationMin"],
+  });
   const clientName = booking.clientId ? booking.clientName : getChosenClientName(clientValues);
   // A changed price or team note sends no message.
-  const affectsClient = booking.clientId === null || nextDurationMin !== durationMin;
+  const affectsClient = booking.clientId === null || nextServiceId !== serviceId || nextDurationMin !== durationMin;
 
   const submit = createSubmitHandler(form, async ({ client, ...details }) => {
     try {
@@ -68,10 +73,7 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
         )}
         <SectionLabel label={booking.seriesId ? "This visit only" : "This booking"} />
         <Card>
-          <BookingDetailsFields
-            initialDurationMin={booking.status === "confirmed" ? durationMin : null}
-            currency={currency}
-          />
+          <BookedServiceFields booking={booking} />
         </Card>
         {clientName !== null && affectsClient && (
           <ListGroup>

@@ -2,6 +2,7 @@ import type { BookingRow } from "@/drizzle/schema";
 import { ConflictError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
 import { getServiceOffer } from "@/server/services/queries";
+import type { BookingLength } from "@/shared/scheduling/schedule";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
 import type { BookingAccess } from "./booking-access";
 import { enforceCancelCutoff } from "./booking-guards";
@@ -14,19 +15,20 @@ import { selectFreeStaffMember } from "./select-free-staff-member";
 export async function resolveMove(
   transaction: ScheduleTransaction,
   access: BookingAccess,
-  input: Omit<UpdateBookingInput, "version">,
+  input: Omit<UpdateBookingInput, "version"> & Partial<BookingLength>,
 ): Promise<Partial<BookingRow>> {
   const { booking, member } = access;
   const { durationMin, bufferMin } = getBookingLength(booking);
   const times = buildBookingTimes(new Date(input.startAt ?? booking.startAt), {
     durationMin: input.durationMin ?? durationMin,
-    bufferMin,
+    bufferMin: input.bufferMin ?? bufferMin,
   });
   const staffSelection = input.staffId ?? booking.staffId;
   const isUnchanged =
     staffSelection === booking.staffId &&
     times.startAt.getTime() === booking.startAt.getTime() &&
-    times.endAt.getTime() === booking.endAt.getTime();
+    times.endAt.getTime() === booking.endAt.getTime() &&
+    times.bufferMin === bufferMin;
   if (isUnchanged) return {};
 
   const status = input.status ?? booking.status;

@@ -12,6 +12,7 @@ import { rejectUnstartedBooking } from "./booking-guards";
 import { recordBookingChanges } from "./record-booking-changes";
 import { resolveChosenClientId } from "./resolve-client";
 import { resolveMove } from "./resolve-move";
+import { resolveServiceChange } from "./resolve-service-change";
 import { runBookingTransaction } from "./run-booking-transaction";
 import { selectFreeStaffMember } from "./select-free-staff-member";
 import { updateBookingRow } from "./write-booking-row";
@@ -69,7 +70,8 @@ export function updateBooking(
   return runBookingTransaction(context, user, { bookingId, version }, async (transaction, access) => {
     const before = access.booking;
     if (!access.member) rejectStaffOnlyFields(input);
-    const move = await resolveMove(transaction, access, input);
+    const serviceChange = await resolveServiceChange(transaction, access, input);
+    const move = await resolveMove(transaction, access, { ...input, ...serviceChange?.length });
     await validateStatusChange(transaction, { ...access, booking: { ...before, ...move } }, input);
     const clientChange = await resolveClientChange(transaction, before, input);
 
@@ -79,6 +81,7 @@ export function updateBooking(
       note,
       staffNote,
       priceMinor,
+      ...serviceChange?.columns,
       ...clientChange,
     });
     await recountNoShows(transaction.db, [before, after]);

@@ -53,7 +53,7 @@ function getClientEventType({ before, after }: RecordedChange, clientId: string,
   const isBooked = after.clientId === clientId && after.status !== "cancelled";
   if (!wasBooked) return isBooked ? "created" : null;
   if (!isBooked) return "cancelled";
-  return isMove(before, after) ? "changed" : null;
+  return isMove(before, after) || before.serviceId !== after.serviceId ? "changed" : null;
 }
 
 /** A booking that was given to another client is listed under both. */

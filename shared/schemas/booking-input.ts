@@ -49,6 +49,8 @@ export const versionSchema = z.int32().min(0);
 
 export const updateBookingSchema = staffBookingOptionsSchema.extend({
   version: versionSchema,
+  /** Only the owner and staff may change it. */
+  serviceId: idSchema.optional(),
   startAt: instantInputSchema.optional(),
   staffId: staffSelectionSchema.optional(),
   note: noteSchema.optional(),

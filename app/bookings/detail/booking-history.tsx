@@ -8,6 +8,7 @@ import { RADII, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
 import { defineStyles } from "@/hooks/use-theme";
+import { useListServicesQuery } from "@/lib/api/services";
 import { useListStaffQuery } from "@/lib/api/staff";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatTime } from "@/lib/format/time";
@@ -38,6 +39,7 @@ export function BookingHistory({ booking }: { booking: BookingDetail }): ReactNo
   const userId = useAccount().user.id;
   const today = useToday(timeZone);
   const staffMembers = useListStaffQuery(business.id).currentData?.items ?? [];
+  const services = useListServicesQuery(business.id).currentData?.items ?? [];
   const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -59,7 +61,7 @@ export function BookingHistory({ booking }: { booking: BookingDetail }): ReactNo
             <View style={[styles.dot, index === 0 && styles.latestDot]} />
           </View>
           <Text style={styles.description}>
-            {describeBookingEvent(event, { source, currency, timeZone, userId, staffMembers })}
+            {describeBookingEvent(event, { source, currency, timeZone, userId, staffMembers, services })}
           </Text>
           <Text variant="secondary" color="textSecondary" style={styles.time}>
             {formatEventTime(event.at)}

@@ -4,6 +4,7 @@ import { describeBookingEvent } from "./describe-booking-event";
 vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: { languageTag: "en-US", is24HourClock: false } }));
 
 const SNAPSHOT = {
+  serviceId: "cut",
   staffId: "ben",
   startAt: "2027-03-09T14:00:00Z",
   endAt: "2027-03-09T14:30:00Z",
@@ -16,6 +17,7 @@ const CONTEXT = {
   timeZone: "UTC",
   userId: "viewer",
   staffMembers: [{ id: "ben", name: "Ben Adler" }],
+  services: [{ id: "cut", name: "Cut" }],
 };
 
 function describeEvent(overrides: object): string {
@@ -30,6 +32,7 @@ describe("describeBookingEvent", () => {
     ["Ana reassigned it from Ben", { staffId: "cleo" }],
     ["Ana changed the duration from 30 min", { endAt: "2027-03-09T15:00:00Z" }],
     ["Ana reassigned it from Ben and changed the price from €25", { staffId: "cleo", priceMinor: 3000 }],
+    ["Ana changed the service from Cut", { serviceId: "colour", priceMinor: 7500 }],
     ["Ana marked it as a no-show", { status: "no_show" }],
     ["Ana cancelled it", { status: "cancelled" }],
     ["Ana edited the details", {}],

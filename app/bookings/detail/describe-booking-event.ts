@@ -11,6 +11,7 @@ interface HistoryContext extends Pick<Booking, "source" | "currency"> {
   /** The signed-in user. */
   userId: string;
   staffMembers: { id: string; name: string }[];
+  services: { id: string; name: string }[];
 }
 
 const STATUS_PHRASES: Record<BookingStatus, string> = {
@@ -32,6 +33,23 @@ function formatPreviousStart(before: BookingSnapshot, after: BookingSnapshot, ti
   return isSameDate ? formatTime(before.startAt, timeZone) : formatDateTime(before.startAt, timeZone);
 }
 
+/** Another service implies another duration and price, so those are named only if the service stayed the same. */
+function listServicePhrases(before: BookingSnapshot, after: BookingSnapshot, context: HistoryContext): string[] {
+  if (before.serviceId !== after.serviceId) {
+    const service = context.services.find(({ id }) => id === before.serviceId);
+    return [service ? `changed the service from ${service.name}` : "changed the service"];
+  }
+  const phrases: string[] = [];
+  const previousDurationMin = differenceInMinutes(before.endAt, before.startAt);
+  if (previousDurationMin !== differenceInMinutes(after.endAt, after.startAt)) {
+    phrases.push(`changed the duration from ${formatDuration(previousDurationMin)}`);
+  }
+  if (before.priceMinor !== after.priceMinor) {
+    phrases.push(`changed the price from ${formatPrice(before.priceMinor, context.currency)}`);
+  }
+  return phrases;
+}
+
 function listChangePhrases(before: BookingSnapshot, after: BookingSnapshot, context: HistoryContext): string[] {
   const phrases: string[] = [];
   if (before.startAt !== after.startAt) {
@@ -41,13 +59,7 @@ function listChangePhrases(before: BookingSnapshot, after: BookingSnapshot, cont
     const staffMember = context.staffMembers.find(({ id }) => id === before.staffId);
     phrases.push(staffMember ? `reassigned it from ${getShortName(staffMember.name)}` : "reassigned it");
   }
-  const previousDurationMin = differenceInMinutes(before.endAt, before.startAt);
-  if (previousDurationMin !== differenceInMinutes(after.endAt, after.startAt)) {
-    phrases.push(`changed the duration from ${formatDuration(previousDurationMin)}`);
-  }
-  if (before.priceMinor !== after.priceMinor) {
-    phrases.push(`changed the price from ${formatPrice(before.priceMinor, context.currency)}`);
-  }
+  phrases.push(...listServicePhrases(before, after, context));
   if (before.status !== after.status) phrases.push(STATUS_PHRASES[after.status]);
   return phrases;
 }
