@@ -3,6 +3,7 @@ import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton, getTextbox } from "../support/locators";
+import { LONG_BUSINESS_NAME, LONG_SERVICE_NAME } from "../support/long-names";
 import { openBusinessRow, openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
 import { test } from "../support/test";
@@ -31,7 +32,7 @@ test("business", async ({ page, server }) => {
 });
 
 test("business details", async ({ page, server }) => {
-  const testBusiness = await createBusiness(server, { name: "Harbourside Family Dental and Orthodontic Centre" });
+  const testBusiness = await createBusiness(server, { name: LONG_BUSINESS_NAME });
   await blockLiveUpdates(page);
   await openApp(page, testBusiness.owner);
   await openTab(page, "Business");
@@ -55,7 +56,7 @@ test("services", async ({ page, server }) => {
   const ben = await createEmployee(salon);
   const cleo = await createEmployee(salon, { name: "Cleo Varga", colour: STAFF_COLOURS[2] });
   await createService(salon, {
-    name: "Full colour with toner, treatment and blow-dry",
+    name: LONG_SERVICE_NAME,
     durationMin: 90,
     priceMinor: 12050,
     staffIds: [ben.staffId, cleo.staffId],
@@ -72,7 +73,8 @@ test("services", async ({ page, server }) => {
   await captureScreen(page, "services/delete-confirmation");
   await getButton(page, "Delete").tap();
   await captureScreen(page, "services/delete-blocked");
-  await getButton(page, "Archive service").tap();
+  await getButton(page, "Keep it").tap();
+  await getButton(page, "Close").tap();
   await getButton(page, "New service").tap();
   await getButton(page, "Save").tap();
   await captureScreen(page, "services/form-errors");

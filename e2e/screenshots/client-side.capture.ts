@@ -17,12 +17,12 @@ import { captureLoadingAndError, captureScreen } from "../support/capture-screen
 import { openTimeStep } from "../support/client-booking";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton, getTextbox } from "../support/locators";
+import { LONG_BUSINESS_NAME } from "../support/long-names";
 import { openTab } from "../support/navigation";
 import { openApp, openAppLink } from "../support/open-app";
 import { restartOffline } from "../support/restart-offline";
 import { test } from "../support/test";
 
-const LONG_NAME = "Harbourside Family Dental and Orthodontic Centre";
 const LONG_ADDRESS = "Third floor, Kurfürstendamm 194, 10707 Berlin-Charlottenburg";
 
 async function createFullSalon(server) {
@@ -46,7 +46,7 @@ async function createFullSalon(server) {
 
 /** Returns a client with one past, one cancelled and four upcoming appointments, the first of them inside the cutoff. */
 async function createRegularClient(server, salon) {
-  const clinic = await createSalon(server, { name: LONG_NAME, category: "dental_clinic" });
+  const clinic = await createSalon(server, { name: LONG_BUSINESS_NAME, category: "dental_clinic" });
   const client = await createUser(server, { phone: "+4915123456789" });
   server.setNow(parseBerlinTime("2027-02-01 08:00"));
   await createClientBooking(salon, client, "2027-02-02 10:00");
@@ -63,7 +63,7 @@ test.beforeEach(({ page }) => blockLiveUpdates(page));
 
 test("adding a business", async ({ page, server }) => {
   const { business } = await createBusiness(server, {
-    name: LONG_NAME,
+    name: LONG_BUSINESS_NAME,
     category: "dental_clinic",
     address: LONG_ADDRESS,
   });
@@ -127,7 +127,7 @@ test("booking", async ({ page, server }) => {
 });
 
 test("booking without a result", async ({ page, server }) => {
-  const salon = await createSalon(server, { name: LONG_NAME, timeZone: "Pacific/Auckland" });
+  const salon = await createSalon(server, { name: LONG_BUSINESS_NAME, timeZone: "Pacific/Auckland" });
   await openTimeStep(page, salon);
   await captureScreen(page, "client/step-2-other-zone");
   await getButton(page, "9:00 AM").tap();
@@ -141,7 +141,11 @@ test("booking without a result", async ({ page, server }) => {
 });
 
 test("booking with long names", async ({ page, server }) => {
-  const clinic = await createSalon(server, { name: LONG_NAME, category: "dental_clinic", address: LONG_ADDRESS });
+  const clinic = await createSalon(server, {
+    name: LONG_BUSINESS_NAME,
+    category: "dental_clinic",
+    address: LONG_ADDRESS,
+  });
   const { staffId } = await createEmployee(clinic, { name: "Dr. Maximiliane von Hohenzollern-Sigmaringen" });
   await createService(clinic, {
     name: "Orthodontic consultation with panoramic X-ray and treatment plan",

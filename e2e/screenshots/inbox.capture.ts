@@ -14,12 +14,12 @@ import { parseBerlinTime, TEST_NOW } from "@/dev/testing/test-time";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
+import { LONG_SERVICE_NAME } from "../support/long-names";
 import { openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
 import { test } from "../support/test";
 
 const LONG_NAME = "Maximiliane Featherstonehaugh-Okonkwo";
-const LONG_SERVICE_NAME = "Full colour with toner, treatment and blow-dry";
 
 async function createInboxHistory(server, salon) {
   const setBerlinNow = (berlinTime) => server.setNow(parseBerlinTime(berlinTime));

@@ -4,19 +4,22 @@ import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
+import { LONG_PERSON_NAME } from "../support/long-names";
 import { openBusinessRow } from "../support/navigation";
 import { test } from "../support/test";
 
 // The reports of the demo salon are captured in home.capture.ts, which seeds it.
 
-const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
-
 test.beforeEach(({ page }) => blockLiveUpdates(page));
 
 test("few visits", async ({ page, server }) => {
   const salon = await createSalon(server);
-  const { staffId } = await createEmployee(salon, { name: LONG_NAME });
-  await createPastVisit(salon, "2027-03-02 09:00", { staffId, client: { name: LONG_NAME }, priceMinor: 1_234_550 });
+  const { staffId } = await createEmployee(salon, { name: LONG_PERSON_NAME });
+  await createPastVisit(salon, "2027-03-02 09:00", {
+    staffId,
+    client: { name: LONG_PERSON_NAME },
+    priceMinor: 1_234_550,
+  });
   await removeStaffMember(salon, staffId);
   await captureLoadingAndError(page, "reports/report", /\/report/, () => openBusinessRow(page, salon, /^Reports/));
   await captureScreen(page, "reports/empty");

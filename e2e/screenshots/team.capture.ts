@@ -14,11 +14,10 @@ import { STAFF_COLOURS } from "@/shared/schemas/staff";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton, getTextbox } from "../support/locators";
+import { LONG_PERSON_NAME, LONG_SERVICE_NAME } from "../support/long-names";
 import { openBusinessRow, openTab } from "../support/navigation";
 import { openApp, openAppLink } from "../support/open-app";
 import { test } from "../support/test";
-
-const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
 
 async function createTeam(server: TestServer) {
   const salon = await createSalon(server);
@@ -27,7 +26,7 @@ async function createTeam(server: TestServer) {
   const ben = await createEmployee(salon, { phone: "030 23125001" });
   const cleo = await createEmployee(salon, { name: "Cleo Varga", title: "Nail artist", colour: STAFF_COLOURS[2] });
   const dev = await createStaffMember(salon, { email: "dev.patel@example.com" });
-  await createService(salon, { name: "Full colour with toner, treatment and blow-dry", staffIds: [ben.staffId] });
+  await createService(salon, { name: LONG_SERVICE_NAME, staffIds: [ben.staffId] });
 
   await createTimeOff(cleo, "2027-03-08 12:15", "2027-03-08 24:00");
   await createTimeOff({ api: owner.api, staffId: dev.id }, "2027-03-08 00:00", "2027-03-10 24:00");
@@ -39,7 +38,7 @@ async function createTeam(server: TestServer) {
     [cleo.staffId, "2027-03-08 09:00", "Lea Brandt"],
     [ben.staffId, "2027-03-08 14:00", "Tess Moran", "030 23125002"],
     [ben.staffId, "2027-03-09 10:00", "Kai Mori"],
-    [ben.staffId, "2027-03-18 13:15", LONG_NAME, "030 23125003"],
+    [ben.staffId, "2027-03-18 13:15", LONG_PERSON_NAME, "030 23125003"],
   ]) {
     await createStaffBooking(salon, time, { staffId, durationMin: 90, client: { name, phone } });
   }
@@ -67,7 +66,12 @@ test("team of one and long names", async ({ page, server }) => {
 
   const invitee = await createUser(server);
   const title = "Consultant for restorative and cosmetic dentistry";
-  const { id } = await createStaffMember(salon, { name: LONG_NAME, title, email: invitee.email, bookable: false });
+  const { id } = await createStaffMember(salon, {
+    name: LONG_PERSON_NAME,
+    title,
+    email: invitee.email,
+    bookable: false,
+  });
   await readBody(invitee.api.post(`/staff/${id}/decline`));
   await createStaffMember(salon, { name: "李", title: "", colour: STAFF_COLOURS[4] });
   await openBusinessRow(page, salon, /^Team/);
