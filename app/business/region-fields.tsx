@@ -1,14 +1,26 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import type { SelectOption } from "@/components/form/option-list";
 import { SelectField } from "@/components/form/select-field";
 import { QuerySection } from "@/components/query-section";
 import { Card } from "@/components/ui/card";
 import { SectionLabel } from "@/components/ui/section-title";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { SkeletonBlock } from "@/components/ui/skeleton";
+import { RADII, SIZES } from "@/constants/theme";
 import { useGetRegionOptionsQuery } from "@/lib/api/businesses";
 import { formatTimeZoneCity } from "@/lib/format/time";
 import type { BusinessForm } from "./use-edit-business-form";
+
+const FIELDS_SKELETON = (
+  <Card>
+    {["country", "timeZone", "currency"].map((name) => (
+      <Fragment key={name}>
+        <SkeletonBlock width={80} height={12} />
+        <SkeletonBlock height={SIZES.input} radius={RADII.input} />
+      </Fragment>
+    ))}
+  </Card>
+);
 
 interface RegionFieldsProps {
   form: BusinessForm;
@@ -44,7 +56,7 @@ export function RegionFields({
       <QuerySection
         query={regionOptionsQuery}
         errorMessage="The country, time zone and currency didn’t load."
-        skeleton={<SkeletonRows rowCount={3} />}
+        skeleton={FIELDS_SKELETON}
       >
         {({ countries, currencies, timeZones }) => (
           <Card>

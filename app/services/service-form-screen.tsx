@@ -81,7 +81,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<"ServiceFor
           control={control}
           name="priceMinor"
           label="Price"
-          hint={service ? undefined : "Enter 0 if it’s free."}
+          hint={service ? "Existing bookings keep their price." : "Enter 0 if it’s free."}
           currency={business.currency}
         />
         <TextField

@@ -10,6 +10,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { useRefreshTags } from "@/hooks/use-refresh-tags";
 import type { StaffMember } from "@/shared/schemas/staff";
+import { getStaffStatus } from "../staff-status";
 import { useStaffMemberQuery } from "../use-staff-member-query";
 import { useStaffRemoval } from "../use-staff-removal";
 import { BookingSettings } from "./booking-settings";
@@ -20,16 +21,17 @@ import { UpcomingBookingsRow } from "./upcoming-bookings-row";
 
 function StaffProfile({ staffMember }: { staffMember: StaffMember }): ReactNode {
   const { isPending, startRemoval } = useStaffRemoval(staffMember);
+  const isSchedulable = getStaffStatus(staffMember) !== "accountDeleted";
   return (
     <>
       <ProfileSummary staffMember={staffMember} />
       <InviteStatusCard staffMember={staffMember} />
-      <BookingSettings staffMember={staffMember} />
+      {isSchedulable && <BookingSettings staffMember={staffMember} />}
       <ListGroup>
-        <WorkingHoursMenuRow staffId={staffMember.id} title="Working hours" />
-        <UpcomingBookingsRow staffId={staffMember.id} />
+        {isSchedulable && <WorkingHoursMenuRow staffId={staffMember.id} title="Working hours" />}
+        <UpcomingBookingsRow staffMember={staffMember} />
       </ListGroup>
-      <TimeOffSection staffId={staffMember.id} />
+      {isSchedulable && <TimeOffSection staffId={staffMember.id} />}
       <ContactList staffMember={staffMember} />
       {staffMember.role !== "owner" && (
         <Button

@@ -2,15 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
+import type { StaffMember } from "@/shared/schemas/staff";
+import { getStaffStatus } from "../staff-status";
 import { summarizeUpcomingBookings } from "../team-summaries";
 import { useIsSolo } from "../use-is-solo";
 
 /** Warns about bookings outside hours, as after a sick day is added, and opens those first. */
-export function UpcomingBookingsRow({ staffId }: { staffId: string }): ReactNode {
+export function UpcomingBookingsRow({ staffMember }: { staffMember: StaffMember }): ReactNode {
+  const staffId = staffMember.id;
   const navigation = useNavigation();
   const isSolo = useIsSolo();
   const { currentData: bookings } = useListReassignableBookingsQuery(staffId);
-  const outsideHoursCount = bookings?.items.filter(({ isOutsideHours }) => isOutsideHours).length ?? 0;
+  const outsideHoursBookings = bookings?.items.filter(({ isOutsideHours }) => isOutsideHours) ?? [];
+  // After an account deletion every booking needs a new staff member, whatever its hours.
+  const outsideHoursCount = getStaffStatus(staffMember) === "accountDeleted" ? 0 : outsideHoursBookings.length;
   const scope = outsideHoursCount > 0 ? "outsideHours" : "all";
   return (
     <ListRow

@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/theme";
 import { useListReassignableBookingsQuery } from "@/lib/api/reassignment";
+import { formatCount } from "@/shared/format/count";
 import { getShortName } from "@/shared/format/name";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 import type { StaffMember } from "@/shared/schemas/staff";
@@ -38,6 +39,13 @@ function getInstructions(leavingMember: StaffMember | undefined, isSolo: boolean
     return "This person deleted their account. Give each booking to a colleague or cancel it.";
   }
   return `Before you remove ${getShortName(leavingMember.name)}, give each booking to a colleague or cancel it.`;
+}
+
+/** `totalCount` exceeds `listedCount` if the server sent only the earliest bookings. */
+function getCountLabel(scope: ReassignmentScope, listedCount: number, totalCount: number): string {
+  if (scope === "outsideHours") return `${formatCount(listedCount, "booking")} outside hours`;
+  const totalLabel = formatCount(totalCount, "upcoming booking");
+  return listedCount < totalCount ? `First ${listedCount} of ${totalLabel}` : totalLabel;
 }
 
 export function ReassignBookingsScreen({ navigation, route }: ScreenProps<"ReassignBookings">): ReactNode {
@@ -74,6 +82,8 @@ export function ReassignBookingsScreen({ navigation, route }: ScreenProps<"Reass
     else openSheet([booking]);
   }
 
+  // Right after a change of hours, the cached list flags no booking yet.
+  const isAwaitingFlags = scope === "outsideHours" && bookings.length === 0 && bookingsQuery.isFetching;
   const emptyState =
     leavingMember && scope === "all" ? (
       <ReadyToRemoveState staffMember={leavingMember} />
@@ -99,14 +109,14 @@ export function ReassignBookingsScreen({ navigation, route }: ScreenProps<"Reass
         {hasScopeControl && (
           <SegmentedControl label="Bookings" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
         )}
-        <QueryContent query={bookingsQuery}>
+        <QueryContent query={isAwaitingFlags ? { ...bookingsQuery, currentData: undefined } : bookingsQuery}>
           {({ totalCount }) =>
             bookings.length === 0 ? (
               emptyState
             ) : (
               <ReassignableBookingList
                 bookings={bookings}
-                totalCount={scope === "all" ? totalCount : bookings.length}
+                countLabel={getCountLabel(scope, bookings.length, totalCount)}
                 instructions={getInstructions(leavingMember, isSolo)}
                 onPressBooking={openBooking}
                 onRefresh={bookingsQuery.refetch}

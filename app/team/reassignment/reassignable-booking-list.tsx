@@ -11,7 +11,6 @@ import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useListStaffQuery } from "@/lib/api/staff";
-import { formatCount } from "@/shared/format/count";
 import { getShortName } from "@/shared/format/name";
 import type { ReassignableBooking } from "@/shared/schemas/reassignment";
 import type { StaffMember } from "@/shared/schemas/staff";
@@ -27,8 +26,7 @@ function buildAvailabilityBadge(booking: ReassignableBooking, team: StaffMember[
 
 interface ReassignableBookingListProps {
   bookings: ReassignableBooking[];
-  /** Exceeds the length of `bookings` if the server sent only the earliest ones. */
-  totalCount: number;
+  countLabel: string;
   instructions: string;
   onPressBooking: (booking: ReassignableBooking) => void;
   onRefresh: () => unknown;
@@ -36,14 +34,13 @@ interface ReassignableBookingListProps {
 
 export function ReassignableBookingList({
   bookings,
-  totalCount,
+  countLabel,
   instructions,
   onPressBooking,
   onRefresh,
 }: ReassignableBookingListProps): ReactNode {
   const { currentData: team } = useListStaffQuery(useMembership().businessId);
   const bottomInset = useBottomInset();
-  const countLabel = formatCount(totalCount, "upcoming booking");
   return (
     <FlashList
       data={bookings}
@@ -55,9 +52,7 @@ export function ReassignableBookingList({
       ListHeaderComponent={
         <View style={styles.header}>
           <Notice icon="swap-horiz" message={instructions} />
-          <SectionLabel
-            label={bookings.length < totalCount ? `First ${bookings.length} of ${countLabel}` : countLabel}
-          />
+          <SectionLabel label={countLabel} />
         </View>
       }
       renderItem={({ item: booking, index }) => (
