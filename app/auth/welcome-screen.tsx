@@ -6,7 +6,7 @@ import { Divider } from "@/components/ui/divider";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { SIZES } from "@/constants/theme";
+import { SIZES, SPACING } from "@/constants/theme";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectPendingLink, setPendingLink } from "@/lib/store/pending-link-slice";
 import { setSetupRequested, setWorkspace } from "@/lib/store/session-slice";
@@ -78,5 +78,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
 
 const styles = StyleSheet.create({
   choices: { marginBottom: -10 },
-  inviteLink: { minHeight: SIZES.touchTarget, justifyContent: "center" },
+  inviteLink: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: SPACING.smallGap },
 });
