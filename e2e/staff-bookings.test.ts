@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { buildEmail, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
+import { buildEmail, createSalon, createService, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
 import { formatSlotTimes } from "@/dev/testing/test-time";
 import { getButton, getTextbox } from "./support/locators";
@@ -93,6 +93,21 @@ test.describe("a no-show", () => {
   });
 });
 
+test("another service gives the booking its length and price", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createService(salon, { name: "Colour", durationMin: 120, priceMinor: 7500 });
+  await createStaffBooking(salon, "2027-03-08 11:00");
+  await openCalendar(page, salon.owner);
+  await getButton(page, /^Walk-in, Cut/).tap();
+
+  await getButton(page, "Edit booking").tap();
+  await getButton(page, "Service, Cut").tap();
+  await page.getByRole("radio", { name: /^Colour/ }).tap();
+  await getButton(page, "Save").tap();
+
+  await expect(page.getByRole("dialog", { name: "Booking" })).toContainText(/11:00\sAM\s–\s1:00\sPM.*Colour.*€75/);
+});
+
 test("offline, the detail shows the cached booking with its actions disabled", async ({ page, server }) => {
   const salon = await createSalon(server);
   await createStaffBooking(salon, "2027-03-08 11:00", { staffNote: "Bring the clippers" });
@@ -107,6 +122,19 @@ test("offline, the detail shows the cached booking with its actions disabled", a
   for (const name of ["Move", "Book again", "Edit booking", "Cancel booking"]) {
     await expect(getButton(page, name)).toBeDisabled();
   }
+});
+
+test("offline, the client of a cached booking can be called", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: "Tom Reyes", phone: "030 23125001" } });
+  await openCalendar(page, salon.owner);
+  const booking = getButton(page, /^Tom Reyes, Cut/);
+  await booking.waitFor();
+  await page.context().setOffline(true);
+
+  await booking.tap();
+
+  await expect(getButton(page, "Call Tom Reyes")).toBeEnabled();
 });
 
 test("a cancellation with the notification switched off sends no email", async ({ page, server }) => {

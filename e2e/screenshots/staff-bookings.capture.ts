@@ -93,12 +93,16 @@ test("move of a repeat booking", async ({ page, server }) => {
 
 test("edit", async ({ page, server }) => {
   const salon = await createSalon(server);
+  await createService(salon, { name: "Colour", durationMin: 60, priceMinor: 7500 });
   const booking = await createClientBooking(salon, await createUser(server), "2027-03-08 11:00");
   await createStaffBooking(salon, "2027-03-08 12:00");
   await openCalendar(page, salon.owner);
   await getButton(page, /^Mia Kranz, Cut, 11:00 –/).tap();
   await getButton(page, "Edit booking").tap();
-  await page.getByRole("radio", { name: "Duration: 1 h", exact: true }).tap();
+  await getButton(page, "Service, Cut").tap();
+  await page.getByRole("radio", { name: /^Colour/ }).waitFor();
+  await captureScreen(page, "bookings/edit-service");
+  await page.getByRole("radio", { name: /^Colour/ }).tap();
   await getButton(page, "Save").tap();
   await captureScreen(page, "bookings/edit-overlap");
   await updateBooking(salon.owner, booking, { priceMinor: 4000 });
