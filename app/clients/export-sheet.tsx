@@ -47,7 +47,7 @@ function listExportOptions(period: ExportPeriod | undefined): ExportOption[] {
   if (!period) return COMPLETE_EXPORTS;
   const { label, dateRange } = period;
   return [
-    { resource: "bookings", dateRange, icon: "date-range", title: label, subtitle: "Only the bookings in this report" },
+    { resource: "bookings", dateRange, icon: "date-range", title: label, subtitle: "The bookings on these dates" },
     ...COMPLETE_EXPORTS,
   ];
 }

@@ -52,11 +52,12 @@ export function AttentionSection({ summary, isCompact }: AttentionSectionProps):
 
 const useStyles = defineStyles((colors) => ({
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.smallGap, marginVertical: -4 },
-  target: { maxWidth: "100%", minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: 4 },
+  target: { flexGrow: 1, maxWidth: "100%", minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: 4 },
   label: { flexShrink: 1 },
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: 6,
     paddingHorizontal: SPACING.gap,
     paddingVertical: 9,
