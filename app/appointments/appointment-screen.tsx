@@ -114,7 +114,7 @@ export function AppointmentScreen({ navigation, route }: ScreenProps<"Appointmen
           shape="calendar"
           icon="search-off"
           title="We can’t find this appointment"
-          message={`It may belong to another account. You’re signed in as\n${user.email}.`}
+          message={`It may belong to another account.\nYou’re signed in as\n${user.email}.`}
           action={{ label: "Go back", variant: "secondary", onPress: navigation.goBack }}
         />
       ) : (

@@ -12,6 +12,7 @@ export function createFakeDeviceCalendar(): FakeDeviceCalendar {
     addedEvents: [],
     result: "closed",
     async addEvent(event) {
+      if (calendar.result === "denied") return "denied";
       calendar.addedEvents.push(event);
       showToast({ title: "A phone opens a new calendar event", message: event.title });
       return calendar.result;
