@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { RADII, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useHasColleagues } from "@/hooks/use-calendar-cache";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatTime } from "@/lib/format/time";
@@ -24,7 +25,7 @@ interface BookingRowProps {
   timeLabels?: [string, string];
   /** Defaults to the client's name. */
   title?: string;
-  /** Defaults to the service and the staff member. */
+  /** Defaults to the service and, in a team, the staff member. */
   subtitle?: string;
   /** Defaults to the status of a booking that is not confirmed. Null shows no badge. */
   badge?: BadgeProps | null;
@@ -46,13 +47,14 @@ export function BookingRow({
   ...overrides
 }: BookingRowProps): ReactNode {
   const { timeZone } = useMembership().business;
+  const hasColleagues = useHasColleagues();
   const today = useToday(timeZone);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
   const date = toLocalDate(Date.parse(booking.startAt), timeZone);
   const {
     timeLabels = [formatRelativeDate(date, today, "monthDay"), formatTime(booking.startAt, timeZone)],
     title = booking.clientName ?? WALK_IN_LABEL,
-    subtitle = `${booking.serviceName} · ${getShortName(booking.staffName)}`,
+    subtitle = hasColleagues ? `${booking.serviceName} · ${getShortName(booking.staffName)}` : booking.serviceName,
     badge = booking.status === "confirmed" ? undefined : BOOKING_STATUSES[booking.status],
   } = overrides;
 

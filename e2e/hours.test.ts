@@ -69,7 +69,7 @@ test.describe("the warning about affected bookings", () => {
     await page.getByText(/^You moved it from/).waitFor();
     await page.touchscreen.tap(195, 20);
 
-    await expect(getButton(page, "Tess Moran, Cut · Ana, Mar 11, 2:00 PM, Moved")).toBeVisible();
+    await expect(getButton(page, "Tess Moran, Cut, Mar 11, 2:00 PM, Moved")).toBeVisible();
   });
 
   test("marks a booking that was opened from it and cancelled", async ({ page, server }) => {
@@ -79,6 +79,6 @@ test.describe("the warning about affected bookings", () => {
     await getButton(page, "Cancel booking").tap();
     await getButton(page, "Yes, cancel it").tap();
 
-    await expect(getButton(page, "Tess Moran, Cut · Ana, Mar 10, 12:00 PM, Cancelled")).toBeVisible();
+    await expect(getButton(page, "Tess Moran, Cut, Mar 10, 12:00 PM, Cancelled")).toBeVisible();
   });
 });

@@ -40,7 +40,7 @@ test("a client's booking appears in the open inbox as created", async ({ page, s
 
   await createClientBooking(salon, await createUser(server), "2027-03-09 09:00");
 
-  await expect(getButton(page, /^Unread, Booking created, Mia Kranz · Cut with Ana, Tomorrow, 9:00 AM/)).toBeVisible();
+  await expect(getButton(page, /^Unread, Booking created, Mia Kranz · Cut, Tomorrow, 9:00 AM/)).toBeVisible();
 });
 
 test("booking tomorrow at 15:00 schedules reminders for today at 15:00 and tomorrow at 13:00", async ({

@@ -35,3 +35,8 @@ export function useCachedStaff(): CalendarStaffMember[] {
   const { businessId } = useMembership();
   return useAppSelector((state) => selectCachedStaff(state, businessId));
 }
+
+/** Returns true if the user sees the bookings of several staff members, so that a booking has to name its own. */
+export function useHasColleagues(): boolean {
+  return useCachedStaff().length > 1;
+}

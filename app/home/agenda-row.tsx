@@ -14,7 +14,6 @@ interface AgendaRowProps {
   booking: Booking;
   clientFlags: ClientFlags | undefined;
   hasStarted: boolean;
-  isStaffNameShown: boolean;
 }
 
 function getAgendaBadge(booking: Booking, flags: ClientFlags | undefined, role: StaffRole): BadgeProps | null {
@@ -25,7 +24,7 @@ function getAgendaBadge(booking: Booking, flags: ClientFlags | undefined, role: 
   return null;
 }
 
-export function AgendaRow({ booking, clientFlags, hasStarted, isStaffNameShown }: AgendaRowProps): ReactNode {
+export function AgendaRow({ booking, clientFlags, hasStarted }: AgendaRowProps): ReactNode {
   const navigation = useNavigation();
   const { business, role } = useMembership();
   const hasTrailingSpace = useHasTrailingSpace(booking.clientName ?? "");
@@ -34,7 +33,6 @@ export function AgendaRow({ booking, clientFlags, hasStarted, isStaffNameShown }
     <BookingRow
       booking={booking}
       timeLabels={[formatTime(booking.startAt, business.timeZone), hasStarted ? "Started" : duration]}
-      subtitle={isStaffNameShown ? undefined : booking.serviceName}
       badge={getAgendaBadge(booking, clientFlags, role)}
       isBadgeTrailing={hasTrailingSpace}
       hasNote={Boolean(booking.note ?? booking.staffNote ?? clientFlags?.hasNote)}

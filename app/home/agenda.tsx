@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ExpandableListGroup } from "@/components/ui/expandable-list-group";
 import { SectionTitle } from "@/components/ui/section-title";
-import { useCachedStaff } from "@/hooks/use-calendar-cache";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { Booking } from "@/shared/schemas/booking";
 import type { ClientFlags } from "@/shared/schemas/home";
@@ -22,7 +21,6 @@ interface AgendaProps {
 
 export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: AgendaProps): ReactNode {
   const navigation = useNavigation();
-  const hasColleagues = useCachedStaff().length > 1;
 
   return (
     <>
@@ -43,7 +41,6 @@ export function Agenda({ title, date, bookings, nowMs, clientFlags = [] }: Agend
             booking={booking}
             clientFlags={clientFlags.find(({ clientId }) => clientId === booking.clientId)}
             hasStarted={Date.parse(booking.startAt) <= nowMs}
-            isStaffNameShown={hasColleagues}
           />
         )}
       />

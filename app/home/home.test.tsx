@@ -112,7 +112,7 @@ describe("bookings that need attention", () => {
 
     await pressButton(/^1 booking outside hours/);
 
-    expect(await screen.findByLabelText("Walk-in, Cut · Ana, 6:00 PM, 30 min")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Walk-in, Cut, 6:00 PM, 30 min")).toBeOnTheScreen();
   });
 
   it("reassigns only the bookings of a staff member's time off", async () => {

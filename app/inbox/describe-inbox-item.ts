@@ -24,6 +24,7 @@ interface DisplayContext {
   timeZone: string;
   currency: string;
   today: LocalDate;
+  hasColleagues: boolean;
 }
 
 /** Omits the previous date if the booking stayed on its day. */
@@ -53,9 +54,10 @@ function describeOtherChanges(item: InboxItem, currency: string): DetailLine[] {
 }
 
 export function describeInboxItem(item: InboxItem, context: DisplayContext): InboxItemDescription {
+  const staffSuffix = context.hasColleagues ? ` with ${getShortName(item.staffName)}` : "";
   return {
     title: formatEventTitle(item, item.bookingCount),
-    summary: `${item.clientName ?? WALK_IN_LABEL} · ${item.serviceName} with ${getShortName(item.staffName)}`,
+    summary: `${item.clientName ?? WALK_IN_LABEL} · ${item.serviceName}${staffSuffix}`,
     details: [describeStart(item, context), ...describeOtherChanges(item, context.currency)],
   };
 }

@@ -22,7 +22,7 @@ it("opens the booking of an item", async () => {
   await createNewClientBooking(salon, "2027-03-09 09:00", { note: "Short at the sides" });
   await renderInbox(salon.owner);
 
-  await pressButton("Unread, Booking created, Mia Kranz · Cut with Ana, Tomorrow, 9:00 AM, Now");
+  await pressButton("Unread, Booking created, Mia Kranz · Cut, Tomorrow, 9:00 AM, Now");
 
   expect(await screen.findByText(/Short at the sides/)).toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ export async function exportBookings(
       Currency: ({ booking }) => booking.currency,
       "Booked by": ({ booking }) => SOURCE_LABELS[booking.source],
       "Client note": ({ booking }) => booking.note,
-      "Team note": ({ booking }) => booking.staffNote,
+      "Private note": ({ booking }) => booking.staffNote,
     },
     batches: readBatches((lastRow) => loadBookingBatch(db, condition, lastRow)),
   };

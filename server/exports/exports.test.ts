@@ -102,7 +102,7 @@ describe("GET /businesses/:id/exports/bookings", () => {
     await createStaffBooking(salon, "2027-03-26 09:00", { client, note: "Short", staffNote: "Cash" });
 
     expect((await downloadCsv(salon, "bookings")).split("\r\n")).toEqual([
-      "\uFEFFDate,Start,End,Service,Staff,Client,Phone,Email,Status,Price,Currency,Booked by,Client note,Team note",
+      "\uFEFFDate,Start,End,Service,Staff,Client,Phone,Email,Status,Price,Currency,Booked by,Client note,Private note",
       "2027-03-26,09:00,09:30,Cut,Ana Silva,Zoë,'+493023125042,,Confirmed,25.00,EUR,Team,Short,Cash",
       "2027-03-29,00:30,01:00,Cut,Ana Silva,,,,Confirmed,25.00,EUR,Team,,",
       "",
