@@ -16,12 +16,11 @@ import { staffMembers } from "@/drizzle/schema";
 import { captureLoadingAndError, captureScreen, UNAVAILABLE_RESPONSE } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
+import { LONG_PERSON_NAME } from "../support/long-names";
 import { openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
 import { restartOffline } from "../support/restart-offline";
 import { test } from "../support/test";
-
-const LONG_NAME = "Dr. Maximiliane von Hohenzollern-Sigmaringen";
 
 /** A Thursday at 10:20 and at 21:00 in the zone of this process, which the demo salon uses. */
 const DEMO_MORNING = new Date("2027-03-25T10:20").toISOString();
@@ -66,10 +65,10 @@ test.describe(() => {
 });
 
 test("attention and long names", async ({ page, server, context }) => {
-  const salon = await createSalon(server, { name: `The Studio of ${LONG_NAME}` });
+  const salon = await createSalon(server, { name: `The Studio of ${LONG_PERSON_NAME}` });
   const { staffId } = await createEmployee(salon);
   await createStaffBooking(salon, "2027-03-08 09:00");
-  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: LONG_NAME }, staffNote: "Allergic" });
+  await createStaffBooking(salon, "2027-03-08 11:00", { client: { name: LONG_PERSON_NAME }, staffNote: "Allergic" });
   await createStaffBooking(salon, "2027-03-08 18:00", { staffId, allowOutsideHours: true, priceMinor: 123_450 });
   await server.context.db.update(staffMembers).set({ userId: null }).where(eq(staffMembers.id, staffId));
   await openApp(page, salon.owner);
@@ -157,7 +156,7 @@ for (const { paper, viewport, business } of [
   {
     paper: "letter",
     viewport: { width: 816, height: 1056 },
-    business: { name: `${LONG_NAME} & <Partners> Family Dental Clinic`, country: "US", phone: "503 555 0142" },
+    business: { name: `${LONG_PERSON_NAME} & <Partners> Family Dental Clinic`, country: "US", phone: "503 555 0142" },
   },
 ]) {
   test(`poster on ${paper}`, async ({ page, server, browser }) => {
