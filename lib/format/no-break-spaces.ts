@@ -6,12 +6,13 @@ const UNBREAKABLE_PATTERNS = [
   /\b((?:Mon|Tue|Wed|Thu|Fri|Sat|Sun),) ([A-Z\d])/g,
   /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) (\d)/g,
   /(\d) (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/g,
+  /\b(Dr\.?) (\S)/g,
   /(\S) ([·–])/g,
   // The last two words of a sentence, if they are short enough to fit any line together.
   /( (?=.{1,12}$)[^ ]+) ([^ ]+[.?])$/,
 ];
 
-/** Prevents a line break inside `2:30 PM`, `45 min` or `Mon, Mar 8`, before a separator, and before a last word. */
+/** Prevents a line break inside `2:30 PM`, `45 min`, `Mar 8` or `Dr Lee`, and before a separator or a last word. */
 export function insertNoBreakSpaces(text: string): string {
   return UNBREAKABLE_PATTERNS.reduce((result, pattern) => result.replace(pattern, `$1${NO_BREAK_SPACE}$2`), text);
 }

@@ -9,7 +9,7 @@ import { formatDateRange } from "@/lib/format/date-range";
 import type { DateRange, LocalDate } from "@/shared/scheduling/local-date";
 
 function summarizeNextPeriod(period: DateRange | undefined, today: LocalDate): string {
-  if (!period) return "Holidays for everyone";
+  if (!period) return "Days when nobody can book";
   if (period.firstDate > today) return `Next: ${formatDateRange(period, today)}`;
   return period.lastDate === today ? "Closed today" : `Closed through ${formatDate(period.lastDate, "short")}`;
 }
