@@ -1,12 +1,22 @@
+import { isAbortedTransaction } from "./database-errors";
+
+type Results<Operations> = { [Index in keyof Operations]: Awaited<Operations[Index]> };
+
 /**
  * Awaits independent operations of one transaction, whose statements share their round trips. Unlike `Promise.all`, it
  * waits for all of them after a failure, so that none sends a statement after the rollback.
- * It throws the error of the first failed operation in the list. A failed statement makes every later one fail too,
- * so an operation with several statements must be the last.
+ * It throws the first error in the list, skipping those that only report an aborted transaction.
  */
 export async function awaitPipelined<Operations extends unknown[] | []>(
   operations: Operations,
-): Promise<{ [Index in keyof Operations]: Awaited<Operations[Index]> }> {
-  await Promise.allSettled(operations);
-  return Promise.all(operations);
+): Promise<Results<Operations>> {
+  const results: unknown[] = [];
+  const errors: unknown[] = [];
+  // Each operation is awaited once, because a Drizzle query sends its statement every time it is awaited.
+  for (const outcome of await Promise.allSettled<unknown[]>(operations)) {
+    if (outcome.status === "fulfilled") results.push(outcome.value);
+    else errors.push(outcome.reason);
+  }
+  if (errors.length > 0) throw errors.find((error) => !isAbortedTransaction(error)) ?? errors[0];
+  return results as Results<Operations>;
 }

@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { DatabaseError } from "pg";
 
+const IN_FAILED_TRANSACTION_SQLSTATE = "25P02";
+
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 const SOCKET_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
@@ -16,6 +18,12 @@ function unwrapQueryError(error: unknown): unknown {
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   const cause = unwrapQueryError(error);
   return cause instanceof DatabaseError && cause.constraint === constraintName;
+}
+
+/** Returns true if a statement failed only because an earlier one of its transaction had failed. */
+export function isAbortedTransaction(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError && cause.code === IN_FAILED_TRANSACTION_SQLSTATE;
 }
 
 /** Returns true if a write referred to a user whose account was deleted after the request was authenticated. */
