@@ -32,7 +32,7 @@ export function createSessionRouter(context: ServerContext): Router {
   const router = Router();
 
   router.post("/auth/logout", async (request, response) => {
-    await deleteSession(context, request.sessionId);
+    await deleteSession(context, request.user.id, request.sessionId);
     response.sendStatus(204);
   });
 

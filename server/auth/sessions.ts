@@ -45,8 +45,10 @@ export async function refreshSession({ db, config, clock }: SessionContext, refr
   return signSessionToken(session.id, config.authSecret, now);
 }
 
-export async function deleteSession({ db }: SessionContext, sessionId: string): Promise<void> {
+/** Signs `userId` out on one phone, which also removes its push token and closes its sockets. */
+export async function deleteSession({ db }: SessionContext, userId: string, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
+  await publishChange(db, { scope: "subscription", userId });
 }
 
 /** Signs `userId` out on every phone, which also removes their push tokens and closes their sockets. */

@@ -10,7 +10,7 @@ const businessScopeSchema = z.enum(["bookings", "business"]);
 export const changeSchema = z.discriminatedUnion("scope", [
   z.object({ scope: businessScopeSchema, businessId: z.string() }),
   z.object({ scope: z.literal("inbox"), userId: z.string() }),
-  // Required whenever a user joins or saves a business, or their sessions end: it reloads their subscriptions.
+  // Reloads the user's subscriptions. Required when they join, save or remove a business, or a session of theirs ends.
   z.object({ scope: z.literal("subscription"), userId: z.string() }),
 ]);
 

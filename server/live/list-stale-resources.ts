@@ -27,11 +27,15 @@ function hasAdditionalId(ids: string[], otherIds: string[]): boolean {
 
 /** Returns what a session must refetch, given its subscription before and after `changes`. */
 export function listStaleResources(changes: Change[], before: Subscription, after: Subscription): LiveResource[] {
-  const resources = [
-    ...changes.flatMap((change) => listChangedResources(change, after)),
-    ...(hasAdditionalId(after.memberBusinessIds, before.memberBusinessIds) ? MEMBER_RESOURCES.business : []),
-    ...(hasAdditionalId(after.clientBusinessIds, before.clientBusinessIds) ? CLIENT_RESOURCES.business : []),
-  ];
-  if (hasAdditionalId(before.memberBusinessIds, after.memberBusinessIds)) resources.push("Account");
+  const resources = changes.flatMap((change) => listChangedResources(change, after));
+  const hasGainedMembership = hasAdditionalId(after.memberBusinessIds, before.memberBusinessIds);
+  const hasLostMembership = hasAdditionalId(before.memberBusinessIds, after.memberBusinessIds);
+  const hasOtherClientBusinesses =
+    hasAdditionalId(after.clientBusinessIds, before.clientBusinessIds) ||
+    hasAdditionalId(before.clientBusinessIds, after.clientBusinessIds);
+
+  if (hasGainedMembership) resources.push(...MEMBER_RESOURCES.business);
+  if (hasLostMembership) resources.push("Account");
+  if (hasOtherClientBusinesses) resources.push(...CLIENT_RESOURCES.business);
   return [...new Set(resources)];
 }

@@ -9,6 +9,7 @@ import {
   createService,
   createStaffBooking,
   createUser,
+  deleteAccount,
 } from "@/dev/testing/fixtures";
 import { openUserSocket } from "@/dev/testing/live-socket";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
@@ -135,6 +136,15 @@ describe("a member", () => {
     expect(await liveSocket.readMessage()).toBeUndefined();
     expect(await liveSocket.closeCode).toBe(4401);
   });
+
+  it("is told to refetch the account when the business closes", async () => {
+    const salon = await createSalon(server);
+    const liveSocket = await connectUser(await createEmployee(salon));
+
+    await deleteAccount(salon.owner);
+
+    expect((await liveSocket.readMessage()).resources).toContain("Account");
+  });
 });
 
 describe("a client", () => {
@@ -148,6 +158,44 @@ describe("a client", () => {
     await createStaffBooking(salon, "2027-03-09 09:00");
 
     expect(await liveSocket.readMessage()).toEqual({ type: "refetch", resources: ["Schedule"] });
+  });
+
+  it("is notified of a business that they first booked with after connecting", async () => {
+    const salon = await createSalon(server);
+    const client = await createUser(server);
+    const liveSocket = await connectUser(client);
+
+    await createClientBooking(salon, client, "2027-03-09 09:00");
+
+    expect((await liveSocket.readMessage()).resources).toContain("SavedBusiness");
+  });
+
+  it("is notified that another phone of theirs has removed a saved business", async () => {
+    const salon = await createSalon(server);
+    const client = await createUser(server);
+    await client.api.put(`/me/businesses/${salon.business.id}`);
+    const liveSocket = await connectUser(client);
+    await waitForAnnouncements();
+
+    await client.api.delete(`/me/businesses/${salon.business.id}`);
+
+    expect(await readRemainingMessages(liveSocket)).toMatchObject([
+      { resources: expect.arrayContaining(["SavedBusiness"]) },
+    ]);
+  });
+
+  it("is notified when a business that they have not saved erases them", async () => {
+    const salon = await createSalon(server);
+    const client = await createUser(server);
+    const { clientId } = await createClientBooking(salon, client, "2027-03-09 09:00");
+    await client.api.delete(`/me/businesses/${salon.business.id}`);
+    const liveSocket = await connectUser(client);
+
+    await salon.owner.api.delete(`/clients/${clientId}?cancelUpcomingBookings=true`);
+
+    expect(await readRemainingMessages(liveSocket)).toMatchObject([
+      { resources: expect.arrayContaining(["Schedule"]) },
+    ]);
   });
 
   it("is notified of a business that they booked with and no longer have saved", async () => {
@@ -164,6 +212,17 @@ describe("a client", () => {
 });
 
 describe("the server", () => {
+  it.each(["/auth/logout", "/auth/logout/all"])("closes a socket on %s without a further change", async (path) => {
+    const user = await createUser(server);
+    const liveSocket = await connectUser(user);
+    await waitForAnnouncements();
+
+    await user.api.post(path);
+    await readRemainingMessages(liveSocket);
+
+    expect(await liveSocket.closeCode).toBe(4401);
+  });
+
   it("does not reload the subscription of a socket that a change does not affect", async () => {
     const salon = await createSalon(server);
     const user = await createUser(server);

@@ -45,4 +45,5 @@ export async function removeSavedBusiness({ db }: ServerContext, user: UserRow, 
   await db
     .delete(savedBusinesses)
     .where(and(eq(savedBusinesses.userId, user.id), eq(savedBusinesses.businessId, businessId)));
+  await publishChange(db, { scope: "subscription", userId: user.id });
 }
