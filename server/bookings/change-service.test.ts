@@ -2,13 +2,16 @@ import { describe, expect, it } from "vitest";
 import { updateBooking } from "@/dev/testing/change-booking";
 import {
   createClientBooking,
+  createEmployee,
   createSalon,
   createService,
   createStaffBooking,
   createUser,
 } from "@/dev/testing/fixtures";
-import { readEmails } from "@/dev/testing/messages";
+import { registerDevice } from "@/dev/testing/jobs";
+import { readEmails, readPushes } from "@/dev/testing/messages";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
+import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
 
 const server = await setUpTestServer();
@@ -77,6 +80,29 @@ describe("changing the service of a booking", () => {
     await updateBooking(owner, booking, { serviceId: colourId });
 
     expect((await readEmails(server, client)).at(-1).subject).toMatch(/^Changed: Colour, /);
+  });
+
+  it("is not a minor change for the team even if the times stay the same", async () => {
+    const salon = await createBookedSalon({ durationMin: 30, bufferMin: 10 });
+    const employee = await createEmployee(salon);
+    await registerDevice(employee);
+    const booking = await createStaffBooking(salon, "2027-03-09 09:00", { staffId: employee.staffId });
+    await readPushes(server, employee);
+
+    await updateBooking(salon.owner, booking, { serviceId: salon.colourId });
+
+    expect((await readPushes(server, employee)).at(-1).data.isMinorChange).toBe(false);
+  });
+
+  it("chooses any staff member among those who offer the new service", async () => {
+    const salon = await createSalon(server);
+    const booking = await createStaffBooking(salon, "2027-03-09 09:00");
+    const { id: colouristId } = await createStaffMember(salon);
+    const colour = await createService(salon, { ...COLOUR, staffIds: [colouristId] });
+
+    const changed = await updateBooking(salon.owner, booking, { serviceId: colour.id, staffId: "any" });
+
+    expect(changed.staffId).toBe(colouristId);
   });
 
   it("is forbidden for the client", async () => {

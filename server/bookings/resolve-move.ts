@@ -36,7 +36,7 @@ export async function resolveMove(
   enforceCancelCutoff(access, transaction.now);
   if (!member) rejectBlockedClient(access.client);
 
-  const { service } = await getServiceOffer(transaction.db, booking.serviceId);
+  const { service } = await getServiceOffer(transaction.db, input.serviceId ?? booking.serviceId);
   const staffId = await selectFreeStaffMember(transaction, {
     staffIds: await listCandidateStaffIds(transaction.db, service, staffSelection, member),
     times,

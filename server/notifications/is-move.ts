@@ -1,4 +1,4 @@
-interface Assignment {
+export interface Assignment {
   staffId: string;
   startAt: Date | string;
   endAt: Date | string;

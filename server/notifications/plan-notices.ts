@@ -1,7 +1,7 @@
 import type { BookingRow, inboxItems } from "@/drizzle/schema";
 import type { MessageJob } from "@/server/jobs/job-payloads";
 import { bookingEventTypeSchema, type BookingEventType } from "@/shared/schemas/booking";
-import { isMove } from "./is-move";
+import { isAppointmentChange } from "./is-appointment-change";
 import type { ClientRecipient, TeamRecipient } from "./recipients";
 
 export interface RecordedChange {
@@ -53,7 +53,7 @@ function getClientEventType({ before, after }: RecordedChange, clientId: string,
   const isBooked = after.clientId === clientId && after.status !== "cancelled";
   if (!wasBooked) return isBooked ? "created" : null;
   if (!isBooked) return "cancelled";
-  return isMove(before, after) || before.serviceId !== after.serviceId ? "changed" : null;
+  return isAppointmentChange(before, after) ? "changed" : null;
 }
 
 /** A booking that was given to another client is listed under both. */

@@ -2,7 +2,7 @@ import type { EmailContent } from "@/server/mail/email-content";
 import { formatEventTitle, getChangeParticiple } from "@/shared/format/booking-event";
 import { buildNoticeCard, describeService, getCommonValue, listNoticeDetails } from "./build-visit-card";
 import { formatDateTime } from "./format-business-time";
-import { isMove } from "./is-move";
+import { isAppointmentChange } from "./is-appointment-change";
 import type { ChangedVisit, Notice } from "./load-notice";
 
 function getClientName({ clientName }: ChangedVisit): string {
@@ -21,7 +21,7 @@ function describeVisit(visit: ChangedVisit, recipientStaffId: string): string {
 
 /** Returns true if nobody's schedule changed, as after an edit of a note, the price or the attendance. */
 export function isMinorNotice({ type, visits }: Notice): boolean {
-  return type === "changed" && !visits.some((visit) => visit.before && isMove(visit.before, visit));
+  return type === "changed" && !visits.some((visit) => visit.before && isAppointmentChange(visit.before, visit));
 }
 
 export function buildTeamTitle({ visits }: Notice): string {
