@@ -1,14 +1,19 @@
-import { and, count, eq, getTableColumns, max } from "drizzle-orm";
-import { bookingEvents, bookings, reminders, type ClientRow, type UserRow } from "@/drizzle/schema";
-import type { Member } from "@/server/access/membership";
+import { eq, getTableColumns } from "drizzle-orm";
+import { bookingEvents, bookings, clients, reminders, type ClientRow, type UserRow } from "@/drizzle/schema";
 import { serializeBusiness } from "@/server/businesses/serialize-business";
+import {
+  selectLastVisitAt,
+  selectNoShowCount,
+  selectVisitCount,
+  type ClientScope,
+} from "@/server/clients/client-figures";
 import type { ServerContext } from "@/server/context";
 import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
 import type { BookingClient, BookingDetail, BookingEvent } from "@/shared/schemas/booking";
 import type { Reminder } from "@/shared/schemas/reminder";
 import { actorName, actorStaffName } from "./actor-name";
-import { isVisibleBooking, loadVisibleBooking, requireBookingAccess, type BookingAccess } from "./booking-access";
+import { loadVisibleBooking, requireBookingAccess, type BookingAccess } from "./booking-access";
 
 /** A client does not learn who had the booking before them. */
 async function listEvents(db: Database, user: UserRow, { booking, member }: BookingAccess): Promise<BookingEvent[]> {
@@ -43,21 +48,23 @@ async function listReminders(db: Database, bookingId: string): Promise<Reminder[
 }
 
 /** A staff member's figures count only their own bookings. */
-async function getClientSummary(db: Database, client: ClientRow, member: Member): Promise<BookingClient> {
-  const isCounted = and(eq(bookings.clientId, client.id), isVisibleBooking(member));
-  const { visitCount, lastVisitAt } = getFirstRow(
+async function getClientSummary(db: Database, client: ClientRow, scope: ClientScope): Promise<BookingClient> {
+  const { lastVisitAt, ...counts } = getFirstRow(
     await db
-      .select({ visitCount: count(), lastVisitAt: max(bookings.startAt) })
-      .from(bookings)
-      .where(and(isCounted, eq(bookings.status, "completed"))),
+      .select({
+        visitCount: selectVisitCount(scope),
+        noShowCount: selectNoShowCount(scope),
+        lastVisitAt: selectLastVisitAt(scope),
+      })
+      .from(clients)
+      .where(eq(clients.id, client.id)),
   );
-  const noShowCount = await db.$count(bookings, and(isCounted, eq(bookings.status, "no_show")));
   const { phone, email, note } = client;
-  return { phone, email, note, noShowCount, visitCount, lastVisitAt: lastVisitAt?.toISOString() ?? null };
+  return { phone, email, note, ...counts, lastVisitAt: lastVisitAt?.toISOString() ?? null };
 }
 
 export async function getBookingDetail(
-  { db, config }: ServerContext,
+  { db, config, clock }: ServerContext,
   user: UserRow,
   bookingId: string,
 ): Promise<BookingDetail> {
@@ -66,7 +73,9 @@ export async function getBookingDetail(
     loadVisibleBooking(db, access),
     listEvents(db, user, access),
     listReminders(db, bookingId),
-    access.member && access.client ? getClientSummary(db, access.client, access.member) : null,
+    access.member && access.client
+      ? getClientSummary(db, access.client, { member: access.member, now: clock.getNow() })
+      : null,
   ]);
   return {
     ...booking,

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { createPastVisit } from "@/dev/testing/client-fixtures";
 import { createClientBooking, createSalon, createStaffBooking, createUser } from "@/dev/testing/fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { parseBerlinTime } from "@/dev/testing/test-time";
@@ -35,6 +36,17 @@ describe("GET /bookings/:id", () => {
     const response = await salon.owner.api.get(`/bookings/${id}`);
 
     expect(bookingDetailSchema.parse(response.body).endAt).toBe("2100-01-01T00:15:00.000Z");
+  });
+
+  it("takes a past booking that nobody has marked as the client's last visit", async () => {
+    const salon = await createSalon(server);
+    const { id, clientId } = await createStaffBooking(salon, "2027-03-09 09:00", { client: { name: "Tom Reyes" } });
+    await createPastVisit(salon, "2027-03-01 09:00", { clientId });
+    await createStaffBooking(salon, "2027-03-04 09:00", { clientId });
+
+    const response = await salon.owner.api.get(`/bookings/${id}`);
+
+    expect(response.body.client.lastVisitAt).toBe("2027-03-04T08:00:00.000Z");
   });
 
   it("keeps names and notes out of the event snapshots", async () => {

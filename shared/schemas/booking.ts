@@ -70,6 +70,7 @@ const bookingClientSchema = z.object({
   /** The team's note about the client. */
   note: z.string().nullable(),
   noShowCount: z.int(),
+  /** This and `lastVisitAt` are the figures of the client's profile. */
   visitCount: z.int(),
   lastVisitAt: instantSchema.nullable(),
 });

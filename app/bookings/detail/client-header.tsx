@@ -24,7 +24,9 @@ interface ClientHeaderProps {
 
 function formatVisits({ visitCount, lastVisitAt }: BookingClient, timeZone: string): string {
   if (!lastVisitAt) return "No visits yet";
-  return `${formatCount(visitCount, "visit")} · last on ${formatInstantDate(lastVisitAt, timeZone, "monthDay")}`;
+  const date = formatInstantDate(lastVisitAt, timeZone, "monthDay");
+  // `visitCount` is 0 at a business that never marks a booking as completed.
+  return visitCount === 0 ? `Last visit ${date}` : `${formatCount(visitCount, "visit")} · last on ${date}`;
 }
 
 export function ClientHeader({
