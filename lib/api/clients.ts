@@ -30,17 +30,7 @@ interface ClientBookingListArgs {
   period: ClientBookingQuery["period"];
 }
 
-export const {
-  useListClientsInfiniteQuery,
-  useCountClientsQuery,
-  useListDuplicateClientsQuery,
-  useGetClientQuery,
-  useListClientBookingsInfiniteQuery,
-  useCreateClientMutation,
-  useUpdateClientMutation,
-  useMergeClientsMutation,
-  useEraseClientMutation,
-} = api.injectEndpoints({
+export const clientsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listClients: build.infiniteQuery<List<Client>, ClientListArgs, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,
@@ -96,3 +86,15 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListClientsInfiniteQuery,
+  useCountClientsQuery,
+  useListDuplicateClientsQuery,
+  useGetClientQuery,
+  useListClientBookingsInfiniteQuery,
+  useCreateClientMutation,
+  useUpdateClientMutation,
+  useMergeClientsMutation,
+  useEraseClientMutation,
+} = clientsApi;

@@ -17,8 +17,8 @@ function buildResponseAction({ businessId, fetchedAtMs, timeZone, staff, columns
   });
 }
 
-function buildFulfilledAction(type: "Query" | "Mutation", endpointName: string, payload: unknown) {
-  return { type: `api/execute${type}/fulfilled`, payload, meta: { arg: { endpointName } } };
+function buildFulfilledAction(type: "Query" | "Mutation", endpointName: string, payload: unknown, originalArgs = {}) {
+  return { type: `api/execute${type}/fulfilled`, payload, meta: { arg: { endpointName, originalArgs } } };
 }
 
 function listDaysAfter(...actions) {
@@ -94,6 +94,13 @@ describe("a saved booking", () => {
 describe("the cache", () => {
   it("is cleared at sign-out", () => {
     expect(listDaysAfter(restoreDay(bookedDay), clearSession())).toEqual([]);
+  });
+
+  it("loses the days on which an erased client is booked", () => {
+    const otherDay = buildCachedDay("2027-03-10", [buildCalendarBooking("2027-03-10 09:00", 60)]);
+    const erasure = buildFulfilledAction("Mutation", "eraseClient", null, { clientId: booking.clientId });
+
+    expect(listDaysAfter(restoreDay(bookedDay), restoreDay(otherDay), erasure)).toEqual([otherDay]);
   });
 
   it("keeps only the businesses that the account still lists", () => {

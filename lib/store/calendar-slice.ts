@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, original, type PayloadAction } from "@reduxjs/too
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { accountApi } from "@/lib/api/account";
 import { bookingsApi } from "@/lib/api/bookings";
+import { clientsApi } from "@/lib/api/clients";
 import { applyBooking } from "@/lib/calendar-cache/apply-booking";
 import { getDayKey, getOfflineDateRange, type CachedDay } from "@/lib/calendar-cache/cached-day";
 import { listDates } from "@/shared/scheduling/local-date";
@@ -33,6 +34,10 @@ function removeDays(state: CalendarState, shouldRemove: (day: CachedDay) => bool
     delete state.days[key];
     delete state.requestNumbers[key];
   }
+}
+
+function hasBookingOfClient({ columns }: CachedDay, clientId: string): boolean {
+  return columns.some(({ bookings }) => bookings.some((booking) => booking.clientId === clientId));
 }
 
 /** Returns the days without their draft proxies, which are slow to traverse and compare unequal by reference. */
@@ -78,6 +83,10 @@ export const calendarSlice = createSlice({
       .addCase(clearSession, () => initialState)
       .addMatcher(accountApi.endpoints.getAccount.matchFulfilled, (state, { payload: { memberships } }) => {
         removeDays(state, (day) => !memberships.some(({ businessId }) => businessId === day.businessId));
+      })
+      .addMatcher(clientsApi.endpoints.eraseClient.matchFulfilled, (state, { meta }) => {
+        // These days hold the client's name and phone number. `prefetchCalendar` loads them again.
+        removeDays(state, (day) => hasBookingOfClient(day, meta.arg.originalArgs.clientId));
       })
       .addMatcher(
         isAnyOf(createBooking.matchFulfilled, updateBooking.matchFulfilled, cancelBooking.matchFulfilled),
