@@ -13,11 +13,30 @@ import {
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import type { DeletionPreview } from "@/shared/schemas/account-deletion";
+import type { Booking } from "@/shared/schemas/booking";
 
 const server = await setUpTestServer();
 
 function getPreview(user: TestUser): Promise<DeletionPreview> {
   return readBody(user.api.get("/me/deletion-preview"));
+}
+
+/** Copies `booking` to each of the `copyCount` hours after it, each time for a copy of its client. */
+async function copyWithNewClients(booking: Booking, copyCount: number) {
+  await server.context.pools.general.query(
+    `with new_clients as (
+       insert into clients (business_id, name, search_name, phone, created_at)
+       select business_id, name, search_name, phone, created_at from clients, generate_series(1, $3) where id = $2
+       returning id
+     )
+     insert into bookings (business_id, service_id, staff_id, client_id, start_at, end_at, occupied_until, service_name,
+       buffer_min, price_minor, currency, source, created_at, updated_at)
+     select business_id, service_id, staff_id, copies.id, start_at + shift, end_at + shift, occupied_until + shift,
+       service_name, buffer_min, price_minor, currency, source, created_at, updated_at
+     from bookings, (select id, row_number() over () * interval '1 hour' as shift from new_clients) copies
+     where bookings.id = $1`,
+    [booking.id, booking.clientId, copyCount],
+  );
 }
 
 it("counts each upcoming booking once, in the user's role at its business", async () => {
@@ -68,6 +87,19 @@ it("lists each phone-only client once, earliest booking first", async () => {
     { name: "Tess Moran", phone: "+4915123456789", nextStartAt: "2027-03-09T08:00:00.000Z", bookingCount: 2 },
     { name: "Kai Mori", phone: "+4915123456780", nextStartAt: "2027-03-10T08:00:00.000Z", bookingCount: 1 },
   ]);
+});
+
+it("lists 1000 of 1001 phone-only clients and counts them all", async () => {
+  const salon = await createSalon(server);
+  const client = { name: "Kai Mori", phone: "+4915123456780" };
+  await copyWithNewClients(await createStaffBooking(salon, "2027-03-09 09:00", { client }), 1000);
+
+  const [{ phoneOnlyClients, phoneOnlyClientCount }] = (await getPreview(salon.owner)).closures;
+
+  expect({ listedCount: phoneOnlyClients.length, phoneOnlyClientCount }).toEqual({
+    listedCount: 1000,
+    phoneOnlyClientCount: 1001,
+  });
 });
 
 it("counts only the employees who have access", async () => {

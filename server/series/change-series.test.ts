@@ -180,6 +180,36 @@ describe("POST /bookings/:id/move-following", () => {
     expect(await readSubjects(server, client)).toEqual(["Changed: 3 visits from Thu, 11 Mar at 14:00 · Willow Studio"]);
   });
 
+  it("moves the reminders of a later visit", async () => {
+    const salon = await createSalon(server);
+    const client = { name: "Tom Reyes", email: "series-reminded@example.com" };
+    const [first, second] = await createSeries(salon, FIRST_VISIT, { client });
+
+    await moveFollowing(salon.owner, first, "2027-03-11 14:00");
+
+    expect((await salon.owner.api.get(`/bookings/${second.id}`)).body.reminders).toMatchObject([
+      { status: "pending", sendAt: parseBerlinTime("2027-03-17 14:00") },
+      { status: "pending", sendAt: parseBerlinTime("2027-03-18 12:00") },
+    ]);
+  });
+
+  it("increments the version of every moved visit", async () => {
+    const salon = await createSalon(server);
+    const [, second] = await createSeries(salon, FIRST_VISIT);
+
+    await moveFollowing(salon.owner, second, "2027-03-16 14:00");
+
+    expect(await listSeriesValues(salon.owner, second, "version")).toEqual([1, 2, 2]);
+  });
+
+  it("does not let a staff member give the visits to a colleague", async () => {
+    const { owner, employee, first } = await createSharedSeries();
+
+    const response = await moveFollowing(employee, first, FIRST_VISIT, { staffId: owner.staffId });
+
+    expect(response.status).toBe(403);
+  });
+
   it("refuses a last visit after 2099", async () => {
     const salon = await createSalon(server);
     const [first] = await createSeries(salon, FIRST_VISIT);

@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import { bookings, type BookingRow, type UserRow } from "@/drizzle/schema";
+import type { Member } from "@/server/access/membership";
 import type { BookingAccess } from "@/server/bookings/booking-access";
 import { rejectUnconfirmedBooking } from "@/server/bookings/booking-guards";
 import { loadBooking } from "@/server/bookings/queries";
@@ -16,14 +17,16 @@ import type { MoveFollowingInput } from "@/shared/schemas/series";
 import { isVisibleFollowing, requireTeamAccess } from "./series-access";
 import { validateLastStart } from "./validate-last-start";
 
-/** Returns the booking of `access` and the later confirmed visits on its weekday, earliest first. */
-async function listVisitsToMove({ db, business }: ScheduleTransaction, access: BookingAccess): Promise<BookingRow[]> {
-  const { booking } = access;
-  const isFollowing = isVisibleFollowing(booking, requireTeamAccess(access));
+/** Returns `booking` and the later confirmed visits on its weekday that `member` may see, earliest first. */
+async function listVisitsToMove(
+  { db, business }: ScheduleTransaction,
+  booking: BookingRow,
+  member: Member,
+): Promise<BookingRow[]> {
   const rows = await db
     .select()
     .from(bookings)
-    .where(and(isFollowing, eq(bookings.status, "confirmed")))
+    .where(and(isVisibleFollowing(booking, member), eq(bookings.status, "confirmed")))
     .orderBy(bookings.startAt);
   return rows.filter(({ startAt }) => isOnSameWeekday(startAt.getTime(), booking.startAt.getTime(), business.timeZone));
 }
@@ -57,8 +60,9 @@ export function moveFollowingBookings(
 ): Promise<Booking> {
   const { version, notifyClient } = input;
   return runBookingTransaction(context, user, { bookingId, version }, async (transaction, access) => {
-    const visits = await listVisitsToMove(transaction, access);
+    const member = requireTeamAccess(access);
     rejectUnconfirmedBooking(access.booking);
+    const visits = await listVisitsToMove(transaction, access.booking, member);
 
     // A move to a later time starts with the last visit, so that each visit frees its time for the previous one.
     const isLater = Date.parse(input.startAt) > access.booking.startAt.getTime();
