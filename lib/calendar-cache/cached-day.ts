@@ -1,12 +1,17 @@
 import { z } from "zod";
 import { addDaysToDate, buildDateRange, type DateRange, type LocalDate } from "@/shared/scheduling/local-date";
-import { calendarSchema } from "@/shared/schemas/calendar";
+import { bookingSchema } from "@/shared/schemas/booking";
+import { calendarColumnSchema, calendarSchema } from "@/shared/schemas/calendar";
 import { idSchema, localDateSchema } from "@/shared/schemas/common";
 
 const OFFLINE_DAY_COUNT = 16;
 
+/** A field that an earlier app version did not store needs a default, or an update would empty the offline calendar. */
+const cachedBookingSchema = bookingSchema.extend({ clientPhone: bookingSchema.shape.clientPhone.default(null) });
+
 /** The calendar of one business on one date, with every column that the user can see. */
 export const cachedDaySchema = calendarSchema.extend({
+  columns: z.array(calendarColumnSchema.extend({ bookings: z.array(cachedBookingSchema) })),
   businessId: idSchema,
   date: localDateSchema,
   /** By the server's clock. */

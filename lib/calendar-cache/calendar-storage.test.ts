@@ -84,4 +84,15 @@ describe("readDays", () => {
 
     expect(handleDay.mock.calls).toEqual([[day]]);
   });
+
+  it("returns a day that was stored without the client's phone number", async () => {
+    const { storage, values } = buildStorage();
+    const booking = buildCalendarBooking("2027-03-08 09:00", 30, { clientPhone: undefined });
+    await storage.replaceDays([buildCachedDay("2027-03-08", [booking])]);
+    const handleDay = vi.fn();
+
+    await buildStorage(values).storage.readDays(handleDay);
+
+    expect(handleDay.mock.lastCall?.[0].columns[0].bookings).toEqual([{ ...booking, clientPhone: null }]);
+  });
 });

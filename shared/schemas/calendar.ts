@@ -10,7 +10,7 @@ export const calendarQuerySchema = z.object({
 });
 
 /** One staff member on one date. Time off and bookings appear, unclipped, on every date that they overlap. */
-const calendarColumnSchema = z.object({
+export const calendarColumnSchema = z.object({
   staffId: idSchema,
   date: localDateSchema,
   isClosed: z.boolean(),
