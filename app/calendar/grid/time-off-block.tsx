@@ -1,20 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useId, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { getDrawnTimeOff, getFirstUncoveredMs } from "@/app/calendar/layout/column-segments";
 import { hasRoomForLabels, type GridMetrics } from "@/app/calendar/layout/grid-metrics";
 import { getOffsetY, getVerticalBounds } from "@/app/calendar/layout/timeline";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII } from "@/constants/theme";
-import { defineStyles, useTheme } from "@/hooks/use-theme";
+import { defineStyles } from "@/hooks/use-theme";
 import { formatTimeRange } from "@/lib/format/time";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
 import { GridText } from "./grid-text";
-
-const STRIPE_TILE_SIZE = 12;
-/** A diagonal across the tile, and the corners of the two neighbouring diagonals. */
-const STRIPE_PATH = "M-3 3L3-3M0 12L12 0M9 15L15 9";
+import { StripePattern } from "./stripe-pattern";
 
 interface TimeOffBlockProps {
   timeOff: CalendarColumn["timeOff"][number];
@@ -25,9 +21,7 @@ interface TimeOffBlockProps {
 
 export function TimeOffBlock({ timeOff, column, columnLabel, metrics }: TimeOffBlockProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const navigation = useNavigation();
-  const patternId = useId();
   const { date, staffId } = column;
   const interval = getDrawnTimeOff(timeOff, column, metrics.timeZone);
   const { top, height } = getVerticalBounds(interval, date, metrics);
@@ -41,14 +35,7 @@ export function TimeOffBlock({ timeOff, column, columnLabel, metrics }: TimeOffB
       onPress={() => navigation.navigate("TimeOffForm", { staffId, timeOff })}
       style={[styles.block, { top, height }]}
     >
-      <Svg width={metrics.columnWidth} height={height} style={StyleSheet.absoluteFill}>
-        <Defs>
-          <Pattern id={patternId} width={STRIPE_TILE_SIZE} height={STRIPE_TILE_SIZE} patternUnits="userSpaceOnUse">
-            <Path d={STRIPE_PATH} stroke={colors.inputBorder} strokeOpacity={0.28} strokeWidth={2} />
-          </Pattern>
-        </Defs>
-        <Rect width={metrics.columnWidth} height={height} fill={`url(#${patternId})`} />
-      </Svg>
+      <StripePattern width={metrics.columnWidth} height={height} />
       {height >= metrics.minBlockHeight && (
         <View style={[styles.label, { marginTop: labelTop }]}>
           <GridText variant="captionStrong" color="textSecondary">
