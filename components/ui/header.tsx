@@ -6,6 +6,8 @@ import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
 const MAX_TITLE_FONT_SCALE = 1.4;
+/** A longer title is truncated. React Native ignores `minimumFontScale`, and would shrink it as far as 4 points. */
+const MAX_SHRINKABLE_TITLE_LENGTH = 22;
 
 const NAVIGATION_BUTTONS = {
   back: { icon: "arrow-back-ios-new", iconSize: 20, label: "Back" },
@@ -36,8 +38,7 @@ export function Header({ title, navigationButton = "back", onNavigate, children 
         variant="heading"
         role="heading"
         numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={1 / MAX_TITLE_FONT_SCALE}
+        adjustsFontSizeToFit={title.length <= MAX_SHRINKABLE_TITLE_LENGTH}
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
