@@ -11,12 +11,13 @@ import {
 import { confirmDeletion, openDeleteAccount } from "../support/account-deletion";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { getButton } from "../support/locators";
+import { LONG_EMAIL } from "../support/long-names";
 import { openTab } from "../support/navigation";
 import { openApp, openAppLink } from "../support/open-app";
 import { test } from "../support/test";
 
 test("client and staff member", async ({ page, server }) => {
-  const user = await createUser(server, { email: "maximiliane.von.hohenzollern@correspondence.example" });
+  const user = await createUser(server, { email: LONG_EMAIL });
   const clinic = await createSalon(server, { name: "Dr. Okafor & Partners Family Dental and Orthodontic Clinic" });
   await createClientBooking(clinic, user, "2027-03-09 09:00");
   const salon = await createSalon(server);

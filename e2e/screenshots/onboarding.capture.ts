@@ -2,6 +2,7 @@ import { createSalon, createUser } from "@/dev/testing/fixtures";
 import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { getButton, getTextbox } from "../support/locators";
+import { LONG_EMAIL } from "../support/long-names";
 import { openTab } from "../support/navigation";
 import { openApp, openAppLink } from "../support/open-app";
 import { signInWithCode } from "../support/sign-in-with-code";
@@ -26,7 +27,7 @@ test("sign-in", async ({ page }) => {
 test("sign-in from a link, with connection trouble", async ({ page }) => {
   await page.clock.install();
   await openAppLink(page, "/b/K7M2QP");
-  await getTextbox(page, "Email").fill("maximiliane.von.hohenzollern@correspondence.example");
+  await getTextbox(page, "Email").fill(LONG_EMAIL);
   await page.context().setOffline(true);
   await getButton(page, "Send code").tap();
   await captureScreen(page, "onboarding/email-offline");

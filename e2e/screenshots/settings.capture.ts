@@ -11,6 +11,7 @@ import { createStaffMember } from "@/dev/testing/staff-fixtures";
 import { addVirtualAuthenticator } from "../support/add-virtual-authenticator";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { getButton, getTextbox } from "../support/locators";
+import { LONG_EMAIL } from "../support/long-names";
 import { openTab } from "../support/navigation";
 import { openApp } from "../support/open-app";
 import { signInWithCode } from "../support/sign-in-with-code";
@@ -40,7 +41,7 @@ test("a client's settings", async ({ page, server }) => {
 test("a staff member's settings", async ({ page, server }) => {
   const user = await createUser(server, {
     name: "Maximiliane von Hohenzollern-Sigmaringen",
-    email: "maximiliane.von.hohenzollern@correspondence.example",
+    email: LONG_EMAIL,
   });
   await joinSalon(await createSalon(server), user);
   await readBody(
