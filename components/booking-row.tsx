@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BOOKING_STATUSES, WALK_IN_LABEL } from "@/constants/booking-statuses";
 import { RADII, SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { useHasColleagues } from "@/hooks/use-calendar-cache";
+import { useShowsStaffName } from "@/hooks/use-calendar-cache";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
 import { formatTime } from "@/lib/format/time";
@@ -47,14 +47,14 @@ export function BookingRow({
   ...overrides
 }: BookingRowProps): ReactNode {
   const { timeZone } = useMembership().business;
-  const hasColleagues = useHasColleagues();
+  const showsStaffName = useShowsStaffName(booking.staffId);
   const today = useToday(timeZone);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
   const date = toLocalDate(Date.parse(booking.startAt), timeZone);
   const {
     timeLabels = [formatRelativeDate(date, today, "monthDay"), formatTime(booking.startAt, timeZone)],
     title = booking.clientName ?? WALK_IN_LABEL,
-    subtitle = hasColleagues ? `${booking.serviceName} · ${getShortName(booking.staffName)}` : booking.serviceName,
+    subtitle = showsStaffName ? `${booking.serviceName} · ${getShortName(booking.staffName)}` : booking.serviceName,
     badge = booking.status === "confirmed" ? undefined : BOOKING_STATUSES[booking.status],
   } = overrides;
 

@@ -36,7 +36,8 @@ export function useCachedStaff(): CalendarStaffMember[] {
   return useAppSelector((state) => selectCachedStaff(state, businessId));
 }
 
-/** Returns true if the user sees the bookings of several staff members, so that a booking has to name its own. */
-export function useHasColleagues(): boolean {
-  return useCachedStaff().length > 1;
+/** Returns false for the user's own booking if they see no other staff member's calendar. */
+export function useShowsStaffName(bookingStaffId: string): boolean {
+  const { staffId } = useMembership();
+  return useCachedStaff().length > 1 || bookingStaffId !== staffId;
 }

@@ -11,7 +11,7 @@ import { SectionLabel } from "@/components/ui/section-title";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { useHasColleagues } from "@/hooks/use-calendar-cache";
+import { useShowsStaffName } from "@/hooks/use-calendar-cache";
 import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useNowMs, useToday } from "@/hooks/use-now";
 import { useListClientBookingsInfiniteQuery } from "@/lib/api/clients";
@@ -43,14 +43,14 @@ function getVisitBadge({ status, endAt }: Booking, nowMs: number): typeof UNMARK
 function VisitRow({ booking }: { booking: Booking }): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const hasColleagues = useHasColleagues();
+  const showsStaffName = useShowsStaffName(booking.staffId);
   const hasTrailingSpace = useHasTrailingSpace(booking.serviceName);
   const price = formatPrice(booking.priceMinor, booking.currency);
   return (
     <BookingRow
       booking={booking}
       title={booking.serviceName}
-      subtitle={hasColleagues ? `${price} · ${getShortName(booking.staffName)}` : price}
+      subtitle={showsStaffName ? `${price} · ${getShortName(booking.staffName)}` : price}
       badge={getVisitBadge(booking, nowMs)}
       isBadgeTrailing={hasTrailingSpace}
       onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}

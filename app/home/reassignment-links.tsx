@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { useMembership } from "@/hooks/use-account";
-import { useHasColleagues } from "@/hooks/use-calendar-cache";
+import { useCachedStaff } from "@/hooks/use-calendar-cache";
 import { getShortName } from "@/shared/format/name";
 import type { Booking } from "@/shared/schemas/booking";
 
@@ -11,7 +11,7 @@ import type { Booking } from "@/shared/schemas/booking";
 export function ReassignmentLinks({ bookings }: { bookings: Booking[] }): ReactNode {
   const navigation = useNavigation();
   const { staffId: ownStaffId } = useMembership();
-  const hasColleagues = useHasColleagues();
+  const hasColleagues = useCachedStaff().length > 1;
   const staffNameById = new Map(bookings.map(({ staffId, staffName }) => [staffId, staffName]));
   if (!hasColleagues && bookings.length === 1) return null;
 

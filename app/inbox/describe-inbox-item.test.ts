@@ -4,7 +4,7 @@ import { describeInboxItem } from "./describe-inbox-item";
 
 vi.mock("@/lib/device/device-locale", () => ({ DEVICE_LOCALE: { languageTag: "en-US", is24HourClock: false } }));
 
-const CONTEXT = { timeZone: "Europe/Berlin", currency: "EUR", today: "2027-03-08", hasColleagues: true };
+const CONTEXT = { timeZone: "Europe/Berlin", currency: "EUR", today: "2027-03-08", showsStaffName: true };
 
 function buildSnapshot({ start = "2027-03-09 09:00", durationMin = 30, ...overrides } = {}) {
   const startAt = parseBerlinTime(start);
@@ -36,7 +36,7 @@ describe("describeInboxItem", () => {
   });
 
   it("omits the staff member for someone who works alone", () => {
-    expect(describeInboxItem(buildItem({}), { ...CONTEXT, hasColleagues: false }).summary).toBe("Mia Kranz · Cut");
+    expect(describeInboxItem(buildItem({}), { ...CONTEXT, showsStaffName: false }).summary).toBe("Mia Kranz · Cut");
   });
 
   it("calls a booking without a client a walk-in", () => {

@@ -24,7 +24,7 @@ interface DisplayContext {
   timeZone: string;
   currency: string;
   today: LocalDate;
-  hasColleagues: boolean;
+  showsStaffName: boolean;
 }
 
 /** Omits the previous date if the booking stayed on its day. */
@@ -54,7 +54,7 @@ function describeOtherChanges(item: InboxItem, currency: string): DetailLine[] {
 }
 
 export function describeInboxItem(item: InboxItem, context: DisplayContext): InboxItemDescription {
-  const staffSuffix = context.hasColleagues ? ` with ${getShortName(item.staffName)}` : "";
+  const staffSuffix = context.showsStaffName ? ` with ${getShortName(item.staffName)}` : "";
   return {
     title: formatEventTitle(item, item.bookingCount),
     summary: `${item.clientName ?? WALK_IN_LABEL} · ${item.serviceName}${staffSuffix}`,

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icon-name";
 import { RADII, SPACING, type Tone } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
-import { useHasColleagues } from "@/hooks/use-calendar-cache";
+import { useShowsStaffName } from "@/hooks/use-calendar-cache";
 import { defineStyles } from "@/hooks/use-theme";
 import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { BookingStatus } from "@/shared/schemas/booking";
@@ -59,10 +59,10 @@ export const InboxRow = memo(function InboxRow({ item, nowMs, onPress }: InboxRo
   const styles = useStyles();
   const { timeZone, currency } = useMembership().business;
   const today = toLocalDate(nowMs, timeZone);
-  const hasColleagues = useHasColleagues();
+  const showsStaffName = useShowsStaffName(item.after.staffId);
   const { title, summary, details } = useMemo(
-    () => describeInboxItem(item, { timeZone, currency, today, hasColleagues }),
-    [item, timeZone, currency, today, hasColleagues],
+    () => describeInboxItem(item, { timeZone, currency, today, showsStaffName }),
+    [item, timeZone, currency, today, showsStaffName],
   );
   const age = formatItemAge(item.createdAt, nowMs, timeZone);
   const isUnread = item.readAt === null;

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsSolo } from "@/app/team/use-is-solo";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
@@ -11,6 +10,7 @@ import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import type { IconName } from "@/constants/icon-name";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
+import { useShowsStaffName } from "@/hooks/use-calendar-cache";
 import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDate } from "@/lib/format/date";
@@ -46,7 +46,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
   const { timeZone, category } = useMembership().business;
   const today = useToday(timeZone);
   const { startAt, endAt, bufferMin, note, staffNote } = booking;
-  const isSolo = useIsSolo();
+  const showsStaffName = useShowsStaffName(booking.staffId);
   const visits = useSeriesVisits(booking);
   const visitIndex = visits.findIndex(({ id }) => id === booking.id);
   const clientName = booking.clientName ? getShortName(booking.clientName) : "the client";
@@ -56,7 +56,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
     bufferMin > 0 && `then ${formatDuration(bufferMin)} buffer`,
   ];
   const serviceDetails = [
-    isSolo ? formatRangeDuration(booking) : `with ${getShortName(booking.staffName)}`,
+    showsStaffName ? `with ${getShortName(booking.staffName)}` : formatRangeDuration(booking),
     visitIndex >= 0 && `visit ${visitIndex + 1} of ${visits.length}`,
   ];
   const statusBadge = <Badge {...BOOKING_STATUSES[booking.status]} />;

@@ -7,6 +7,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
+import { useShowsStaffName } from "@/hooks/use-calendar-cache";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { formatInstantDate } from "@/lib/format/date";
 import { formatDateTime, formatTime } from "@/lib/format/time";
@@ -52,7 +53,7 @@ export function ConfirmMoveSheet({
     isOnSameWeekday(Date.parse(startAt), move.fromMs, timeZone),
   );
   const visitsLabel = `${followingVisits.length + 1} visits`;
-  const staffSuffix = staffMembers.length > 1 ? ` with ${getShortName(booking.staffName)}` : "";
+  const staffSuffix = useShowsStaffName(booking.staffId) ? ` with ${getShortName(booking.staffName)}` : "";
   const timeLabel = formatTime(target.startAt, timeZone);
   const weeklyTimeLabel = `${formatInstantDate(target.startAt, timeZone, "weekday")}s at ${timeLabel}`;
 
