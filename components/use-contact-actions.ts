@@ -20,7 +20,7 @@ export function useContactActions(): ContactActions {
     },
     async composeEmail(email) {
       await openURL(`mailto:${email}`).catch(() =>
-        showToast({ message: `No email app opened. The address is ${email}.`, isError: true }),
+        showToast({ message: `Your email app didn’t open. The address is ${email}.`, isError: true }),
       );
     },
     async textPhone(phone, message = "") {

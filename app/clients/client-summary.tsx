@@ -14,7 +14,7 @@ import type { ClientProfile } from "@/shared/schemas/client";
 import { BookingLinkRow } from "./booking-link-row";
 import { ClientButtons } from "./client-buttons";
 import { formatContactLine } from "./client-labels";
-import { TeamNoteCard } from "./team-note-card";
+import { PrivateNoteCard } from "./private-note-card";
 
 /** The top of a profile: the client's name, contact actions, visit statistics and note. */
 export function ClientSummary({ client }: { client: ClientProfile }): ReactNode {
@@ -60,7 +60,7 @@ export function ClientSummary({ client }: { client: ClientProfile }): ReactNode 
         </ListGroup>
       ) : (
         <Touchable label={`Edit note: ${note}`} onPress={editNote}>
-          <TeamNoteCard note={note} isEditable />
+          <PrivateNoteCard note={note} isEditable />
         </Touchable>
       )}
       <BookingLinkRow client={client} />

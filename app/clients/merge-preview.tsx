@@ -14,7 +14,7 @@ import { canMergeClients, mergeClientDetails } from "@/shared/clients/merge-clie
 import { formatCount } from "@/shared/format/count";
 import type { ClientProfile } from "@/shared/schemas/client";
 import { formatContactLine } from "./client-labels";
-import { TeamNoteCard } from "./team-note-card";
+import { PrivateNoteCard } from "./private-note-card";
 
 interface MergePreviewProps {
   client: ClientProfile;
@@ -72,7 +72,7 @@ export function MergePreview({ client, duplicate, onMerged }: MergePreviewProps)
         <ListRow icon="event" title="All bookings are kept" subtitle={formatCombinedCounts(client, duplicate)} />
         {merged.blocked && <ListRow icon="block" tone="danger" title="Stays blocked from booking online" />}
       </ListGroup>
-      {merged.note !== null && <TeamNoteCard note={merged.note} />}
+      {merged.note !== null && <PrivateNoteCard note={merged.note} />}
       <Button label="Merge clients" icon="call-merge" requiresNetwork isPending={isLoading} onPress={submitMerge} />
       <Text variant="secondary" color="textSecondary" align="center">
         This can’t be undone.

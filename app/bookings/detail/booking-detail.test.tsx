@@ -159,7 +159,7 @@ it("cancels a repeat visit and all that follow", async () => {
   await renderDetail(salon);
 
   await pressButton("Cancel booking");
-  await pressControl("radio", "This and all that follow, 2 visits, until Mon, Mar 15");
+  await pressControl("radio", "This and all later visits, 2 visits, until Mon, Mar 15");
   await pressButton("Yes, cancel 2 visits");
   await screen.findByText("2 visits are cancelled.");
 

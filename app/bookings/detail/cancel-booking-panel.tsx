@@ -58,7 +58,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
       </ListGroup>
       {lastVisit && (
         <SeriesScopeChoice
-          followingTitle="This and all that follow"
+          followingTitle="This and all later visits"
           followingSubtitle={`${visitsLabel}, until ${formatInstantDate(lastVisit.startAt, timeZone, "short")}`}
           includesFollowing={includesFollowing}
           onChange={setIncludesFollowing}

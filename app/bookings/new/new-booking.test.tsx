@@ -64,7 +64,7 @@ it("proposes the next time at which the selected service fits", async () => {
   expect(await findButton("Book 12:15 PM")).toBeOnTheScreen();
 });
 
-it("books with a changed duration, price and team note", async () => {
+it("books with a changed duration, price and private note", async () => {
   await renderNewBooking((await createSalon(server)).owner);
 
   await pressControl("radio", /^Cut/);

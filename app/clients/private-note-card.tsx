@@ -4,7 +4,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-export function TeamNoteCard({ note, isEditable = false }: { note: string; isEditable?: boolean }): ReactNode {
+export function PrivateNoteCard({ note, isEditable = false }: { note: string; isEditable?: boolean }): ReactNode {
   return (
     <Card style={styles.card}>
       <Icon name="lock" />
