@@ -5,11 +5,10 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useAccount } from "@/hooks/use-account";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { formatPhone } from "@/lib/format/phone";
+import { buildOptionalPhoneSchema } from "@/lib/forms/phone-schema";
 import { selectBookingDraftValues, setBookingDraft } from "@/lib/store/booking-draft-slice";
-import { createBookingSchema, type CreateBookingInput } from "@/shared/schemas/booking-input";
+import { contactSchema, createBookingSchema, type CreateBookingInput } from "@/shared/schemas/booking-input";
 import type { Business } from "@/shared/schemas/business";
-
-const bookingFormSchema = createBookingSchema.pick({ contact: true, note: true });
 
 /** Returns the form of step 3, filled from the profile or from what was typed before going back to step 2. */
 export function useBookingForm(
@@ -20,8 +19,9 @@ export function useBookingForm(
   const dispatch = useAppDispatch();
   const { name, phone } = useAccount().user;
   const draftValues = useAppSelector((state) => selectBookingDraftValues(state, idempotencyKey));
+  const contactFormSchema = contactSchema.extend({ phone: buildOptionalPhoneSchema(business.country) });
   const form = useForm({
-    resolver: zodResolver(bookingFormSchema),
+    resolver: zodResolver(createBookingSchema.pick({ note: true }).extend({ contact: contactFormSchema.optional() })),
     defaultValues: draftValues ?? { contact: { name, phone: phone && formatPhone(phone, business.country) }, note: "" },
   });
 

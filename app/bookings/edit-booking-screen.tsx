@@ -12,6 +12,7 @@ import { Card } from "@/components/ui/card";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
+import { useMembership } from "@/hooks/use-account";
 import { isApiError } from "@/lib/api/api-error";
 import { formatPriceInput } from "@/lib/format/price";
 import { BookedServiceFields } from "./form/booked-service-fields";
@@ -24,11 +25,12 @@ import { useBookingUpdate } from "./use-booking-update";
 export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBooking">): ReactNode {
   const { booking } = route.params;
   const { currency, serviceId } = booking;
+  const { country } = useMembership().business;
   const { saveChanges } = useBookingUpdate(booking);
   const durationMin = differenceInMinutes(booking.endAt, booking.startAt);
 
   const form = useForm({
-    resolver: zodResolver(buildBookingFormSchema(currency).and(z.object({ serviceId: z.string() }))),
+    resolver: zodResolver(buildBookingFormSchema(currency, country).and(z.object({ serviceId: z.string() }))),
     defaultValues: {
       client: buildClientValues(),
       serviceId,
@@ -43,7 +45,7 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
     name: ["client", "serviceId", "durationMin"],
   });
   const clientName = booking.clientId ? booking.clientName : getChosenClientName(clientValues);
-  // A changed price or team note sends no message.
+  // A changed price or private note sends no message.
   const affectsClient = booking.clientId === null || nextServiceId !== serviceId || nextDurationMin !== durationMin;
 
   const submit = createSubmitHandler(form, async ({ client, ...details }) => {

@@ -12,7 +12,7 @@ it("shows saved booking rules in the menu", async () => {
   expect(await screen.findByText("Every 30 min · cancel up to 24 h before")).toBeOnTheScreen();
 });
 
-it("shows the server's error under the phone field and keeps the other input", async () => {
+it("keeps the other input when the phone number is invalid", async () => {
   await renderBusinessRow(await createBusiness(server), /^Business details/);
 
   await enterText("Business name", "Alder Studio");

@@ -8,7 +8,8 @@ import { useMembership } from "@/hooks/use-account";
 import { useUpdateBusinessMutation } from "@/lib/api/businesses";
 import { formatPhone } from "@/lib/format/phone";
 import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
-import { createBusinessSchema, type CreateBusinessInput } from "@/shared/schemas/business";
+import type { createBusinessSchema, CreateBusinessInput } from "@/shared/schemas/business";
+import { buildBusinessFormSchema } from "./business-form-schema";
 
 export type BusinessForm = UseFormReturn<z.input<typeof createBusinessSchema>, unknown, CreateBusinessInput>;
 
@@ -17,9 +18,10 @@ export function useEditBusinessForm(): { form: BusinessForm; submit: () => Promi
   const navigation = useNavigation();
   const { business } = useMembership();
   const [updateBusiness] = useUpdateBusinessMutation();
+  const phone = formatPhone(business.phone, business.country);
   const form = useForm({
-    resolver: zodResolver(createBusinessSchema),
-    defaultValues: { ...business, phone: formatPhone(business.phone, business.country) },
+    resolver: zodResolver(buildBusinessFormSchema(phone)),
+    defaultValues: { ...business, phone },
   });
   const { dirtyFields } = form.formState;
 

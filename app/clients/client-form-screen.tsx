@@ -14,6 +14,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useCreateClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
 import type { PickedContact } from "@/lib/device/contact-picker";
 import { formatList } from "@/lib/format/list";
+import { buildOptionalPhoneSchema } from "@/lib/forms/phone-schema";
 import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
 import { createClientSchema } from "@/shared/schemas/client";
 import { buildExistingClientValues, buildNewClientValues } from "./client-form-values";
@@ -31,7 +32,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
   const [contact, setContact] = useState<PickedContact>();
 
   const form = useForm({
-    resolver: zodResolver(createClientSchema),
+    resolver: zodResolver(createClientSchema.extend({ phone: buildOptionalPhoneSchema(country) })),
     defaultValues: client ? buildExistingClientValues(client, country) : buildNewClientValues(searchText),
   });
   const { control, formState } = form;

@@ -10,6 +10,7 @@ import {
   type TestUser,
 } from "@/dev/testing/fixtures";
 import { enterText, findButton, pressButton, pressControl, renderTab, server } from "@/dev/testing/render-app";
+import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 
 function renderClients(user: TestUser): Promise<FakeAdapters> {
   return renderTab(user, "Clients");
@@ -69,11 +70,10 @@ describe("the client list", () => {
 });
 
 describe("the client form", () => {
-  it("shows the error of an invalid phone number", async () => {
+  it("reports an invalid phone number while another field is invalid too", async () => {
     await renderClients((await createSalon(server)).owner);
     await pressButton("Add client");
 
-    await enterText("Name", "Tom Reyes");
     await enterText("Phone (optional)", "12");
     await pressButton("Save");
 
@@ -133,6 +133,17 @@ describe("the client form", () => {
 });
 
 describe("the client profile", () => {
+  it("names a former employee on a visit, although the owner now works alone", async () => {
+    const salon = await createSalon(server);
+    const { staffId } = await createEmployee(salon);
+    await createPastVisit(salon, "2027-03-01 10:00", { staffId, client: { name: "Mia Kranz" } });
+    await removeStaffMember(salon, staffId);
+
+    await renderProfile(salon.owner);
+
+    expect(await screen.findByText("€25 · Ben")).toBeOnTheScreen();
+  });
+
   it("shows a staff member only what was spent with them", async () => {
     const salon = await createSalon(server);
     const employee = await createEmployee(salon);

@@ -15,9 +15,13 @@ import { useAccount } from "@/hooks/use-account";
 import { useUpdateUserMutation } from "@/lib/api/account";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { formatPhone } from "@/lib/format/phone";
+import { buildOptionalPhoneSchema } from "@/lib/forms/phone-schema";
 import { updateUserSchema } from "@/shared/schemas/user";
 
-const profileFormSchema = updateUserSchema.pick({ name: true, phone: true }).required();
+const profileFormSchema = updateUserSchema
+  .pick({ name: true })
+  .extend({ phone: buildOptionalPhoneSchema(DEVICE_LOCALE.country) })
+  .required();
 
 export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">): ReactNode {
   const { user } = useAccount();

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { BookingRulesFields } from "@/app/business/booking-rules-fields";
+import { buildBusinessFormSchema } from "@/app/business/business-form-schema";
 import { BusinessIdentityFields } from "@/app/business/business-identity-fields";
 import { RegionFields } from "@/app/business/region-fields";
 import type { ScreenProps } from "@/app/navigation/stack";
@@ -18,7 +19,7 @@ import { useCreateBusinessMutation } from "@/lib/api/businesses";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import { playOutcomeHaptic } from "@/lib/device/haptics";
 import { openNewBusiness } from "@/lib/store/session-thunks";
-import { createBusinessSchema, DEFAULT_MAX_ADVANCE_DAYS } from "@/shared/schemas/business";
+import { DEFAULT_MAX_ADVANCE_DAYS } from "@/shared/schemas/business";
 
 const DEFAULT_RULES = {
   slotStepMin: 15,
@@ -33,7 +34,7 @@ export function BusinessSetupScreen({ navigation }: ScreenProps<"BusinessSetup">
   const [createBusiness] = useCreateBusinessMutation();
   const { timeZone, country, currency } = DEVICE_LOCALE;
   const form = useForm({
-    resolver: zodResolver(createBusinessSchema),
+    resolver: zodResolver(buildBusinessFormSchema()),
     defaultValues: {
       name: "",
       phone: "",

@@ -16,7 +16,7 @@ import { staffSelectionSchema } from "./staff";
 
 export const MAX_UPCOMING_CLIENT_BOOKING_COUNT = 20;
 
-const contactSchema = z.object({ name: nameSchema, phone: allowBlank(phoneTextSchema).optional() });
+export const contactSchema = z.object({ name: nameSchema, phone: allowBlank(phoneTextSchema).optional() });
 export const newClientSchema = contactSchema.extend({ email: allowBlank(emailSchema).optional() });
 
 /** The fields that only the owner and staff may send. */

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { buildOptionalPhoneSchema } from "@/lib/forms/phone-schema";
 import { buildPriceTextSchema } from "@/lib/forms/price-text-schema";
 import { newClientSchema, type StaffBookingOptions } from "@/shared/schemas/booking-input";
 import { noteSchema } from "@/shared/schemas/common";
@@ -31,22 +32,29 @@ export interface BookingFormOutput {
   notifyClient: boolean;
 }
 
-const clientChoiceSchema = z.discriminatedUnion("kind", [
-  z
-    .object({
-      kind: z.literal("walkIn"),
-      searchText: z.string().trim().max(0, "Choose a client below, or add a new one"),
-    })
-    .transform(() => ({})),
-  z
-    .object({ kind: z.literal("existing"), existing: z.object({ id: z.string() }) })
-    .transform(({ existing }) => ({ clientId: existing.id })),
-  newClientSchema.extend({ kind: z.literal("new") }).transform(({ kind, ...client }) => ({ client })),
-]);
+function buildClientChoiceSchema(country: string): z.ZodType<BookingFormOutput["client"]> {
+  return z.discriminatedUnion("kind", [
+    z
+      .object({
+        kind: z.literal("walkIn"),
+        searchText: z.string().trim().max(0, "Choose a client below, or add a new one"),
+      })
+      .transform(() => ({})),
+    z
+      .object({ kind: z.literal("existing"), existing: z.object({ id: z.string() }) })
+      .transform(({ existing }) => ({ clientId: existing.id })),
+    newClientSchema
+      .extend({ kind: z.literal("new"), phone: buildOptionalPhoneSchema(country) })
+      .transform(({ kind, ...client }) => ({ client })),
+  ]);
+}
 
-export function buildBookingFormSchema(currency: string): z.ZodType<BookingFormOutput, BookingFormValues> {
+export function buildBookingFormSchema(
+  currency: string,
+  country: string,
+): z.ZodType<BookingFormOutput, BookingFormValues> {
   return z.object({
-    client: z.preprocess((values: ClientValues) => values, clientChoiceSchema),
+    client: z.preprocess((values: ClientValues) => values, buildClientChoiceSchema(country)),
     durationMin: durationMinSchema,
     priceMinor: buildPriceTextSchema(currency),
     staffNote: noteSchema,

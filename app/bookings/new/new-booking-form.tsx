@@ -50,7 +50,7 @@ function applyOverrides(service: Service, durationMin: number, priceText: string
 }
 
 export function NewBookingForm({ params, services, staffMembers }: NewBookingFormProps): ReactNode {
-  const { timeZone, currency } = useMembership().business;
+  const { timeZone, currency, country } = useMembership().business;
   const submitBooking = useBookingCreation();
   const [serviceId, setServiceId] = useState(params.serviceId);
   const selectedService = services.length === 1 ? services[0] : services.find(({ id }) => id === serviceId);
@@ -58,7 +58,7 @@ export function NewBookingForm({ params, services, staffMembers }: NewBookingFor
   const baseService = selectedService ?? findShortestService(services);
 
   const form = useForm({
-    resolver: zodResolver(buildNewBookingSchema(currency)),
+    resolver: zodResolver(buildNewBookingSchema(currency, country)),
     defaultValues: buildNewBookingValues(baseService, params.client),
   });
   const { dirtyFields, isSubmitting } = form.formState;

@@ -31,8 +31,11 @@ const recurrenceValuesSchema = z.preprocess(
   recurrenceSchema.omit({ weekdays: true }).nullable(),
 );
 
-export function buildNewBookingSchema(currency: string): z.ZodType<NewBookingOutput, NewBookingValues> {
-  return buildBookingFormSchema(currency).and(z.object({ recurrence: recurrenceValuesSchema }));
+export function buildNewBookingSchema(
+  currency: string,
+  country: string,
+): z.ZodType<NewBookingOutput, NewBookingValues> {
+  return buildBookingFormSchema(currency, country).and(z.object({ recurrence: recurrenceValuesSchema }));
 }
 
 export function buildNewBookingValues(

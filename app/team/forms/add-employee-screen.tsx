@@ -11,6 +11,7 @@ import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
 import { useCreateStaffMemberMutation, useListStaffQuery } from "@/lib/api/staff";
+import { buildOptionalPhoneSchema } from "@/lib/forms/phone-schema";
 import { getShortName } from "@/shared/format/name";
 import { createStaffMemberSchema } from "@/shared/schemas/staff";
 import { findLeastUsedColour } from "./find-least-used-colour";
@@ -20,14 +21,14 @@ import { StaffContactFields, StaffIdentityFields, type StaffForm } from "./staff
 const EMPTY_VALUES = { name: "", title: "", email: "", phone: "" };
 
 export function AddEmployeeScreen({ navigation }: ScreenProps<"AddEmployee">): ReactNode {
-  const { businessId } = useMembership();
+  const { id: businessId, country } = useMembership().business;
   const team = useListStaffQuery(businessId).currentData?.items ?? [];
   const services = useListServicesQuery(businessId).currentData?.items ?? [];
   const [createStaffMember] = useCreateStaffMemberMutation();
 
   // The suggestions follow the two queries until the user changes them.
   const form: StaffForm = useForm({
-    resolver: zodResolver(createStaffMemberSchema),
+    resolver: zodResolver(createStaffMemberSchema.extend({ phone: buildOptionalPhoneSchema(country) })),
     values: {
       ...EMPTY_VALUES,
       colour: findLeastUsedColour(team.map(({ colour }) => colour)),

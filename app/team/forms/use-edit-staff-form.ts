@@ -7,6 +7,7 @@ import { showToast } from "@/components/ui/toast";
 import { useMembership } from "@/hooks/use-account";
 import { useUpdateStaffMemberMutation } from "@/lib/api/staff";
 import { formatPhone } from "@/lib/format/phone";
+import { buildOptionalPhoneSchema } from "@/lib/forms/phone-schema";
 import { pickDirtyValues } from "@/lib/forms/pick-dirty-values";
 import { createStaffMemberSchema, type StaffMember } from "@/shared/schemas/staff";
 import type { StaffForm } from "./staff-fields";
@@ -21,7 +22,7 @@ export function useEditStaffForm(
   const [updateStaffMember] = useUpdateStaffMemberMutation();
   const { name, title, colour, email, phone } = staffMember;
   const form: StaffForm = useForm({
-    resolver: zodResolver(createStaffMemberSchema),
+    resolver: zodResolver(createStaffMemberSchema.extend({ phone: buildOptionalPhoneSchema(country) })),
     defaultValues: {
       name,
       title,
