@@ -7,7 +7,7 @@ import {
   listContactDetails,
   type ClientEmailOptions,
 } from "@/server/notifications/client-messages";
-import { formatDateTime, formatTime } from "@/server/notifications/format-business-time";
+import { formatDateTime, formatTime, formatTimeZone } from "@/server/notifications/format-business-time";
 import type { Visit } from "@/server/notifications/load-notice";
 import type { PushMessage } from "@/server/push/push-gateway";
 import { getShortName } from "@/shared/format/name";
@@ -31,7 +31,7 @@ function formatStart(visit: Visit, business: BusinessRow, now: Date): string {
 export function buildReminderPush(visit: Visit, business: BusinessRow, now: Date): PushMessage {
   return {
     title: `Reminder · ${business.name}`,
-    body: `${describeService(visit)} ${formatStart(visit, business, now)}`,
+    body: `${describeService(visit)} ${formatStart(visit, business, now)} (${formatTimeZone(business)})`,
     data: {
       audience: "client",
       type: "reminder",

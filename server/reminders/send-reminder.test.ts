@@ -37,7 +37,7 @@ describe("the scan", () => {
     expect(await readPushes(server, scenario.client)).toMatchObject([
       {
         title: "Reminder · Willow Studio",
-        body: "Cut with Ana Silva tomorrow at 15:00",
+        body: "Cut with Ana Silva tomorrow at 15:00 (Berlin time)",
         data: { audience: "client", type: "reminder", bookingId: scenario.booking.id },
       },
     ]);
