@@ -1,8 +1,16 @@
 import type { Page } from "@playwright/test";
-import { createEmployee, createSalon, createStaffBooking, readBody, type TestSalon } from "@/dev/testing/fixtures";
+import {
+  buildShift,
+  createEmployee,
+  createSalon,
+  createStaffBooking,
+  readBody,
+  type TestSalon,
+} from "@/dev/testing/fixtures";
+import { setWeeklyHours } from "@/dev/testing/hours-fixtures";
 import { getSlotButtons, openTimeStep } from "./support/client-booking";
 import { getButton } from "./support/locators";
-import { openBusinessRow, openTab } from "./support/navigation";
+import { openBusinessRow, openCalendar, openTab } from "./support/navigation";
 import { openApp } from "./support/open-app";
 import { expect, test } from "./support/test";
 
@@ -80,5 +88,62 @@ test.describe("the warning about affected bookings", () => {
     await getButton(page, "Yes, cancel it").tap();
 
     await expect(getButton(page, "Tess Moran, Cut, Mar 10, 12:00 PM, Cancelled")).toBeVisible();
+  });
+});
+
+test.describe("a column's header in the calendar", () => {
+  async function openThursday(page: Page, salon: TestSalon) {
+    await openCalendar(page, salon.owner);
+    await page.getByLabel(/^Thursday, March 11/).tap();
+  }
+
+  async function copyHours(page: Page, staffName: string, colleagueName: string) {
+    await getButton(page, `${staffName}, Free`).tap();
+    await getButton(page, /^Change hours/).tap();
+    await getButton(page, `Copy the hours of ${colleagueName}`).tap();
+    await expect(getButton(page, `Copy the hours of ${colleagueName}`)).toBeEnabled();
+    await getButton(page, "Save").tap();
+  }
+
+  test("swaps two people's shifts with four taps each", async ({ page, server }) => {
+    const salon = await createSalon(server);
+    await setWeeklyHours(await createEmployee(salon), [{ ...buildShift("11:00-19:00"), weekday: 4 }]);
+    await openThursday(page, salon);
+
+    await copyHours(page, "Ana Silva", "Ben Adler");
+    await copyHours(page, "Ben Adler", "Ana Silva");
+
+    await expect(getButton(page, "Free, 11:00 AM – 7:00 PM, Ana")).toBeVisible();
+    await expect(getButton(page, "Free, 9:00 AM – 5:00 PM, Ben")).toBeVisible();
+  });
+
+  test("closes the business on the date in view", async ({ page, server }) => {
+    await openThursday(page, await createSalon(server));
+
+    await getButton(page, "Ana Silva, Free").tap();
+    await getButton(page, /^Close for the day/).tap();
+    await getButton(page, "Save").tap();
+
+    await expect(page.getByText("Closed on Thursday")).toBeVisible();
+  });
+
+  test("shows that person's week", async ({ page, server }) => {
+    const salon = await createSalon(server);
+    await createEmployee(salon);
+    await openCalendar(page, salon.owner);
+
+    await getButton(page, "Ben Adler, Free").tap();
+    await getButton(page, "Show the week").tap();
+
+    await expect(page.getByRole("radio", { name: "Ben Adler" })).toBeChecked();
+  });
+
+  test("offers a staff member no way to close the business", async ({ page, server }) => {
+    await openCalendar(page, await createEmployee(await createSalon(server)));
+
+    await getButton(page, "Ben Adler, Free").tap();
+    await getButton(page, /^Change hours/).waitFor();
+
+    await expect(getButton(page, /^Close for the day/)).toBeHidden();
   });
 });

@@ -23,8 +23,9 @@ import { CalendarPlaceholder } from "./calendar-placeholder";
 import { describeGrid } from "./describe-grid";
 import { CalendarGrid } from "./grid/calendar-grid";
 import { GridMessageCard } from "./grid-message-card";
-import { listGridColumns } from "./layout/grid-columns";
+import { listGridColumns, type GridColumn } from "./layout/grid-columns";
 import type { CalendarMode } from "./layout/grid-metrics";
+import { StaffDaySheet } from "./staff-day-sheet";
 import { StaffSelector } from "./staff-selector";
 import { useGridMetrics } from "./use-grid-metrics";
 import { WeekStrip } from "./week-strip";
@@ -41,6 +42,8 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
   const team = useCachedStaff();
   const [mode, setMode] = useState<CalendarMode>("day");
   const [chosenStaffId, setChosenStaffId] = useState<string>();
+  const [sheetColumn, setSheetColumn] = useState<GridColumn>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const date = route.params?.date ?? today;
   const isWeek = mode === "week";
@@ -74,9 +77,14 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
     selectDate(nextDate);
   }
 
-  const showWeek = useCallback((staffId: string) => {
+  function showWeek(staffId: string): void {
     setChosenStaffId(staffId);
     setMode("week");
+  }
+
+  const openSheet = useCallback((column: GridColumn) => {
+    setSheetColumn(column);
+    setIsSheetOpen(true);
   }, []);
 
   return (
@@ -125,7 +133,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
           metrics={metrics}
           missingDataLabel={status === "notCached" ? "Offline" : "Not loaded"}
           onRefresh={calendar.refetch}
-          onStaffPress={showWeek}
+          onStaffPress={openSheet}
         />
       )}
       {columns.length > 0 && gridMessage && <GridMessageCard {...gridMessage} />}
@@ -137,6 +145,14 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
           variant="secondary"
           onPress={() => selectDate(today)}
           style={styles.todayButton}
+        />
+      )}
+      {sheetColumn && (
+        <StaffDaySheet
+          column={sheetColumn}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+          onShowWeek={showWeek}
         />
       )}
     </Screen>

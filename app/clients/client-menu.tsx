@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
+import { ActionRow } from "@/components/action-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
@@ -8,7 +9,6 @@ import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useEraseClientMutation, useUpdateClientMutation } from "@/lib/api/clients";
 import type { ClientProfile } from "@/shared/schemas/client";
-import { ActionRow } from "./action-row";
 import { describeBlocking, describeErasure } from "./describe-consequences";
 
 /** The owner's actions on a client: merge, block and erase. */

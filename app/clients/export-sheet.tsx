@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { ActionRow } from "@/components/action-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
@@ -13,7 +14,6 @@ import { DEVICE_LOCALE } from "@/lib/device/device-locale";
 import type { DateRange } from "@/shared/scheduling/local-date";
 import type { Business } from "@/shared/schemas/business";
 import type { ExportResource } from "@/shared/schemas/export";
-import { ActionRow } from "./action-row";
 
 interface ExportOption {
   resource: ExportResource;

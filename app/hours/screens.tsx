@@ -1,4 +1,5 @@
 import { MODAL_OPTIONS, Stack } from "@/app/navigation/stack";
+import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { ClosedPeriod } from "@/shared/schemas/closed-period";
 import type { Shift, ShiftOverride } from "@/shared/schemas/hours";
 import type { TimeOff } from "@/shared/schemas/time-off";
@@ -12,11 +13,11 @@ export type HoursParamList = {
   WorkingHours: { staffId: string };
   /** Edits `timeOff`, or else creates time off: one hour from `startAt`, or without it the whole of today. */
   TimeOffForm: { staffId: string; startAt?: string; timeOff?: Omit<TimeOff, "staffId"> };
-  /** Without `shiftOverride`, the form creates one. */
-  ShiftOverrideForm: { staffId: string; weeklyShifts: Shift[]; shiftOverride?: ShiftOverride };
+  /** Without `shiftOverride`, the form creates one for `date`, which defaults to tomorrow. */
+  ShiftOverrideForm: { staffId: string; weeklyShifts: Shift[]; shiftOverride?: ShiftOverride; date?: LocalDate };
   ClosedDates: undefined;
-  /** Without `closedPeriod`, the form creates one. */
-  ClosedPeriodForm: { closedPeriod?: ClosedPeriod };
+  /** Without `closedPeriod`, the form creates one for `date`, which defaults to tomorrow. */
+  ClosedPeriodForm: { closedPeriod?: ClosedPeriod; date?: LocalDate };
 };
 
 export const HOURS_SCREENS = (

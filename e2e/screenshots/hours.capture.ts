@@ -1,9 +1,9 @@
-import { buildShift, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
+import { buildShift, createEmployee, createSalon, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
 import { createClosedPeriod, createShiftOverride, createTimeOff, setWeeklyHours } from "@/dev/testing/hours-fixtures";
 import { captureLoadingAndError, captureScreen } from "../support/capture-screen";
 import { blockLiveUpdates } from "../support/live-updates";
 import { getButton } from "../support/locators";
-import { openBusinessRow } from "../support/navigation";
+import { openBusinessRow, openCalendar } from "../support/navigation";
 import { test } from "../support/test";
 
 async function createWorkingWeek({ owner }: TestSalon) {
@@ -123,4 +123,17 @@ test("closed days", async ({ page, server }) => {
   await captureScreen(page, "hours/closed-form-invalid");
   await getButton(page, "Reopen these days").tap();
   await captureScreen(page, "hours/reopen-confirmation");
+});
+
+test("one date's hours from the calendar", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createWorkingWeek(salon);
+  await createEmployee(salon);
+  await createEmployee(salon, { name: "Maximiliane von Hohenzollern" });
+  await openCalendar(page, salon.owner);
+  await getButton(page, "Ben Adler, Free").tap();
+  await captureScreen(page, "hours/calendar-column");
+  await getButton(page, /^Change hours/).tap();
+  await getButton(page, "Copy the hours of Ana Silva").tap();
+  await captureScreen(page, "hours/copy-colleague");
 });

@@ -12,8 +12,10 @@ import { api } from "./api";
 
 export const {
   useGetHoursQuery,
+  useLazyGetHoursQuery,
   useUpdateHoursMutation,
   useListShiftOverridesQuery,
+  useLazyListShiftOverridesQuery,
   useSaveShiftOverrideMutation,
   useDeleteShiftOverrideMutation,
 } = api.injectEndpoints({

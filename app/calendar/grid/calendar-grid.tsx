@@ -32,7 +32,7 @@ interface CalendarGridProps {
   /** Shown in the columns that have no data. */
   missingDataLabel: string;
   onRefresh: () => unknown;
-  onStaffPress: (staffId: string) => void;
+  onStaffPress: (column: GridColumn) => void;
 }
 
 export function CalendarGrid({

@@ -15,7 +15,7 @@ interface StaffHeaderProps {
   metrics: GridMetrics;
   /** The horizontal scroll offset of the columns, which the header follows. */
   scrollX: SharedValue<number>;
-  onPress: (staffId: string) => void;
+  onPress: (column: GridColumn) => void;
 }
 
 export const StaffHeader = memo(function StaffHeader({
@@ -37,9 +37,9 @@ export const StaffHeader = memo(function StaffHeader({
             <Touchable
               key={staffMember.id}
               label={`${staffMember.name}, ${summary}`}
-              accessibilityHint={staffMember.isRemoved ? undefined : "Shows their week"}
+              accessibilityHint={staffMember.isRemoved ? undefined : "Shows options for this day"}
               disabled={staffMember.isRemoved}
-              onPress={() => onPress(staffMember.id)}
+              onPress={() => onPress(column)}
               style={[styles.cell, { width: columnWidth }]}
             >
               <StaffAvatar staffMember={staffMember} size={columnWidth < MIN_LARGE_AVATAR_COLUMN_WIDTH ? 22 : 30} />

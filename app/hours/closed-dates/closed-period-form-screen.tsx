@@ -20,7 +20,7 @@ import { WorkingTimeEditor } from "../editor/working-time-editor";
 const REASON_PRESETS = ["Public holiday", "Annual leave"];
 
 export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm">): ReactNode {
-  const { closedPeriod } = route.params;
+  const { closedPeriod, date } = route.params;
   const savedRange = closedPeriod && { firstDate: closedPeriod.firstDate, lastDate: closedPeriod.lastDate };
   const { businessId, business } = useMembership();
   const today = useToday(business.timeZone);
@@ -31,7 +31,7 @@ export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm"
   const form = useForm({
     resolver: zodResolver(saveClosedPeriodSchema),
     defaultValues: {
-      ...(savedRange ?? buildDateRange(addDaysToDate(today, 1), 1)),
+      ...(savedRange ?? buildDateRange(date ?? addDaysToDate(today, 1), 1)),
       reason: closedPeriod?.reason ?? "",
     },
   });

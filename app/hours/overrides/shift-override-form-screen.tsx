@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DateTimeField } from "@/components/ui/date-time-picker";
 import { ListGroup } from "@/components/ui/list-group";
+import { SectionLabel } from "@/components/ui/section-title";
 import { SwitchRow } from "@/components/ui/switch";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
@@ -23,11 +24,15 @@ import { useWorkingTimeChange } from "../editor/use-working-time-change";
 import { WorkingTimeEditor } from "../editor/working-time-editor";
 import { DayShiftsEditor } from "../shifts/day-shifts-editor";
 import { getWeekdayShifts, sortRanges, suggestDayShifts } from "../shifts/shift-editing";
+import { useStaffTitle } from "../use-staff-title";
+import { ColleagueHoursChips } from "./colleague-hours-chips";
 import { ShiftOverrideNotice } from "./shift-override-notice";
 
 export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideForm">): ReactNode {
   const { staffId, weeklyShifts, shiftOverride } = route.params;
-  const tomorrow = addDaysToDate(useToday(useMembership().business.timeZone), 1);
+  const today = useToday(useMembership().business.timeZone);
+  const initialDate = route.params.date ?? addDaysToDate(today, 1);
+  const staffTitle = useStaffTitle(staffId, "hours") ?? "Change a day";
   const { currentData: savedOverrides } = useListShiftOverridesQuery(staffId);
   const [saveShiftOverride] = useSaveShiftOverrideMutation();
   const [deleteShiftOverride] = useDeleteShiftOverrideMutation();
@@ -36,7 +41,10 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
 
   const form = useForm({
     resolver: zodResolver(shiftOverrideSchema),
-    defaultValues: shiftOverride ?? { date: tomorrow, shifts: suggestDayShifts(weeklyShifts, getWeekday(tomorrow)) },
+    defaultValues: shiftOverride ?? {
+      date: initialDate,
+      shifts: suggestDayShifts(weeklyShifts, getWeekday(initialDate)),
+    },
   });
   const { control, formState } = form;
   const [date, shifts] = useWatch({ control, name: ["date", "shifts"] });
@@ -75,7 +83,7 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
 
   return (
     <WorkingTimeEditor
-      title={shiftOverride ? dayName : "Change a day"}
+      title={shiftOverride ? dayName : staffTitle}
       change={change}
       conflictLabel="outside the new hours"
       isDirty={formState.isDirty}
@@ -102,8 +110,10 @@ export function ShiftOverrideFormScreen({ route }: ScreenProps<"ShiftOverrideFor
           onChange={(isWorking) => setShifts(isWorking ? suggestDayShifts(weeklyShifts, getWeekday(date)) : [])}
         />
       </ListGroup>
+      <ColleagueHoursChips staffId={staffId} weekday={getWeekday(date)} onSelect={setShifts} />
       {shifts.length > 0 && (
         <>
+          <SectionLabel label="Hours" />
           <ShiftOverrideNotice staffId={staffId} date={date} />
           <DayShiftsEditor dayName={dayName} shifts={shifts} onChange={setShifts} />
         </>
