@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+import { cancelBooking, moveBooking } from "@/dev/testing/change-booking";
 import { createClientBooking, createEmployee, createSalon, createUser } from "@/dev/testing/fixtures";
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { parseBerlinTime } from "@/dev/testing/test-time";
@@ -49,6 +51,44 @@ test("an employee blocks the time of her own appointment in her work calendar", 
   expect((await employee.api.get(`/staff/${employee.staffId}/time-off`)).body.items).toMatchObject([
     { startAt: "2027-03-09T13:00:00.000Z", endAt: "2027-03-09T13:30:00.000Z", reason: "Personal appointment" },
   ]);
+});
+
+test.describe("time off for an employee's own appointment", () => {
+  /** Blocks Tuesday at 14:00 in the app, and returns to the client's Home. */
+  async function blockAppointmentTime(page: Page, server) {
+    const employee = await createEmployee(await createSalon(server));
+    const clinic = await createSalon(server, { name: "Harbour Dental" });
+    const booking = await createClientBooking(clinic, employee, "2027-03-09 14:00");
+    await openApp(page, employee, { type: "client" });
+    await getButton(page, "View details").tap();
+    await getButton(page, "Block this time").tap();
+    await page.getByText("Added to your time off").waitFor();
+    await getButton(page, "Back").tap();
+    return { employee, clinic, booking };
+  }
+
+  async function listTimeOffStarts({ api, staffId }) {
+    const { body } = await api.get(`/staff/${staffId}/time-off`);
+    return body.items.map(({ startAt }) => startAt);
+  }
+
+  test("moves with one tap after the appointment is moved", async ({ page, server }) => {
+    const { employee, clinic, booking } = await blockAppointmentTime(page, server);
+    await moveBooking(clinic.owner, booking, "2027-03-10 11:00");
+
+    await getButton(page, "Move it").tap();
+
+    await expect.poll(() => listTimeOffStarts(employee)).toEqual(["2027-03-10T10:00:00.000Z"]);
+  });
+
+  test("is removed with one tap after the appointment is cancelled", async ({ page, server }) => {
+    const { employee, clinic, booking } = await blockAppointmentTime(page, server);
+    await cancelBooking(clinic.owner, booking);
+
+    await getButton(page, "Remove it").tap();
+
+    await expect.poll(() => listTimeOffStarts(employee)).toEqual([]);
+  });
 });
 
 test.describe("after a cold start offline", () => {

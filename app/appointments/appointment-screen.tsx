@@ -70,7 +70,7 @@ function AppointmentDetails({ appointment, nowMs }: AppointmentProps): ReactNode
           </Card>
         </>
       )}
-      {isUpcoming(appointment, nowMs) && <WorkConflictNotices appointment={appointment} />}
+      <WorkConflictNotices appointment={appointment} />
       <PhaseNotice appointment={appointment} nowMs={nowMs} />
       {business.active && (
         <ContactBusinessButtons

@@ -23,6 +23,7 @@ import type { Business } from "@/shared/schemas/business";
 import { AppointmentRow } from "./appointment-row";
 import { NextAppointmentCard } from "./next-appointment-card";
 import { NothingUpcomingCard } from "./nothing-upcoming-card";
+import { OutdatedTimeOffNotices } from "./outdated-time-off-notices";
 import { SavedBusinessRow } from "./saved-business-row";
 import { useAppointments } from "./use-appointments";
 
@@ -149,6 +150,7 @@ export function ClientHomeScreen(): ReactNode {
         </TabHeader>
       }
     >
+      <OutdatedTimeOffNotices />
       <QueryContent query={homeQuery} skeleton={SKELETON}>
         {(home) => <ClientHomeContent {...home} />}
       </QueryContent>

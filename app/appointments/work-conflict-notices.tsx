@@ -2,12 +2,17 @@ import type { ReactNode } from "react";
 import { Notice } from "@/components/ui/notice";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useAccount } from "@/hooks/use-account";
-import { useGetCalendarQuery } from "@/lib/api/calendar";
+import { useNowMs } from "@/hooks/use-now";
+import { useAppDispatch } from "@/hooks/use-store";
 import { useCreateTimeOffMutation } from "@/lib/api/time-off";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
+import { linkTimeOff } from "@/lib/store/appointment-time-off-slice";
 import type { Appointment } from "@/shared/schemas/booking";
 import type { Membership } from "@/shared/schemas/user";
-import { findWorkConflict } from "./find-work-conflict";
+import { isUpcoming } from "./appointment-phase";
+import { isTimeOffOutdated } from "./is-time-off-outdated";
+import { OutdatedTimeOffNotice } from "./outdated-time-off-notices";
+import { useLinkedTimeOff } from "./use-linked-time-off";
+import { useWorkConflict } from "./use-work-conflict";
 
 /** The team can read the reason, so it names neither the service nor the business. */
 const TIME_OFF_REASON = "Personal appointment";
@@ -19,16 +24,15 @@ interface WorkConflictNoticeProps {
 
 function WorkConflictNotice({ appointment, membership }: WorkConflictNoticeProps): ReactNode {
   const { startAt, endAt } = appointment;
-  const { business, businessId, staffId } = membership;
-  const date = toLocalDate(Date.parse(startAt), business.timeZone);
-  // The second date covers an appointment that runs past midnight.
-  const { currentData: calendar, isFetching } = useGetCalendarQuery({ businessId, staffId, date, dayCount: 2 });
+  const { business, staffId } = membership;
+  const dispatch = useAppDispatch();
+  const { conflict, isFetching } = useWorkConflict(appointment, membership);
   const [createTimeOff, { isLoading }] = useCreateTimeOffMutation();
-  const conflict = calendar && findWorkConflict(appointment, calendar.columns);
 
   async function blockTime(): Promise<void> {
     if (isLoading || isFetching) return;
-    await createTimeOff({ staffId, startAt, endAt, reason: TIME_OFF_REASON }).unwrap();
+    const timeOff = await createTimeOff({ staffId, startAt, endAt, reason: TIME_OFF_REASON }).unwrap();
+    dispatch(linkTimeOff({ timeOffId: timeOff.id, bookingId: appointment.id }));
     showToast({ message: `Added to your time off at ${business.name}.` });
   }
 
@@ -48,11 +52,30 @@ function WorkConflictNotice({ appointment, membership }: WorkConflictNoticeProps
   return null;
 }
 
-/** Warns a user who is also a staff member that their own appointment falls in their working time. */
+/** Outdated time off takes precedence, because moving it also resolves the conflict. */
+function MembershipNotice({ appointment, membership }: WorkConflictNoticeProps): ReactNode {
+  const nowMs = useNowMs();
+  const outdatedTimeOff = useLinkedTimeOff(membership.staffId).find(
+    (timeOff) => timeOff.bookingId === appointment.id && isTimeOffOutdated(timeOff, appointment),
+  );
+  if (outdatedTimeOff) {
+    return (
+      <OutdatedTimeOffNotice
+        key={outdatedTimeOff.id}
+        timeOff={outdatedTimeOff}
+        appointment={appointment}
+        membership={membership}
+      />
+    );
+  }
+  return isUpcoming(appointment, nowMs) && <WorkConflictNotice appointment={appointment} membership={membership} />;
+}
+
+/** Warns a staff member if their own appointment falls in their working time, or its time off is outdated. */
 export function WorkConflictNotices({ appointment }: { appointment: Appointment }): ReactNode {
   return useAccount()
     .memberships.filter(({ staffId }) => staffId !== appointment.staffId)
     .map((membership) => (
-      <WorkConflictNotice key={membership.staffId} appointment={appointment} membership={membership} />
+      <MembershipNotice key={membership.staffId} appointment={appointment} membership={membership} />
     ));
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { OutdatedTimeOffNotices } from "@/app/appointments/outdated-time-off-notices";
 import { useMembership } from "@/hooks/use-account";
 import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { CalendarColumn } from "@/shared/schemas/calendar";
@@ -30,6 +31,7 @@ export function HomeContent({ today, nowMs, columns, summary }: HomeContentProps
 
   return (
     <>
+      <OutdatedTimeOffNotices />
       {setupSteps && <SetupChecklist steps={setupSteps} />}
       {hasBookings && <DayOverview day={day} nowMs={nowMs} />}
       {!hasBookings && !setupSteps && <EmptyDay day={day} />}

@@ -14,6 +14,7 @@ import { api } from "@/lib/api/api";
 import { persistCalendar } from "@/lib/calendar-cache/persist-calendar";
 import type { SecureStorageAdapter } from "@/lib/device/secure-storage";
 import { accountSlice } from "./account-slice";
+import { appointmentTimeOffSlice } from "./appointment-time-off-slice";
 import { bookingDraftSlice } from "./booking-draft-slice";
 import { calendarSlice } from "./calendar-slice";
 import { clientCacheSlice } from "./client-cache-slice";
@@ -32,6 +33,7 @@ const REQUEST_TIMEOUT_MS = 8000;
 
 const PERSISTED_SLICES = [
   accountSlice,
+  appointmentTimeOffSlice,
   clientCacheSlice,
   clockSlice,
   passkeyOfferSlice,
