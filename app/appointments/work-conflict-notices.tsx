@@ -17,12 +17,17 @@ import { useWorkConflict } from "./use-work-conflict";
 /** The team can read the reason, so it names neither the service nor the business. */
 const TIME_OFF_REASON = "Personal appointment";
 
-interface WorkConflictNoticeProps {
+interface MembershipNoticesProps {
   appointment: Appointment;
   membership: Membership;
 }
 
-function WorkConflictNotice({ appointment, membership }: WorkConflictNoticeProps): ReactNode {
+interface WorkConflictNoticeProps extends MembershipNoticesProps {
+  /** False while another notice offers to move the existing time off. */
+  canBlock: boolean;
+}
+
+function WorkConflictNotice({ appointment, membership, canBlock }: WorkConflictNoticeProps): ReactNode {
   const { startAt, endAt } = appointment;
   const { business, staffId } = membership;
   const dispatch = useAppDispatch();
@@ -39,7 +44,7 @@ function WorkConflictNotice({ appointment, membership }: WorkConflictNoticeProps
   if (conflict === "booked") {
     return <Notice tone="warning" icon="work" message={`A client is booked with you at ${business.name} then.`} />;
   }
-  if (conflict === "bookable") {
+  if (conflict === "bookable" && canBlock) {
     return (
       <Notice
         tone="warning"
@@ -52,23 +57,26 @@ function WorkConflictNotice({ appointment, membership }: WorkConflictNoticeProps
   return null;
 }
 
-/** Outdated time off takes precedence, because moving it also resolves the conflict. */
-function MembershipNotice({ appointment, membership }: WorkConflictNoticeProps): ReactNode {
+function MembershipNotices({ appointment, membership }: MembershipNoticesProps): ReactNode {
   const nowMs = useNowMs();
   const outdatedTimeOff = useLinkedTimeOff(membership.staffId).find(
     (timeOff) => timeOff.bookingId === appointment.id && isTimeOffOutdated(timeOff, appointment),
   );
-  if (outdatedTimeOff) {
-    return (
-      <OutdatedTimeOffNotice
-        key={outdatedTimeOff.id}
-        timeOff={outdatedTimeOff}
-        appointment={appointment}
-        membership={membership}
-      />
-    );
-  }
-  return isUpcoming(appointment, nowMs) && <WorkConflictNotice appointment={appointment} membership={membership} />;
+  return (
+    <>
+      {isUpcoming(appointment, nowMs) && (
+        <WorkConflictNotice appointment={appointment} membership={membership} canBlock={!outdatedTimeOff} />
+      )}
+      {outdatedTimeOff && (
+        <OutdatedTimeOffNotice
+          key={outdatedTimeOff.id}
+          timeOff={outdatedTimeOff}
+          appointment={appointment}
+          membership={membership}
+        />
+      )}
+    </>
+  );
 }
 
 /** Warns a staff member if their own appointment falls in their working time, or its time off is outdated. */
@@ -76,6 +84,6 @@ export function WorkConflictNotices({ appointment }: { appointment: Appointment 
   return useAccount()
     .memberships.filter(({ staffId }) => staffId !== appointment.staffId)
     .map((membership) => (
-      <MembershipNotice key={membership.staffId} appointment={appointment} membership={membership} />
+      <MembershipNotices key={membership.staffId} appointment={appointment} membership={membership} />
     ));
 }
