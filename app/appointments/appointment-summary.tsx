@@ -6,20 +6,19 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { BUSINESS_CATEGORIES } from "@/constants/business-categories";
 import type { IconName } from "@/constants/icon-name";
-import { useHasTrailingSpace } from "@/hooks/use-has-trailing-space";
 import { useNowMs } from "@/hooks/use-now";
 import { formatDate } from "@/lib/format/date";
-import { formatTimeRange, getTimeZoneLabel } from "@/lib/format/time";
+import { getTimeZoneLabel } from "@/lib/format/time";
 import { getShortName } from "@/shared/format/name";
-import { toLocalDate } from "@/shared/scheduling/time-zone";
 import type { Appointment } from "@/shared/schemas/booking";
 import { formatCountdown, getStartDate } from "./appointment-text";
 import { DATE_TILE_WIDTH, DateTile } from "./date-tile";
 import { DirectionsRow } from "./directions-row";
 import { formatClientPrice } from "./format-client-price";
+import { useAppointmentTimeLabel } from "./use-appointment-time-label";
 
-/** In a narrower window, a full weekday name pushes the end time onto a second line. */
-const MIN_FULL_WEEKDAY_WIDTH = 390;
+/** The characters of service name and price that share a line at the default text size. */
+const MAX_SERVICE_LINE_LENGTH = 24;
 
 /** The part of an appointment that is known before it is booked. */
 interface AppointmentPreview extends Pick<
@@ -52,23 +51,22 @@ export function AppointmentSummary({
   isUpcoming = true,
   hasDirections,
 }: AppointmentSummaryProps): ReactNode {
-  const { business, serviceName, staffName, startAt, endAt } = appointment;
+  const { business, serviceName, staffName, startAt } = appointment;
   const { timeZone, address } = business;
   const nowMs = useNowMs();
   const date = getStartDate(appointment);
-  const weekdayStyle = useWindowDimensions().width < MIN_FULL_WEEKDAY_WIDTH ? "shortWeekday" : "weekday";
-  const dayName = date === toLocalDate(nowMs, timeZone) ? "Today" : formatDate(date, weekdayStyle);
-  const timeRange = formatTimeRange(startAt, endAt, timeZone);
+  const { fontScale } = useWindowDimensions();
+  const timeLabel = useAppointmentTimeLabel(appointment);
   const price = formatClientPrice(appointment);
   const priceLabel = price && <Text variant="bodyStrong">{price}</Text>;
-  const isPriceTrailing = useHasTrailingSpace(serviceName);
+  const isPriceTrailing = (serviceName.length + (price?.length ?? 0)) * fontScale <= MAX_SERVICE_LINE_LENGTH;
   const dateLabel = isUpcoming ? formatCountdown(appointment, nowMs) : formatDate(date, "monthDayYear");
 
   return (
     <ListGroup>
       <ListRow
         leading={<DateTile date={date} variant={isUpcoming ? "upcoming" : "past"} />}
-        title={`${dayName}, ${timeRange}`}
+        title={timeLabel}
         subtitle={[dateLabel, getTimeZoneLabel(startAt, timeZone)].filter(Boolean).join(" · ")}
       />
       <ListRow

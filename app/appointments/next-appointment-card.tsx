@@ -36,7 +36,7 @@ export function NextAppointmentCard({ appointment, nowMs }: { appointment: Appoi
           <Text variant="heading" color="onForest" numberOfLines={2}>
             {serviceName}
           </Text>
-          <Text variant="secondary" color="onForestSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="onForestSecondary" numberOfLines={3}>
             {business.name} · with {getShortName(staffName)}
           </Text>
         </View>

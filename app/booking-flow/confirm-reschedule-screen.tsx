@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { AppointmentSummary } from "@/app/appointments/appointment-summary";
-import { describeChangeDeadline, formatAppointmentStart, getStartDate } from "@/app/appointments/appointment-text";
+import { describeChangeDeadline, getStartDate } from "@/app/appointments/appointment-text";
 import { DateTile } from "@/app/appointments/date-tile";
+import { useAppointmentTimeLabel } from "@/app/appointments/use-appointment-time-label";
 import type { ScreenProps } from "@/app/navigation/stack";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -22,6 +23,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
   const { appointment, slot } = route.params;
   const { id: bookingId, version, business } = appointment;
   const nowMs = useNowMs();
+  const currentTimeLabel = useAppointmentTimeLabel(appointment);
   const confirmReload = useReloadPrompt("appointment");
   const { showSuccess, showSlotTaken } = useConfirmStepNavigation(business);
   const [updateBooking, update] = useUpdateBookingMutation();
@@ -63,7 +65,7 @@ export function ConfirmRescheduleScreen({ navigation, route }: ScreenProps<"Conf
       <ListGroup>
         <ListRow
           leading={<DateTile date={getStartDate(appointment)} variant="past" />}
-          title={formatAppointmentStart(appointment)}
+          title={currentTimeLabel}
           subtitle={`with ${getShortName(appointment.staffName)}`}
         />
       </ListGroup>
