@@ -53,8 +53,9 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  activeBox: { borderWidth: 2, borderColor: colors.primary },
-  invalidBox: { borderColor: colors.danger },
+  // A wider border would resize all boxes on each keystroke.
+  activeBox: { borderColor: colors.primary, outlineColor: colors.primary, outlineStyle: "solid", outlineWidth: 1 },
+  invalidBox: { borderColor: colors.danger, outlineColor: colors.danger },
   // iOS sends no touches to a view with an opacity of 0.01 or less.
   input: { opacity: 0.02, color: "transparent" },
 }));
