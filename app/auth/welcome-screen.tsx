@@ -57,7 +57,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             subtitle="Pick a time in three steps"
             onPress={() => startSignIn("client")}
           />
-          <PasskeySignInButton />
+          <View style={styles.passkeyButton}>
+            <PasskeySignInButton />
+          </View>
           <Touchable
             label="Invited to a team? Sign in to join"
             onPress={() => startSignIn("staff")}
@@ -78,5 +80,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
 
 const styles = StyleSheet.create({
   choices: { marginBottom: -10 },
+  passkeyButton: { marginTop: SPACING.smallGap },
   inviteLink: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingVertical: SPACING.smallGap },
 });

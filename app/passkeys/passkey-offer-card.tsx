@@ -19,7 +19,7 @@ export function PasskeyOfferCard(): ReactNode {
     <OptInCard
       icon="key"
       title="Sign in faster next time"
-      message="A passkey uses your face, fingerprint or screen lock instead of an email."
+      message="A passkey uses your face, fingerprint or screen lock instead of an email code."
       acceptButton={{ label: "Add a passkey", requiresNetwork: true, isPending: isAdding, onPress: addPasskey }}
       declineButton={{
         label: "Not now",

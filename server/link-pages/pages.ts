@@ -32,7 +32,7 @@ export function buildBusinessPage({ name, address, bookingCode, phone }: Busines
     bookingCode,
     appPath: `b/${bookingCode}`,
     phone: { number: phone, label: formatIncompletePhoneNumber(phone) },
-    hint: "In the app, you can also tap “Add business” and enter the code.",
+    hint: "In the app, you can also tap “Add\u00A0business” and enter the code.",
   };
 }
 
