@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { buildEmail, createSalon, createService, createStaffBooking, type TestSalon } from "@/dev/testing/fixtures";
 import { waitForJobs } from "@/dev/testing/jobs";
+import { createSeries } from "@/dev/testing/series-fixtures";
 import { formatSlotTimes } from "@/dev/testing/test-time";
 import { getButton, getTextbox } from "./support/locators";
 import { openCalendar } from "./support/navigation";
@@ -171,4 +172,37 @@ test("a twice-weekly client is booked for six weeks in one form", async ({ page,
     "03-08 03-11 03-15 03-18 03-22 03-25 03-29 04-01 04-05 04-08 04-12 04-15",
   );
   expect(bookings).toMatchObject(Array(12).fill({ clientName: "Noor Haddad" }));
+});
+
+test.describe("a new price for a repeat visit", () => {
+  async function enterNewPrice(page: Page, salon: TestSalon) {
+    await createSeries(salon, "2027-03-08 11:00", { client: { name: "Tom Reyes" }, priceMinor: 3000 });
+    await openCalendar(page, salon.owner);
+    await getButton(page, /^Tom Reyes, Cut, 11:00 –/).tap();
+    await getButton(page, "Edit booking").tap();
+    await page.getByRole("textbox", { name: /^Price/ }).fill("40");
+  }
+
+  async function listPrices(salon: TestSalon) {
+    return (await listBookings(salon)).map(({ priceMinor }) => priceMinor);
+  }
+
+  test("applies to that visit only by default", async ({ page, server }) => {
+    const salon = await createSalon(server);
+    await enterNewPrice(page, salon);
+
+    await getButton(page, "Save").tap();
+
+    await expect.poll(() => listPrices(salon)).toEqual([4000, 3000, 3000]);
+  });
+
+  test("applies to the later visits with one more tap", async ({ page, server }) => {
+    const salon = await createSalon(server);
+    await enterNewPrice(page, salon);
+
+    await page.getByRole("switch", { name: "Same price for later visits" }).tap();
+    await getButton(page, "Save").tap();
+
+    await expect.poll(() => listPrices(salon)).toEqual([4000, 4000, 4000]);
+  });
 });

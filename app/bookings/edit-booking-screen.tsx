@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { goBackIfFocused } from "@/app/navigation/go-back-if-focused";
@@ -12,21 +12,26 @@ import { Card } from "@/components/ui/card";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section-title";
+import { SwitchRow } from "@/components/ui/switch";
 import { useMembership } from "@/hooks/use-account";
 import { isApiError } from "@/lib/api/api-error";
 import { formatPriceInput } from "@/lib/format/price";
+import { formatCount } from "@/shared/format/count";
 import { BookedServiceFields } from "./form/booked-service-fields";
 import { buildBookingFormSchema, buildClientValues, getChosenClientName } from "./form/booking-form-schema";
 import { ClientField } from "./form/client-field";
 import { SEARCH_RESULTS_MARGIN } from "./form/client-search";
 import { NotifyClientField } from "./form/notify-client-field";
 import { useBookingUpdate } from "./use-booking-update";
+import { useFollowingVisits } from "./use-series-visits";
 
 export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBooking">): ReactNode {
   const { booking } = route.params;
   const { currency, serviceId } = booking;
   const { country } = useMembership().business;
-  const { saveChanges } = useBookingUpdate(booking);
+  const { saveChanges, repriceFollowing } = useBookingUpdate(booking);
+  const laterVisitCount = useFollowingVisits(booking).filter((visit) => visit.serviceId === serviceId).length;
+  const [includesFollowing, setIncludesFollowing] = useState(false);
   const durationMin = differenceInMinutes(booking.endAt, booking.startAt);
 
   const form = useForm({
@@ -47,10 +52,13 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
   const clientName = booking.clientId ? booking.clientName : getChosenClientName(clientValues);
   // A changed price or private note sends no message.
   const affectsClient = booking.clientId === null || nextServiceId !== serviceId || nextDurationMin !== durationMin;
+  const isPriceEdited = form.formState.dirtyFields.priceMinor === true;
+  const canRepriceFollowing = isPriceEdited && laterVisitCount > 0 && nextServiceId === serviceId;
+  const sendChanges = canRepriceFollowing && includesFollowing ? repriceFollowing : saveChanges;
 
   const submit = createSubmitHandler(form, async ({ client, ...details }) => {
     try {
-      const savedBooking = await saveChanges({ ...client, ...details });
+      const savedBooking = await sendChanges({ ...client, ...details });
       if (savedBooking) goBackIfFocused(navigation);
     } catch (error) {
       if (!isApiError(error, "slot_taken")) throw error;
@@ -73,9 +81,21 @@ export function EditBookingScreen({ navigation, route }: ScreenProps<"EditBookin
             <ClientField />
           </>
         )}
-        <SectionLabel label={booking.seriesId ? "This visit only" : "This booking"} />
+        <SectionLabel label={booking.seriesId ? "This visit" : "This booking"} />
         <Card>
-          <BookedServiceFields booking={booking} />
+          <BookedServiceFields
+            booking={booking}
+            priceOptions={
+              canRepriceFollowing && (
+                <SwitchRow
+                  title="Same price for later visits"
+                  subtitle={`${formatCount(laterVisitCount, "more visit")} booked`}
+                  isOn={includesFollowing}
+                  onChange={setIncludesFollowing}
+                />
+              )
+            }
+          />
         </Card>
         {clientName !== null && affectsClient && (
           <ListGroup>

@@ -161,6 +161,7 @@ export function buildSampleRequests(booking: Booking): Record<string, SampleRequ
       ...forBooking,
       body: { version, staffId, startAt: START_AT, allowOutsideHours: true, notifyClient: false },
     },
+    "POST /bookings/:id/reprice-following": { ...forBooking, body: { version, priceMinor: 4000 } },
     "POST /bookings/:id/cancel-following": { ...forBooking, body: { version, notifyClient: false } },
 
     "GET /businesses/:id/clients": { ...forBusiness, query: { query: "mia", sort: "recent", cursor: clientId } },

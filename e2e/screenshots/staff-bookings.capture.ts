@@ -110,6 +110,17 @@ test("edit", async ({ page, server }) => {
   await captureScreen(page, "bookings/edit-stale");
 });
 
+test("new price for later visits", async ({ page, server }) => {
+  const salon = await createSalon(server);
+  await createSeries(salon, "2027-03-08 11:00", { client: { name: "Tom Reyes" } });
+  await openCalendar(page, salon.owner);
+  await getButton(page, /^Tom Reyes, Cut, 11:00 –/).tap();
+  await getButton(page, "Edit booking").tap();
+  await page.getByRole("textbox", { name: /^Price/ }).fill("40");
+  await page.getByRole("switch", { name: "Same price for later visits" }).tap();
+  await captureScreen(page, "bookings/edit-later-prices");
+});
+
 test("booking that someone else changes while it is open", async ({ page, server }) => {
   const salon = await createSalon(server);
   const employee = await createEmployee(salon);

@@ -6,6 +6,7 @@ import {
   type CreateSeriesInput,
   type MoveFollowingInput,
   type PreviewSeriesInput,
+  type RepriceFollowingInput,
   type SeriesPreview,
 } from "@/shared/schemas/series";
 import { BOOKING_CHANGE_TAGS, api } from "./api";
@@ -15,6 +16,7 @@ export const {
   useListSeriesBookingsQuery,
   useCreateSeriesMutation,
   useMoveFollowingBookingsMutation,
+  useRepriceFollowingBookingsMutation,
   useCancelFollowingBookingsMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -41,6 +43,11 @@ export const {
     }),
     moveFollowingBookings: build.mutation<Booking, MoveFollowingInput & { bookingId: string }>({
       query: ({ bookingId, ...data }) => ({ method: "POST", url: `/bookings/${bookingId}/move-following`, data }),
+      responseSchema: bookingSchema,
+      invalidatesTags: BOOKING_CHANGE_TAGS,
+    }),
+    repriceFollowingBookings: build.mutation<Booking, RepriceFollowingInput & { bookingId: string }>({
+      query: ({ bookingId, ...data }) => ({ method: "POST", url: `/bookings/${bookingId}/reprice-following`, data }),
       responseSchema: bookingSchema,
       invalidatesTags: BOOKING_CHANGE_TAGS,
     }),

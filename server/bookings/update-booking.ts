@@ -9,7 +9,7 @@ import type { Booking } from "@/shared/schemas/booking";
 import type { UpdateBookingInput } from "@/shared/schemas/booking-input";
 import { rejectStaffOnlyFields, type BookingAccess } from "./booking-access";
 import { rejectUnstartedBooking } from "./booking-guards";
-import { recordBookingChanges } from "./record-booking-changes";
+import { recordBookingChanges, type BookingChange } from "./record-booking-changes";
 import { resolveChosenClientId } from "./resolve-client";
 import { resolveMove } from "./resolve-move";
 import { resolveServiceChange } from "./resolve-service-change";
@@ -60,36 +60,42 @@ async function recountNoShows(db: Database, changedRows: BookingRow[]): Promise<
   await db.update(clients).set({ noShowCount }).where(inArray(clients.id, clientIds));
 }
 
+/** Writes `input` to the booking of `access`. The caller passes the result to `recordBookingChanges`. */
+export async function applyBookingUpdate(
+  transaction: ScheduleTransaction,
+  access: BookingAccess,
+  input: UpdateBookingInput,
+): Promise<BookingChange> {
+  const { status, note, staffNote, priceMinor } = input;
+  const before = access.booking;
+  if (!access.member) rejectStaffOnlyFields(input);
+  const serviceChange = await resolveServiceChange(transaction, access, input);
+  const move = await resolveMove(transaction, access, { ...input, ...serviceChange?.length });
+  await validateStatusChange(transaction, { ...access, booking: { ...before, ...move } }, input);
+  const clientChange = await resolveClientChange(transaction, before, input);
+
+  const after = await updateBookingRow(transaction, before, {
+    ...move,
+    status,
+    note,
+    staffNote,
+    priceMinor,
+    ...serviceChange?.columns,
+    ...clientChange,
+  });
+  await recountNoShows(transaction.db, [before, after]);
+  return { before, after };
+}
+
 export function updateBooking(
   context: ServerContext,
   user: UserRow,
   bookingId: string,
   input: UpdateBookingInput,
 ): Promise<Booking> {
-  const { version, status, note, staffNote, priceMinor, notifyClient } = input;
+  const { version, notifyClient } = input;
   return runBookingTransaction(context, user, { bookingId, version }, async (transaction, access) => {
-    const before = access.booking;
-    if (!access.member) rejectStaffOnlyFields(input);
-    const serviceChange = await resolveServiceChange(transaction, access, input);
-    const move = await resolveMove(transaction, access, { ...input, ...serviceChange?.length });
-    await validateStatusChange(transaction, { ...access, booking: { ...before, ...move } }, input);
-    const clientChange = await resolveClientChange(transaction, before, input);
-
-    const after = await updateBookingRow(transaction, before, {
-      ...move,
-      status,
-      note,
-      staffNote,
-      priceMinor,
-      ...serviceChange?.columns,
-      ...clientChange,
-    });
-    await recountNoShows(transaction.db, [before, after]);
-    await recordBookingChanges(transaction, {
-      type: "changed",
-      changes: [{ before, after }],
-      actorId: user.id,
-      notifyClient,
-    });
+    const changes = [await applyBookingUpdate(transaction, access, input)];
+    await recordBookingChanges(transaction, { type: "changed", changes, actorId: user.id, notifyClient });
   });
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { cancelBooking, moveBooking, updateBooking } from "@/dev/testing/change-booking";
-import { createEmployee, createSalon, createStaffBooking } from "@/dev/testing/fixtures";
+import { createEmployee, createSalon, createService, createStaffBooking } from "@/dev/testing/fixtures";
 import { readSubjects } from "@/dev/testing/messages";
 import { createSeries } from "@/dev/testing/series-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
@@ -25,6 +25,11 @@ async function listSeriesStarts(user, booking) {
 function moveFollowing(user, booking, berlinTime: string, options = {}) {
   const input = { version: booking.version, startAt: parseBerlinTime(berlinTime), ...options };
   return user.api.post(`/bookings/${booking.id}/move-following`).send(input);
+}
+
+function repriceFollowing(user, booking, priceMinor: number, options = {}) {
+  const input = { version: booking.version, priceMinor, ...options };
+  return user.api.post(`/bookings/${booking.id}/reprice-following`).send(input);
 }
 
 function cancelFollowing(user, booking) {
@@ -227,6 +232,65 @@ describe("POST /bookings/:id/move-following", () => {
     const response = await moveFollowing(salon.owner, completed, "2027-03-09 14:00");
 
     expect(response.body.error.code).toBe("invalid_status");
+  });
+});
+
+describe("POST /bookings/:id/reprice-following", () => {
+  it("sets the price of the visit and the later ones", async () => {
+    const salon = await createSalon(server);
+    const [, second] = await createSeries(salon, FIRST_VISIT, { priceMinor: 3000 });
+
+    await repriceFollowing(salon.owner, second, 4000);
+
+    expect(await listSeriesValues(salon.owner, second, "priceMinor")).toEqual([3000, 4000, 4000]);
+  });
+
+  it("applies the other fields to the first visit only", async () => {
+    const salon = await createSalon(server);
+    const [first] = await createSeries(salon, FIRST_VISIT);
+
+    await repriceFollowing(salon.owner, first, 4000, { staffNote: "Told her" });
+
+    expect(await listSeriesValues(salon.owner, first, "staffNote")).toEqual(["Told her", null, null]);
+  });
+
+  it("keeps the price of a cancelled visit", async () => {
+    const salon = await createSalon(server);
+    const [first, second] = await createSeries(salon, FIRST_VISIT, { priceMinor: 3000 });
+    await cancelBooking(salon.owner, second);
+
+    await repriceFollowing(salon.owner, first, 4000);
+
+    expect(await listSeriesValues(salon.owner, first, "priceMinor")).toEqual([4000, 3000, 4000]);
+  });
+
+  it("keeps the price of a visit that has another service", async () => {
+    const salon = await createSalon(server);
+    const colour = await createService(salon, { name: "Colour", priceMinor: 7500 });
+    const [first, second] = await createSeries(salon, FIRST_VISIT);
+    await updateBooking(salon.owner, second, { serviceId: colour.id });
+
+    await repriceFollowing(salon.owner, first, 4000);
+
+    expect(await listSeriesValues(salon.owner, first, "priceMinor")).toEqual([4000, 7500, 4000]);
+  });
+
+  it("keeps the price of a colleague's visit when a staff member calls it", async () => {
+    const { owner, employee, first } = await createSharedSeries();
+
+    await repriceFollowing(employee, first, 4000);
+
+    expect(await listSeriesValues(owner, first, "priceMinor")).toEqual([4000, 4000, 2500]);
+  });
+
+  it("changes no price if another field is refused", async () => {
+    const salon = await createSalon(server);
+    const [first] = await createSeries(salon, FIRST_VISIT, { priceMinor: 3000 });
+    await createStaffBooking(salon, "2027-03-09 10:00");
+
+    await repriceFollowing(salon.owner, first, 4000, { durationMin: 90 }).expect(409);
+
+    expect(await listSeriesValues(salon.owner, first, "priceMinor")).toEqual([3000, 3000, 3000]);
   });
 });
 

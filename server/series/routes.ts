@@ -3,12 +3,18 @@ import type { ServerContext } from "@/server/context";
 import { toList } from "@/server/http/lists";
 import { cancelBookingSchema, idempotencyHeadersSchema } from "@/shared/schemas/booking-input";
 import { idParamsSchema } from "@/shared/schemas/common";
-import { createSeriesSchema, moveFollowingSchema, previewSeriesSchema } from "@/shared/schemas/series";
+import {
+  createSeriesSchema,
+  moveFollowingSchema,
+  previewSeriesSchema,
+  repriceFollowingSchema,
+} from "@/shared/schemas/series";
 import { cancelFollowingBookings } from "./cancel-following-bookings";
 import { createSeries } from "./create-series";
 import { listSeriesBookings } from "./list-series-bookings";
 import { moveFollowingBookings } from "./move-following-bookings";
 import { previewSeries } from "./preview-series";
+import { repriceFollowingBookings } from "./reprice-following-bookings";
 
 export function createSeriesRouter(context: ServerContext): Router {
   const router = Router();
@@ -33,6 +39,12 @@ export function createSeriesRouter(context: ServerContext): Router {
     const { id } = idParamsSchema.parse(request.params);
     const input = moveFollowingSchema.parse(request.body);
     response.json(await moveFollowingBookings(context, request.user, id, input));
+  });
+
+  router.post("/bookings/:id/reprice-following", async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    const input = repriceFollowingSchema.parse(request.body);
+    response.json(await repriceFollowingBookings(context, request.user, id, input));
   });
 
   router.post("/bookings/:id/cancel-following", async (request, response) => {

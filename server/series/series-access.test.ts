@@ -44,6 +44,14 @@ describe.each([
     expect(response.status).toBe(change);
   });
 
+  it(`POST /bookings/:id/reprice-following returns ${change}`, async () => {
+    const { api, booking } = await createAccessScenario(server, caller);
+
+    const response = await api.post(`/bookings/${booking.id}/reprice-following`).send({ version: 1, priceMinor: 4000 });
+
+    expect(response.status).toBe(change);
+  });
+
   it(`POST /bookings/:id/cancel-following returns ${change}`, async () => {
     const { api, booking } = await createAccessScenario(server, caller);
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { staffBookingOptionsSchema, versionSchema } from "./booking-input";
+import { staffBookingOptionsSchema, updateBookingSchema, versionSchema } from "./booking-input";
 import { idSchema, instantInputSchema, instantSchema } from "./common";
 import { conflictCodeSchema } from "./error";
 import { durationMinSchema } from "./service";
@@ -48,6 +48,9 @@ export const moveFollowingSchema = staffBookingOptionsSchema
     staffId: staffSelectionSchema.optional(),
   });
 
+/** `priceMinor` also applies to the later visits. The other fields change only the first. */
+export const repriceFollowingSchema = updateBookingSchema.required({ priceMinor: true });
+
 const seriesVisitSchema = z.object({
   startAt: instantSchema,
   conflict: conflictCodeSchema.extract(["slot_taken", "outside_hours"]).nullable(),
@@ -59,5 +62,6 @@ export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type PreviewSeriesInput = z.infer<typeof previewSeriesSchema>;
 export type CreateSeriesInput = z.infer<typeof createSeriesSchema>;
 export type MoveFollowingInput = z.infer<typeof moveFollowingSchema>;
+export type RepriceFollowingInput = z.infer<typeof repriceFollowingSchema>;
 export type SeriesVisit = z.infer<typeof seriesVisitSchema>;
 export type SeriesPreview = z.infer<typeof seriesPreviewSchema>;

@@ -9,8 +9,13 @@ import type { Booking } from "@/shared/schemas/booking";
 import { BookingDetailsFields } from "./booking-details-fields";
 import type { BookingFormValues } from "./booking-form-schema";
 
+interface BookedServiceFieldsProps {
+  booking: Booking;
+  priceOptions: ReactNode;
+}
+
 /** Choosing a service fills in its duration and price. Choosing the booked one again restores those of `booking`. */
-export function BookedServiceFields({ booking }: { booking: Booking }): ReactNode {
+export function BookedServiceFields({ booking, priceOptions }: BookedServiceFieldsProps): ReactNode {
   const { control, setValue } = useFormContext<BookingFormValues & { serviceId: string }>();
   const selectedServiceId = useWatch({ control, name: "serviceId" });
   const { currency } = booking;
@@ -54,6 +59,7 @@ export function BookedServiceFields({ booking }: { booking: Booking }): ReactNod
         key={selectedServiceId}
         initialDurationMin={canChangeDuration ? getService(selectedServiceId).durationMin : null}
         currency={currency}
+        priceOptions={priceOptions}
       />
     </>
   );

@@ -12,9 +12,15 @@ interface BookingDetailsFieldsProps {
   /** Is offered beside the presets. Null hides the duration, which only a confirmed booking can change. */
   initialDurationMin: number | null;
   currency: string;
+  /** Shown directly under the price, where the keyboard does not cover it. */
+  priceOptions?: ReactNode;
 }
 
-export function BookingDetailsFields({ initialDurationMin, currency }: BookingDetailsFieldsProps): ReactNode {
+export function BookingDetailsFields({
+  initialDurationMin,
+  currency,
+  priceOptions,
+}: BookingDetailsFieldsProps): ReactNode {
   const { control } = useFormContext<BookingFormValues>();
   return (
     <>
@@ -29,6 +35,7 @@ export function BookingDetailsFields({ initialDurationMin, currency }: BookingDe
         />
       )}
       <PriceField control={control} name="priceMinor" label="Price" currency={currency} />
+      {priceOptions}
       <TextField
         control={control}
         name="staffNote"
