@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
 import { useMembership } from "@/hooks/use-account";
 import { useToday } from "@/hooks/use-now";
-import { useListTimeOffQuery } from "@/lib/api/time-off";
+import { useListTeamTimeOffQuery } from "@/lib/api/time-off";
 import type { StaffMember } from "@/shared/schemas/staff";
 import { getStaffStatus } from "./staff-status";
 import { STAFF_STATUS_BADGES } from "./staff-status-badges";
@@ -29,8 +29,9 @@ export function StaffMemberRow({ staffMember, summary, bookedFraction }: StaffMe
   const { id, name, title, colour, bookable } = staffMember;
   const { timeZone } = useMembership().business;
   const today = useToday(timeZone);
-  const { currentData: timeOff } = useListTimeOffQuery(id);
-  const nextTimeOff = summarizeNextTimeOff(timeOff?.items ?? [], timeZone, today);
+  const { currentData: teamTimeOff } = useListTeamTimeOffQuery(staffMember.businessId);
+  const timeOff = teamTimeOff?.items.filter(({ staffId }) => staffId === id) ?? [];
+  const nextTimeOff = summarizeNextTimeOff(timeOff, timeZone, today);
   const badge = STAFF_STATUS_BADGES[getStaffStatus(staffMember)];
   // Without a job title or a badge, nothing would name the role.
   const roleLabel = title || (badge ? "" : "Staff");

@@ -119,6 +119,7 @@ export function buildSampleRequests(booking: Booking): Record<string, SampleRequ
       ...forStaff,
       body: { shifts: [{ ...SHIFT, weekday: 2 }], autoBreakRule: { afterMin: 60, breakMin: 5 }, ...acknowledgement },
     },
+    "GET /businesses/:id/time-off": forBusiness,
     "GET /staff/:id/time-off": forStaff,
     "POST /staff/:id/time-off": { ...forStaff, body: timeOff },
     "PUT /time-off/:id": { ...forUnknownId, body: timeOff },

@@ -122,3 +122,18 @@ describe.each([
     expect(response.status).toBe(remove);
   });
 });
+
+it.each([
+  ["no token", 401],
+  ["the booking's client", 404],
+  ["the assigned staff member", 403],
+  ["a removed staff member", 404],
+  ["the owner", 200],
+  ["another business's owner", 404],
+] as const)("GET /businesses/:id/time-off called by %s returns %i", async (caller, expectedStatus) => {
+  const { api, salon } = await createAccessScenario(server, caller);
+
+  const response = await api.get(`/businesses/${salon.business.id}/time-off`);
+
+  expect(response.status).toBe(expectedStatus);
+});

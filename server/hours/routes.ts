@@ -12,7 +12,7 @@ import {
 import { saveTimeOffSchema } from "@/shared/schemas/time-off";
 import { deleteClosedPeriod, listClosedPeriods, saveClosedPeriod } from "./closed-periods";
 import { deleteShiftOverride, listShiftOverrides, saveShiftOverride } from "./shift-overrides";
-import { createTimeOff, deleteTimeOff, listTimeOff, updateTimeOff } from "./time-off";
+import { createTimeOff, deleteTimeOff, listTeamTimeOff, listTimeOff, updateTimeOff } from "./time-off";
 import { getHours, updateHours } from "./weekly-hours";
 
 export function createHoursRouter(context: ServerContext): Router {
@@ -27,6 +27,11 @@ export function createHoursRouter(context: ServerContext): Router {
     const { id } = idParamsSchema.parse(request.params);
     const input = updateHoursSchema.parse(request.body);
     response.json(await updateHours(context, request.user, id, input));
+  });
+
+  router.get("/businesses/:id/time-off", async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(toList(await listTeamTimeOff(context, request.user, id)));
   });
 
   router.get("/staff/:id/time-off", async (request, response) => {

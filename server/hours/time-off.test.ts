@@ -1,5 +1,12 @@
 import { describe, expect, it } from "vitest";
-import { createBusiness, createSalon, createStaffBooking, createUser, setDailyHours } from "@/dev/testing/fixtures";
+import {
+  createBusiness,
+  createEmployee,
+  createSalon,
+  createStaffBooking,
+  createUser,
+  setDailyHours,
+} from "@/dev/testing/fixtures";
 import { buildBerlinRange, createTimeOff, listSlotTimes } from "@/dev/testing/hours-fixtures";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { timeOff } from "@/drizzle/schema";
@@ -134,5 +141,26 @@ describe("DELETE /time-off/:id", () => {
     await salon.owner.api.delete(`/time-off/${id}`);
 
     expect(await listSlotTimes(salon, "2027-03-09")).toEqual(["09:00", "09:15"]);
+  });
+});
+
+describe("GET /businesses/:id/time-off", () => {
+  it("lists the whole team's time off, earliest first", async () => {
+    const salon = await createSalon(server);
+    await createTimeOff(salon.owner, "2027-03-11 09:00", "2027-03-11 12:00", "Course");
+    await createTimeOff(await createEmployee(salon), "2027-03-09 09:00", "2027-03-09 12:00", "Dentist");
+
+    const response = await salon.owner.api.get(`/businesses/${salon.business.id}/time-off`);
+
+    expect(response.body.items).toMatchObject([{ reason: "Dentist" }, { reason: "Course" }]);
+  });
+
+  it("omits the time off of another business", async () => {
+    const [salon, otherSalon] = [await createSalon(server), await createSalon(server)];
+    await createTimeOff(otherSalon.owner, "2027-03-11 09:00", "2027-03-11 12:00");
+
+    const response = await salon.owner.api.get(`/businesses/${salon.business.id}/time-off`);
+
+    expect(response.body.items).toEqual([]);
   });
 });

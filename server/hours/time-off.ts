@@ -1,6 +1,6 @@
-import { and, eq, gt, type SQL } from "drizzle-orm";
+import { and, eq, gt, inArray, type SQL } from "drizzle-orm";
 import { timeOff, type TimeOffRow, type UserRow } from "@/drizzle/schema";
-import { canManageStaffMember, findMember } from "@/server/access/membership";
+import { canManageStaffMember, findMember, requireOwner } from "@/server/access/membership";
 import { requireStaffAccess } from "@/server/access/require-staff-access";
 import { runStaffTransaction } from "@/server/access/run-staff-transaction";
 import type { ServerContext } from "@/server/context";
@@ -8,7 +8,7 @@ import type { Database } from "@/server/db/database";
 import { getFirstRow } from "@/server/db/get-first-row";
 import { NotFoundError, ValidationError } from "@/server/http/errors";
 import type { ScheduleTransaction } from "@/server/schedule/run-schedule-transaction";
-import { getStaffMemberRow } from "@/server/staff/queries";
+import { getStaffMemberRow, listStaffMemberRows } from "@/server/staff/queries";
 import { getDayInterval, toLocalDate } from "@/shared/scheduling/time-zone";
 import { MAX_UPCOMING_TIME_OFF_COUNT, type SaveTimeOffInput, type TimeOff } from "@/shared/schemas/time-off";
 import { changeWorkingTime } from "./change-working-time";
@@ -21,14 +21,14 @@ function toColumnValues({ startAt, endAt, reason }: SaveTimeOffInput): Omit<Time
   return { startAt: new Date(startAt), endAt: new Date(endAt), reason };
 }
 
-/** Matches the time off of `staffId` that overlaps the local date of `now` or a later one. */
-function isUpcomingTimeOff(staffId: string, now: Date, timeZone: string): SQL | undefined {
+/** Matches the time off of `staffIds` that overlaps the local date of `now` or a later one. */
+function isUpcomingTimeOff(staffIds: string[], now: Date, timeZone: string): SQL | undefined {
   const today = getDayInterval(toLocalDate(now.getTime(), timeZone), timeZone);
-  return and(eq(timeOff.staffId, staffId), gt(timeOff.endAt, new Date(today.startMs)));
+  return and(inArray(timeOff.staffId, staffIds), gt(timeOff.endAt, new Date(today.startMs)));
 }
 
 async function enforceTimeOffLimit({ db, business, now }: ScheduleTransaction, staffId: string): Promise<void> {
-  const entryCount = await db.$count(timeOff, isUpcomingTimeOff(staffId, now, business.timeZone));
+  const entryCount = await db.$count(timeOff, isUpcomingTimeOff([staffId], now, business.timeZone));
   if (entryCount > MAX_UPCOMING_TIME_OFF_COUNT) {
     throw new ValidationError({ startAt: `Plan at most ${MAX_UPCOMING_TIME_OFF_COUNT} periods of time off ahead` });
   }
@@ -44,14 +44,28 @@ async function requireTimeOffAccess(db: Database, user: UserRow, timeOffId: stri
   return row;
 }
 
-export async function listTimeOff({ db, clock }: ServerContext, user: UserRow, staffId: string): Promise<TimeOff[]> {
-  const { business } = await requireStaffAccess(db, user, staffId);
+async function listUpcomingTimeOff(
+  { db, clock }: ServerContext,
+  staffIds: string[],
+  timeZone: string,
+): Promise<TimeOff[]> {
   const rows = await db
     .select()
     .from(timeOff)
-    .where(isUpcomingTimeOff(staffId, clock.getNow(), business.timeZone))
+    .where(isUpcomingTimeOff(staffIds, clock.getNow(), timeZone))
     .orderBy(timeOff.startAt, timeOff.endAt);
   return rows.map(serializeTimeOff);
+}
+
+export async function listTimeOff(context: ServerContext, user: UserRow, staffId: string): Promise<TimeOff[]> {
+  const { business } = await requireStaffAccess(context.db, user, staffId);
+  return listUpcomingTimeOff(context, [staffId], business.timeZone);
+}
+
+export async function listTeamTimeOff(context: ServerContext, user: UserRow, businessId: string): Promise<TimeOff[]> {
+  const { business } = await requireOwner(context.db, user, businessId);
+  const staffIds = (await listStaffMemberRows(context.db, businessId)).map(({ id }) => id);
+  return listUpcomingTimeOff(context, staffIds, business.timeZone);
 }
 
 export async function createTimeOff(
