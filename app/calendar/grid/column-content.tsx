@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from "react";
 import type { DragController } from "@/app/calendar/drag/use-booking-drag";
-import { listColumnSegments } from "@/app/calendar/layout/column-segments";
+import { listColumnSegments, listVisibleTimeOff } from "@/app/calendar/layout/column-segments";
 import { computeBookingLayouts } from "@/app/calendar/layout/compute-booking-layouts";
 import { computeTouchBounds } from "@/app/calendar/layout/compute-touch-bounds";
 import type { GridMetrics } from "@/app/calendar/layout/grid-metrics";
@@ -46,7 +46,7 @@ export const ColumnContent = memo(function ColumnContent({
         />
       ),
     })),
-    ...column.timeOff.map((timeOff) => ({
+    ...listVisibleTimeOff(column, metrics.timeZone).map((timeOff) => ({
       startMs: Date.parse(timeOff.startAt),
       element: <TimeOffBlock key={timeOff.id} timeOff={timeOff} {...commonProps} />,
     })),

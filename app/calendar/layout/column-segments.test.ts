@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { buildCalendarBooking, buildColumn, buildInstantRange } from "@/dev/testing/build-calendar";
 import { formatSlotTimes, TEST_TIME_ZONE } from "@/dev/testing/test-time";
-import { getDrawnTimeOff, listColumnSegments } from "./column-segments";
+import { getDrawnTimeOff, listColumnSegments, listVisibleTimeOff } from "./column-segments";
 
 function formatInterval({ startMs, endMs }) {
   return formatSlotTimes([startMs, endMs]).join("-");
@@ -40,6 +40,23 @@ describe("listColumnSegments", () => {
     const column = buildColumn({ breaks: [{ ...buildInstantRange("11:50-12:20"), isAutomatic: true }] });
 
     expect(listSegmentTimes(column, "autoBreak")).toEqual(["11:50-12:00"]);
+  });
+});
+
+describe("listVisibleTimeOff", () => {
+  const wholeDay = { id: "whole day", reason: null, ...buildInstantRange("00:00-24:00") };
+  const afternoon = { id: "afternoon", reason: null, ...buildInstantRange("13:00-17:00") };
+
+  it("omits only whole-day time off on a date without shifts", () => {
+    const column = buildColumn({ shifts: [], timeOff: [wholeDay, afternoon] });
+
+    expect(listVisibleTimeOff(column, TEST_TIME_ZONE)).toEqual([afternoon]);
+  });
+
+  it("includes whole-day time off on a date with shifts", () => {
+    const column = buildColumn({ timeOff: [wholeDay] });
+
+    expect(listVisibleTimeOff(column, TEST_TIME_ZONE)).toEqual([wholeDay]);
   });
 });
 

@@ -40,6 +40,13 @@ export function listColumnSegments(column: CalendarColumn, timeZone: string): Co
   ]);
 }
 
+/** Omits time off that fills a date without shifts, such as the Sunday of a holiday: the date is already shown as off. */
+export function listVisibleTimeOff(column: CalendarColumn, timeZone: string): CalendarColumn["timeOff"] {
+  if (column.shifts.length > 0) return column.timeOff;
+  const day = getDayInterval(column.date, timeZone);
+  return column.timeOff.filter((timeOff) => subtractIntervals([day], [parseInterval(timeOff)]).length > 0);
+}
+
 /** Time off that reaches midnight is drawn only as far as the shifts, so that its label is in view. */
 export function getDrawnTimeOff(timeOff: InstantRange, column: CalendarColumn, timeZone: string): Interval {
   const day = getDayInterval(column.date, timeZone);
