@@ -4,6 +4,7 @@ import {
   createSalon,
   createService,
   createStaffBooking,
+  deleteAccount,
   readBody,
   type TestSalon,
 } from "@/dev/testing/fixtures";
@@ -137,6 +138,18 @@ describe("Staff profile", () => {
     await screen.findByRole("switch", { name: "Bookable" });
 
     expect(screen.queryByRole("button", { name: "Remove from team" })).not.toBeOnTheScreen();
+  });
+
+  it("does not offer to edit a person who deleted their account", async () => {
+    const salon = await createSalon(server);
+    const employee = await createEmployee(salon);
+    await createStaffBooking(salon, "2027-03-09 09:00", { staffId: employee.staffId });
+    await deleteAccount(employee);
+    await renderProfile(salon, /Account deleted/);
+
+    await findButton("Remove from team");
+
+    expect(screen.queryByRole("button", { name: /^(Edit|Add photo)$/ })).not.toBeOnTheScreen();
   });
 
   it("offers the removal once the last booking is cancelled", async () => {

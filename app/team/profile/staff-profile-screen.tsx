@@ -55,7 +55,7 @@ export function StaffProfileScreen({ navigation, route }: ScreenProps<"StaffProf
       onRefresh={refreshProfile}
       header={
         <Header title="Team member">
-          {staffMember && (
+          {staffMember && getStaffStatus(staffMember) !== "accountDeleted" && (
             <Button
               label="Edit"
               variant="secondary"
