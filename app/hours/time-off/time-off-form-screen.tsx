@@ -18,8 +18,7 @@ import { useWorkingTimeChange } from "../editor/use-working-time-change";
 import { WorkingTimeEditor } from "../editor/working-time-editor";
 import { useStaffTitle } from "../use-staff-title";
 import { TimeOffPeriodCard } from "./time-off-period-card";
-
-const REASON_PRESETS = ["Holiday", "Sick", "Training"];
+import { REASON_PRESETS } from "./time-off-reasons";
 
 const DELETE_CONFIRMATION = {
   title: "Delete this time off?",

@@ -6,6 +6,7 @@ import { useToday } from "@/hooks/use-now";
 import { useListTimeOffQuery } from "@/lib/api/time-off";
 import { EntryListSection } from "../entry-list-section";
 import { describeTimeOff } from "./describe-time-off";
+import { getReasonIcon } from "./time-off-reasons";
 
 export function TimeOffSection({ staffId }: { staffId: string }): ReactNode {
   const navigation = useNavigation();
@@ -21,7 +22,7 @@ export function TimeOffSection({ staffId }: { staffId: string }): ReactNode {
       renderRow={(timeOff) => (
         <ListRow
           key={timeOff.id}
-          icon="beach-access"
+          icon={getReasonIcon(timeOff.reason)}
           {...describeTimeOff(timeOff, timeZone, today)}
           onPress={() => navigation.navigate("TimeOffForm", { staffId, timeOff })}
         />
