@@ -14,7 +14,7 @@ test.describe("deleting a service with a future booking", () => {
   });
 
   test("is blocked", async ({ page }) => {
-    await expect(page.getByRole("alertdialog", { name: "Cut can’t be deleted yet" })).toContainText(
+    await expect(page.getByRole("alertdialog", { name: "“Cut” can’t be deleted yet" })).toContainText(
       "1 upcoming booking",
     );
   });

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
 import { SectionLabel } from "@/components/ui/section-title";
-import { Text } from "@/components/ui/text";
 import { normalizeSearchText } from "@/shared/input/search-text";
 import type { Service } from "@/shared/schemas/service";
 import { ServiceRow } from "./service-row";
@@ -32,7 +32,9 @@ export function ServiceList({ services }: { services: Service[] }): ReactNode {
     <>
       {hasSearch && <SearchInput label="Search services" value={searchText} onChangeText={setSearchText} />}
       {matches.length === 0 && (
-        <Text color="textSecondary" align="center">{`No service matches “${searchText.trim()}”.`}</Text>
+        <ListGroup>
+          <ListRow icon="search-off" tone="neutral" title="No service matches" subtitle="Try another name" />
+        </ListGroup>
       )}
       <ServiceGroup services={matches.filter(({ archived }) => !archived)} />
       <ServiceGroup label="Archived" services={matches.filter(({ archived }) => archived)} />

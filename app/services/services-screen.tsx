@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useMembership } from "@/hooks/use-account";
 import { useListServicesQuery } from "@/lib/api/services";
 import { ServiceList } from "./service-list";
@@ -27,7 +28,7 @@ export function ServicesScreen({ navigation }: ScreenProps<"Services">): ReactNo
         </Header>
       }
     >
-      <QueryContent query={servicesQuery}>
+      <QueryContent query={servicesQuery} skeleton={<SkeletonRows rowCount={4} hasIcons={false} />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

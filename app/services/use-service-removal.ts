@@ -28,8 +28,8 @@ export function useServiceRemoval(): ServiceRemoval {
 
   async function offerArchive(service: Service, bookingCount: number): Promise<void> {
     const shouldArchive = await confirm({
-      title: `${service.name} can’t be deleted yet`,
-      message: `It has ${formatCount(bookingCount, "upcoming booking")}. Archive it instead: clients can’t book it any more, and existing bookings stay.`,
+      title: `“${service.name}” can’t be deleted yet`,
+      message: `It has ${formatCount(bookingCount, "upcoming booking")}. Archive it instead: that stops new bookings and keeps existing ones.`,
       confirmLabel: "Archive service",
       cancelLabel: "Keep it",
     });
@@ -40,8 +40,8 @@ export function useServiceRemoval(): ServiceRemoval {
 
   async function removeService(service: Service): Promise<void> {
     const shouldDelete = await confirm({
-      title: `Delete ${service.name}?`,
-      message: "Clients can’t book it any more. Past bookings keep its name and price. This can’t be undone.",
+      title: `Delete “${service.name}”?`,
+      message: "Clients will no longer see it. Past bookings keep its name and price. This can’t be undone.",
       confirmLabel: "Delete",
       isDestructive: true,
     });
