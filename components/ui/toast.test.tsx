@@ -18,7 +18,7 @@ async function renderToast(content: Parameters<typeof showToast>[0]) {
 it("positions a toast above the tab bar and the bottom inset", async () => {
   await renderToast({ message: "Saved." });
 
-  expect(screen.root).toHaveStyle({ bottom: 106 });
+  expect(screen.root).toHaveStyle({ bottom: 118 });
 });
 
 it("exposes the action to screen readers as an element of its own", async () => {

@@ -12,7 +12,7 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 /** Lifts toasts above a tab bar or a footer button. */
-const BOTTOM_OFFSET = 72;
+const BOTTOM_OFFSET = 84;
 const MAX_WIDTH = 360;
 const SLIDE_DISTANCE = 16;
 const DURATIONS_MS = { plain: 3000, error: 6000, withAction: 10_000 };
