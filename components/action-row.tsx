@@ -12,7 +12,13 @@ interface ActionRowProps extends RowContentProps {
 }
 
 /** A menu row that starts a request. It is disabled while the app is offline. */
-export function ActionRow({ isPending = false, isDisabled = false, onPress, ...content }: ActionRowProps): ReactNode {
+export function ActionRow({
+  isPending = false,
+  isDisabled = false,
+  trailing,
+  onPress,
+  ...content
+}: ActionRowProps): ReactNode {
   const { colors } = useTheme();
   const isEnabled = useIsOnline() && !isDisabled;
   return (
@@ -23,7 +29,10 @@ export function ActionRow({ isPending = false, isDisabled = false, onPress, ...c
       onPress={() => onPress()}
       style={!isEnabled && !isPending && styles.disabled}
     >
-      <RowContent {...content} trailing={isPending && <ActivityIndicator color={colors.primary} aria-hidden />} />
+      <RowContent
+        {...content}
+        trailing={isPending ? <ActivityIndicator color={colors.primary} aria-hidden /> : trailing}
+      />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { ActionRow } from "@/components/action-row";
+import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
@@ -85,6 +86,7 @@ export function ExportSheet({ business, period, isOpen, onClose }: ExportSheetPr
             icon={option.icon}
             title={option.title}
             subtitle={option.subtitle}
+            trailing={<Icon name="ios-share" size={20} />}
             isPending={pendingTitle === option.title}
             isDisabled={pendingTitle !== undefined}
             onPress={() => shareExport(option)}
