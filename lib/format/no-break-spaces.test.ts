@@ -7,6 +7,7 @@ describe("insertNoBreakSpaces", () => {
     ["a duration and its unit", "1 h 30 min", "1\u00A0h 30\u00A0min"],
     ["the parts of a short date", "Mon, Mar 8", "Mon,\u00A0Mar\u00A08"],
     ["the parts of a day-first short date", "Mon, 8 Mar", "Mon,\u00A08\u00A0Mar"],
+    ["a short date and its year", "Jan 2, 2028", "Jan\u00A02,\u00A02028"],
     ["a doctor's title and name", "with Dr Okafor", "with Dr\u00A0Okafor"],
     ["a separator and the word before it", "Cut · Ana", "Cut\u00A0· Ana"],
     ["the last two words of a sentence", "Choose a time.", "Choose a\u00A0time."],

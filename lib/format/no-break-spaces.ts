@@ -6,6 +6,7 @@ const UNBREAKABLE_PATTERNS = [
   /\b((?:Mon|Tue|Wed|Thu|Fri|Sat|Sun),) ([A-Z\d])/g,
   /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) (\d)/g,
   /(\d) (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/g,
+  /(\d,) (\d{4})\b/g,
   /\b(Dr\.?) (\S)/g,
   /(\S) ([·–])/g,
   // The last two words of a sentence, if they are short enough to fit any line together.
