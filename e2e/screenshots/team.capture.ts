@@ -193,6 +193,7 @@ test("me and invites", async ({ page, server }) => {
   await getButton(page, /^Contact details/).tap();
   await captureScreen(page, "team/contact-details");
   await openAppLink(page, "/invite");
+  await getButton(page, "Continue").waitFor();
   await captureScreen(page, "team/invites-already-joined");
   await createStaffMember(await createSalon(server, { name: "Northside Barbers & Grooming Lounge" }), {
     email: ben.email,
@@ -202,5 +203,6 @@ test("me and invites", async ({ page, server }) => {
   await captureScreen(page, "team/invites");
   await openApp(page, await createUser(server));
   await openAppLink(page, "/invite");
+  await getButton(page, "Check again").waitFor();
   await captureScreen(page, "team/invites-empty");
 });
