@@ -73,11 +73,11 @@ describe("reminders", () => {
   it("are summarized by their saved channels", async () => {
     await renderClientSettings(await createUser(server));
 
-    await pressButton("Remind me by, Push");
+    await pressButton("Remind me by, Push notification");
     await pressControl("switch", "Email");
     await pressButton("Save");
 
-    expect(await findButton("Remind me by, Push · Email")).toBeOnTheScreen();
+    expect(await findButton("Remind me by, Push notification · Email")).toBeOnTheScreen();
   });
 
   it("ask for a phone number when SMS is switched on without one", async () => {

@@ -58,6 +58,7 @@ export function ClosedPeriodFormScreen({ route }: ScreenProps<"ClosedPeriodForm"
         title: `Reopen ${rangeLabel}?`,
         message: "Clients can book everyone’s usual hours again.",
         confirmLabel: "Reopen",
+        cancelLabel: "Stay closed",
       },
       { sendRequest: () => deleteClosedPeriod({ ...range, businessId }), successMessage: `You’re open ${rangeLabel}.` },
     );

@@ -51,7 +51,7 @@ export function AutoBreakCard({ rule, onChange }: AutoBreakCardProps): ReactNode
   const { afterMin, breakMin } = rule ?? DEFAULT_RULE;
   const subtitle = rule
     ? `${formatDuration(breakMin)} after ${formatDuration(afterMin)} of bookings`
-    : "A rest after bookings in a row";
+    : "After back-to-back bookings";
 
   function editRule(): void {
     if (!rule) onChange(DEFAULT_RULE);

@@ -12,7 +12,7 @@ it.each([
 
 it.each([
   [[], "No reminders"],
-  [["sms", "push"], "Push · SMS"],
+  [["sms", "push"], "Push notification · SMS"],
 ])("summarizes the channels %j as %j", (channels, expected) => {
   expect(summarizeChannels(channels)).toBe(expected);
 });

@@ -2,7 +2,7 @@ import { formatList } from "@/lib/format/list";
 import { formatLongDuration } from "@/shared/format/duration";
 import { reminderChannelSchema, type ReminderChannel } from "@/shared/schemas/reminder";
 
-const CHANNEL_LABELS: Record<ReminderChannel, string> = { push: "Push", email: "Email", sms: "SMS" };
+const CHANNEL_LABELS: Record<ReminderChannel, string> = { push: "Push notification", email: "Email", sms: "SMS" };
 
 /** Returns `24 hours and 2 hours before`, with the earliest reminder first. */
 export function summarizeOffsets(offsetsMin: number[]): string {
