@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { buildColumn, buildGridMetrics, STAFF_MEMBER } from "@/dev/testing/build-calendar";
+import { buildCalendarBooking, buildColumn, buildGridMetrics, STAFF_MEMBER } from "@/dev/testing/build-calendar";
 import { TEST_NOW } from "@/dev/testing/test-time";
 import { getInitialScrollY } from "./get-initial-scroll-y";
 import { listGridColumns } from "./grid-columns";
@@ -10,6 +10,16 @@ describe("getInitialScrollY", () => {
     ["15 minutes before the first shift on another date", "2027-03-09", 525],
   ])("opens %s", (_title, date, expectedY) => {
     const columns = listGridColumns([date], [STAFF_MEMBER], [buildColumn({ date })]);
+
+    expect(getInitialScrollY(columns, Date.parse(TEST_NOW), buildGridMetrics())).toBe(expectedY);
+  });
+
+  it.each([
+    ["opens above a booking whose name would be clipped", "08:45", 510],
+    ["ignores a booking whose name is above the viewport", "08:30", 530],
+  ])("%s", (_title, startTime, expectedY) => {
+    const bookings = [buildCalendarBooking(`2027-03-08 ${startTime}`, 60)];
+    const columns = listGridColumns(["2027-03-08"], [STAFF_MEMBER], [buildColumn({ date: "2027-03-08", bookings })]);
 
     expect(getInitialScrollY(columns, Date.parse(TEST_NOW), buildGridMetrics())).toBe(expectedY);
   });
