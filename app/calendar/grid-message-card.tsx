@@ -36,7 +36,7 @@ const useStyles = defineStyles((colors) => ({
     paddingRight: SPACING.page,
     borderWidth: 1,
     borderRadius: RADII.card,
-    borderColor: colors.divider,
+    borderColor: colors.chipBorder,
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: "none",

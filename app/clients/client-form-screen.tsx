@@ -134,9 +134,9 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<"ClientForm"
         <TextField
           control={control}
           name="note"
-          label="Note (optional)"
+          label="Private note (optional)"
           placeholder="Preferences, allergies, anything to remember"
-          hint="Clients never see this. It also shows on their bookings."
+          hint="Clients never see this. You see it on each booking."
           autoFocus={focusedField === "note"}
           multiline
         />

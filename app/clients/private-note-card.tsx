@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 
 export function PrivateNoteCard({ note, isEditable = false }: { note: string; isEditable?: boolean }): ReactNode {
   return (
     <Card style={styles.card}>
-      <Icon name="lock" />
+      <IconTile icon="lock" />
       <View style={styles.text}>
         <Text>{note}</Text>
         <Text variant="secondary" color="textSecondary">

@@ -61,6 +61,7 @@ export function BusinessHomeScreen(): ReactNode {
         <Notice
           tone="warning"
           icon="sync-problem"
+          title="Can’t refresh."
           message="Some of this may be out of date."
           action={{ label: "Retry", onPress: refreshHome }}
         />

@@ -62,7 +62,7 @@ export function InboxScreen(): ReactNode {
     ({ id, readAt, canOpenBooking, bookingId }: InboxItem) => {
       if (readAt === null) void markItemRead(id);
       if (canOpenBooking) navigation.navigate("BookingDetail", { bookingId });
-      else showToast({ message: "A colleague has this booking now." });
+      else showToast({ message: "A colleague has this booking now.", isError: true });
     },
     [markItemRead, navigation],
   );

@@ -53,7 +53,7 @@ export function BookingSummary({ booking, clientNote }: BookingSummaryProps): Re
   const timeDetails = [
     formatRelativeDate(toLocalDate(Date.parse(startAt), timeZone), today),
     getTimeZoneLabel(startAt, timeZone),
-    bufferMin > 0 && `then ${formatDuration(bufferMin)} buffer`,
+    bufferMin > 0 && booking.status !== "cancelled" && `then ${formatDuration(bufferMin)} buffer`,
   ];
   const serviceDetails = [
     showsStaffName ? `with ${getShortName(booking.staffName)}` : formatRangeDuration(booking),

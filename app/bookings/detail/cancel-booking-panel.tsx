@@ -52,7 +52,9 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
       <Text variant="heading" role="heading">
         {includesFollowing ? `Cancel ${visitsLabel}?` : "Cancel this booking?"}
       </Text>
-      <Text color="textSecondary">The time becomes free for others to book. This can’t be undone.</Text>
+      <Text color="textSecondary">
+        {includesFollowing ? "The times become" : "The time becomes"} free for others to book. This can’t be undone.
+      </Text>
       <ListGroup>
         <BookingRow booking={booking} />
       </ListGroup>

@@ -41,7 +41,7 @@ export function ClientHeader({
   if (!clientId || !clientName) {
     return (
       <View style={styles.identity}>
-        <IconTile icon={clientName ? "person-off" : "directions-walk"} />
+        <IconTile icon={clientName ? "person-off" : "directions-walk"} size={SIZES.touchTarget} />
         <Text variant="heading" role="heading">
           {clientName ?? WALK_IN_LABEL}
         </Text>
