@@ -58,7 +58,16 @@ test("calendar drag", async ({ page, server }) => {
   const touch = await startBookingDrag(page, getButton(page, /^Mia Kranz/));
   await touch.moveTo(await getCenter(getButton(page, /^Noor Haddad/)));
   await captureScreen(page, "calendar/drag-conflict");
+});
+
+// A touch that is held while `captureScreen` resizes the viewport reports no release, so this starts its own.
+test("calendar drop on a conflict", async ({ page, server }) => {
+  await openCalendar(page, (await createBusySalon(server)).owner);
+  const touch = await startBookingDrag(page, getButton(page, /^Mia Kranz/));
+  await touch.moveTo(await getCenter(getButton(page, /^Noor Haddad/)));
+  await page.getByRole("status").getByText("Ben is busy").waitFor();
   await touch.release();
+  await page.getByRole("alert").waitFor();
   await captureScreen(page, "calendar/drag-refused");
 });
 
