@@ -74,6 +74,8 @@ export async function captureLoadingAndError(
   const retryButton = page.getByRole("button", { name: "Retry" }).first();
   await retryButton.waitFor();
   await captureVariants(page, `${name}-error`);
+  // A sheet moves after the viewport is resized, and a tap before it arrives scrolls its clipped container.
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.unroute(urlPattern);
   await retryButton.tap();
 }
