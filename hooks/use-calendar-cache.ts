@@ -1,6 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { getDayKey } from "@/lib/calendar-cache/cached-day";
 import { selectCachedDays } from "@/lib/store/calendar-slice";
 import type { RootState } from "@/lib/store/store";
+import type { LocalDate } from "@/shared/scheduling/local-date";
 import type { Booking } from "@/shared/schemas/booking";
 import type { CalendarStaffMember } from "@/shared/schemas/calendar";
 import { useMembership } from "./use-account";
@@ -34,6 +36,15 @@ export function useCachedBooking(bookingId: string): Booking | undefined {
 export function useCachedStaff(): CalendarStaffMember[] {
   const { businessId } = useMembership();
   return useAppSelector((state) => selectCachedStaff(state, businessId));
+}
+
+/** Returns true if no column of `date` has a shift or a booking, without a request. It is false for an uncached date. */
+export function useIsNonWorkingDate(date: LocalDate): boolean {
+  const { businessId } = useMembership();
+  return useAppSelector((state) => {
+    const day = selectCachedDays(state)[getDayKey(businessId, date)];
+    return day?.columns.every(({ shifts, bookings }) => shifts.length === 0 && bookings.length === 0) ?? false;
+  });
 }
 
 /** Returns false for the user's own booking if they see no other staff member's calendar. */

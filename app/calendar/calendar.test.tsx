@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { millisecondsInDay } from "date-fns/constants";
 import { moveBooking } from "@/dev/testing/change-booking";
 import { createEmployee, createSalon, createStaffBooking, setDailyHours } from "@/dev/testing/fixtures";
-import { createTimeOff } from "@/dev/testing/hours-fixtures";
+import { createClosedPeriod, createTimeOff } from "@/dev/testing/hours-fixtures";
 import { pressButton, pressControl, renderTab, server } from "@/dev/testing/render-app";
 import { removeStaffMember } from "@/dev/testing/staff-fixtures";
 import { startPan } from "@/dev/testing/start-pan";
@@ -50,6 +50,15 @@ describe("the day view", () => {
       "Free, 1:00 – 2:00 PM, Ana",
       "Not working, 2:00 PM – 12:00 AM, Ana",
     ]);
+  });
+
+  it("marks a date on which nobody works in the week strip", async () => {
+    const salon = await createSalon(server);
+    await createClosedPeriod(salon, "2027-03-10", "2027-03-10");
+
+    await renderCalendar(salon);
+
+    expect(await screen.findByRole("radio", { name: /day off$/ })).toHaveAccessibleName("Wednesday, March 10, day off");
   });
 
   it("returns to today from another week", async () => {

@@ -1,6 +1,6 @@
 import { daysInWeek } from "date-fns/constants";
 import { useEffect, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -10,15 +10,10 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { Touchable } from "@/components/ui/touchable";
-import { RADII } from "@/constants/theme";
-import { defineStyles } from "@/hooks/use-theme";
 import { DEVICE_LOCALE } from "@/lib/device/device-locale";
-import { playSelectionHaptic } from "@/lib/device/haptics";
-import { formatDate } from "@/lib/format/date";
 import { getWeekRange } from "@/shared/scheduling/calendar-period";
 import { addDaysToDate, countDaysBetween, listDates, type LocalDate } from "@/shared/scheduling/local-date";
-import { GridText } from "./grid/grid-text";
+import { WeekStripDate } from "./week-strip-date";
 
 const SWIPE_ACTIVATION_DISTANCE = 12;
 /** A released swipe counts as having continued at its speed for this long. */
@@ -51,46 +46,28 @@ function getWeekIndex(date: LocalDate): number {
 
 function WeekPage(props: WeekPageProps): ReactNode {
   const { highlightedDate, today, width, isCurrent, scrollPosition, onDatePress } = props;
-  const styles = useStyles();
   const weekIndex = getWeekIndex(props.date);
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (weekIndex - scrollPosition.get()) * width }],
   }));
 
-  function handlePress(date: LocalDate): void {
-    playSelectionHaptic();
-    onDatePress(date);
-  }
-
   return (
     <Animated.View aria-hidden={!isCurrent} style={[styles.page, !isCurrent && styles.adjacentPage, positionStyle]}>
-      {listDates(getWeekRange(props.date, DEVICE_LOCALE.firstWeekday)).map((date) => {
-        const isHighlighted = date === highlightedDate;
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            label={date === today ? `Today, ${formatDate(date, "long")}` : formatDate(date, "long")}
-            aria-checked={isHighlighted}
-            disabled={!isCurrent}
-            onPress={() => handlePress(date)}
-            style={styles.cell}
-          >
-            <GridText color="textSecondary">{formatDate(date, "weekdayInitial")}</GridText>
-            <View style={[styles.day, date === today && styles.today, isHighlighted && styles.highlighted]}>
-              <GridText variant="bodyStrong" color={isHighlighted ? "onPrimary" : "text"}>
-                {formatDate(date, "day")}
-              </GridText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {listDates(getWeekRange(props.date, DEVICE_LOCALE.firstWeekday)).map((date) => (
+        <WeekStripDate
+          key={date}
+          date={date}
+          isToday={date === today}
+          isHighlighted={date === highlightedDate}
+          disabled={!isCurrent}
+          onPress={onDatePress}
+        />
+      ))}
     </Animated.View>
   );
 }
 
 export function WeekStrip({ onSwipe, ...pageProps }: WeekStripProps): ReactNode {
-  const styles = useStyles();
   const { date, width } = pageProps;
   const weekIndex = getWeekIndex(date);
   const scrollPosition = useSharedValue(weekIndex);
@@ -128,19 +105,8 @@ export function WeekStrip({ onSwipe, ...pageProps }: WeekStripProps): ReactNode 
   );
 }
 
-const useStyles = defineStyles((colors) => ({
+const styles = StyleSheet.create({
   strip: { alignSelf: "flex-end", overflow: "hidden" },
   page: { flexDirection: "row" },
   adjacentPage: { position: "absolute", inset: 0 },
-  cell: { flex: 1, alignItems: "center", gap: 2, paddingBottom: 6 },
-  day: {
-    width: 34,
-    height: 34,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-    overflow: "hidden",
-  },
-  today: { borderWidth: 1.5, borderColor: colors.primary },
-  highlighted: { backgroundColor: colors.primary },
-}));
+});
