@@ -25,7 +25,7 @@ const SCREEN_TEXTS = {
   },
   outside_hours: {
     title: "Outside hours",
-    hint: "These bookings stay in the calendar unless you move or cancel them.",
+    hint: "A booking outside hours stays in the calendar unless you move or cancel it.",
     overflowHint: "Later bookings appear once these are dealt with.",
     emptyMessage: "Every upcoming booking is within working hours.",
   },

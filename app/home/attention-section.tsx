@@ -57,7 +57,6 @@ const useStyles = defineStyles((colors) => ({
   chip: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
     gap: 6,
     paddingHorizontal: SPACING.gap,
     paddingVertical: 9,

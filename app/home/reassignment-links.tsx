@@ -22,7 +22,7 @@ export function ReassignmentLinks({ bookings }: { bookings: Booking[] }): ReactN
           key={staffId}
           icon="swap-horiz"
           title={staffId === ownStaffId ? "Can’t be there?" : `${getShortName(staffName)} can’t be there?`}
-          subtitle={hasColleagues ? "Reassign or cancel these together" : "Cancel these together"}
+          subtitle={hasColleagues ? "Reassign or cancel from one list" : "Cancel these together"}
           onPress={() => navigation.navigate("ReassignBookings", { staffId, scope: "outsideHours" })}
         />
       ))}

@@ -147,7 +147,7 @@ test("started repeat booking", async ({ page, server }) => {
   await getButton(page, "Cancel booking").tap();
   await page.getByRole("radio", { name: /^This and all/ }).tap();
   await captureScreen(page, "bookings/cancel");
-  await getButton(page, "Keep booking").tap();
+  await getButton(page, "Keep visits").tap();
   await getButton(page, "No-show").tap();
   await captureScreen(page, "bookings/detail-no-show");
   await getButton(page, "Book again").tap();

@@ -74,7 +74,7 @@ export function CancelBookingPanel({ booking, onClose, onCancelled }: CancelBook
         isPending={isLoading}
         onPress={submitCancellation}
       />
-      <Button label="Keep booking" variant="secondary" onPress={onClose} />
+      <Button label={includesFollowing ? "Keep visits" : "Keep booking"} variant="secondary" onPress={onClose} />
     </>
   );
 }
