@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
-import { buildCalendarBooking, buildColumn, STAFF_MEMBER } from "@/dev/testing/build-calendar";
+import { buildCalendarBooking, buildColumn, buildInstantRange, STAFF_MEMBER } from "@/dev/testing/build-calendar";
 import { describeGrid } from "./describe-grid";
 import { listGridColumns } from "./layout/grid-columns";
 
@@ -11,6 +11,8 @@ describe("describeGrid", () => {
   it.each([
     ["No bookings on Tuesday", {}],
     ["Closed on Tuesday", { isClosed: true }],
+    ["Not working on Tuesday", { shifts: [] }],
+    ["Not working on Tuesday", { timeOff: [{ id: "holiday", reason: null, ...buildInstantRange("00:00-24:00") }] }],
     [undefined, { isClosed: true, bookings: [buildCalendarBooking("2027-03-09 09:00", 30)] }],
   ])("returns the title %s", (expectedTitle, overrides) => {
     const columns = listGridColumns(["2027-03-09"], [STAFF_MEMBER], [buildColumn(overrides)]);

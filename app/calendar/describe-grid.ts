@@ -3,6 +3,7 @@ import type { Tone } from "@/constants/theme";
 import { formatDate } from "@/lib/format/date";
 import { formatCount } from "@/shared/format/count";
 import type { LocalDate } from "@/shared/scheduling/local-date";
+import { listColumnWorkingIntervals } from "./layout/column-segments";
 import type { GridColumn } from "./layout/grid-columns";
 import type { CalendarMode } from "./layout/grid-metrics";
 
@@ -39,6 +40,14 @@ export function describeGrid(columns: GridColumn[], context: GridContext): GridM
   const period = formatPeriod(context);
   if (columns.every(({ data }) => data?.isClosed)) {
     return { icon: "event-busy", tone: "neutral", title: `Closed ${period}`, subtitle: "Clients can’t book." };
+  }
+  if (!columns.some(({ data }) => data && listColumnWorkingIntervals(data).length > 0)) {
+    return {
+      icon: "event-busy",
+      tone: "neutral",
+      title: `Not working ${period}`,
+      subtitle: "No times are open to clients.",
+    };
   }
   const subtitle = context.isOnline ? "Tap a time to add one." : "Reconnect to add one.";
   return { icon: "event-available", tone: "primary", title: `No bookings ${period}`, subtitle };
