@@ -58,7 +58,7 @@ describe("the day view", () => {
 
     await renderCalendar(salon);
 
-    expect(await screen.findByRole("radio", { name: /day off$/ })).toHaveAccessibleName("Wednesday, March 10, day off");
+    expect(await screen.findByRole("radio", { name: "Wednesday, March 10, day off" })).toBeOnTheScreen();
   });
 
   it("returns to today from another week", async () => {
