@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { agent } from "supertest";
 import { readBody } from "./fixtures";
+import { getLatestSignInCode } from "./get-latest-sign-in-code";
 import { enterText, pressButton, server } from "./render-app";
 
 /** Completes the welcome and email screens of the rendered app, and returns the code that is sent to `email`. */
@@ -11,7 +12,5 @@ export async function requestSignInCode(roleLabel: RegExp, email: string, typedE
   await screen.findByLabelText("Sign-in code");
 
   const emails = await readBody<{ subject: string }[]>(agent(server.toolsUrl).get("/emails").query({ to: email }));
-  const code = emails.at(-1)?.subject.match(/\d{6}/)?.[0];
-  if (!code) throw new Error(`the last email to ${email} has no sign-in code`);
-  return code;
+  return getLatestSignInCode(emails);
 }

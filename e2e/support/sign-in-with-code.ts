@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { getLatestSignInCode } from "@/dev/testing/get-latest-sign-in-code";
 import type { TestServer } from "@/dev/testing/start-test-server";
 import { getButton, getTextbox } from "./locators";
 
@@ -7,6 +8,5 @@ export async function signInWithCode(page: Page, server: TestServer, email: stri
   await getTextbox(page, "Email").fill(email);
   await getButton(page, "Send code").tap();
   await getTextbox(page, "Sign-in code").waitFor();
-  const codes = server.mailbox.listEmails(email).flatMap(({ subject }) => /\b\d{6}\b/.exec(subject) ?? []);
-  await getTextbox(page, "Sign-in code").fill(codes.at(-1));
+  await getTextbox(page, "Sign-in code").fill(getLatestSignInCode(server.mailbox.listEmails(email)));
 }

@@ -1,6 +1,7 @@
 import { pino } from "pino";
 import { describe, expect, it } from "vitest";
 import { buildAnonymousApi, buildEmail } from "@/dev/testing/fixtures";
+import { getLatestSignInCode } from "@/dev/testing/get-latest-sign-in-code";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { sessions, signInCodes } from "@/drizzle/schema";
 import { DEFAULT_RATE_LIMITS } from "@/server/http/rate-limits";
@@ -14,7 +15,7 @@ const api = buildAnonymousApi(server);
 
 async function requestCode(email = buildEmail()) {
   await api.post("/auth/code/request").send({ email }).expect(204);
-  const [code] = /\d{6}/.exec(server.mailbox.listEmails(email).at(-1).subject);
+  const code = getLatestSignInCode(server.mailbox.listEmails(email));
   return { email, code };
 }
 

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { pino } from "pino";
 import { expect, it } from "vitest";
 import { buildAnonymousApi, createClientBooking, createSalon, createUser } from "@/dev/testing/fixtures";
+import { getLatestSignInCode } from "@/dev/testing/get-latest-sign-in-code";
 import { waitForJobs } from "@/dev/testing/jobs";
 import { setUpTestServer } from "@/dev/testing/set-up-test-server";
 import { serializeError } from "@/server/serialize-error";
@@ -28,7 +29,7 @@ it("logs a request under the id that its response carries", async () => {
 it("logs no token, code or contact data during sign-in, booking and search", async () => {
   const email = "mia.kranz@example.com";
   await buildAnonymousApi(server).post("/auth/code/request").send({ email });
-  const [code] = /\d{6}/.exec(server.mailbox.listEmails(email)[0].subject);
+  const code = getLatestSignInCode(server.mailbox.listEmails(email));
   const { body: session } = await buildAnonymousApi(server).post("/auth/code/verify").send({ email, code });
   const salon = await createSalon(server);
   await createClientBooking(salon, await createUser(server, { email, phone: "+493023125042" }), "2027-03-09 09:00");
