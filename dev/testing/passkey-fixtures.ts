@@ -1,4 +1,5 @@
 import type { PasskeysAdapter } from "@/lib/device/passkeys";
+import type { List } from "@/shared/schemas/common";
 import type { Passkey, RegistrationOptions } from "@/shared/schemas/passkey";
 import { readBody, type TestUser } from "./fixtures";
 import {
@@ -18,6 +19,10 @@ export async function createPasskey(
   const authenticator = createSoftwareAuthenticator();
   const attestation = authenticator.createAttestation(await requestRegistrationOptions(user), overrides);
   return { passkey: await readBody(user.api.post("/auth/passkey/register").send(attestation)), authenticator };
+}
+
+export async function listPasskeys({ api }: TestUser): Promise<Passkey[]> {
+  return (await readBody<List<Passkey>>(api.get("/me/passkeys"))).items;
 }
 
 /** Builds the adapter of a phone whose user confirms every passkey prompt. */

@@ -1,0 +1,3 @@
+export function runConcurrently<Result>(callCount: number, operation: () => PromiseLike<Result>): Promise<Result[]> {
+  return Promise.all(Array.from({ length: callCount }, () => operation()));
+}
